@@ -1,0 +1,41 @@
+const untranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  'react-error-boundary',
+  'd3-',
+  'internmap',
+];
+
+const shared = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@(assets|content)/(.*)$': '<rootDir>/$1/$2',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`, '/@react-native/babel-preset/'],
+};
+
+const onPhone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/(app|src/(Components|hooks|services|stores|theme))/**/*.test.js?(x)'],
+  setupFiles: ['<rootDir>/dev/testing/phoneSetup.js'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+});
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/(src/engine|src/presentation|content|plugins|dev)/**/*.test.js'],
+    },
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};
