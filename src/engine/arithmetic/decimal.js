@@ -1,0 +1,48 @@
+import Decimal from 'decimal.js';
+import { decimalFunctions } from './decimalFunctions.js';
+
+// Past this exponent a value overflows to infinity, so 9^9^9 ends at once.
+const LARGEST_EXPONENT = 9999;
+
+export function decimalArithmetic(digits) {
+  const Value = Decimal.clone({
+    precision: digits,
+    rounding: Decimal.ROUND_HALF_EVEN,
+    maxE: LARGEST_EXPONENT,
+    minE: -LARGEST_EXPONENT,
+  });
+  return {
+    name: `hp${digits}`,
+    digits,
+    epsilon: new Value(`1e${1 - digits}`),
+    zero: new Value(0),
+    one: new Value(1),
+    two: new Value(2),
+
+    from: (value) => new Value(value).toSignificantDigits(),
+    toText: (a) => a.toString(),
+    toNumber: (a) => a.toNumber(),
+
+    add: (a, b) => a.plus(b),
+    sub: (a, b) => a.minus(b),
+    mul: (a, b) => a.times(b),
+    div: (a, b) => a.div(b),
+    neg: (a) => a.neg(),
+    abs: (a) => (a.isNegative() ? a.neg() : a),
+    round: (a) => a.round(),
+    max: (a, b) => (a.gte(b) || a.isNaN() ? a : b),
+    min: (a, b) => (a.lte(b) || a.isNaN() ? a : b),
+
+    ...decimalFunctions(Value),
+
+    sign: (a) => Value.sign(a),
+    lt: (a, b) => a.lt(b),
+    le: (a, b) => a.lte(b),
+    gt: (a, b) => a.gt(b),
+    ge: (a, b) => a.gte(b),
+    eq: (a, b) => a.eq(b),
+    isZero: (a) => a.isZero(),
+    isFinite: (a) => a.isFinite(),
+    isInteger: (a) => a.isInteger(),
+  };
+}

@@ -1,0 +1,66 @@
+// Builders that leave out zeros and ones and gather coefficients, so a derivative reads as written by hand.
+import { smallFractionOf, treeOfFraction } from './smallFraction.js';
+import { add, div, isNumber, mul, neg, number, pow, sub } from './tree.js';
+
+export const ZERO = number(0);
+export const ONE = number(1);
+export const TWO = number(2);
+
+export const isZero = (tree) => isNumber(tree, '0');
+const isOne = (tree) => isNumber(tree, '1');
+const isNegated = (tree) => tree.type === 'neg';
+const isReciprocal = (tree) => tree.type === 'div' && isOne(tree.args[0]);
+const isDecimal = (tree) => (isNegated(tree) ? isDecimal(tree.args[0]) : Boolean(tree.text?.includes('.')));
+
+function folded(tree) {
+  const fraction = smallFractionOf(tree);
+  return fraction ? treeOfFraction(fraction, tree.args.some(isDecimal)) : tree;
+}
+
+export function negated(tree) {
+  if (isZero(tree)) return tree;
+  return isNegated(tree) ? tree.args[0] : neg(tree);
+}
+
+export function plus(left, right) {
+  if (isZero(left)) return right;
+  if (isZero(right)) return left;
+  return isNegated(right) ? minus(left, right.args[0]) : folded(add(left, right));
+}
+
+export function minus(left, right) {
+  if (isZero(left)) return negated(right);
+  if (isZero(right)) return left;
+  return isNegated(right) ? plus(left, right.args[0]) : folded(sub(left, right));
+}
+
+function coefficientAndRest(tree) {
+  if (smallFractionOf(tree)) return [tree, ONE];
+  return tree.type === 'mul' && smallFractionOf(tree.args[0]) ? tree.args : [ONE, tree];
+}
+
+function product(left, right) {
+  if (isOne(left)) return right;
+  if (isOne(right)) return left;
+  return isReciprocal(right) && left.type !== 'div' ? div(left, right.args[1]) : mul(left, right);
+}
+
+export function times(left, right) {
+  if (isZero(left) || isZero(right)) return ZERO;
+  if (isOne(left) || isOne(right)) return product(left, right);
+  if (isNegated(left)) return negated(times(left.args[0], right));
+  if (isNegated(right)) return negated(times(left, right.args[0]));
+  const first = coefficientAndRest(left);
+  const second = coefficientAndRest(right);
+  return product(folded(product(first[0], second[0])), product(first[1], second[1]));
+}
+
+export function over(top, bottom) {
+  if (isZero(top) || isOne(bottom)) return top;
+  return isNegated(top) ? negated(over(top.args[0], bottom)) : folded(div(top, bottom));
+}
+
+export function raised(base, exponent) {
+  if (isZero(exponent)) return ONE;
+  return isOne(exponent) ? base : pow(base, exponent);
+}
