@@ -1,4 +1,5 @@
 import algebra from './algebra.json' with { type: 'json' };
+import calculator from './calculator.json' with { type: 'json' };
 import catalog from './catalog.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import differentiation from './differentiation.json' with { type: 'json' };
@@ -26,6 +27,7 @@ import symbolic from './symbolic.json' with { type: 'json' };
 
 export default {
   algebra,
+  calculator,
   catalog,
   common,
   differentiation,

@@ -1,4 +1,4 @@
-import Decimal from 'decimal.js';
+import { Decimal } from 'decimal.js';
 import { decimalFunctions } from './decimalFunctions.js';
 
 // Past this exponent a value overflows to infinity, so 9^9^9 ends at once.

@@ -13,7 +13,7 @@ const isReciprocal = (tree) => tree.type === 'div' && isOne(tree.args[0]);
 const isDecimal = (tree) => (isNegated(tree) ? isDecimal(tree.args[0]) : Boolean(tree.text?.includes('.')));
 
 function folded(tree) {
-  const fraction = smallFractionOf(tree);
+  const fraction = tree.args && smallFractionOf(tree);
   return fraction ? treeOfFraction(fraction, tree.args.some(isDecimal)) : tree;
 }
 
