@@ -19,14 +19,13 @@ export function decimalArithmetic(digits) {
     one: new Value(1),
     two: new Value(2),
 
-    from: (value) => new Value(value).toSignificantDigits(),
+    from: (value) => (typeof value === 'number' ? new Value(value) : new Value(value).toSignificantDigits()),
     toText: (a) => a.toString(),
     toNumber: (a) => a.toNumber(),
 
     add: (a, b) => a.plus(b),
     sub: (a, b) => a.minus(b),
     mul: (a, b) => a.times(b),
-    div: (a, b) => a.div(b),
     neg: (a) => a.neg(),
     abs: (a) => (a.isNegative() ? a.neg() : a),
     round: (a) => a.round(),
@@ -35,7 +34,7 @@ export function decimalArithmetic(digits) {
 
     ...decimalFunctions(Value),
 
-    sign: (a) => Value.sign(a),
+    sign: (a) => (a.isZero() ? 0 : a.s),
     lt: (a, b) => a.lt(b),
     le: (a, b) => a.lte(b),
     gt: (a, b) => a.gt(b),
