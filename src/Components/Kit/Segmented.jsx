@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { useStyles } from '@/hooks/useTheme';
+import { radius, space } from '@/theme/tokens';
+import Pressable from './Pressable';
+import Text from './Text';
+
+/**
+ * One choice among a few `options` (`{ value, label, spoken? }`); with `tabs`, the views of one screen.
+ * `label` names the group for a screen reader.
+ */
+export default function Segmented({ label, options, value, onChange, tabs = false, style }) {
+  const styles = useStyles(makeStyles);
+
+  return (
+    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const state = tabs
+          ? { role: 'tab', 'aria-selected': chosen }
+          : { role: 'radio', 'aria-checked': chosen };
+        return (
+          <Pressable
+            key={option.value}
+            aria-label={option.spoken}
+            look={chosen ? 'card' : 'flat'}
+            radius={radius.sm + 1}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+            faceStyle={styles.face}
+            {...state}
+          >
+            <Text variant="chip" color={chosen ? 'accent' : 'softInk'} style={styles.label}>
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const makeStyles = ({ colors }) =>
+  StyleSheet.create({
+    track: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      padding: 3,
+      borderRadius: radius.md,
+      backgroundColor: colors.well,
+    },
+    segment: { flexGrow: 1, flexShrink: 1 },
+    face: { paddingHorizontal: space.xs },
+    label: { flexShrink: 1, textAlign: 'center' },
+  });

@@ -1,0 +1,10 @@
+import { palettes } from './palettes.js';
+import { radius, size, space } from './tokens.js';
+import { fonts, type } from './typography.js';
+
+/** The palette's colour for each tone of a status or message; its ground is that colour's tint. */
+export const TONE_COLORS = { good: 'green', calm: 'blue', warning: 'warning', bad: 'red' };
+
+const themeOf = (scheme) => ({ scheme, colors: palettes[scheme], space, radius, size, fonts, type });
+
+export const themes = { light: themeOf('light'), dark: themeOf('dark') };
