@@ -1,0 +1,61 @@
+import Papa from 'papaparse';
+import { isValue } from './notation.js';
+import { refusePaste } from './refusePaste.js';
+
+// The first wins a tie, so a comma parts cells only when nothing else does.
+const DELIMITERS = ['\t', ';', ' ', ', ', ','];
+const WORD = /^(?!nan$|null$|none$|inf)[a-zà-ÿ]{3}/i;
+
+const tidy = (cell) =>
+  cell
+    .trim()
+    .replace(/^["']|["';]$|^\|$/g, '')
+    .replace(/[−–]/g, '-')
+    .trim();
+
+function cut(line, delimiter) {
+  const text = delimiter === ' ' ? line.text.replace(/[\s|&]+/g, ' ').trim() : line.text;
+  const cells = (Papa.parse(text, { delimiter }).data[0] ?? []).map(tidy);
+  const values = cells.filter(isValue);
+  const share = values.length / cells.filter(Boolean).length;
+  return {
+    ...line,
+    cells,
+    fit: values.length > 1 && share > 0.5 ? share : 0,
+    // "Table 1" is a title, while "n/a 1" is a row with a fault, which must not be dropped in silence.
+    isText: !values.some((value) => /\d/.test(value)) || (delimiter === ' ' && WORD.test(cells[0])),
+  };
+}
+
+const fitOf = (rows) => rows.reduce((total, row) => total + row.fit, 0);
+
+function bestCut(lines) {
+  const cuts = DELIMITERS.map((delimiter) => lines.map((line) => cut(line, delimiter)));
+  return cuts.reduce((best, rows) => (fitOf(rows) > fitOf(best) ? rows : best));
+}
+
+function firstDataRow(rows) {
+  let first = rows.findIndex((row) => row.fit > 0);
+  if (first < 0) first = rows.findIndex((row) => !row.isText);
+  if (first < 0) refusePaste('noNumbers');
+  while (first > 0 && !rows[first - 1].isText) first--;
+  return first;
+}
+
+export const keepColumns = (rows, isKept) =>
+  rows.map((row) => ({ ...row, cells: row.cells.filter((_, column) => isKept(column)) }));
+
+function takeLabels(rows) {
+  const isLabel = (cell) => /^[a-zà-ÿ]/i.test(cell) && !isValue(cell);
+  if (!rows.every((row) => isLabel(row.cells[0] ?? ''))) return rows;
+  return rows.map(({ cells: [label, ...cells], ...row }) => ({ ...row, label, cells }));
+}
+
+/** Finds the table in some lines: its `rows` of cells, and the `headings` that stand above them. */
+export function tableOf(lines) {
+  const all = bestCut(lines);
+  const first = firstDataRow(all);
+  const body = all.slice(first);
+  const rows = takeLabels(keepColumns(body, (column) => body.some((row) => row.cells[column])));
+  return { headings: all.slice(0, first), rows };
+}
