@@ -1,6 +1,28 @@
-import { Text } from 'react-native';
-import { i18n } from '@/presentation/i18n';
+import { useFonts } from 'expo-font';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { iconFontFiles } from '@/Components/Kit/Icon';
+import { persistedStoresLoaded } from '@/stores/persistedStore';
+import { textFontFiles } from '@/theme/fonts';
+import Providers from './Providers';
+import RootStack from './RootStack';
+
+preventAutoHideAsync();
+
+const FONT_FILES = { ...textFontFiles, ...iconFontFiles };
 
 export default function App() {
-  return <Text>{i18n.language}</Text>;
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [storesLoaded, setStoresLoaded] = useState(false);
+
+  useEffect(() => {
+    persistedStoresLoaded().then(() => setStoresLoaded(true));
+  }, []);
+
+  if (!storesLoaded || !(fontsLoaded || fontError)) return null;
+  return (
+    <Providers onReady={hideSplash}>
+      <RootStack />
+    </Providers>
+  );
 }

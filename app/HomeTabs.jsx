@@ -1,0 +1,18 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { guardScreen } from '@/Components/Navigation/ScreenGuard';
+import TabBar from '@/Components/Navigation/TabBar';
+import Settings from './tabs/Settings';
+
+const Tabs = createBottomTabNavigator();
+
+export default function HomeTabs() {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={guardScreen}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Settings" component={Settings} />
+    </Tabs.Navigator>
+  );
+}

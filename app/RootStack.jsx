@@ -1,0 +1,19 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { guardScreen } from '@/Components/Navigation/ScreenGuard';
+import HomeTabs from './HomeTabs';
+
+const Stack = createStackNavigator();
+
+export default function RootStack() {
+  const animation = useReducedMotion() ? 'none' : undefined;
+
+  return (
+    <Stack.Navigator
+      screenLayout={guardScreen}
+      screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, animation }}
+    >
+      <Stack.Screen name="Home" component={HomeTabs} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,36 @@
+/**
+ * Opens a fresh install of the app on a phone-sized page.
+ * `faults` gathers console errors, page errors and requests that leave the app, which are also stopped.
+ */
+export async function openApp(
+  browser,
+  {
+    url = process.env.ITERAND_URL,
+    width = 390,
+    height = 844,
+    colorScheme = 'light',
+    locale = 'en-US',
+    ...more
+  } = {},
+) {
+  const context = await browser.newContext({ viewport: { width, height }, colorScheme, locale, ...more });
+  const faults = [];
+  context.on('console', (message) => message.type() === 'error' && faults.push(`console: ${message.text()}`));
+  context.on('weberror', (fault) => faults.push(`page: ${fault.error().stack}`));
+  await context.route(
+    (address) => address.origin !== new URL(url).origin,
+    (route) => {
+      faults.push(`request: ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+
+  const page = await context.newPage();
+  // A development server bundles the app on the first request.
+  await page.goto(url, { timeout: 240_000 });
+  await page
+    .getByRole('tablist')
+    .waitFor()
+    .catch((cause) => Promise.reject(new Error(`The app did not start.\n${faults.join('\n')}`, { cause })));
+  return { page, faults };
+}
