@@ -4,6 +4,11 @@ const SPARE_BITS = 40;
 const ESTIMATE_BITS = 48;
 const EXP_HALVINGS = 10;
 
+// Some versions of Hermes get Number(whole) wrong from 2⁶³ up, so it is given 60 bits at a time.
+const LOW_BITS = (1n << 60n) - 1n;
+const nearestDouble = (whole) =>
+  whole > LOW_BITS ? nearestDouble(whole >> 60n) * 2 ** 60 + Number(whole & LOW_BITS) : Number(whole);
+
 /** Mathematics on BigInts that stand for multiples of a small power of two, good to `places` decimals. */
 export function fixedPoint(places) {
   const bits = Math.ceil(places * Math.log2(10)) + SPARE_BITS;
@@ -17,8 +22,8 @@ export function fixedPoint(places) {
 
   // Doubles end at 2¹⁰²⁴, so estimates see only the leading bits of a very long fraction.
   const unseenBits = BigInt(Math.max(0, bits - 512));
-  const seenOne = Number(one >> unseenBits);
-  const toNumber = (a) => Number(a >> unseenBits) / seenOne;
+  const seenOne = nearestDouble(one >> unseenBits);
+  const toNumber = (size) => nearestDouble(size >> unseenBits) / seenOne;
   const fromNumber = (value) => BigInt(Math.round(value * seenOne)) << unseenBits;
 
   /** The series 1 + c₁t + c₂t² + …, for |t| up to `reach`. `ratio(n)` is cₙ / cₙ₋₁ as [top, bottom]. */
@@ -119,7 +124,6 @@ export function fixedPoint(places) {
     mul,
     div,
     round,
-    toNumber,
     sqrt,
     cbrt,
     wholePower,
