@@ -19,6 +19,6 @@ function commasInsideBrackets(text) {
   });
 }
 
-/** Rewrites neutral text as a student with this separator would type it. */
+/** Rewrites neutral text as a student with this separator would type it. "5." stays, as "5," is no number. */
 export const toLocal = (inputs, decimalSep) =>
-  mapTexts(inputs, decimalSep === ',' ? (text) => text.replace(/\./g, ',') : commasInsideBrackets);
+  mapTexts(inputs, decimalSep === ',' ? (text) => text.replace(/\.(?=\d)/g, ',') : commasInsideBrackets);
