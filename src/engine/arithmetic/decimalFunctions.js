@@ -1,8 +1,8 @@
 import { roundingTo } from './decimalBridge.js';
 import { EXPONENT_OF_OVERFLOW, decimalPowers, exponential } from './decimalPowers.js';
 
-// Taking whole turns off an angle needs as many digits of π as the angle has. Larger angles are undefined.
-const LARGEST_ANGLE_EXPONENT = 1000;
+// Taking whole turns off an angle needs as many digits of π as the angle has. Well past doubles, it is undefined.
+const LARGEST_ANGLE_EXPONENT = 400;
 const SPARE_DIGITS = 14;
 
 /** sinh |a| and cosh |a|, both over 10^tens. */

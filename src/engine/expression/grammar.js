@@ -163,12 +163,15 @@ export class Grammar {
   bareArgument() {
     if (this.next.kind === '|') return this.atom();
     let tree = this.operand();
+    let varies = hasVariable(tree);
     for (;;) {
       const { kind, position } = this.next;
       const isName = kind === 'variable' || kind === 'constant';
-      const goesOn = hasVariable(tree) ? isName && position === this.previous.end : isName || kind === 'open';
+      const goesOn = varies ? isName && position === this.previous.end : isName || kind === 'open';
       if (!goesOn) return kind === 'function' ? tree : this.markLoose('argument', tree);
-      tree = mul(tree, this.power());
+      const factor = this.power();
+      varies ||= hasVariable(factor);
+      tree = mul(tree, factor);
     }
   }
 

@@ -9,10 +9,10 @@ function reduced(top, bottom) {
 }
 
 // Seven digits keep every product of two parts exact in a double.
-const SHORT_DECIMAL = /^[\d.]{1,7}$/;
+const LONGEST_DECIMAL = 7;
 
 function ofDecimal(text) {
-  if (!SHORT_DECIMAL.test(text)) return null;
+  if (text.length > LONGEST_DECIMAL || text.includes('e')) return null;
   const point = text.indexOf('.');
   if (point < 0) return { top: Number(text), bottom: 1 };
   return reduced(Number(text.replace('.', '')), 10 ** (text.length - point - 1));
@@ -25,17 +25,23 @@ const COMBINE = {
   div: (a, b) => reduced(a.top * b.bottom, a.bottom * b.top),
 };
 
-/** The exact value `{ top, bottom }` of a tree made of short numbers, such as an exponent; else null. */
-export function smallFractionOf(tree) {
+// Builders ask at every level of a tree, so looking deeper would take quadratic time.
+const DEEPEST_FRACTION = 32;
+
+function fractionWithin(tree, levels) {
   if (tree.type === 'number') return ofDecimal(tree.text);
+  if (levels === 0) return null;
   if (tree.type === 'neg') {
-    const size = smallFractionOf(tree.args[0]);
+    const size = fractionWithin(tree.args[0], levels - 1);
     return size && { top: -size.top, bottom: size.bottom };
   }
-  const right = COMBINE[tree.type] && smallFractionOf(tree.args[1]);
-  const left = right && smallFractionOf(tree.args[0]);
+  const right = COMBINE[tree.type] && fractionWithin(tree.args[1], levels - 1);
+  const left = right && fractionWithin(tree.args[0], levels - 1);
   return left ? COMBINE[tree.type](left, right) : null;
 }
+
+/** The exact value `{ top, bottom }` of a tree made of short numbers, such as an exponent; else null. */
+export const smallFractionOf = (tree) => fractionWithin(tree, DEEPEST_FRACTION);
 
 /** Writes a fraction as a tree: as a decimal when that is wanted and exact. */
 export function treeOfFraction({ top, bottom }, prefersDecimal) {

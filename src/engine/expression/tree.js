@@ -22,19 +22,22 @@ const NO_RESULTS = [];
  * shared branch is visited once; without that, nested functions would cost exponential time.
  */
 export function foldTree(tree, visit) {
+  if (!tree.args) return visit(tree, NO_RESULTS);
   const seen = new Map();
-  function fold(node) {
-    const { args } = node;
-    if (!args) return visit(node, NO_RESULTS);
-    if (!seen.has(node)) {
-      // Not args.map: Hermes allows only a shallow stack of native calls.
-      const results = [];
-      for (let index = 0; index < args.length; index++) results[index] = fold(args[index]);
-      seen.set(node, visit(node, results));
-    }
-    return seen.get(node);
+  // A loop, because the derivative of a long product is deeper than the call stack.
+  for (let frame = { node: tree, results: [], parent: null }; ;) {
+    const { node, results, parent } = frame;
+    const next = node.args[results.length];
+    if (!next) {
+      const result = visit(node, results);
+      if (!parent) return result;
+      seen.set(node, result);
+      parent.results.push(result);
+      frame = parent;
+    } else if (!next.args) results.push(visit(next, NO_RESULTS));
+    else if (seen.has(next)) results.push(seen.get(next));
+    else frame = { node: next, results: [], parent: frame };
   }
-  return fold(tree);
 }
 
 export const someNode = (tree, test) => foldTree(tree, (node, found) => found.includes(true) || test(node));

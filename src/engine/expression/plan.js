@@ -1,0 +1,90 @@
+import { functionIn } from './functions.js';
+import { smallFractionOf } from './smallFraction.js';
+import { foldTree, isEulersNumber } from './tree.js';
+
+export const NEEDS_X = 1;
+export const NEEDS_Y = 2;
+
+/**
+ * One distinct subexpression. `needs` has a bit for each variable in it, and `cost` counts its operations.
+ * `value` is known if it needs none. `run` is the place for its closure.
+ */
+const partOf = (value, needs = 0, name, operate, left, right) => ({
+  value,
+  needs,
+  name,
+  operate,
+  left,
+  right,
+  cost: needs && operate ? 1 + left.cost + (right ? right.cost : 0) : 0,
+  users: [],
+  run: null,
+});
+
+/** The part for an operation on one or two parts. Asked for twice, it is the same part. */
+function apply(name, operate, left, right) {
+  const needs = left.needs | (right ? right.needs : 0);
+  const { users } = left;
+  for (let index = 0; index < users.length; index++) {
+    const user = users[index];
+    if (user.name === name && user.right === right && user.left === left) return user;
+  }
+  const value = needs ? null : operate(left.value, right?.value);
+  const part = partOf(value, needs, name, operate, left, right);
+  users.push(part);
+  right?.users.push(part);
+  return part;
+}
+
+/** A power whose exponent has an odd denominator is real for a negative base too. */
+const realPower = (ar, keepsSign) => (base, exponent) => {
+  if (!(ar.sign(base) < 0)) return ar.pow(base, exponent);
+  const size = ar.pow(ar.neg(base), exponent);
+  return keepsSign ? ar.neg(size) : size;
+};
+
+function power(ar, node, base, exponent) {
+  if (isEulersNumber(node.args[0])) return apply('exp', ar.exp, exponent);
+  const { top, bottom } = smallFractionOf(node.args[1]) ?? {};
+  if (top === 2 && bottom === 1) return apply('square', (a) => ar.mul(a, a), base);
+  // No arithmetic holds 1/3, so only a true root makes 1000^(1/3) exactly 10.
+  const root = top === 1 && ((bottom === 2 && 'sqrt') || (bottom === 3 && 'cbrt'));
+  if (root) return apply(root, ar[root], base);
+  const isOddRoot = bottom > 1 && bottom % 2 === 1;
+  return apply('pow', isOddRoot ? realPower(ar, top % 2 !== 0) : ar.pow, base, exponent);
+}
+
+function branchOf(ar, node, left, right) {
+  const { type, name } = node;
+  if (type === 'pow') return power(ar, node, left, right);
+  return type === 'call'
+    ? apply(name, functionIn(ar, name), left, right)
+    : apply(type, ar[type], left, right);
+}
+
+/**
+ * The tree as parts, in which equal subexpressions are one and constants are worked out. Gives the `whole`,
+ * and as `steps` the operations that are left to do, each after its operands.
+ */
+export function planOf(tree, ar, variables, at) {
+  const steps = [];
+  const leaves = new Map();
+  function leafOf({ type, name, text }) {
+    if (type === 'number') return partOf(ar.from(text));
+    if (type === 'constant') return partOf(ar[name] ?? ar.from(name === 'inf' ? Infinity : NaN));
+    if (name === variables[0]) return partOf(null, NEEDS_X);
+    return name === variables[1] ? partOf(null, NEEDS_Y) : partOf(at[name]);
+  }
+  const whole = foldTree(tree, (node, parts) => {
+    if (node.args) {
+      const part = branchOf(ar, node, parts[0], parts[1]);
+      if (part.needs && !part.users.length) steps.push(part);
+      return part;
+    }
+    const key = node.text ?? node.type + node.name;
+    let leaf = leaves.get(key);
+    if (!leaf) leaves.set(key, (leaf = leafOf(node)));
+    return leaf;
+  });
+  return { whole, steps };
+}
