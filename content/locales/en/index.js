@@ -22,6 +22,7 @@ import result from './result.json' with { type: 'json' };
 import roots from './roots.json' with { type: 'json' };
 import run from './run.json' with { type: 'json' };
 import settings from './settings.json' with { type: 'json' };
+import speech from './speech.json' with { type: 'json' };
 import sums from './sums.json' with { type: 'json' };
 import symbolic from './symbolic.json' with { type: 'json' };
 
@@ -50,6 +51,7 @@ export default {
   roots,
   run,
   settings,
+  speech,
   sums,
   symbolic,
 };

@@ -1,0 +1,45 @@
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import { useWording } from '@/hooks/useWording';
+import { pageHtml } from '@/presentation/pages/pageHtml';
+import PageFrame from './PageFrame';
+
+/**
+ * Shows a `page` from src/generated, which loads once. The theme and `content` reach it as messages, and again
+ * if it has to be reloaded. `onMessage` gets what the page sends, starting with `{ type: 'ready' }` after each
+ * load, and `ref.current.send` answers. A page that reports its height is given that height.
+ */
+export default function HtmlPage({ ref, page, title, content, scrolls = false, onMessage, style, ...props }) {
+  const { colors } = useTheme();
+  const { language } = useWording();
+  const { fontScale } = useWindowDimensions();
+  const frame = useRef(null);
+  const [loads, setLoads] = useState(0);
+  const [height, setHeight] = useState(null);
+  const html = useMemo(() => pageHtml(page), [page]);
+
+  const send = useCallback((message) => frame.current?.post(JSON.stringify(message)), []);
+  useImperativeHandle(ref, () => ({ send }), [send]);
+
+  useEffect(() => {
+    if (loads > 0) send({ type: 'look', colors, fontScale, language, title });
+  }, [send, loads, colors, fontScale, language, title]);
+
+  useEffect(() => {
+    if (loads > 0 && content !== undefined) send({ type: 'content', content });
+  }, [send, loads, content, language]);
+
+  function receive(text) {
+    const message = JSON.parse(text);
+    if (message.type === 'ready') setLoads((count) => count + 1);
+    if (message.type === 'height') setHeight(message.height);
+    if (message.type) onMessage?.(message);
+  }
+
+  return (
+    <View style={[style, height !== null && { height }]} {...props}>
+      <PageFrame ref={frame} html={html} title={title} scrolls={scrolls} onText={receive} />
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import { piecesOf } from '../richText.js';
+import { relatedSides, termsOf } from './equationParts.js';
+import { escapeHtml } from './escapeHtml.js';
+import { lengthOf } from './runs.js';
+import { spokenLine, spokenRich } from './speech.js';
+import { texHtml } from './texHtml.js';
+
+// Aligning on the relation after a longer left side would leave too little room for the other sides.
+const LONGEST_ALIGNED_SIDE = 10;
+
+function figureHtml({ mantissa, exponent, doubtful }) {
+  const sure = mantissa.length - doubtful;
+  const dimmed = doubtful > 0 ? `<span class="doubtful">${mantissa.slice(sure)}</span>` : '';
+  return `${mantissa.slice(0, sure)}${dimmed}${exponent === null ? '' : `×10<sup>${exponent}</sup>`}`;
+}
+
+/**
+ * Turns rich text, cells and lines into HTML for typeset.css. `math` sets one piece of TeX. With a `language`,
+ * formulas carry their spoken form.
+ */
+export function createTypesetter({ language, math = texHtml } = {}) {
+  const spoken = (speak, subject) =>
+    language ? ` role="img" aria-label="${escapeHtml(speak(subject, language))}"` : '';
+
+  const inline = (tex) => (language ? `<span${spoken(spokenRich, `$${tex}$`)}>${math(tex)}</span>` : math(tex));
+
+  const rich = (richText) =>
+    piecesOf(richText)
+      .map(({ text, tex }) => (tex ? inline(tex) : escapeHtml(text)))
+      .join('');
+
+  const cell = (value) => (value === null ? '—' : typeof value === 'string' ? rich(value) : figureHtml(value));
+
+  function side(tex, index) {
+    const terms = termsOf(tex).map((term, i) => math(`\\displaystyle ${index > 0 && i === 0 ? '{}' : ''}${term}`));
+    return `<span class="side">${terms.join('')}</span>`;
+  }
+
+  function equation({ sides }) {
+    const [left, ...others] = relatedSides(sides).map(side);
+    return others.length > 0 && lengthOf(`$${sides[0]}$`) <= LONGEST_ALIGNED_SIDE
+      ? `<div class="equation aligned">${left}<span class="sides">${others.join('')}</span></div>`
+      : `<div class="equation">${left}${others.join('')}</div>`;
+  }
+
+  function matrix({ name, rows, divider, markedRows, boxed }) {
+    const entry = (value, row, column) => {
+      const isBoxed = boxed?.[0] === row && boxed[1] === column;
+      const content = isBoxed ? `<span class="pivot">${cell(value)}</span>` : cell(value);
+      return `<td${column === divider ? ' class="divided"' : ''}>${content}</td>`;
+    };
+    const body = rows.map((values, row) => {
+      const entries = values.map((value, column) => entry(value, row, column));
+      return `<tr${markedRows?.includes(row) ? ' class="marked"' : ''}>${entries.join('')}</tr>`;
+    });
+    const label = name ? math(`${name}={}`) : '';
+    return `<div class="matrix">${label}<div class="brackets"><table>${body.join('')}</table></div></div>`;
+  }
+
+  function line(shown) {
+    if (shown.kind === 'text') return `<div class="line prose">${rich(shown.text)}</div>`;
+    const content = shown.kind === 'matrix' ? matrix(shown) : equation(shown);
+    return `<div class="line"${spoken(spokenLine, shown)}>${content}</div>`;
+  }
+
+  return { rich, cell, line, lines: (shown) => shown.map(line).join('') };
+}
