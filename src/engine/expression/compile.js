@@ -21,7 +21,7 @@ function link(part, userNeeds, ar) {
   const isDouble = typeof ar.one === 'number';
   if (!isDouble || part.cost >= WORTH_REMEMBERING) {
     if (needs === NEEDS_X && userNeeds !== NEEDS_X) run = rememberingAtX(run, isDouble ? null : ar.eq);
-    else if (part.users.length > 1) run = remembering(run);
+    else if (part.uses > 1) run = remembering(run);
   }
   return (part.run = run);
 }

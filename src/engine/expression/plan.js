@@ -5,35 +5,32 @@ import { foldTree, isEulersNumber } from './tree.js';
 export const NEEDS_X = 1;
 export const NEEDS_Y = 2;
 
-/**
- * One distinct subexpression. `needs` has a bit for each variable in it, and `cost` counts its operations.
- * `value` is known if it needs none. `run` is the place for its closure.
- */
-const partOf = (value, needs = 0, name, operate, left, right) => ({
-  value,
-  needs,
-  name,
-  operate,
-  left,
-  right,
-  cost: needs && operate ? 1 + left.cost + (right ? right.cost : 0) : 0,
-  users: [],
-  run: null,
-});
+// A part is one distinct subexpression. `needs` has a bit for each variable in it; with none, its `value` is
+// known. The operations whose left operand it is form a chain, from its `lastUser` through their `sibling`.
+const leaf = (value, needs = 0) => ({ value, needs, cost: 0, uses: 0, lastUser: null });
 
 /** The part for an operation on one or two parts. Asked for twice, it is the same part. */
 function apply(name, operate, left, right) {
-  const needs = left.needs | (right ? right.needs : 0);
-  const { users } = left;
-  for (let index = 0; index < users.length; index++) {
-    const user = users[index];
-    if (user.name === name && user.right === right && user.left === left) return user;
-  }
+  const sibling = left.lastUser;
+  for (let user = sibling; user; user = user.sibling)
+    if (user.name === name && user.right === right) return user;
+  const needs = right ? left.needs | right.needs : left.needs;
   const value = needs ? null : operate(left.value, right?.value);
-  const part = partOf(value, needs, name, operate, left, right);
-  users.push(part);
-  right?.users.push(part);
-  return part;
+  const cost = needs && 1 + left.cost + (right ? right.cost : 0);
+  left.uses++;
+  if (right) right.uses++;
+  return (left.lastUser = {
+    value,
+    needs,
+    cost,
+    uses: 0,
+    lastUser: null,
+    sibling,
+    name,
+    operate,
+    left,
+    right,
+  });
 }
 
 /** A power whose exponent has an odd denominator is real for a negative base too. */
@@ -70,21 +67,21 @@ export function planOf(tree, ar, variables, at) {
   const steps = [];
   const leaves = new Map();
   function leafOf({ type, name, text }) {
-    if (type === 'number') return partOf(ar.from(text));
-    if (type === 'constant') return partOf(ar[name] ?? ar.from(name === 'inf' ? Infinity : NaN));
-    if (name === variables[0]) return partOf(null, NEEDS_X);
-    return name === variables[1] ? partOf(null, NEEDS_Y) : partOf(at[name]);
+    if (type === 'number') return leaf(ar.from(text));
+    if (type === 'constant') return leaf(ar[name] ?? ar.from(name === 'inf' ? Infinity : NaN));
+    if (name === variables[0]) return leaf(null, NEEDS_X);
+    return name === variables[1] ? leaf(null, NEEDS_Y) : leaf(at[name]);
   }
   const whole = foldTree(tree, (node, parts) => {
     if (node.args) {
       const part = branchOf(ar, node, parts[0], parts[1]);
-      if (part.needs && !part.users.length) steps.push(part);
+      if (part.needs && !part.uses) steps.push(part);
       return part;
     }
-    const key = node.text ?? node.type + node.name;
-    let leaf = leaves.get(key);
-    if (!leaf) leaves.set(key, (leaf = leafOf(node)));
-    return leaf;
+    const key = node.type === 'constant' ? `#${node.name}` : (node.text ?? node.name);
+    let part = leaves.get(key);
+    if (!part) leaves.set(key, (part = leafOf(node)));
+    return part;
   });
   return { whole, steps };
 }
