@@ -1,0 +1,67 @@
+// The order in which a textbook writes terms and factors.
+import { FUNCTIONS } from '../../expression/functions.js';
+import { I, asPower, coefficientOf, factorsOf, has, isCall, isConstant, isNumber, isSum } from './expr.js';
+import { valueAt } from './numeric.js';
+
+const FUNCTION_NAMES = [...new Set(['abs', 'sin', 'cos', 'sec', 'csc', ...Object.keys(FUNCTIONS)])];
+
+function compareRanks(a, b) {
+  for (let index = 0; index < a.length && index < b.length; index++)
+    if (a[index] !== b[index]) return a[index] < b[index] ? -1 : 1;
+  return a.length - b.length;
+}
+
+const sortedBy = (rankOf) => (list) =>
+  list
+    .map((e) => ({ e, rank: rankOf(e) }))
+    .sort((a, b) => compareRanks(a.rank, b.rank))
+    .map(({ e }) => e);
+
+const isLetterPower = (e) => asPower(e)[0].kind === 'symbol' && isNumber(asPower(e)[1]);
+const degreeOf = (term) =>
+  factorsOf(term).reduce((total, e) => total + (isLetterPower(e) ? valueAt(asPower(e)[1]) : 0), 0);
+
+function factorRank(factor) {
+  const [base, exponent] = asPower(factor);
+  if (isCall(base)) return [7, FUNCTION_NAMES.indexOf(base.name), base.key];
+  if (base.kind === 'symbol') return [2, Number(!isNumber(exponent)), base.name];
+  if (!isNumber(exponent)) return [5, 0, base.key];
+  if (!base.args.length) return base === I ? [3] : [1, Number(!isNumber(base)), base.key];
+  if (exponent.d > 1n || !isSum(base)) return [6, 0, base.key];
+  return [
+    4,
+    Math.max(...base.args.map(degreeOf)),
+    base.args.length,
+    ...inTermOrder(base.args)
+      .slice(1)
+      .map((term) => valueAt(coefficientOf(term))),
+    base.key,
+  ];
+}
+
+export const inFactorOrder = sortedBy(factorRank);
+
+// The usual unknowns lead the parameters: 2x + h, x − a.
+const placeOf = ({ name }) => `${Number(!'xyzt'.includes(name))}${name}`;
+
+// Powers of letters come first, by falling degree; then functions, constants, reciprocals and imaginary parts.
+function termRank(term) {
+  const varying = factorsOf(term).filter((factor) => !isConstant(factor));
+  const others = inFactorOrder(varying.filter((factor) => !isLetterPower(factor)));
+  const letters = sortedBy(([base]) => [placeOf(base)])(varying.filter(isLetterPower).map(asPower));
+  const isReciprocal = varying.every((factor) => asPower(factor)[1].n < 0n);
+  const group = varying.length ? (isReciprocal ? 3 : Math.sign(others.length)) : 2;
+  return [
+    has(term, I) ? 4 : group,
+    ...others.flatMap(factorRank),
+    0,
+    -degreeOf(term),
+    ...letters.flatMap(([base, exponent]) => [placeOf(base), -valueAt(exponent)]),
+    isNumber(term) ? '~1' : `~${factorsOf(term).every((factor) => isNumber(asPower(factor)[0])) ? 2 : 0}`,
+  ];
+}
+
+export const inTermOrder = sortedBy(termRank);
+
+/** Whether `e` leads with a minus sign. Of e and −e, exactly one does. */
+export const looksNegative = (e) => coefficientOf(isSum(e) ? inTermOrder(e.args)[0] : e).n < 0n;

@@ -1,0 +1,124 @@
+import { toText } from '../../expression/toText.js';
+import * as tree from '../../expression/tree.js';
+import { notationTex } from '../notation.js';
+import { mul, neg, pow } from './build.js';
+import {
+  E,
+  HALF,
+  asPower,
+  exprOf,
+  factorsOf,
+  isCall,
+  isConstant,
+  isInteger,
+  isNumber,
+  isOne,
+  same,
+  splitCoefficient,
+} from './expr.js';
+import { magnitude } from './integers.js';
+import { inFactorOrder, inTermOrder, looksNegative } from './order.js';
+
+const ROOTS = { '1/2': 'sqrt', '1/3': 'cbrt' };
+
+/** The tree without its leading minus sign, or null when it has none. */
+function unsigned(node) {
+  if (node.type === 'neg') return node.args[0];
+  const first = node.type === 'mul' && unsigned(node.args[0]);
+  return first ? tree.mul(first, node.args[1]) : null;
+}
+
+function appendTerm(sum, term) {
+  if (term.type === 'add' || term.type === 'sub')
+    return { ...term, args: [appendTerm(sum, term.args[0]), term.args[1]] };
+  return unsigned(term) ? tree.sub(sum, unsigned(term)) : tree.add(sum, term);
+}
+
+function joinTerms(terms) {
+  const shown = terms.filter((term) => !tree.isNumber(term, '0'));
+  return shown.length ? shown.reduce(appendTerm) : tree.number(0);
+}
+
+const appendFactor = (product, factor) =>
+  factor.type === 'mul'
+    ? tree.mul(appendFactor(product, factor.args[0]), factor.args[1])
+    : tree.mul(product, factor);
+
+function joinFactors(factors) {
+  const [first = tree.number(1), ...others] = factors.filter((factor) => !tree.isNumber(factor, '1'));
+  if (unsigned(first)) return tree.neg(joinFactors([unsigned(first), ...others]));
+  return others.reduce(appendFactor, first);
+}
+
+// 1 − x² reads better than −x² + 1, but a longer polynomial, or a complex number, keeps its order.
+function orderedTerms(e) {
+  const terms = inTermOrder(e.args);
+  const swaps = terms.length === 2 && looksNegative(terms[0]) && !looksNegative(terms[1]);
+  return swaps && !terms[1].key.includes('#i') ? terms.reverse() : terms;
+}
+
+function powerTree([base, exponent]) {
+  if (isOne(exponent)) return treeOf(base);
+  if (isNumber(base) && exponent.key === '2/3') return tree.call('cbrt', treeOf(pow(base, 2)));
+  const root = base !== E && ROOTS[exponent.key];
+  return root ? tree.call(root, treeOf(base)) : tree.pow(treeOf(base), treeOf(exponent));
+}
+
+const isBelow = ([base, exponent]) =>
+  isNumber(exponent) ? exponent.n < 0n : base !== E && exponent.kind === 'product' && looksNegative(exponent);
+const isLogarithm = ([base, exponent]) => isCall(base, 'ln') && isOne(exponent);
+
+/** Writes ln(u)/ln(b) as a logarithm to the base b, and √2·√x as √(2x). Both lists hold `[base, exponent]`. */
+function factorTrees(above, below) {
+  const base = below.find((power) => isLogarithm(power) && isInteger(power[0].args[0]));
+  const logarithm =
+    base &&
+    above.find((power) => isLogarithm(power) && (!isConstant(power[0]) || base[0].args[0].key === '10'));
+  const roots = above.filter(
+    ([radicand, exponent]) => same(exponent, HALF) && radicand !== E && !radicand.args.length,
+  );
+  const sharesRoot = roots.length === 2 && isNumber(roots[0][0]);
+  const top = above
+    .filter((power) => !sharesRoot || power !== roots[0])
+    .map((power) => {
+      if (power === logarithm) return tree.call('log', treeOf(power[0].args[0]), treeOf(base[0].args[0]));
+      return powerTree(sharesRoot && power === roots[1] ? [mul(roots[0][0], power[0]), HALF] : power);
+    });
+  return [top, below.filter((power) => !logarithm || power !== base).map(powerTree)];
+}
+
+function termTree(e) {
+  const [{ n, d }, rest] = splitCoefficient(e);
+  const powers = isOne(rest) ? [] : inFactorOrder(factorsOf(rest)).map(asPower);
+  const [above, below] = factorTrees(
+    powers.filter((power) => !isBelow(power)),
+    powers.filter(isBelow).map(([base, exponent]) => [base, neg(exponent)]),
+  );
+  const top = joinFactors([tree.number(magnitude(n)), ...above]);
+  const size = d === 1n && !below.length ? top : tree.div(top, joinFactors([tree.number(d), ...below]));
+  return n < 0n ? tree.neg(size) : size;
+}
+
+function writtenTree(node) {
+  if (!node.args) return node;
+  const args = node.args.map(treeOf);
+  if (node.type === 'terms') return joinTerms(args);
+  return node.type === 'factors' ? joinFactors(args) : { ...node, args };
+}
+
+/** The tree that a textbook would write for an Expr, a whole number, or notation that holds them. */
+export function treeOf(shown) {
+  if (shown.type) return writtenTree(shown);
+  const e = exprOf(shown);
+  if (e.kind === 'symbol') return tree.variable(e.name);
+  if (e.kind === 'constant') return tree.constant(e.name);
+  if (e.kind === 'call') return tree.call(e.name, treeOf(e.args[0]));
+  return e.kind === 'sum' ? joinTerms(orderedTerms(e).map(treeOf)) : termTree(e);
+}
+
+export const textOf = (shown) => toText(treeOf(shown));
+export const texOf = (shown) => notationTex(treeOf(shown));
+/** How long it is when written, which is how "simpler" is judged. */
+export const lengthOf = (shown) => tree.sizeOf(treeOf(shown));
+/** `shown` with `value` written in place of x, and nothing worked out. */
+export const writtenAt = (shown, x, value) => tree.substitute(treeOf(shown), { [x.name]: treeOf(value) });

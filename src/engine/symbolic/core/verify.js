@@ -1,0 +1,66 @@
+import { double } from '../../arithmetic/double.js';
+import { arithmeticOf } from '../../arithmetic/index.js';
+import { differentiate } from '../../expression/differentiate.js';
+import { variablesOf } from '../../expression/tree.js';
+import { symbolsOf } from './expr.js';
+import { valueAt, valueIn } from './numeric.js';
+import { treeOf } from './print.js';
+
+const SAMPLES = [0.37, 0.61, 1.43, 1.79, 2.63, 3.21, 0.83, 0.19, 4.57, 5.39, 7.91, 8.47];
+const WHOLE_SAMPLES = [1, 2, 3, 4, 5, 6, 7, 9, 12];
+// For a narrow or distant domain: from 0.01 to 10⁴ in small steps.
+const SEARCH = Array.from({ length: 800 }, (_, index) => 0.0101 * 1.0175 ** index);
+const ENOUGH_POINTS = 4;
+
+const namesOf = (e) => (e.type ? variablesOf(e) : symbolsOf(e).map(({ name }) => name));
+
+/** Whether two values match at a point of doubles; null where the first has no real value. */
+export function agreeAt(reference, candidate, at) {
+  const [expected, found] = [reference, candidate].map((e) => valueIn(double, e, at));
+  if (Number.isFinite(expected) && Math.abs(expected - found) < 1e-11 * Math.abs(expected)) return true;
+  if (Number.isNaN(expected) && Object.keys(at).length) return null;
+  const ar = arithmeticOf('hp64');
+  const point = Object.fromEntries(Object.entries(at).map(([name, value]) => [name, ar.from(value)]));
+  const [a, b] = [reference, candidate].map((e) => valueIn(ar, e, point));
+  if (!ar.isFinite(a)) return null;
+  const allowed = ar.add(ar.mul(ar.abs(a), ar.from('1e-20')), ar.from('1e-30'));
+  return ar.isFinite(b) && ar.le(ar.abs(ar.sub(a, b)), allowed);
+}
+
+/**
+ * Whether `candidate` has the value of `reference` wherever that is real, judged on both sides of 0 in every
+ * letter. Each is an Expr or a parsed tree. `integers` and `positives` name letters that take only such values,
+ * and `where(point)` keeps only some points, which also hold any further `letters`.
+ * With no point to judge by, the answer is false.
+ */
+export function agree(
+  reference,
+  candidate,
+  { integers = [], positives = [], letters = [], where = () => true } = {},
+) {
+  const names = [...new Set([...letters, ...namesOf(reference), ...namesOf(candidate)])].sort();
+  if (!names.length) return agreeAt(reference, candidate, {}) === true;
+  // Each letter takes its sign from another bit of the round's number, so that all patterns of signs come up.
+  function sample(sizes, round, place) {
+    const index = round + place * (2 + 5 * round);
+    if (integers.includes(names[place])) return WHOLE_SAMPLES[index % WHOLE_SAMPLES.length];
+    const isNegative = (round >> (place % 4)) % 2 === 1 && !positives.includes(names[place]);
+    return (isNegative ? -1 : 1) * sizes[index % sizes.length] * (1 + place / 16);
+  }
+  let matches = 0;
+  for (const samples of [SAMPLES, SEARCH]) {
+    for (let round = 0; round < samples.length && (samples === SAMPLES || matches < ENOUGH_POINTS); round++) {
+      const at = Object.fromEntries(names.map((name, place) => [name, sample(samples, round, place)]));
+      const verdict = where(at) ? agreeAt(reference, candidate, at) : null;
+      if (verdict === false) return false;
+      if (verdict) matches++;
+    }
+  }
+  return matches > 0;
+}
+
+/** Whether `slope` is the derivative of f wherever f is real, by the numerical side's own differentiation. */
+export function isDerivative(f, slope, x) {
+  const where = (at) => !Number.isNaN(valueAt(f, at));
+  return agree(differentiate(treeOf(f), x.name), slope, { letters: namesOf(f), where });
+}

@@ -1,0 +1,77 @@
+import { refused, solved } from '../answers.js';
+import {
+  UNDEFINED,
+  derivative,
+  expand,
+  has,
+  isDerivative,
+  isZero,
+  lengthOf,
+  withinEffort,
+} from '../core/index.js';
+import { DERIVATIVE_RULES } from '../derivatives/rules.js';
+import { firstResult } from '../firstResult.js';
+import { written } from '../notation.js';
+import { shortest, simplifyWithSteps } from '../simplify/index.js';
+import { workOut } from '../simplify/workOut.js';
+import { remark, step } from '../steps.js';
+
+// Beyond these, a further derivative is one step: its rules have all been shown by then.
+const DETAILED = { orders: 3, length: 40 };
+
+/** `{ value, steps }`, with each rule before the ones that it calls for. */
+function differentiateByRules(f, x) {
+  const steps = [];
+  const known = new Map();
+  function slopeOf(g) {
+    if (!known.has(g.key)) {
+      const { name, parts, inner, write, build } = firstResult(DERIVATIVE_RULES, g, x);
+      const pending = inner.map((part) => written.derivative(part, x));
+      steps.push(step(`algebra.${name}`, written.derivative(g, x), write(...pending), parts));
+      known.set(g.key, build(...inner.map(slopeOf)));
+    }
+    return known.get(g.key);
+  }
+  const value = slopeOf(f);
+  if (steps.length > 1) steps.push(step('algebra.assemble', written.derivative(f, x), value));
+  const tidy = simplifyWithSteps(value);
+  return { value: tidy.value, steps: [...steps, ...tidy.steps] };
+}
+
+// Multiplying out lets like terms meet, which keeps high derivatives from doubling in length each time.
+function differentiateAtOnce(f, x) {
+  const value = derivative(f, x);
+  return shortest(withinEffort(2_000_000, () => expand(value)) ?? value, value);
+}
+
+function solve({ f, typed, x, order }) {
+  if (derivative(f, x) === UNDEFINED) return refused(remark('algebra.noDerivative'));
+  const steps = workOut(typed).steps.length ? [step('algebra.rewrite-first', typed, f)] : [];
+  const chain = [f];
+  for (let count = 1; count <= order; count++) {
+    const last = chain[count - 1];
+    const isDetailed = count === 1 || (order <= DETAILED.orders && lengthOf(last) <= DETAILED.length);
+    const title = written.derivative(f, x, count);
+    let next = isDetailed
+      ? differentiateByRules(last, x)
+      : { value: differentiateAtOnce(last, x), steps: [] };
+    if (count > 1 && (!isZero(last) || count === order))
+      steps.push(
+        step('algebra.next-derivative', title, isDetailed ? written.derivative(last, x) : next.value, {
+          order: count,
+        }),
+      );
+    if (!isDetailed && count === order) next = simplifyWithSteps(next.value);
+    steps.push(...next.steps);
+    chain.push(next.value);
+  }
+  return solved(chain[order], steps, {
+    chain,
+    remarks: has(f, x) ? [] : [remark('algebra.freeOfVariable', { x })],
+  });
+}
+
+const verify = ({ typed, x }, { chain }) =>
+  chain.slice(1).every((slope, count) => isDerivative(count ? chain[count] : typed, slope, x));
+
+export const derivativeOperation = { solve, verify };

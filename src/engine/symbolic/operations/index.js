@@ -1,0 +1,15 @@
+import { derivativeOperation } from './derivative.js';
+import { expandOperation } from './expand.js';
+import { factorOperation } from './factor.js';
+import { simplifyOperation } from './simplify.js';
+
+/**
+ * An operation is `{ solve(problem), verify(problem, answer), fallback?(problem) }`. `solve` gives one of the
+ * answers in answers.js, or null when it finds no closed form.
+ */
+export const operations = {
+  derivative: derivativeOperation,
+  expand: expandOperation,
+  factor: factorOperation,
+  simplify: simplifyOperation,
+};

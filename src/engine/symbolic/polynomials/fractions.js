@@ -1,0 +1,157 @@
+// Rational functions of any kernels: common denominators, lowest terms and factors.
+import {
+  ONE,
+  UNDEFINED,
+  ZERO,
+  add,
+  asPower,
+  coefficientOf,
+  div,
+  expand,
+  factorsOf,
+  isInteger,
+  isNumber,
+  isOne,
+  isProduct,
+  isSum,
+  isZero,
+  looksNegative,
+  mul,
+  neg,
+  num,
+  pow,
+  signOf,
+  splitCoefficient,
+  sub,
+} from '../core/index.js';
+import { lcm } from '../core/integers.js';
+import { irreducibles } from './irreducibles.js';
+import { inKernels } from './kernels.js';
+
+/** `[numerator, denominator]` as `e` stands: factors with negative exponents go below, e⁻ˣ among them. */
+export function fractionOf(e) {
+  const [above, below] = [[], []];
+  for (const factor of factorsOf(e)) {
+    const [base, exponent] = asPower(factor);
+    if (isNumber(factor)) {
+      above.push(factor.n);
+      below.push(factor.d);
+    } else if (coefficientOf(exponent).n < 0n) below.push(pow(base, neg(exponent)));
+    else above.push(factor);
+  }
+  return [mul(...above), mul(...below)];
+}
+
+/** The factors of a common multiple of products, each given as a list of factors. */
+function commonMultiple(products) {
+  let whole = 1n;
+  const highest = new Map();
+  for (const factors of products) {
+    whole = lcm(whole, mul(...factors.filter(isNumber)).n);
+    for (const factor of factorsOf(mul(...factors.filter((e) => !isNumber(e))))) {
+      const [base, exponent] = asPower(factor);
+      const [count, unit] = splitCoefficient(exponent);
+      const id = `${base.key}^${unit.key}`;
+      if (!highest.has(id) || signOf(sub(count, highest.get(id).count)) > 0)
+        highest.set(id, { count, factor });
+    }
+  }
+  return [num(whole), ...[...highest.values()].map(({ factor }) => factor)];
+}
+
+// Factors are kept in lists, because a product would multiply 2·(x + 1) out and hide the factor x + 1.
+function factorsAboveAndBelow(e) {
+  if (isSum(e) || isProduct(e)) {
+    const parts = e.args.map(factorsAboveAndBelow);
+    if (isProduct(e)) return [0, 1].map((side) => parts.flatMap((part) => part[side]));
+    const common = commonMultiple(parts.map(([, below]) => below));
+    const terms = parts.map(([above, below]) =>
+      mul(...above, ...common, ...below.map((factor) => pow(factor, -1))),
+    );
+    return [[add(...terms)], common];
+  }
+  const [base, exponent] = asPower(e);
+  if (!isSum(base) || !isInteger(exponent)) return fractionOf(e).map((side) => [side]);
+  const count = exponent.n < 0n ? neg(exponent) : exponent;
+  const sides = factorsAboveAndBelow(base).map((side) =>
+    side.flatMap((factor) => factorsOf(pow(factor, count))),
+  );
+  return exponent.n < 0n ? sides.reverse() : sides;
+}
+
+/** `[numerator, denominator]` of `e` as a single fraction, with nothing multiplied out or cancelled. */
+export const together = (e) => factorsAboveAndBelow(e).map((factors) => mul(...factors));
+
+/** a/b when b divides a as a polynomial in their kernels, else null. */
+export function exactQuotient(a, b) {
+  const [top, bottom] = withoutCommonFactor(a, b);
+  return isNumber(bottom) ? div(top, bottom) : null;
+}
+
+/** `[a/g, b/g, g]` up to one number, where g is the greatest common divisor. All are multiplied out. */
+export function withoutCommonFactor(a, b) {
+  const { polynomials, ring, toExpr } = inKernels([a, b]);
+  if (ring.isZero(polynomials[1])) return [UNDEFINED, ONE, ONE];
+  const common = ring.gcd(...polynomials);
+  const parts = [...polynomials.map((p) => ring.quotient(p, common)), common].map(toExpr);
+  return looksNegative(parts[1]) ? parts.map(neg) : parts;
+}
+
+/** `[numerator, denominator]` of `e` in lowest terms, both multiplied out. */
+export const lowestTerms = (e) => withoutCommonFactor(...together(e)).slice(0, 2);
+
+/** `e` as one fraction in lowest terms. A rational function that is identically 0 becomes 0. */
+export function cancel(e) {
+  if (!e.args.length) return e;
+  const [top, bottom] = together(e);
+  return isNumber(bottom) ? div(expand(top), bottom) : div(...withoutCommonFactor(top, bottom));
+}
+
+/** `{ coefficient, factors: [[base, count]] }` of a polynomial in any kernels, irreducible over the rationals. */
+export function factorList(e) {
+  let coefficient = ONE;
+  const found = new Map();
+  const include = (base, count) => found.set(base.key, [base, (found.get(base.key)?.[1] ?? 0) + count]);
+  for (const factor of factorsOf(e)) {
+    const [base, exponent] = asPower(factor);
+    if (isNumber(factor)) coefficient = mul(coefficient, factor);
+    else if (!isInteger(exponent) || exponent.n < 0n) include(factor, 1);
+    else if (!isSum(base)) include(base, Number(exponent.n));
+    else {
+      const [number, ...parts] = splitSum(base);
+      coefficient = mul(coefficient, pow(number, exponent));
+      parts.forEach((part) => include(part, Number(exponent.n)));
+    }
+  }
+  return { coefficient, factors: isZero(coefficient) ? [] : [...found.values()] };
+}
+
+function splitSum(sum) {
+  const {
+    polynomials: [p],
+    scale,
+    ring,
+    count,
+    toExpr,
+  } = inKernels([sum]);
+  if (ring.isZero(p)) return [ZERO];
+  const factors = irreducibles(p, count);
+  const number = div(toExpr(factors.reduce((rest, factor) => ring.quotient(rest, factor), p)), scale);
+  const parts = factors.map(toExpr);
+  return [
+    mul(number, (-1) ** parts.filter(looksNegative).length),
+    ...parts.map((part) => (looksNegative(part) ? neg(part) : part)),
+  ];
+}
+
+/** `e` as one fraction with both sides factored, and so in lowest terms. */
+export function factored(e) {
+  const [above, below] = factorsAboveAndBelow(e).map((side) =>
+    side.filter((part) => !isOne(part)).map(factorList),
+  );
+  const powers = (lists, sign) =>
+    lists.flatMap(({ coefficient, factors }) =>
+      [[coefficient, 1], ...factors].map(([base, count]) => pow(base, sign * count)),
+    );
+  return mul(...powers(above, 1), ...powers(below, -1));
+}

@@ -1,0 +1,4 @@
+export * from './fractions.js';
+export * from './partialFractions.js';
+export * from './roots.js';
+export * from './univariate.js';

@@ -1,0 +1,38 @@
+import { div, expand, factorsOf, isNumber, isSum, lengthOf, mul, same } from '../core/index.js';
+import { written } from '../notation.js';
+import { factored, fractionOf, together, withoutCommonFactor } from '../polynomials/index.js';
+
+export const shortest = (...forms) => forms.reduce((a, b) => (lengthOf(b) < lengthOf(a) ? b : a));
+
+function commonDenominator(e) {
+  const [top, bottom] = together(e);
+  if (isNumber(bottom) ? isNumber(fractionOf(e)[1]) : same(bottom, fractionOf(e)[1])) return null;
+  const result = div(
+    mul(...factorsOf(top).map((factor) => (isSum(factor) ? expand(factor) : factor))),
+    bottom,
+  );
+  return { result, through: written.div(top, bottom) };
+}
+
+function cancelFactors(e) {
+  const sides = fractionOf(e);
+  if (sides.some(isNumber)) return null;
+  const [top, bottom, common] = withoutCommonFactor(...sides);
+  if (isNumber(common)) return null;
+  const [above, below, shared] = [top, bottom, common].map((part) => shortest(part, factored(part)));
+  const through = written.div(written.product(above, shared), written.product(below, shared));
+  return { result: div(above, below), through, parts: { common: shared } };
+}
+
+function expandNumerator(e) {
+  const [top, bottom] = fractionOf(e);
+  return div(expand(top), bottom);
+}
+
+export const FRACTION_RULES = [
+  { name: 'cancel', apply: cancelFactors },
+  { name: 'multiply-out', apply: expandNumerator },
+  { name: 'common-denominator', apply: commonDenominator },
+  { name: 'multiply-out', apply: expand },
+  { name: 'write-factored', apply: factored, cost: 2.5 },
+];

@@ -1,0 +1,80 @@
+import {
+  abs,
+  add,
+  asPower,
+  div,
+  factorsOf,
+  isCall,
+  isConstant,
+  isNonNegative,
+  isNumber,
+  isPower,
+  isProduct,
+  isSum,
+  ln,
+  mul,
+  num,
+  pow,
+  rewrite,
+  splitCoefficient,
+  withinEffort,
+} from '../core/index.js';
+import { primeFactors } from '../core/integers.js';
+import { commonMeasure } from '../core/rational.js';
+import { cancel } from '../polynomials/index.js';
+import { shortest } from './fractionRules.js';
+
+const LONGEST_NUMBER = 9;
+const isLogarithm = (e) => isCall(e, 'ln');
+
+/** ln(u) as a sum of logarithms, with |·| wherever a factor may be negative. */
+export function splitLogarithm(u) {
+  const ofWhole = (whole) => add(...primeFactors(whole).map(([prime, count]) => mul(count, ln(prime))));
+  if (isNumber(u)) return add(ofWhole(u.n), mul(-1, ofWhole(u.d)));
+  const [base, exponent] = asPower(u);
+  if (isPower(u))
+    return mul(exponent, splitLogarithm(isNumber(exponent) && exponent.n % 2n === 0n ? abs(base) : base));
+  if (!isProduct(u)) return ln(u);
+  const unsure = u.args.filter((factor) => !isNonNegative(factor));
+  if (u.args[0].n < 0n && unsure.length === 2) return ln(u);
+  return add(...u.args.map((factor) => splitLogarithm(unsure.length > 1 ? abs(factor) : factor)));
+}
+
+/** Joins the logarithms of a sum that have the same factor: 2·ln a − ln b is ln(a²/b). */
+export function joinLogarithms(e) {
+  if (!isSum(e)) return e;
+  const groups = new Map();
+  for (const term of e.args) {
+    const [count, rest] = splitCoefficient(term);
+    const logarithms = factorsOf(rest).filter(isLogarithm);
+    const logarithm = logarithms.find((factor) => !isConstant(factor)) ?? logarithms[0];
+    const factor = logarithm ? div(rest, logarithm) : term;
+    const id = `${Boolean(logarithm)} ${factor.key}`;
+    groups.set(id, [...(groups.get(id) ?? []), { term, count, logarithm, factor }]);
+  }
+  return add(
+    ...[...groups.values()].map((group) => joinGroup(group) || add(...group.map(({ term }) => term))),
+  );
+}
+
+function joinGroup(group) {
+  if (group.length < 2) return null;
+  const unit = mul(
+    commonMeasure(group.map(({ count }) => count)),
+    num(group.some(({ count }) => count.n > 0n) ? 1 : -1),
+  );
+  return withinEffort(20_000, () => {
+    const product = mul(...group.map(({ count, logarithm }) => pow(logarithm.args[0], div(count, unit))));
+    const isShort = splitCoefficient(product)[0].key.length <= LONGEST_NUMBER;
+    return isShort && mul(unit, group[0].factor, ln(shortest(product, cancel(product))));
+  });
+}
+
+export const LOGARITHM_RULES = [
+  { name: 'join-logarithms', needs: isLogarithm, apply: (e) => rewrite(e, joinLogarithms) },
+  {
+    name: 'split-logarithm',
+    needs: isLogarithm,
+    apply: (e) => rewrite(e, (part) => isLogarithm(part) && splitLogarithm(part.args[0])),
+  },
+];

@@ -1,0 +1,147 @@
+import {
+  E,
+  HALF,
+  abs,
+  add,
+  asPower,
+  call,
+  div,
+  expand,
+  factorsOf,
+  isCall,
+  isInteger,
+  isNumber,
+  isOne,
+  isPower,
+  isProduct,
+  isSum,
+  mul,
+  neg,
+  num,
+  partsOf,
+  pow,
+  rewrite,
+  same,
+  signOf,
+  sqrt,
+  sub,
+  termsOf,
+} from '../core/index.js';
+import { primeFactors } from '../core/integers.js';
+import { exactQuotient, factorList, lowestTerms } from '../polynomials/index.js';
+
+const LONGEST_FACTORIAL_GAP = 12n;
+
+const everywhere = (rule) => (e) => rewrite(e, rule);
+export const isRoot = (e) => isPower(e) && e.args[1].d > 1n && e.args[0] !== E;
+export const hasSquareRoot = (term) => factorsOf(term).some((e) => isRoot(e) && e.args[1].d === 2n);
+
+// √(x² + 2x + 1) is |x + 1|.
+function extractPowers(e) {
+  if (!isRoot(e) || !(isSum(e.args[0]) || isProduct(e.args[0]))) return null;
+  const [radicand, exponent] = e.args;
+  const index = Number(exponent.d);
+  const [inside, outside] = [[], []];
+  lowestTerms(radicand)
+    .map(factorList)
+    .forEach(({ coefficient, factors }, isBelow) => {
+      const side = isBelow ? -1 : 1;
+      inside.push(
+        pow(coefficient, side),
+        ...factors.map(([base, count]) => pow(base, side * (count % index))),
+      );
+      outside.push(...factors.map(([base, count]) => pow(base, side * Math.floor(count / index))));
+    });
+  const taken = mul(...outside);
+  return !isOne(taken) && mul(pow(index % 2 ? taken : abs(taken), exponent.n), pow(mul(...inside), exponent));
+}
+
+// √(a + √b) is a sum of two roots when a² − b is a square.
+function denest(e) {
+  if (!isPower(e) || !same(e.args[1], HALF) || termsOf(e.args[0]).length !== 2) return null;
+  const [a, root] = e.args[0].args;
+  const gap = sqrt(sub(pow(a, 2), pow(root, 2)));
+  if (!isNumber(a) || !isNumber(gap) || !isNumber(pow(root, 2))) return null;
+  return add(sqrt(div(add(a, gap), 2)), mul(signOf(root), sqrt(div(sub(a, gap), 2))));
+}
+export const denested = everywhere(denest);
+
+function rationalize(e) {
+  const [base, exponent] = asPower(e);
+  if (!isInteger(exponent) || exponent.n > 0n || !isSum(base) || base.args.length > 3) return null;
+  const root = base.args.find(hasSquareRoot);
+  const conjugate = root && sub(base, mul(2, root));
+  return root && pow(div(conjugate, expand(mul(base, conjugate))), neg(exponent));
+}
+
+// √a·√b is √(ab), and 2ˣ·3ˣ is 6ˣ.
+function shareExponent(e) {
+  if (!isProduct(e)) return null;
+  const powers = e.args.filter((factor) => isRoot(factor) || (isPower(factor) && isNumber(factor.args[0])));
+  for (const {
+    args: [, exponent],
+  } of powers) {
+    const alike = powers.filter(({ args }) => same(args[1], exponent) || same(args[1], neg(exponent)));
+    if (alike.length < 2) continue;
+    const base = mul(...alike.map(({ args }) => pow(args[0], same(args[1], exponent) ? 1 : -1)));
+    return mul(pow(base, exponent), ...e.args.filter((factor) => !alike.includes(factor)));
+  }
+  return null;
+}
+
+// (x² − 1)/√(1 − x²) is −√(1 − x²).
+function cancelRadicand(e) {
+  if (!isProduct(e)) return null;
+  for (const [radicand] of e.args
+    .filter(isRoot)
+    .map(asPower)
+    .filter(([base]) => isSum(base))) {
+    for (const factor of e.args) {
+      const [base, count] = asPower(factor);
+      const quotient = isSum(base) && isInteger(count) && exactQuotient(base, radicand);
+      if (quotient)
+        return mul(pow(quotient, count), pow(radicand, count), ...e.args.filter((other) => other !== factor));
+    }
+  }
+  return null;
+}
+
+// 4ˣ⁺¹ is 4·2²ˣ.
+function toPrimeBases(e) {
+  if (!isPower(e) || !(e.args[0].n > 0n) || isNumber(e.args[1])) return null;
+  const [{ n, d }, exponent] = e.args;
+  const powersOf = (whole, sign) =>
+    primeFactors(whole).flatMap(([prime, count]) =>
+      termsOf(exponent).map((term) => pow(prime, mul(sign * count, term))),
+    );
+  return mul(...powersOf(n, 1n), ...powersOf(d, -1n));
+}
+export const withPrimeBases = everywhere(toPrimeBases);
+
+/** Writes each factorial through the smallest one near it: (n + 1)! is (n + 1)·n!. */
+export function unrollFactorials(e) {
+  const starts = partsOf(e, (part) => isCall(part, 'factorial')).map(({ args }) => args[0]);
+  return rewrite(e, (part) => {
+    if (!isCall(part, 'factorial')) return null;
+    const [n] = part.args;
+    const gaps = starts
+      .map((start) => sub(n, start))
+      .filter((gap) => isInteger(gap) && gap.n <= LONGEST_FACTORIAL_GAP);
+    const length = Math.max(0, ...gaps.map((gap) => Number(gap.n)));
+    return mul(call('factorial', sub(n, num(length))), ...Array.from({ length }, (_, k) => sub(n, k)));
+  });
+}
+
+export const POWER_RULES = [
+  { name: 'extract-root', needs: isRoot, apply: everywhere(extractPowers) },
+  { name: 'denest', needs: isRoot, apply: denested },
+  { name: 'rationalize', needs: isRoot, apply: everywhere(rationalize) },
+  { name: 'cancel-radicand', needs: isRoot, apply: everywhere(cancelRadicand) },
+  {
+    name: 'same-exponent',
+    needs: (e) => isPower(e) && !isInteger(e.args[1]),
+    apply: everywhere(shareExponent),
+  },
+  { name: 'common-base', needs: (e) => isPower(e) && isNumber(e.args[0]), apply: withPrimeBases },
+  { name: 'factorials', needs: (e) => isCall(e, 'factorial'), apply: unrollFactorials },
+];

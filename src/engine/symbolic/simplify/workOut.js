@@ -1,0 +1,89 @@
+// Building an Expr simplifies silently. This builds one from the typed tree piece by piece, and names each change.
+import { foldTree, variable } from '../../expression/tree.js';
+import {
+  E,
+  add,
+  fromTree,
+  isCall,
+  isConstant,
+  isNumber,
+  isSum,
+  mul,
+  neg,
+  somePart,
+  treeOf,
+} from '../core/index.js';
+import { written } from '../notation.js';
+import { step } from '../steps.js';
+
+const isTerms = ({ type }) => type === 'add' || type === 'sub';
+
+/** The operands of a chain such as a − b + c, each with whether it is subtracted. */
+function chainOf(tree, goesOn) {
+  const operands = [];
+  for (; goesOn(tree); tree = tree.args[0]) operands.unshift([tree.args[1], tree.type === 'sub']);
+  return [[tree, false], ...operands];
+}
+
+// Two forms with the same numbers, letters and functions differ only in order, which is not worth a step.
+function inventoryOf(shown) {
+  const itemsOf = ({ text, name }, inner) => [text ?? name ?? [], ...inner].flat();
+  return String(
+    foldTree(treeOf(shown), itemsOf)
+      .map((item) => (item === 'exp' ? 'e' : item))
+      .sort(),
+  );
+}
+
+function ruleFor({ type, name }, args) {
+  const isRoot = name === 'sqrt' || name === 'cbrt' || (type === 'pow' && args[1].d > 1n);
+  if (isRoot) return 'simplify-root';
+  if (type !== 'call' && args.every(isNumber)) return 'arithmetic';
+  if (type === 'add' || type === 'sub') return 'like-terms';
+  if (name === 'ln' || name === 'log') return 'logarithm-value';
+  const isExponential = name === 'exp' || (type === 'pow' && (args[0] === E || isNumber(args[0])));
+  if (isExponential && somePart(args[args.length - 1], (part) => isCall(part, 'ln'))) return 'undo-logarithm';
+  if (type === 'pow' || name === 'exp') return 'power-laws';
+  if (name === 'abs') return 'absolute-value';
+  if (type === 'call') return isConstant(args[0]) ? 'exact-value' : 'function-property';
+  return args.some(isSum) && args.filter((arg) => !isNumber(arg)).length === 1
+    ? 'distribute'
+    : 'combine-factors';
+}
+
+function combine(tree, read) {
+  if (isTerms(tree)) {
+    const terms = chainOf(tree, isTerms).map(([operand, isSubtracted]) => [read(operand), isSubtracted]);
+    const args = terms.map(([term, isSubtracted]) => (isSubtracted ? neg(term) : term));
+    const before = written.sum(
+      ...terms.map(([term, isSubtracted]) => (isSubtracted ? written.neg(term) : term)),
+    );
+    return { args, before, value: add(...args) };
+  }
+  if (tree.type === 'mul') {
+    const args = chainOf(tree, ({ type }) => type === 'mul').map(([operand]) => read(operand));
+    return { args, before: written.product(...args), value: mul(...args) };
+  }
+  const args = tree.args.map(read);
+  return {
+    args,
+    before: { ...tree, args },
+    value: fromTree({ ...tree, args: args.map((_, place) => variable(place)) }, args),
+  };
+}
+
+/**
+ * `{ value, steps }` for a typed tree. `bound` gives Exprs for letters. `further(value, steps)` may rewrite each
+ * piece once it is built.
+ */
+export function workOut(typed, { bound, further = (value) => value } = {}) {
+  const steps = [];
+  function read(tree) {
+    if (!tree.args) return fromTree(tree, bound);
+    const { args, before, value } = combine(tree, read);
+    if (inventoryOf(before) !== inventoryOf(value))
+      steps.push(step(`algebra.${ruleFor(tree, args)}`, before, value));
+    return further(value, steps);
+  }
+  return { value: read(typed), steps };
+}

@@ -1,0 +1,47 @@
+import { texOf } from './core/index.js';
+import { written } from './notation.js';
+
+/**
+ * One use of a rule, named "area.rule-name". `before` and `after` are Exprs or notation, shown as before = after.
+ * Either may instead be null, a relation or a list of relations, each shown on a line of its own. `parts` fill the
+ * sentence, and `work` lists side calculations that come first.
+ */
+export const step = (rule, before, after, parts = {}, work = []) => ({ rule, before, after, parts, work });
+
+/** Something said beside an answer, or in place of one. `key` is a locale key. */
+export const remark = (key, parts = {}) => ({ key, parts });
+
+/** A step shown as a chain a = b = c. Forms that are missing, or would be printed alike, are left out. */
+export function stepThrough(rule, forms, parts, work) {
+  const shown = [...new Map(forms.filter(Boolean).map((form) => [texOf(form), form])).values()];
+  return step(rule, null, written.equation(...shown), parts, work);
+}
+
+function storedLine(shown) {
+  if (shown.type !== 'relation') return [texOf(shown)];
+  return shown.args.map((side, index) => (index && shown.sign !== '=' ? `${shown.sign} ` : '') + texOf(side));
+}
+
+function storedSide(shown) {
+  if (shown === null) return null;
+  return Array.isArray(shown) || shown.type === 'relation' ? [shown].flat().map(storedLine) : texOf(shown);
+}
+
+const storedParts = (parts) =>
+  Object.fromEntries(
+    Object.entries(parts).map(([name, part]) => [
+      name,
+      typeof part === 'number' ? part : [part].flat().map(texOf),
+    ]),
+  );
+
+// What is stored holds TeX with decimal points and no words, so it can be shown in any language.
+export const storedStep = ({ rule, before, after, parts, work }) => ({
+  rule,
+  before: storedSide(before),
+  after: storedSide(after),
+  parts: storedParts(parts),
+  work: work.map(storedLine),
+});
+
+export const storedRemark = ({ key, parts }) => ({ key, parts: storedParts(parts) });
