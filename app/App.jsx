@@ -4,12 +4,13 @@ import { useEffect, useState } from 'react';
 import { iconFontFiles } from '@/Components/Kit/Icon';
 import { persistedStoresLoaded } from '@/stores/persistedStore';
 import { textFontFiles } from '@/theme/fonts';
+import { mathFontFiles } from '@/theme/mathFonts';
 import Providers from './Providers';
 import RootStack from './RootStack';
 
 preventAutoHideAsync();
 
-const FONT_FILES = { ...textFontFiles, ...iconFontFiles };
+const FONT_FILES = { ...textFontFiles, ...mathFontFiles, ...iconFontFiles };
 
 export default function App() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);

@@ -13,3 +13,4 @@ jest.mock('expo-localization', () => ({
     { languageTag: 'en-US', languageCode: 'en', regionCode: 'US', decimalSeparator: '.' },
   ]),
 }));
+jest.mock('react-native-webview', () => require('./webView'));

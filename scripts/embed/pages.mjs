@@ -21,8 +21,12 @@ const katexAsGlobal = (onUse) => ({
 
 async function embedPage(path) {
   let shared = { styles: [], scripts: [] };
-  const { script, css } = await bundle(join(ROOT, 'src', path), [katexAsGlobal(() => (shared = TYPESETTING))]);
-  const imports = [...shared.styles, ...shared.scripts].map((name) => `import ${name} from './${name}.js';\n`);
+  const { script, css } = await bundle(join(ROOT, 'src', path), [
+    katexAsGlobal(() => (shared = TYPESETTING)),
+  ]);
+  const imports = [...shared.styles, ...shared.scripts].map(
+    (name) => `import ${name} from './${name}.js';\n`,
+  );
   const styles = [...shared.styles, JSON.stringify(css)];
   const scripts = [...shared.scripts, JSON.stringify(script)];
   writeGenerated(

@@ -8,14 +8,18 @@ const times = (count, make) => Array.from({ length: count }, (_, i) => make(i));
 const shorts = (...values) => Buffer.from(Uint16Array.from(values).buffer).swap16();
 const longs = (...values) => Buffer.from(Uint32Array.from(values).buffer).swap32();
 const padded = (data) => Buffer.concat([data], Math.ceil(data.length / 4) * 4);
-const checksumOf = (data) => times(data.length / 4, (i) => data.readUInt32BE(4 * i)).reduce((a, b) => a + b, 0);
+const checksumOf = (data) =>
+  times(data.length / 4, (i) => data.readUInt32BE(4 * i)).reduce((a, b) => a + b, 0);
 const offsetsOf = (parts, start) => parts.reduce((all, part) => [...all, all.at(-1) + part.length], [start]);
 
 function readTables(font) {
   const entries = times(font.readUInt16BE(4), (i) => {
     const entry = font.subarray(12 + 16 * i);
     const start = entry.readUInt32BE(8);
-    return [entry.toString('latin1', 0, 4), Buffer.from(font.subarray(start, start + entry.readUInt32BE(12)))];
+    return [
+      entry.toString('latin1', 0, 4),
+      Buffer.from(font.subarray(start, start + entry.readUInt32BE(12))),
+    ];
   });
   return Object.fromEntries(entries);
 }
@@ -87,6 +91,10 @@ export function shiftedFont(font, shift, family) {
   shiftBounds(tables.head, HEAD, units);
   tables.head.writeInt16BE(1, HEAD.longOffsets);
   tables.head.writeUInt32BE(0, HEAD.checksum);
-  const changed = { glyf: Buffer.concat(glyphs), loca: longs(...offsetsOf(glyphs, 0)), name: nameTable(family) };
+  const changed = {
+    glyf: Buffer.concat(glyphs),
+    loca: longs(...offsetsOf(glyphs, 0)),
+    name: nameTable(family),
+  };
   return writeTables(font.subarray(0, 12), { ...tables, ...changed });
 }

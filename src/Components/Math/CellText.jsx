@@ -12,7 +12,11 @@ function Exponent({ exponent }) {
   const { fonts } = useTheme();
   const { fontFamily } = useTextStyle();
   const isLexend = fontFamily === fonts.display || fontFamily === fonts.heading;
-  return isLexend ? <NativeText style={{ fontFamily: fonts.bold }}>{raised(exponent)}</NativeText> : raised(exponent);
+  return isLexend ? (
+    <NativeText style={{ fontFamily: fonts.bold }}>{raised(exponent)}</NativeText>
+  ) : (
+    raised(exponent)
+  );
 }
 
 /** A figure in tabular digits, rich text, or a dash for null. It takes Text's props. */

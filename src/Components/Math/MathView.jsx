@@ -11,7 +11,9 @@ export default function MathView({ lines, centered = true, scale = 1, style, ...
   const content = useMemo(() => ({ lines, centered, scale }), [lines, centered, scale]);
   const title = useMemo(() => lines.map((line) => spokenLine(line, language)).join('. '), [lines, language]);
 
-  return <HtmlPage page={mathPage} title={title} content={content} style={[styles.oneLine, style]} {...props} />;
+  return (
+    <HtmlPage page={mathPage} title={title} content={content} style={[styles.oneLine, style]} {...props} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,11 @@ import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 're
 
 export default function PageFrame({ ref, html, title, onText }) {
   const frame = useRef(null);
-  useImperativeHandle(ref, () => ({ post: (text) => frame.current?.contentWindow?.postMessage(text, '*') }), []);
+  useImperativeHandle(
+    ref,
+    () => ({ post: (text) => frame.current?.contentWindow?.postMessage(text, '*') }),
+    [],
+  );
 
   const receive = useEffectEvent(({ source, data }) => {
     if (source === frame.current.contentWindow && typeof data === 'string') onText(data);

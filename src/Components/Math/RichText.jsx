@@ -29,4 +29,9 @@ export default function RichText({ children: rich, ...props }) {
   );
 }
 
-const runStyle = (fontFamily, fontSize) => ({ fontFamily, fontSize, letterSpacing: 0, textTransform: 'none' });
+const runStyle = (fontFamily, fontSize) => ({
+  fontFamily,
+  fontSize,
+  letterSpacing: 0,
+  textTransform: 'none',
+});

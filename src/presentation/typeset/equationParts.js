@@ -31,7 +31,8 @@ function cutsIn(tex) {
     if (depth < 0) return null;
     if (role === 'bar' && depth === 0) isBetweenBars = !isBetweenBars;
     if (depth === 0 && !isBetweenBars) {
-      if ((token === '+' || token === '-') && !AWAITS_OPERAND.includes(previous)) cuts.push({ index, lead: '{}' });
+      if ((token === '+' || token === '-') && !AWAITS_OPERAND.includes(previous))
+        cuts.push({ index, lead: '{}' });
       if (token.endsWith('quad')) cuts.push({ index: index + token.length, lead: '' });
     }
     if (role !== 'space') previous = role;

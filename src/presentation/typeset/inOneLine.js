@@ -17,7 +17,9 @@ function outermost(nodes) {
 }
 
 const isOneTerm = (nodes) =>
-  outermost(nodes).every(({ type, role, text }) => type !== 'fraction' && (role !== 'binary' || text === '⋅'));
+  outermost(nodes).every(
+    ({ type, role, text }) => type !== 'fraction' && (role !== 'binary' || text === '⋅'),
+  );
 
 /** True of x, x², (a + b), f(x), n! and dx, which need no brackets after a slash or a radical. */
 export function isOneFactor(nodes) {
@@ -61,6 +63,7 @@ export function spacesAround(nodes, index) {
   if (node.role === 'binary' || node.role === 'relation') return [index > 0 ? FIXED_SPACE : '', after];
   if (node.role === 'punctuation') return ['', after];
   if (isScript(node) || ['open', 'close', 'space'].includes(node.role)) return ['', ''];
-  const isSetOff = followsOperator(nodes, index) || (node.role === 'operator' && endsOperand(nodes[index - 1]));
+  const isSetOff =
+    followsOperator(nodes, index) || (node.role === 'operator' && endsOperand(nodes[index - 1]));
   return [isSetOff ? THIN_SPACE : '', ''];
 }

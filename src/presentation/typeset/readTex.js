@@ -7,7 +7,8 @@ import { SYMBOLS } from './texSymbols.js';
 const TOKEN =
   /\\(?:text(?:rm|bf|it)?|mathrm|mathbb|operatorname|begin|end){[^{}]*}|{\\,\\times\\,}|\\[a-zA-Z]+|\\[^]|\d+(?:(?:\.|{,})\d+)?|\S/g;
 const IGNORED = /^\\((display|text|script)style|(no)?limits|[bB]igg?[lrm]?|middle|allowbreak|math(ord|op))$/;
-const STYLED = /^\\(answer|fresh|mathbf|boldsymbol|mathit|mathcal|underline|overline|bar|hat|tilde|vec|boxed)$/;
+const STYLED =
+  /^\\(answer|fresh|mathbf|boldsymbol|mathit|mathcal|underline|overline|bar|hat|tilde|vec|boxed)$/;
 const AWAITS_OPERAND = ['binary', 'sign', 'relation', 'open', 'punctuation', 'operator'];
 
 const symbol = (role, text) => ({ type: 'symbol', role, text });
@@ -55,7 +56,8 @@ function commandOf(token, tokens) {
 function nodeOf(token, tokens) {
   if (SYMBOLS.has(token)) return SYMBOLS.get(token);
   if (token === '{') return { type: 'group', body: listOf(tokens, '}') };
-  if (token === '^' || token === '_') return { type: token === '^' ? 'sup' : 'sub', body: argumentOf(tokens) };
+  if (token === '^' || token === '_')
+    return { type: token === '^' ? 'sup' : 'sub', body: argumentOf(tokens) };
   if (token === "'") return { type: 'sup', body: [SYMBOLS.get('\\prime')] };
   if (token[0] === '{') return symbol('ordinary', '×');
   if (token[0] === '\\') return commandOf(token, tokens);

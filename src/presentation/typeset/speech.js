@@ -15,7 +15,8 @@ const tidied = (speech) =>
     .replace(/ ([,;])/g, '$1')
     .trim();
 
-const closedBy = (ending, nodes, words) => `${said(nodes, words)} ${isOneFactor(nodes) ? '' : `, ${ending},`}`;
+const closedBy = (ending, nodes, words) =>
+  `${said(nodes, words)} ${isOneFactor(nodes) ? '' : `, ${ending},`}`;
 
 function saidNode(node, words) {
   switch (node.type) {

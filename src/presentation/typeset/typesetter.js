@@ -22,17 +22,21 @@ export function createTypesetter({ language, math = texHtml } = {}) {
   const spoken = (speak, subject) =>
     language ? ` role="img" aria-label="${escapeHtml(speak(subject, language))}"` : '';
 
-  const inline = (tex) => (language ? `<span${spoken(spokenRich, `$${tex}$`)}>${math(tex)}</span>` : math(tex));
+  const inline = (tex) =>
+    language ? `<span${spoken(spokenRich, `$${tex}$`)}>${math(tex)}</span>` : math(tex);
 
   const rich = (richText) =>
     piecesOf(richText)
       .map(({ text, tex }) => (tex ? inline(tex) : escapeHtml(text)))
       .join('');
 
-  const cell = (value) => (value === null ? '—' : typeof value === 'string' ? rich(value) : figureHtml(value));
+  const cell = (value) =>
+    value === null ? '—' : typeof value === 'string' ? rich(value) : figureHtml(value);
 
   function side(tex, index) {
-    const terms = termsOf(tex).map((term, i) => math(`\\displaystyle ${index > 0 && i === 0 ? '{}' : ''}${term}`));
+    const terms = termsOf(tex).map((term, i) =>
+      math(`\\displaystyle ${index > 0 && i === 0 ? '{}' : ''}${term}`),
+    );
     return `<span class="side">${terms.join('')}</span>`;
   }
 
