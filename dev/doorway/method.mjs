@@ -1,0 +1,35 @@
+import { arithmeticOf } from '../../src/engine/arithmetic/index.js';
+import { packNumbers } from '../../src/engine/run/packing.js';
+import { worksheetOf } from '../../src/presentation/worksheet.js';
+import { lineOf, refusalOf } from './messages.mjs';
+import { recordOf, settingsOf } from './records.mjs';
+
+// Where each category's steps of the kind "estimate" keep their estimate.
+const ESTIMATES = {
+  roots: ({ x }) => x.re ?? x,
+};
+
+const traceOf = (steps, category) =>
+  steps.filter((step) => step.kind === 'estimate').map((step) => ESTIMATES[category](step.values));
+
+export function answerMethod(request) {
+  const settings = settingsOf(request);
+  const { record, errors } = recordOf(request);
+  if (errors) return refusalOf(errors, settings);
+  const { category, answer, reason, warnings, check } = worksheetOf(record, settings);
+  const { status, iterations, result, finalError, steps } = packNumbers(
+    record,
+    arithmeticOf(settings.arithmetic),
+  );
+  return {
+    status,
+    iterations: iterations ?? steps.length,
+    result,
+    finalError,
+    trace: traceOf(steps, category),
+    shown: (answer?.items.length === 1 && answer.items[0].value.plain) || null,
+    message: reason && lineOf(reason),
+    warnings: warnings.map(lineOf),
+    check: check && lineOf(check),
+  };
+}

@@ -1,0 +1,117 @@
+import { convert } from '../../arithmetic/index.js';
+import { morePrecision } from '../../run/outcomes.js';
+import { lastPlaceOf, shownNumber } from '../../run/shownNumber.js';
+import { bracketOf, crossingIn } from './crossing.js';
+import { finerSite, isComplex, showsRootWithin, siteOf, tangentStep } from './rootSite.js';
+import { distancesAt } from './stallGuard.js';
+
+const PLACES_TRIED = 6;
+const NOISE_ULPS = 1000;
+
+function holdsRoot({ f, ar }, low, high) {
+  const bracket = bracketOf(f, low, high, ar);
+  return bracket !== null && crossingIn(f, bracket, ar).kind === 'root';
+}
+
+/** The numbers that round to `middle` at a decimal place, if a root is among them. */
+function roundingToRoot(site, middle, place) {
+  const { ar } = site;
+  const half = ar.from(`5e${-place - 1}`);
+  const [low, high] = [ar.sub(middle, half), ar.add(middle, half)];
+  return holdsRoot(site, low, high) ? { low, high, middle } : null;
+}
+
+/** The numbers that are shown as `shown`, if a root is among them. */
+function shownAsRoot(site, shown, { rounding }) {
+  const { f, ar } = site;
+  const [value, place] = [ar.from(shown), lastPlaceOf(shown)];
+  if (rounding === 'round' || ar.isZero(f.at(value))) return roundingToRoot(site, value, place);
+  const beyond = (ar.sign(value) < 0 ? ar.sub : ar.add)(value, ar.from(`1e${-place}`));
+  const [low, high] = [ar.min(value, beyond), ar.max(value, beyond)];
+  return holdsRoot(site, low, high) ? { low, high } : null;
+}
+
+const textsOf = (numbers, ar) =>
+  Object.fromEntries(Object.entries(numbers).map(([name, value]) => [name, ar.toText(value)]));
+
+function* confirmedDecimals(site, shown, precision) {
+  const { x, ar } = site;
+  const whole = shownAsRoot(site, shown, precision);
+  if (whole) {
+    const key = shown.includes('e') ? 'roots.check.allDigits' : 'roots.check.allDecimals';
+    return { key, numerals: textsOf(whole, ar), facts: { count: lastPlaceOf(shown) } };
+  }
+  const suggested = Math.ceil(-ar.toNumber(ar.log10(ar.abs(tangentStep(site, x)))));
+  const first = Math.min(lastPlaceOf(shown), Math.max(suggested || 0, 1));
+  for (let count = first; count >= Math.max(0, first - PLACES_TRIED); count--) {
+    yield;
+    const unit = ar.from(`1e${-count}`);
+    const found = roundingToRoot(site, ar.mul(ar.round(ar.div(x, unit)), unit), count);
+    if (found) return { key: 'roots.check.someDecimals', numerals: textsOf(found, ar), facts: { count } };
+  }
+  return null;
+}
+
+// Near a root of multiplicity m, f/f′ has the slope 1/m. It is measured a little way off, where f is not noise.
+function apparentMultiplicity(site) {
+  const { x, numbers } = site;
+  const offset = numbers.mul(numbers.add(numbers.abs(x), numbers.one), numbers.from('1e-3'));
+  const rise = numbers.sub(
+    tangentStep(site, numbers.add(x, offset)),
+    tangentStep(site, numbers.sub(x, offset)),
+  );
+  const estimate = numbers.toNumber(numbers.div(numbers.add(offset, offset), rise));
+  return Math.abs(estimate - Math.round(estimate)) < 0.2 && estimate > 0.5 ? Math.round(estimate) : null;
+}
+
+function withoutSignChange(site, isConverged, ar) {
+  const values = { residual: convert(site.size(site.f.at(site.x)), site.ar, ar) };
+  if (!ar.isFinite(values.residual)) return [{ key: 'roots.check.atEdge', isDoubt: true }];
+  if (!isConverged) return [{ key: 'roots.check.unconfirmed', values, isDoubt: true }];
+  const multiplicity = apparentMultiplicity(site);
+  return [
+    { key: isComplex(site.x) ? 'roots.check.complex' : 'roots.check.noSignChange', values },
+    ...(multiplicity ? [{ key: 'roots.check.multiplicity', facts: { count: multiplicity } }] : []),
+  ];
+}
+
+function observedOrder({ steps, result }, ar) {
+  const noise = ar.mul(ar.abs(result.root), ar.mul(ar.epsilon, ar.from(NOISE_ULPS)));
+  const moves = steps.map(({ values }) => values.move).filter((move) => move && ar.gt(move, noise));
+  const [first, second, third] = moves.slice(-3).map((move) => ar.toNumber(ar.ln(move)));
+  if (!(first > second && second > third)) return [];
+  return [
+    { key: 'roots.check.order', numerals: { order: ((third - second) / (second - first)).toFixed(2) } },
+  ];
+}
+
+function warnIfBlurred(site, fine, problem, { ar, warn }) {
+  const { reach, tolerance } = distancesAt(site, problem);
+  const residual = fine.f.at(fine.x);
+  if (!fine.numbers.isFinite(residual) || !site.numbers.isZero(site.f.at(site.x))) return;
+  if (showsRootWithin(fine, convert(reach, ar, fine.ar), convert(tolerance, ar, fine.ar))) return;
+  warn({ key: 'roots.blurred', offer: morePrecision(ar) });
+}
+
+/** The closing check, with more digits than the run had. `facts.decimals` is how many of them hold. */
+export function* checkRoot(problem, run, work) {
+  const { ar } = work;
+  const { root, rootIm } = run.result;
+  const isConverged = run.status === 'converged';
+  const site = siteOf(problem.f, rootIm === undefined ? root : { re: root, im: rootIm }, ar);
+  const fine = finerSite(site);
+  if (isConverged) warnIfBlurred(site, fine, problem, work);
+  yield;
+  const decimals = isComplex(fine.x)
+    ? null
+    : yield* confirmedDecimals(fine, shownNumber(root, run.precision), run.precision);
+  const trust = decimals ? [decimals] : withoutSignChange(fine, isConverged, ar);
+  const name = problem.g ? 'g(x)-x' : 'f';
+  return {
+    check: [
+      ...trust.map((notice) => ({ ...notice, facts: { ...notice.facts, name } })),
+      ...(isConverged || decimals ? observedOrder(run, ar) : []),
+    ],
+    facts: { decimals: decimals?.facts.count ?? null },
+  };
+}

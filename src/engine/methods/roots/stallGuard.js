@@ -1,0 +1,40 @@
+import { toleratedDistance, TRUSTED_TOLERANCES } from '../../run/stopTest.js';
+import { CLEAR_SHRINKING, finerSite, isComplex, showsRootWithin, tangentStep } from './rootSite.js';
+
+const FINEST_ULPS = 8;
+
+/** The tolerance as a distance that the arithmetic can resolve, and the reach within which a root is trusted. */
+export function distancesAt({ x, size, ar }, problem) {
+  const finest = ar.mul(ar.mul(ar.epsilon, ar.from(FINEST_ULPS)), size(x));
+  const tolerance = ar.max(toleratedDistance(problem, size(x), ar), finest);
+  return { tolerance, reach: ar.mul(tolerance, ar.from(TRUSTED_TOLERANCES)) };
+}
+
+// The usual end of a fast method, known from one more slope: f has just collapsed, and so will the step.
+function isPlainlyClosing(site, { fx, move }, lastHeight, tolerance) {
+  const { ar, size } = site;
+  const height = isComplex(site.x) ? fx : (fx.re ?? fx);
+  if (move === null || lastHeight === null) return false;
+  const isFarBelow = (small, large) => ar.le(ar.mul(small, ar.from(CLEAR_SHRINKING)), large);
+  return (
+    isFarBelow(size(height), lastHeight) &&
+    isFarBelow(size(tangentStep(site, site.x, height)), ar.min(move, tolerance))
+  );
+}
+
+/**
+ * A small error alone is no answer. Says why an estimate that passed the stop test is held back: its steps are
+ * "growing", or it is "far" from any root. Gives null when it stands.
+ */
+export function stallAt(site, problem, { values, lastHeight, nextMove }) {
+  const { tolerance, reach } = distancesAt(site, problem);
+  if (isPlainlyClosing(site, values, lastHeight, tolerance)) return null;
+  const next = values.move === null ? null : nextMove();
+  const isGrowing = next !== null && site.ar.gt(next, values.move);
+  const within = isGrowing ? tolerance : reach;
+  if (showsRootWithin(site, within, tolerance)) return null;
+  const fine = finerSite(site);
+  const carry = (distance) => fine.ar.from(site.ar.toText(distance));
+  if (showsRootWithin(fine, carry(within), carry(tolerance))) return null;
+  return isGrowing ? 'growing' : 'far';
+}

@@ -1,0 +1,57 @@
+import { evaluate } from '../expression/compile.js';
+import { refuse } from '../expression/inputError.js';
+import { parseEquation, parseExpression } from '../expression/parse.js';
+import { functionOf } from './functionOf.js';
+import { undefinedCause } from './undefinedCause.js';
+
+// Most cells hold a plain number, which needs no parser.
+const PLAIN_NUMBER = /^-?\d{1,40}(\.\d{1,80})?(e-?\d\d?)?$/;
+const PERCENT = /%\s*$/;
+
+export const isBlank = (text) => text.trim() === '';
+
+/** Splits "0.5%" into its number and whether it is a percentage. */
+export const splitPercent = (text) => ({ amount: text.replace(PERCENT, ''), isPercent: PERCENT.test(text) });
+
+/** The value of a constant expression. `setting` is `{ ar, angleUnit, decimalSep }`. */
+export function readConstant(text, setting) {
+  if (PLAIN_NUMBER.test(text)) return setting.ar.from(text);
+  const tree = parseExpression(text, setting);
+  const value = evaluate(tree, setting);
+  return setting.ar.isFinite(value) ? value : refuse('notANumber', { hint: undefinedCause(tree, setting) });
+}
+
+function readPercentage(text, setting) {
+  const { amount, isPercent } = splitPercent(text);
+  const value = readConstant(amount, setting);
+  return isPercent ? setting.ar.div(value, setting.ar.from(100)) : value;
+}
+
+export function readReal(text, { min, max, takesMax, takesPercent }, setting) {
+  const { ar } = setting;
+  const value = takesPercent ? readPercentage(text, setting) : readConstant(text, setting);
+  const isTooLarge = max !== null && (takesMax ? ar.gt : ar.ge)(value, ar.from(max));
+  if (isTooLarge || (min !== null && ar.le(value, ar.from(min)))) {
+    const range = max === null ? 'above' : takesMax ? 'upTo' : 'between';
+    refuse(`range.${range}`, { values: { value }, facts: { min, max } });
+  }
+  return value;
+}
+
+export function readInteger(text, { min, max }, setting) {
+  const value = readConstant(text, setting);
+  const count = setting.ar.toNumber(value);
+  if (setting.ar.isInteger(value) && count >= min && count <= max) return count;
+  return refuse('range.whole', { values: { value }, facts: { min, max } });
+}
+
+export const readChoice = (text, { options }) => (options.includes(text) ? text : refuse('noSuchChoice'));
+
+export function readFunction(text, { variables, sideOf }, { ar, angleUnit, decimalSep }) {
+  const equation = parseEquation(text, { variables, decimalSep });
+  if (equation.right && !sideOf)
+    refuse('misplaced', { position: text.lastIndexOf('='), facts: { symbol: '=' } });
+  const read = functionOf(equation.right ? sideOf(equation) : equation.left, { ar, variables, angleUnit });
+  read.hint = equation.hint;
+  return read;
+}

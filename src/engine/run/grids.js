@@ -1,0 +1,40 @@
+import { attempt, InputError, refuse } from '../expression/inputError.js';
+import { isBlank, readConstant } from './fields.js';
+
+/** `place` names the kind of grid; `row` and `column` count from 0. */
+function readCell(text, setting, place, row, column) {
+  const { value, error } = attempt(() => readConstant(text, setting));
+  if (!error) return value;
+  throw new InputError({ ...error, place, facts: { ...error.facts, row: row + 1, column: column + 1 } });
+}
+
+const readEntry = (text, setting, place, row, column) =>
+  isBlank(text) ? setting.ar.zero : readCell(text, setting, place, row, column);
+
+export function readMatrix(rows, { min, max }, setting) {
+  const size = rows.length;
+  if (size < min || size > max) refuse('matrixSize', { facts: { size, min, max } });
+  return rows.map((cells, row) => {
+    if (cells.length !== size) refuse('notSquare', { facts: { row: row + 1, length: cells.length, size } });
+    return cells.map((text, column) => readEntry(text, setting, 'matrix', row, column));
+  });
+}
+
+export function readVector(cells, { fill }, setting, { A = [] }) {
+  const entries = cells ?? A.map(() => fill);
+  if (entries.length !== A.length)
+    refuse('vectorSize', { facts: { length: entries.length, size: A.length } });
+  return entries.map((text, row) => readEntry(text, setting, 'vector', row, 0));
+}
+
+/** Gives `[{ x, y, row }]`, where `row` is the point's row in the form, from 1. Empty rows are skipped. */
+export function readPoints(rows, { min, max }, setting) {
+  const filled = rows.map((cells, row) => ({ cells, row })).filter(({ cells }) => !cells.every(isBlank));
+  if (filled.length < min || filled.length > max)
+    refuse('pointCount', { facts: { size: filled.length, min, max } });
+  return filled.map(({ cells, row }) => {
+    if (cells.length !== 2) refuse('notAPoint', { facts: { row: row + 1 } });
+    const [x, y] = cells.map((text, column) => readCell(text, setting, column ? 'y' : 'x', row, column));
+    return { x, y, row: row + 1 };
+  });
+}

@@ -1,0 +1,51 @@
+// What the write-ups of all iterating methods share.
+import { relativeError } from '../../engine/run/stopTest.js';
+import { equation } from '../lines.js';
+
+/** Ends an error's line by holding it against the tolerance. */
+export const againstTolerance = ({ sides }, error, { problem: { tol }, ar, brief }) =>
+  equation(...sides, `${ar.lt(error, tol) ? '<' : '\\ge '}${brief(tol)}`);
+
+/** The close of a step's sentence: why the run goes on or stops. `scope` holds a category's own verdicts. */
+export function verdictOf({ values, facts }, { run, method, say }, index) {
+  const isAtLimit = run.status === 'max_iterations' && index === run.steps.length - 1;
+  const keys = [`${method.category}.verdict.${facts.verdict}`, `run.verdict.${facts.verdict}`];
+  return say(isAtLimit ? 'run.verdict.limit' : keys, { error: values.error ?? null });
+}
+
+export const percentCell = (move, size, { ar, cell }) =>
+  move === null ? null : cell(ar.mul(relativeError(move, size, ar), ar.from(100)));
+
+/** `errorAt(index)` gives a step's `[iteration, error]`, or null for a step that is no iteration. */
+export function errorPlot(errorAt, { run, problem, ar, t }) {
+  function pointAt(index) {
+    const [iteration, error] = errorAt(index) ?? [];
+    return error && ar.toNumber(error) > 0 && ar.isFinite(error) ? [[iteration, ar.toNumber(error)]] : [];
+  }
+  return {
+    id: 'error',
+    title: t('run.errorPlot.title'),
+    caption: t('run.errorPlot.caption'),
+    followsStep: true,
+    sceneAt: (selected) => ({
+      x: { domain: [0.5, Math.max(run.iterations, 2) + 0.5], label: '$n$', integer: true },
+      y: { label: t(`run.errorPlot.${problem.stop ?? 'absolute'}`), log: true },
+      marks: [
+        {
+          kind: 'level',
+          tone: 'green',
+          dash: 'dashed',
+          y: ar.toNumber(problem.tol),
+          label: t('run.errorPlot.tolerance'),
+        },
+        {
+          kind: 'path',
+          tone: 'accent',
+          shape: 'circle',
+          points: run.steps.flatMap((_, index) => pointAt(index)),
+        },
+        { kind: 'points', tone: 'blue', shape: 'ring', points: selected === null ? [] : pointAt(selected) },
+      ],
+    }),
+  };
+}

@@ -1,0 +1,3 @@
+import { rootPresenters } from './roots/index.js';
+
+export const presenters = { ...rootPresenters };
