@@ -14,6 +14,8 @@ const shared = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@(assets|content)/(.*)$': '<rootDir>/$1/$2',
   },
+  // d3 ships as .mjs, which Jest's default pattern leaves out.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`, '/@react-native/babel-preset/'],
 };
 
@@ -33,6 +35,7 @@ export default {
       ...shared,
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { '\\.m?js$': 'babel-jest' },
       testMatch: ['<rootDir>/(src/engine|src/presentation|content|plugins|dev)/**/*.test.js'],
     },
     onPhone('ios'),

@@ -1,0 +1,2 @@
+export { default as Plot } from './Plot';
+export { default as ZoomablePlot } from './ZoomablePlot';
