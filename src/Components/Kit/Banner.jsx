@@ -15,7 +15,7 @@ const ICONS = {
 };
 
 /** A tinted message: a `title`, a `text`, or both, and at most one `action` (`{ label, onPress }`). */
-export default function Banner({ tone = 'calm', icon = ICONS[tone], title, text, action, style }) {
+export default function Banner({ tone = 'calm', icon = ICONS[tone], title, text, action, style, children }) {
   const { colors } = useTheme();
   const color = TONE_COLORS[tone];
 
@@ -33,6 +33,7 @@ export default function Banner({ tone = 'calm', icon = ICONS[tone], title, text,
           </Text>
         )}
         {Boolean(text) && <Text style={styles.text}>{text}</Text>}
+        {children}
         {action && <Chip style={styles.action} {...action} />}
       </View>
     </View>
