@@ -2,11 +2,13 @@
 import { createInterface } from 'node:readline';
 import { answerExpression } from './doorway/expression.mjs';
 import { answerMethod } from './doorway/method.mjs';
+import { answerPaste } from './doorway/paste.mjs';
 
 // A request is known by the key that it holds.
 const ANSWERERS = {
   method: answerMethod,
   evaluate: answerExpression,
+  paste: answerPaste,
 };
 
 function answer(line) {

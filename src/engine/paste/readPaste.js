@@ -1,4 +1,5 @@
 import { linesOf } from './lines.js';
+import { isValue } from './notation.js';
 import { excerpt, refusePaste } from './refusePaste.js';
 import { SHAPES } from './shapes.js';
 import { tableOf } from './table.js';
@@ -21,3 +22,6 @@ export function readPaste(text, { into, decimalSep }) {
   const skipped = [...headings, ...unused, labels.join(' ').trim()].filter(Boolean).map(excerpt);
   return { rows, skipped, isSideways };
 }
+
+/** Whether text that lands in one cell was meant for several. */
+export const holdsSeveralValues = (text) => /[\s,;]/.test(text.trim()) && !isValue(text.trim());

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { locales } from '../../../content/locales/index.js';
 import { fuzzing } from '../../../dev/testing/fuzz.js';
 import { attempt } from '../expression/inputError.js';

@@ -46,6 +46,9 @@ function namedColumns({ headings, rows }) {
   };
 }
 
+export const requirePointCount = (count) =>
+  count >= POINTS.min && count <= POINTS.max ? count : refusePaste('pointCount', { count, ...POINTS });
+
 function points(table, decimalSep) {
   const { rows, names, unused } = namedColumns(table);
   const values = valuesOf(rows, decimalSep);
@@ -53,9 +56,7 @@ function points(table, decimalSep) {
   const isSideways = rows.length === 2 && (values[0].length > 2 || labels.some(isX));
   const pairs = isSideways ? transposed(values) : values;
   if (pairs[0].length !== 2) refusePaste('notPairs', { row: rows[0].number, count: pairs[0].length });
-  if (pairs.length < POINTS.min || pairs.length > POINTS.max) {
-    refusePaste('pointCount', { count: pairs.length, ...POINTS });
-  }
+  requirePointCount(pairs.length);
   const [first, second] = isSideways ? labels : names;
   return { rows: isY(first) && isX(second) ? pairs.map(([y, x]) => [x, y]) : pairs, unused, isSideways };
 }
