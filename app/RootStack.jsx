@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { guardScreen } from '@/Components/Navigation/ScreenGuard';
 import HomeTabs from './HomeTabs';
+import MethodInput from './stack/MethodInput';
 
 const Stack = createStackNavigator();
 
@@ -14,6 +15,7 @@ export default function RootStack() {
       screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, animation }}
     >
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="MethodInput" component={MethodInput} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,48 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Text } from '@/Components/Kit';
+import { MathView } from '@/Components/Math';
+import { space } from '@/theme/tokens';
+import LastKnown from '../LastKnown';
+import Field from './Field';
+
+/**
+ * A Field above its preview: the typeset `lines`, the parser's `hint` on how it read them, and a `sketch`.
+ * All but the sketch stay in sight while typing.
+ */
+export default function ExpressionField({ lines, hint, sketch, hasPreview = true, ...field }) {
+  const { t } = useTranslation();
+  const anchor = useRef(null);
+
+  return (
+    <View>
+      <View ref={anchor} collapsable={false} style={styles.typed}>
+        <Field anchor={anchor} {...field} />
+        {hasPreview && (
+          <Card well style={[styles.well, sketch && styles.upper]}>
+            <LastKnown value={lines}>{(shown) => <MathView lines={shown} scale={1.1} />}</LastKnown>
+            {hint && (
+              <Text variant="caption" color="softInk" aria-live="polite" style={styles.hint}>
+                {t(hint.key)}
+              </Text>
+            )}
+          </Card>
+        )}
+      </View>
+      {sketch && (
+        <Card well style={[styles.well, styles.lower]}>
+          {sketch}
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  typed: { gap: space.sm },
+  well: { padding: space.sm },
+  upper: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  lower: { marginTop: -1, paddingTop: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  hint: { textAlign: 'center' },
+});

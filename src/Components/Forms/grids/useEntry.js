@@ -1,0 +1,46 @@
+import { getStringAsync } from 'expo-clipboard';
+import { useMemo, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { attempt } from '@/engine/expression/inputError';
+import { toLocal } from '@/engine/expression/separator';
+import { holdsSeveralValues } from '@/engine/paste/readPaste';
+import { useWording } from '@/hooks/useWording';
+import { justPasted } from '@/services/justPasted';
+import { useKeypad } from '../keypad/keypadStore';
+import { insertionOf } from './cells';
+
+/**
+ * Typing and pasting into a grid. `place(text, { values, cell, decimalSep })` says what pasted text changes
+ * (see engine/paste/placing). Gives the `entry` for Grid, `paste` for a button, and the last paste's `report`.
+ */
+export function useEntry(place) {
+  const { decimalSep } = useWording();
+  const { getValues, setValue } = useFormContext();
+  const { close } = useKeypad((state) => state.actions);
+  const [report, setReport] = useState(null);
+
+  const actions = useMemo(() => {
+    function change(changes) {
+      setReport(null);
+      for (const [name, value] of Object.entries(changes)) setValue(name, value);
+    }
+    function take(text, cell) {
+      const values = getValues();
+      const { value: placed, error } = attempt(() => place(text, { values, cell, decimalSep }));
+      const before = Object.fromEntries(Object.keys(placed?.changes ?? {}).map((key) => [key, values[key]]));
+      if (placed) change(toLocal(placed.changes, decimalSep));
+      setReport({ ...placed, error, undo: () => change(before) });
+      close();
+    }
+    const onChange = (name, text) => change({ [name]: text });
+    async function onKeyboardChange(name, text) {
+      const isTable = insertionOf(getValues(name), text).length > 1 && holdsSeveralValues(text);
+      if (isTable) take((await justPasted()) || text, name.split('.'));
+      else onChange(name, text);
+    }
+    const paste = () => getStringAsync().then(take, () => setReport({ error: { key: 'paste.denied' } }));
+    return { entry: { onChange, onKeyboardChange }, change, paste };
+  }, [place, decimalSep, getValues, setValue, close]);
+
+  return { ...actions, report };
+}

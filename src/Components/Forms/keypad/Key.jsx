@@ -1,0 +1,52 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon, Pressable } from '@/Components/Kit';
+import { RichText } from '@/Components/Math';
+import { radius } from '@/theme/tokens';
+
+const REPEAT_MS = 90;
+
+function sizeOf(label) {
+  if (label.length === 1 || label.startsWith('$')) return styles.sign;
+  return label.length > 4 && !label.includes('$') ? styles.longName : styles.name;
+}
+
+export default function Key({ definition: { id, label, icon, spoken, look = 'page', repeats }, onPress }) {
+  const { t } = useTranslation();
+  const repeating = useRef(null);
+  const stop = () => clearInterval(repeating.current);
+  const repeat = () => {
+    repeating.current = setInterval(onPress, REPEAT_MS);
+  };
+  useEffect(() => stop, []);
+
+  return (
+    <Pressable
+      aria-label={spoken ?? t(`form.keys.${id}`)}
+      tabIndex={-1}
+      look={look}
+      radius={radius.sm}
+      hitSlop={2}
+      onPress={onPress}
+      onLongPress={repeats ? repeat : undefined}
+      onPressOut={stop}
+      style={styles.key}
+    >
+      {icon ? (
+        <Icon name={icon} color={look === 'accent' ? 'onAccent' : 'ink'} />
+      ) : (
+        <RichText variant="chip" maxFontSizeMultiplier={1.15} style={sizeOf(label)}>
+          {label}
+        </RichText>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: { flex: 1, userSelect: 'none' },
+  sign: { fontSize: 18, lineHeight: 26 },
+  name: { fontSize: 13 },
+  longName: { fontSize: 11, letterSpacing: -0.2 },
+});

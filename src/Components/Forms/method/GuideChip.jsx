@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { Banner, Card, Chip, Sheet } from '@/Components/Kit';
+import { MathView, RichText } from '@/Components/Math';
+import { useSheet } from '../useSheet';
+
+export default function GuideChip({ guide }) {
+  const { t } = useTranslation();
+  const { open, ...sheet } = useSheet();
+
+  return (
+    <>
+      <Chip icon="lightbulb-on-outline" label={t('form.guide.title')} onPress={open} />
+      <Sheet title={t('form.guide.title')} {...sheet}>
+        <RichText>{guide.idea}</RichText>
+        <Card well>
+          <MathView lines={guide.formulas} />
+        </Card>
+        <Banner tone="good" title={t('form.guide.converges')} text={<RichText>{guide.converges}</RichText>} />
+        <Banner tone="warning" title={t('form.guide.fails')} text={<RichText>{guide.fails}</RichText>} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import FieldRow from '../fields/FieldRow';
+
+export default function NumbersPart({ params, guide, errors }) {
+  const { t } = useTranslation();
+  const fields = params.map(({ key, required, takesPercent }) => ({
+    name: key,
+    label: guide.labels[key],
+    layout: takesPercent ? 'tolerance' : 'number',
+    invalid: Boolean(errors[key]),
+    placeholder: required ? undefined : t('form.optional'),
+  }));
+
+  return <FieldRow fields={fields} />;
+}

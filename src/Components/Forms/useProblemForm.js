@@ -1,0 +1,52 @@
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { toNeutral } from '@/engine/expression/separator';
+import { useWording } from '@/hooks/useWording';
+import { haptics } from '@/services/haptics';
+import { useDraftStore } from '@/stores/useDraftStore';
+import { useKeypad } from './keypad/keypadStore';
+import { useShownErrors } from './useShownErrors';
+
+const resolverOf = (read) => (values) => {
+  const faults = Object.entries(read(values).errors ?? {});
+  return { values, errors: Object.fromEntries(faults.map(([name, { key }]) => [name, { type: key }])) };
+};
+
+/**
+ * A form that the engine reads as it is typed, and that is remembered under `id`. `read(values)` gives the
+ * `reading`, with its `errors`. `submit(solve)` calls `solve(values)`, or makes a `refusal` for Section.
+ */
+export function useProblemForm({ id, defaultValues, read, precision }) {
+  const { decimalSep } = useWording();
+  const { close } = useKeypad((state) => state.actions);
+  const form = useForm({
+    defaultValues,
+    resolver: resolverOf(read),
+    reValidateMode: 'onSubmit',
+    shouldFocusError: false,
+  });
+  const values = useWatch({ control: form.control });
+  // A key shows in its field first; the preview and the sketch follow.
+  const deferred = useDeferredValue(values);
+  const reading = useMemo(() => read(deferred), [read, deferred]);
+  const errors = useShownErrors(reading.errors, precision);
+  const [refusal, setRefusal] = useState(null);
+
+  const { subscribe } = form;
+  useEffect(() => {
+    const callback = (typed) => useDraftStore.getState().keep(id, toNeutral(typed.values, decimalSep));
+    return subscribe({ formState: { values: true }, callback });
+  }, [subscribe, id, decimalSep]);
+
+  function refuse(faults) {
+    haptics.outcome('bad');
+    setRefusal({ name: Object.keys(faults)[0] });
+  }
+  function submit(solve) {
+    close();
+    return form.handleSubmit(solve, refuse)();
+  }
+  const fill = (inputs) => Object.entries(inputs).forEach(([name, value]) => form.setValue(name, value));
+
+  return { form, values, reading, errors, refusal, submit, fill };
+}

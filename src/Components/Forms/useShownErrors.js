@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { useWording } from '@/hooks/useWording';
+import { wordNotice } from '@/presentation/notices';
+import { useKeypad } from './keypad/keypadStore';
+
+const PAUSE_MS = 600;
+// What every expression passes through on its way to being typed.
+const UNFINISHED = ['input.empty', 'input.emptyBrackets', 'input.missingAfter'];
+
+/**
+ * Words the errors that are worth showing now. While a field is being typed into, a new error waits for a
+ * pause, and the field's being unfinished is no error yet. A message belongs under its `owner`, the last
+ * field that it is about.
+ */
+export function useShownErrors(errors, precision) {
+  const wording = useWording();
+  const typingIn = useKeypad((state) => state.active?.name.split('.')[0]);
+  const [settled, setSettled] = useState(errors);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(errors), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [errors]);
+
+  const isDue = ([name, { key }]) =>
+    !typingIn || (settled?.[name]?.key === key && !(name === typingIn && UNFINISHED.includes(key)));
+  const worded = ([name, notice]) => [
+    name,
+    {
+      ...wordNotice(notice, { precision, ...wording }),
+      facts: notice.facts,
+      owner: notice.fields?.at(-1) ?? name,
+    },
+  ];
+  return Object.fromEntries(
+    Object.entries(errors ?? {})
+      .filter(isDue)
+      .map(worded),
+  );
+}
