@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useStyles } from '@/hooks/useTheme';
 import { radius, space } from '@/theme/tokens';
 import Pressable from './Pressable';
@@ -10,6 +10,8 @@ import Text from './Text';
  */
 export default function Segmented({ label, options, value, onChange, tabs = false, style }) {
   const styles = useStyles(makeStyles);
+  // Segments are equally wide, and go onto further rows as the text grows.
+  const flexBasis = 56 * useWindowDimensions().fontScale;
 
   return (
     <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
@@ -25,7 +27,7 @@ export default function Segmented({ label, options, value, onChange, tabs = fals
             look={chosen ? 'card' : 'flat'}
             radius={radius.sm + 1}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, { flexBasis }]}
             faceStyle={styles.face}
             {...state}
           >
