@@ -12,6 +12,7 @@ import {
   exprOf,
   factorsOf,
   isCall,
+  isConstant,
   isInteger,
   isNumber,
   isOne,
@@ -125,6 +126,7 @@ function powerOfOwnLogarithm(base, exponent) {
 
 function rewrittenPower(base, exponent) {
   if (base === E) return exponential(exponent);
+  if (isSum(base) && isConstant(base) && signOf(base) === 0) return pow(ZERO, exponent);
   if (isNumber(exponent)) {
     if (exponent.d % 2n === 0n && signOf(base) === -1) return UNDEFINED;
     if (isNumber(base)) return rationalPower(base, exponent);

@@ -1,7 +1,10 @@
 import { arithmeticOf } from '../../arithmetic/index.js';
 import {
+  I,
+  UNDEFINED,
   ZERO,
   asPower,
+  has,
   isConstant,
   isNumber,
   isPositiveSymbol,
@@ -38,6 +41,7 @@ const KEEP_SIGN = ['sinh', 'tanh', 'asin', 'atan', 'asinh', 'atanh'];
 
 // A value that changes with the precision is rounding error around an exact zero.
 function signOfConstant(e) {
+  if (e === UNDEFINED || has(e, I)) return null;
   const value = valueAt(e);
   const scale = termsOf(e).reduce((total, term) => total + Math.abs(valueAt(term)), 1);
   if (Math.abs(value) > 1e-7 * scale) return Math.sign(value);

@@ -90,9 +90,9 @@ export function inverseValue(name, u, call) {
   const angle = functionIn(double, name)(valueAt(u));
   if (Number.isNaN(angle)) return UNDEFINED;
   const direct = Object.keys(RATIOS).find((ratio) => FUNCTIONS[ratio].inverse === name);
-  // The angle may be a multiple of π/12, or differ by one from ±v when u is direct(v).
+  // The angle may be a multiple of π/120, or differ by one from ±v when u is direct(v).
   const offsets = isCall(u, direct) ? [u.args[0], neg(u.args[0])] : [ZERO];
   return offsets
-    .map((offset) => add(offset, mul(num(Math.round(((angle - valueAt(offset)) * 12) / Math.PI), 12), PI)))
+    .map((offset) => add(offset, mul(num(Math.round(((angle - valueAt(offset)) * 120) / Math.PI), 120), PI)))
     .find((guess) => Math.abs(valueAt(guess) - angle) < 1e-7 && signOf(sub(call(direct, guess), u)) === 0);
 }

@@ -27,19 +27,14 @@ export function agreeAt(reference, candidate, at) {
   return ar.isFinite(b) && ar.le(ar.abs(ar.sub(a, b)), allowed);
 }
 
-/**
- * Whether `candidate` has the value of `reference` wherever that is real, judged on both sides of 0 in every
- * letter. Each is an Expr or a parsed tree. `integers` and `positives` name letters that take only such values,
- * and `where(point)` keeps only some points, which also hold any further `letters`.
- * With no point to judge by, the answer is false.
- */
-export function agree(
+/** Whether the two match, at each sampled point where the first is real. */
+function* verdicts(
   reference,
   candidate,
   { integers = [], positives = [], letters = [], where = () => true } = {},
 ) {
   const names = [...new Set([...letters, ...namesOf(reference), ...namesOf(candidate)])].sort();
-  if (!names.length) return agreeAt(reference, candidate, {}) === true;
+  if (!names.length) return yield agreeAt(reference, candidate, {}) === true;
   // Each letter takes its sign from another bit of the round's number, so that all patterns of signs come up.
   function sample(sizes, round, place) {
     const index = round + place * (2 + 5 * round);
@@ -47,17 +42,34 @@ export function agree(
     const isNegative = (round >> (place % 4)) % 2 === 1 && !positives.includes(names[place]);
     return (isNegative ? -1 : 1) * sizes[index % sizes.length] * (1 + place / 16);
   }
-  let matches = 0;
+  let count = 0;
   for (const samples of [SAMPLES, SEARCH]) {
-    for (let round = 0; round < samples.length && (samples === SAMPLES || matches < ENOUGH_POINTS); round++) {
+    for (let round = 0; round < samples.length && (samples === SAMPLES || count < ENOUGH_POINTS); round++) {
       const at = Object.fromEntries(names.map((name, place) => [name, sample(samples, round, place)]));
       const verdict = where(at) ? agreeAt(reference, candidate, at) : null;
-      if (verdict === false) return false;
-      if (verdict) matches++;
+      if (verdict === null) continue;
+      count++;
+      yield verdict;
     }
   }
-  return matches > 0;
 }
+
+/**
+ * Whether `candidate` has the value of `reference` wherever that is real, judged on both sides of 0 in every
+ * letter. Each is an Expr or a parsed tree. `integers` and `positives` name letters that take only such values,
+ * and `where(point)` keeps only some points, which also hold any further `letters`.
+ * With no point to judge by, the answer is false.
+ */
+export function agree(reference, candidate, options) {
+  let isJudged = false;
+  for (const verdict of verdicts(reference, candidate, options)) {
+    if (!verdict) return false;
+    isJudged = true;
+  }
+  return isJudged;
+}
+
+export const agreeSomewhere = (a, b) => [...verdicts(a, b)].includes(true);
 
 /** Whether `slope` is the derivative of f wherever f is real, by the numerical side's own differentiation. */
 export function isDerivative(f, slope, x) {

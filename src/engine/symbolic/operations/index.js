@@ -2,6 +2,7 @@ import { derivativeOperation } from './derivative.js';
 import { expandOperation } from './expand.js';
 import { factorOperation } from './factor.js';
 import { simplifyOperation } from './simplify.js';
+import { solveOperation } from './solve.js';
 
 /**
  * An operation is `{ solve(problem), verify(problem, answer), fallback?(problem) }`. `solve` gives one of the
@@ -12,4 +13,5 @@ export const operations = {
   expand: expandOperation,
   factor: factorOperation,
   simplify: simplifyOperation,
+  solve: solveOperation,
 };

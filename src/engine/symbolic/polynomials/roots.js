@@ -95,16 +95,15 @@ function cubicRoots([q, p]) {
   return [add(u, v), ...bothSigns(imaginary).map((part) => add(div(add(u, v), -2), part))];
 }
 
-// Ferrari's method, where the resolvent cubic has a positive root that is short enough to build on.
+// Ferrari's method: a positive root of the resolvent cubic splits the quartic into two quadratics.
 function quarticRoots([r, q, p]) {
   const resolvent = polynomialOf([neg(pow(q, 2)), sub(pow(p, 2), mul(4, r)), mul(2, p), num(1)], T);
   const square = factorList(resolvent)
     .factors.map(([factor]) => coefficientsOf(factor, T))
-    .filter(({ length }) => length === 2 || length === 3)
+    .filter(({ length }) => length > 1)
     .sort((a, b) => a.length - b.length)
     .flatMap(rootsOfCoefficients)
     .find((root) => signOf(root) === 1);
-  if (!square) return null;
   return bothSigns(sqrt(square)).flatMap((s) =>
     quadraticRoots([div(sub(add(p, square), div(q, s)), 2), s, num(1)]),
   );

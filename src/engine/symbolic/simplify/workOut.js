@@ -35,6 +35,8 @@ function inventoryOf(shown) {
   );
 }
 
+export const differsInWriting = (a, b) => inventoryOf(a) !== inventoryOf(b);
+
 function ruleFor({ type, name }, args) {
   const isRoot = name === 'sqrt' || name === 'cbrt' || (type === 'pow' && args[1].d > 1n);
   if (isRoot) return 'simplify-root';
@@ -81,8 +83,7 @@ export function workOut(typed, { bound, further = (value) => value } = {}) {
   function read(tree) {
     if (!tree.args) return fromTree(tree, bound);
     const { args, before, value } = combine(tree, read);
-    if (inventoryOf(before) !== inventoryOf(value))
-      steps.push(step(`algebra.${ruleFor(tree, args)}`, before, value));
+    if (differsInWriting(before, value)) steps.push(step(`algebra.${ruleFor(tree, args)}`, before, value));
     return further(value, steps);
   }
   return { value: read(typed), steps };

@@ -1,0 +1,84 @@
+// Products, fractions, roots and absolute values.
+import {
+  ZERO,
+  add,
+  asPower,
+  expand,
+  factorsOf,
+  has,
+  isCall,
+  isPower,
+  isProduct,
+  isSum,
+  looksNegative,
+  mul,
+  neg,
+  pow,
+  same,
+  substitute,
+  termsOf,
+} from '../core/index.js';
+import { written } from '../notation.js';
+import { factorList, fractionOf, together } from '../polynomials/index.js';
+import { isRoot } from '../simplify/index.js';
+import { varyingParts } from './shapes.js';
+
+export function zeroProductRule({ e, x }) {
+  if (!isProduct(e) || e.args.some((factor) => has(factor, x) && asPower(factor)[1].n < 0n)) return null;
+  return {
+    name: 'zero-product',
+    branches: e.args.filter((factor) => has(factor, x)).map((factor) => [factor, ZERO]),
+  };
+}
+
+export function factoringRule({ e, x }) {
+  const { coefficient, factors } = factorList(e);
+  const varying = factors.filter(([base]) => has(base, x));
+  if (!isSum(e) || varying.reduce((total, [, count]) => total + count, 0) < 2) return null;
+  const product = written.product(coefficient, ...factors.map((power) => pow(...power)));
+  const branches = varying.map(([base]) => [base, ZERO]);
+  return {
+    name: 'factor',
+    branches,
+    after: [[product, ZERO], ...branches].map((sides) => written.equation(...sides)),
+  };
+}
+
+// Denominators are factored first, so that their common multiple is the least one.
+export function denominatorRule({ e, x }) {
+  if (!varyingParts(e, x, (part) => isPower(part) && part.args[1].n < 0n).length) return null;
+  const terms = termsOf(e)
+    .map(fractionOf)
+    .map(([top, bottom]) => {
+      const { coefficient, factors } = factorList(bottom);
+      return mul(top, pow(coefficient, -1), ...factors.map(([base, count]) => pow(base, -count)));
+    });
+  const [top, bottom] = together(add(...terms));
+  return has(bottom, x) && { name: 'clear-denominators', branches: [[top, ZERO]], parts: { by: bottom } };
+}
+
+export function radicalRule({ e, x, left, right }) {
+  const [radicand, exponent] = varyingParts(e, x, isRoot).pop()?.args ?? [];
+  const isUnderRoot = (factor) => isRoot(factor) && same(factor.args[0], radicand);
+  const terms = radicand ? termsOf(expand(e)) : [];
+  const radicals = terms.filter((term) => factorsOf(term).some(isUnderRoot));
+  if (!radicals.length) return null;
+  const moved = [add(...radicals), neg(add(...terms.filter((term) => !radicals.includes(term))))];
+  const sides = looksNegative(moved[0]) ? moved.map(neg) : moved;
+  const isIsolated = sides.some((side) => same(side, left)) && sides.some((side) => same(side, right));
+  const isolated = written.equation(...sides);
+  return {
+    name: 'raise',
+    parts: { n: Number(exponent.d) },
+    ...(!isIsolated && { before: [written.equation(left, right), isolated], name: 'isolate-and-raise' }),
+    branches: [sides.map((side) => expand(pow(side, exponent.d)))],
+  };
+}
+
+export function absoluteCasesRule({ e, x, left, right }) {
+  const [bars] = varyingParts(e, x, (part) => isCall(part, 'abs'));
+  if (!bars) return null;
+  const [u] = bars.args;
+  const branches = [u, neg(u)].map((value) => [left, right].map((side) => substitute(side, bars, value)));
+  return { name: 'absolute-cases', branches, parts: { bars, u, opposite: neg(u) } };
+}

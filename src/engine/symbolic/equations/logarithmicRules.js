@@ -1,0 +1,90 @@
+// Equations with several logarithms or exponentials.
+import {
+  HYPERBOLIC,
+  add,
+  div,
+  exp,
+  expand,
+  has,
+  isCall,
+  isNumber,
+  isPower,
+  ln,
+  looksNegative,
+  mul,
+  neg,
+  positiveSymbol,
+  pow,
+  rewrite,
+  same,
+  signOf,
+  splitCoefficient,
+  splitConstant,
+  substitute,
+  termsOf,
+} from '../core/index.js';
+import { commonMeasure } from '../core/rational.js';
+import { written } from '../notation.js';
+import { splitLogarithm, toExponentials, withPrimeBases } from '../simplify/index.js';
+import { rewritten, splitTerms, varyingParts } from './shapes.js';
+
+/** Applies `change` knowing that x is positive, if a logarithm in `e` says so. */
+function inDomain(e, x, change) {
+  const known = has(e, ln(x)) ? positiveSymbol(x.name) : x;
+  return change(substitute(e, x, known))?.map((side) => substitute(side, known, x));
+}
+
+const hasExponential = (e, x) =>
+  varyingParts(e, x, (part) => isPower(part) && has(part.args[1], x)).length > 0;
+
+function joinLogarithmsRule({ e, x }) {
+  const { varying, constant } = splitTerms(e, x);
+  const terms = varying
+    .map((term) => splitConstant(term, x))
+    .sort(([a], [b]) => looksNegative(a) - looksNegative(b));
+  if (terms.length < 2 || !terms.every(([, term]) => isCall(term, 'ln'))) return null;
+  const ratios = terms.map(([factor]) => div(factor, terms[0][0]));
+  if (!ratios.every(isNumber)) return null;
+  const unit = mul(commonMeasure(ratios), terms[0][0]);
+  const product = mul(...terms.map(([factor, { args }]) => pow(args[0], div(factor, unit))));
+  const sides = [product, exp(expand(div(neg(constant), unit)))];
+  const after = [written.equation(mul(unit, ln(product)), neg(constant)), written.equation(...sides)];
+  return { name: 'join-logarithms', branches: [sides], after };
+}
+
+function takeLogarithmsRule({ e, x }) {
+  if (termsOf(e).length !== 2 || !hasExponential(e, x)) return null;
+  const sides = inDomain(e, x, (sum) => {
+    const [positive, negative] = [1, -1].map((sign) => termsOf(sum).find((term) => signOf(term) === sign));
+    return positive && negative && [positive, neg(negative)].map(splitLogarithm);
+  });
+  return sides && { name: 'take-logarithms', branches: [sides] };
+}
+
+// 4ˣ = 2ˣ⁺³ needs no logarithms.
+function equalExponentsRule({ left, right, x }) {
+  if (![left, right].every((side) => isPower(side) && !has(side.args[0], x) && signOf(side.args[0]) === 1))
+    return null;
+  const [[a, unit], [b, other]] = [left, right].map(({ args }) => splitCoefficient(ln(args[0])));
+  return (
+    same(unit, other) && {
+      name: 'equal-exponents',
+      branches: [[mul(a, left.args[1]), mul(b, right.args[1])]],
+      parts: { base: exp(unit) },
+    }
+  );
+}
+
+function splitLogarithmsRule({ e, x }) {
+  const split = (part) => isCall(part, 'ln') && !isNumber(part.args[0]) && splitLogarithm(part.args[0]);
+  return rewritten('split-logarithms', e, inDomain(e, x, (sum) => [rewrite(sum, split)])[0]);
+}
+
+const commonBaseRule = ({ e, x }) => hasExponential(e, x) && rewritten('prime-bases', e, withPrimeBases(e));
+
+const hyperbolicRule = ({ e, x }) =>
+  varyingParts(e, x, (part) => isCall(part, ...HYPERBOLIC)).length > 0 &&
+  rewritten('to-exponentials', e, toExponentials(e));
+
+export const JOINING_RULES = [joinLogarithmsRule, equalExponentsRule, takeLogarithmsRule];
+export const SPLITTING_RULES = [splitLogarithmsRule, commonBaseRule, hyperbolicRule];

@@ -1,0 +1,34 @@
+import {
+  ZERO,
+  add,
+  div,
+  freshSymbol,
+  has,
+  neg,
+  partsOf,
+  same,
+  splitConstant,
+  termsOf,
+} from '../core/index.js';
+
+export const newUnknown = (...taken) => freshSymbol('tu', ...taken);
+
+/** The parts of `e` that hold x and pass `test`. */
+export const varyingParts = (e, x, test) => partsOf(e, (part) => test(part) && has(part, x));
+
+/** `{ varying, constant }`: the terms that hold x, and the sum of the others. */
+export const splitTerms = (e, x) => ({
+  varying: termsOf(e).filter((term) => has(term, x)),
+  constant: add(...termsOf(e).filter((term) => !has(term, x))),
+});
+
+/** When only one term of `e` holds x, e = 0 as `term` = `value`, after dividing by `factor`. */
+export function loneTerm(e, x) {
+  const { varying, constant } = splitTerms(e, x);
+  if (varying.length !== 1) return null;
+  const [factor, term] = splitConstant(varying[0], x);
+  return { term, factor, value: div(neg(constant), factor) };
+}
+
+/** The result of a rule that only writes e = 0 another way, if it does. */
+export const rewritten = (name, e, result) => !same(e, result) && { name, branches: [[result, ZERO]] };
