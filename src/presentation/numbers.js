@@ -1,5 +1,6 @@
 import { arithmeticOf } from '../engine/arithmetic/index.js';
 import { numberTex } from '../engine/expression/toTex.js';
+import { noiseOf, zeroIfNoise } from '../engine/run/roundingNoise.js';
 import { lastPlaceOf, shownNumber } from '../engine/run/shownNumber.js';
 
 const NOISE_ULPS = 100;
@@ -30,15 +31,13 @@ export function operandText(value, precision, extra = 0) {
   const shown = shownNumber(value, { ...precision, digits: precision.digits + extra });
   if (!TRAILING_ZEROS.test(shown)) return shown;
   const ar = arithmeticOf(precision.arithmetic);
-  const noise = ar.mul(ar.abs(value), ar.mul(ar.epsilon, ar.from(NOISE_ULPS)));
+  const noise = noiseOf(value, ar, NOISE_ULPS);
   return ar.le(ar.abs(ar.sub(ar.from(shown), value)), noise) ? shown.replace(TRAILING_ZEROS, '$1') : shown;
 }
 
 /** Drops the part of a complex number that is only rounding noise beside the other. */
 export function withoutSpecks({ re, im }, ar) {
-  const noise = ar.mul(ar.max(ar.abs(re), ar.abs(im)), ar.mul(ar.epsilon, ar.from(NOISE_ULPS)));
-  const kept = (part) => (ar.lt(ar.abs(part), noise) ? ar.zero : part);
-  return { re: kept(re), im: kept(im) };
+  return { re: zeroIfNoise(re, im, ar, NOISE_ULPS), im: zeroIfNoise(im, re, ar, NOISE_ULPS) };
 }
 
 /**

@@ -1,5 +1,6 @@
 import { convert } from '../../arithmetic/index.js';
 import { morePrecision } from '../../run/outcomes.js';
+import { noiseOf } from '../../run/roundingNoise.js';
 import { lastPlaceOf, shownNumber } from '../../run/shownNumber.js';
 import { bracketOf, crossingIn } from './crossing.js';
 import { finerSite, isComplex, showsRootWithin, siteOf, tangentStep } from './rootSite.js';
@@ -76,7 +77,7 @@ function withoutSignChange(site, isConverged, ar) {
 }
 
 function observedOrder({ steps, result }, ar) {
-  const noise = ar.mul(ar.abs(result.root), ar.mul(ar.epsilon, ar.from(NOISE_ULPS)));
+  const noise = noiseOf(result.root, ar, NOISE_ULPS);
   const moves = steps.map(({ values }) => values.move).filter((move) => move && ar.gt(move, noise));
   const [first, second, third] = moves.slice(-3).map((move) => ar.toNumber(ar.ln(move)));
   if (!(first > second && second > third)) return [];

@@ -1,10 +1,11 @@
 import { convert, finerThan } from '../../arithmetic/index.js';
+import { noiseOf } from '../../run/roundingNoise.js';
 
 // Off the middle, so that a cut does not land on a pole at a round number.
 const CUT = '0.4871';
 const MOST_CUTS = 120;
 const CUTS_COMPARED = 20;
-const NARROWEST_START = '1e8';
+const NARROWEST_START_ULPS = 1e8;
 
 const riseOf = ({ fa, fb }, ar) => ar.abs(ar.sub(fb, fa));
 const between = (from, to, share, ar) => ar.add(from, ar.mul(share, ar.sub(to, from)));
@@ -15,11 +16,11 @@ export function bracketOf(f, a, b, ar) {
   return ar.sign(fa) * ar.sign(fb) < 0 ? { a, b, fa, fb } : null;
 }
 
-const resolutionOf = ({ a, b }, ar) => ar.mul(ar.epsilon, ar.max(ar.abs(a), ar.abs(b)));
+const sizeOf = ({ a, b }, ar) => ar.max(ar.abs(a), ar.abs(b));
 
 // A bracket that has already shrunk to the arithmetic's resolution leaves no room to watch f.
 function widened(f, bracket, ar) {
-  const margin = ar.mul(resolutionOf(bracket, ar), ar.from(NARROWEST_START));
+  const margin = noiseOf(sizeOf(bracket, ar), ar, NARROWEST_START_ULPS);
   if (ar.gt(ar.sub(bracket.b, bracket.a), margin)) return bracket;
   return bracketOf(f, ar.sub(bracket.a, margin), ar.add(bracket.b, margin), ar) ?? bracket;
 }
@@ -53,7 +54,7 @@ export function crossingIn(f, start, ar) {
     const bracket = brackets.at(-1);
     const { a, b, fa, fb } = bracket;
     const x = between(a, b, share, ar);
-    const isResolved = ar.le(ar.sub(b, a), ar.mul(resolutionOf(bracket, ar), ar.from(16)));
+    const isResolved = ar.le(ar.sub(b, a), noiseOf(sizeOf(bracket, ar), ar));
     if (isResolved || brackets.length > MOST_CUTS) return { kind: judge(f, brackets, ar), x };
     const fx = f.at(x);
     if (!ar.isFinite(fx))

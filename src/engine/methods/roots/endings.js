@@ -1,4 +1,5 @@
 import { converged, diverged, failed, morePrecision, outOfIterations } from '../../run/outcomes.js';
+import { zeroIfNoise } from '../../run/roundingNoise.js';
 import { warnIfTooFine } from '../../run/stopTest.js';
 import { crossingIn } from './crossing.js';
 import { isComplex, showsRootWithin, siteOf } from './rootSite.js';
@@ -13,8 +14,7 @@ function resultOf(x, { problem, ar, size }) {
   const { tolerance } = distancesAt(realSite, problem);
   const isSpeck = ar.lt(ar.abs(x.im), tolerance) && showsRootWithin(realSite, tolerance, tolerance);
   if (ar.isZero(x.im) || isSpeck) return { root: x.re };
-  const noise = ar.mul(size(x), ar.mul(ar.epsilon, ar.from(NOISE_ULPS)));
-  return { root: ar.lt(ar.abs(x.re), noise) ? ar.zero : x.re, rootIm: x.im };
+  return { root: zeroIfNoise(x.re, size(x), ar, NOISE_ULPS), rootIm: x.im };
 }
 
 function undefinedAt(x, name, { problem, ar }) {

@@ -1,12 +1,10 @@
+import { noiseOf } from '../../run/roundingNoise.js';
 import { toleratedDistance, TRUSTED_TOLERANCES } from '../../run/stopTest.js';
 import { CLEAR_SHRINKING, finerSite, isComplex, showsRootWithin, tangentStep } from './rootSite.js';
 
-const FINEST_ULPS = 8;
-
 /** The tolerance as a distance that the arithmetic can resolve, and the reach within which a root is trusted. */
 export function distancesAt({ x, size, ar }, problem) {
-  const finest = ar.mul(ar.mul(ar.epsilon, ar.from(FINEST_ULPS)), size(x));
-  const tolerance = ar.max(toleratedDistance(problem, size(x), ar), finest);
+  const tolerance = ar.max(toleratedDistance(problem, size(x), ar), noiseOf(size(x), ar));
   return { tolerance, reach: ar.mul(tolerance, ar.from(TRUSTED_TOLERANCES)) };
 }
 
