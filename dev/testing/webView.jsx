@@ -5,13 +5,15 @@ import { View } from 'react-native';
 /** The mounted WebViews, oldest first: `{ props, received: [message], say(message) }`. */
 export const webViews = [];
 
+function createView() {
+  const say = (message) =>
+    act(async () => view.props.onMessage({ nativeEvent: { data: JSON.stringify(message) } }));
+  const view = { received: [], say };
+  return view;
+}
+
 export function WebView({ ref, ...props }) {
-  const view = useRef({
-    received: [],
-    say(message) {
-      return act(async () => this.props.onMessage({ nativeEvent: { data: JSON.stringify(message) } }));
-    },
-  });
+  const view = useRef(createView());
   useImperativeHandle(ref, () => ({ postMessage: (text) => view.current.received.push(JSON.parse(text)) }));
 
   useEffect(() => {

@@ -1,0 +1,80 @@
+@import '../typeset/typeset.css';
+@import '../typeset/light.css';
+@import './layout/blocks.css';
+@import './layout/tables.css';
+
+html {
+  -webkit-text-size-adjust: none;
+  text-size-adjust: none;
+  -webkit-print-color-adjust: exact;
+  print-color-adjust: exact;
+}
+
+body {
+  margin: 0;
+}
+
+/* At this size mathematics is 11.5 pt, and its subscripts are 8 pt. */
+.paper {
+  --answer: var(--ink);
+  color: var(--ink);
+  font: 9.5pt/1.5 var(--font-regular);
+  overflow-wrap: anywhere;
+  word-spacing: 0.06em;
+}
+
+/* Unhinted widths are the same on the screen that measures and in the printer. */
+.paper,
+.paper .katex {
+  text-rendering: geometricPrecision;
+}
+
+.paper :is(.katex, .light) {
+  letter-spacing: 0;
+  text-transform: none;
+  word-spacing: 0;
+}
+
+.paper :where(h1, h2, p, figure) {
+  margin: 0;
+}
+
+/* A sheet ends at its footer, well short of the paper's edge: one that filled the paper would add a blank page. */
+.sheet {
+  box-sizing: border-box;
+  width: calc(var(--paperWidth) - 1pt);
+  padding: var(--topMargin) 0 0 var(--sideMargin);
+  break-inside: avoid;
+}
+
+.sheet + .sheet {
+  break-before: page;
+}
+
+.sheet > * {
+  width: var(--textWidth);
+}
+
+.content {
+  height: var(--textHeight);
+  contain: size layout;
+}
+
+.block {
+  display: flow-root;
+}
+
+.sheet footer {
+  display: flex;
+  justify-content: space-between;
+  gap: 24pt;
+  margin-top: 17pt;
+  color: var(--softInk);
+  font-size: 8pt;
+  white-space: nowrap;
+}
+
+.sheet footer bdi {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}

@@ -1,0 +1,210 @@
+.overline {
+  color: var(--softInk);
+  font: 8pt/1.6 var(--font-semibold);
+  letter-spacing: 0.03em;
+  text-transform: uppercase;
+}
+
+.overline .katex {
+  font-size: 1.35em;
+  line-height: 1;
+}
+
+.masthead {
+  display: flex;
+  justify-content: space-between;
+  gap: 24pt;
+}
+
+.masthead time {
+  flex: none;
+}
+
+/* What a student typed keeps its line breaks and its own direction of writing. */
+.typed {
+  unicode-bidi: plaintext;
+  white-space: pre-wrap;
+}
+
+h1.typed {
+  margin-top: 5pt;
+  font: 19pt/1.25 var(--font-display);
+}
+
+h1.lengthy {
+  font: 12pt/1.35 var(--font-heading);
+}
+
+p.byline {
+  margin-top: 3pt;
+  color: var(--softInk);
+  font: 10.5pt/1.45 var(--font-semibold);
+}
+
+.facts {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6pt 22pt;
+  padding: 5pt 0 2pt;
+}
+
+.fact {
+  font-family: var(--font-semibold);
+}
+
+.summary {
+  margin-top: 10pt;
+  padding: 4pt 14pt 7pt;
+  border: 1.5pt solid var(--accent);
+  border-radius: 11pt;
+}
+
+.summary.bad {
+  border-color: var(--red);
+}
+
+.summary .facts:last-child {
+  align-items: center;
+}
+
+.summary .facts:only-child {
+  justify-content: space-between;
+}
+
+.outcome {
+  margin: 5pt 0 2pt;
+  padding-bottom: 5pt;
+  border-bottom: 1px solid var(--well);
+}
+
+.outcome .facts {
+  row-gap: 1pt;
+  padding-top: 0;
+}
+
+.answer {
+  color: var(--accent);
+  font: 12pt/1.4 var(--font-heading);
+}
+
+.answer.headline {
+  font: 19pt/1.15 var(--font-display);
+}
+
+h2.heading {
+  margin: 14pt 0 6pt;
+  padding-bottom: 3pt;
+  border-bottom: 1px solid var(--line);
+  font: 11.5pt/1.4 var(--font-heading);
+}
+
+.content > :first-child > h2 {
+  margin-top: 0;
+}
+
+.heading > b {
+  margin-right: 3pt;
+  color: var(--accent);
+}
+
+.paper .centered {
+  padding: 2pt 0;
+}
+
+.paper .line {
+  padding: 0.5pt 2px 0.5pt 0;
+}
+
+.paper .matrix {
+  margin: 3pt 0;
+}
+
+.compact .matrix table {
+  font-size: 9pt;
+}
+
+.matrix table .light {
+  font-size: 1em;
+}
+
+p.caption {
+  padding-top: 3pt;
+  color: var(--softInk);
+  font: 8.5pt/1.6 var(--font-semibold);
+}
+
+.step {
+  min-height: 19pt;
+  padding: 4pt 0 6pt calc(var(--badge) + 9pt);
+  border-bottom: 1px solid var(--well);
+}
+
+.number {
+  float: left;
+  width: var(--badge);
+  margin: 1pt 0 0 calc(-9pt - var(--badge));
+  border-radius: 6pt;
+  background: var(--well);
+  font: 9pt/18pt var(--font-heading);
+  text-align: center;
+  white-space: nowrap;
+}
+
+p.lead {
+  padding: 2.5pt 0 1pt;
+  font-family: var(--font-semibold);
+}
+
+p.sentence {
+  padding-top: 1pt;
+  color: var(--softInk);
+}
+
+.omission {
+  padding: 6pt 0;
+  border-bottom: 1px solid var(--well);
+  color: var(--softInk);
+  text-align: center;
+}
+
+.figures {
+  display: flex;
+  justify-content: space-between;
+  padding: 3pt 0;
+}
+
+.figures > :only-child {
+  margin: auto;
+}
+
+.figures figure > svg {
+  display: block;
+}
+
+.figures figcaption {
+  margin-top: 4pt;
+  color: var(--softInk);
+  font-size: 8.5pt;
+}
+
+.paper strong {
+  font-family: var(--font-semibold);
+}
+
+.notice {
+  margin-top: 7pt;
+  padding: 2pt 0 2pt 9pt;
+  border-left: 2.5pt solid var(--blue);
+}
+
+.notice.warning {
+  border-color: var(--warning);
+}
+
+.notice.bad {
+  border-color: var(--red);
+}
+
+p.note {
+  padding-bottom: 6pt;
+}

@@ -1,0 +1,56 @@
+.grid {
+  --cellPadding: 7pt;
+  margin: 2pt auto 4pt;
+  border-spacing: 0;
+  font-size: 9pt;
+  font-variant-numeric: tabular-nums;
+  line-height: 16px;
+  table-layout: fixed;
+}
+
+.grid.compact {
+  --cellPadding: 3pt;
+  font-size: 8pt;
+  line-height: 14px;
+}
+
+.grid :is(th, td) {
+  padding: 2px var(--cellPadding);
+  border-bottom: 1px solid var(--line);
+  font-weight: normal;
+  text-align: right;
+  white-space: nowrap;
+}
+
+.grid th {
+  padding-block: 4px;
+  border-bottom-color: var(--fieldBorder);
+  background: var(--well);
+  font-family: var(--font-semibold);
+  white-space: normal;
+}
+
+.grid th .katex {
+  white-space: nowrap;
+}
+
+.grid.natural {
+  width: min-content;
+  overflow-wrap: normal;
+  table-layout: auto;
+}
+
+.grid.wrapping :is(td, th .katex) {
+  white-space: normal;
+}
+
+.grid .answered {
+  background: var(--greenTint);
+  font-family: var(--font-bold);
+}
+
+.grid td.omission {
+  padding-block: 4px;
+  text-align: center;
+  white-space: normal;
+}

@@ -1,0 +1,41 @@
+.light {
+  font:
+    1.21em/1.25 KaTeX_Main,
+    serif;
+}
+
+.light i {
+  font-family: KaTeX_Math, serif;
+  letter-spacing: 0.04em;
+}
+
+.light u {
+  color: var(--blue);
+}
+
+.fraction {
+  display: inline-block;
+  margin: 0 0.12em;
+  text-align: center;
+  vertical-align: middle;
+}
+
+.numerator {
+  display: block;
+  margin-bottom: 0.12em;
+  padding-bottom: 0.06em;
+  border-bottom: 1px solid;
+}
+
+.tall {
+  font-family: KaTeX_Size3;
+  line-height: 0;
+}
+
+.radical {
+  font-family: var(--font-regular);
+}
+
+.radicand {
+  text-decoration: overline;
+}
