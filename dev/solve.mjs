@@ -3,12 +3,14 @@ import { createInterface } from 'node:readline';
 import { answerExpression } from './doorway/expression.mjs';
 import { answerMethod } from './doorway/method.mjs';
 import { answerPaste } from './doorway/paste.mjs';
+import { answerSymbolic } from './doorway/symbolic.mjs';
 
 // A request is known by the key that it holds.
 const ANSWERERS = {
   method: answerMethod,
   evaluate: answerExpression,
   paste: answerPaste,
+  operation: answerSymbolic,
 };
 
 function answer(line) {

@@ -2,6 +2,7 @@ import { DEFAULT_SETTINGS, precisionOf } from '../../src/constants/settings.js';
 import { methodById } from '../../src/engine/methods/catalog.js';
 import { runMethod } from '../../src/engine/run/runMethod.js';
 import { finish } from '../../src/engine/run/tasks.js';
+import { solveSymbolic } from '../../src/engine/symbolic/solveSymbolic.js';
 
 /** A request's settings over the defaults, with the `precision` that they make. */
 export function settingsOf(request) {
@@ -21,5 +22,11 @@ function runRecordOf(request) {
   return errors ? { errors } : { record: unsaved('run', run) };
 }
 
+function symbolicRecordOf(request) {
+  const { errors, ...entry } = solveSymbolic(request, settingsOf(request));
+  return errors ? { errors } : { record: unsaved('symbolic', entry) };
+}
+
 /** What Solve would open for a request: `{ record }`, or `{ errors }` with a notice for each faulty field. */
-export const recordOf = (request) => runRecordOf(request);
+export const recordOf = (request) =>
+  'operation' in request ? symbolicRecordOf(request) : runRecordOf(request);

@@ -54,9 +54,10 @@ export function splitWord(word, position, isCalled, options) {
   return tokens;
 }
 
-/** Letter case means nothing, unless a problem uses both R and r: those stay two variables. */
+/** A capital is a letter of its own, as in A = πr². X, Y and Z are taken for slips, unless x, y or z is there too. */
 export function separateCapitals(tokens, text) {
   const letters = tokens.filter((token) => token.kind === 'variable');
   const typed = new Set(letters.map((token) => text[token.position]));
-  for (const token of letters) if (typed.has(token.name)) token.name = text[token.position];
+  for (const token of letters)
+    if (typed.has(token.name) || !'xyz'.includes(token.name)) token.name = text[token.position];
 }

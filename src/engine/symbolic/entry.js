@@ -1,6 +1,9 @@
 import { toNeutral } from '../expression/separator.js';
 import { optionsOf } from './problem.js';
 
+/** The arithmetic in which an entry's decimal values are stored. */
+export const DECIMALS_ARITHMETIC = 'hp64';
+
 /** An entry with the problem and no answer yet. */
 export const blankEntry = (request, { precision, decimalSep }) => ({
   operation: request.operation,

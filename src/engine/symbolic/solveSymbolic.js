@@ -14,14 +14,13 @@ import {
   valueIn,
   withinEffort,
 } from './core/index.js';
-import { blankEntry } from './entry.js';
+import { DECIMALS_ARITHMETIC, blankEntry } from './entry.js';
 import { operations } from './operations/index.js';
 import { readSymbolicProblem } from './problem.js';
 import { remark, storedRemark, storedStep } from './steps.js';
 
 const MOST_EFFORT = 30_000_000;
 const LONGEST_ANSWER = 30_000;
-const STORED_DIGITS = 'hp64';
 
 /** The problem as operations take it, with Exprs in place of trees. */
 function exactProblem({ var: names, bounds, point, center, ...rest }) {
@@ -49,7 +48,7 @@ function verifiedAnswer(problem) {
 /** `decimal` of a finite constant, with `imaginary` beside it when it is complex. */
 function decimalsOf(value) {
   if (!isConstant(value)) return { decimal: null };
-  const [ar, stored] = [arithmeticOf('hp96'), arithmeticOf(STORED_DIGITS)];
+  const [ar, stored] = [arithmeticOf('hp96'), arithmeticOf(DECIMALS_ARITHMETIC)];
   const digits = (part) => (ar.isFinite(part) ? stored.toText(stored.from(ar.toText(part))) : null);
   if (!has(value, I)) return { decimal: signOf(value) === 0 ? '0' : digits(valueIn(ar, value)) };
   const { re, im } = valueIn(complexOver(ar), value);

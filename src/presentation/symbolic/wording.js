@@ -1,6 +1,7 @@
 // Stored steps and remarks hold only TeX and rule names. Here they get their words.
 import { formulas } from '../../../content/formulas/index.js';
 import { translatorFor } from '../i18n.js';
+import { equation } from '../lines.js';
 
 export const localTex = (tex, decimalSep) =>
   decimalSep === ',' ? tex.replace(/(\d)\.(?=\d)/g, '$1{,}') : tex;
@@ -47,10 +48,9 @@ export function wordStep(step, wording) {
   const general = [formulas[area][name] ?? []].flat().map(sidesOf);
   return {
     title: stepTitle(step, wording),
-    lines: [...general, ...step.work, ...ownLines(step)].map((sides) => ({
-      kind: 'equation',
-      sides: sides.map((tex) => localTex(tex, wording.decimalSep)),
-    })),
+    lines: [...general, ...step.work, ...ownLines(step)].map((sides) =>
+      equation(...sides.map((tex) => localTex(tex, wording.decimalSep))),
+    ),
     sentence: wordRemark({ key: `${area}.rules.${name}.text`, parts: step.parts }, wording),
     titleInLines: false,
   };

@@ -1,7 +1,6 @@
 // Equations with several logarithms or exponentials.
 import {
   HYPERBOLIC,
-  add,
   div,
   exp,
   expand,

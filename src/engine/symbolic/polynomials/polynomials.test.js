@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expr } from '../../../../dev/testing/symbolic.js';
 import { add, agree, expand, isConstant, mul, pow, symbol, textOf, valueAt } from '../core/index.js';
 import { cancel, coefficientsOf, countRealRoots, factorList, partialFractions, realRoots } from './index.js';
