@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { guardScreen } from '@/Components/Navigation/ScreenGuard';
 import TabBar from '@/Components/Navigation/TabBar';
+import Methods from './tabs/Methods';
 import Settings from './tabs/Settings';
 
 const Tabs = createBottomTabNavigator();
@@ -12,6 +13,7 @@ export default function HomeTabs() {
       screenLayout={guardScreen}
       screenOptions={{ headerShown: false }}
     >
+      <Tabs.Screen name="Methods" component={Methods} />
       <Tabs.Screen name="Settings" component={Settings} />
     </Tabs.Navigator>
   );

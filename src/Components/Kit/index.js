@@ -6,6 +6,7 @@ export { default as ChipRow } from './ChipRow';
 export { default as Column, columnStyle } from './Column';
 export { default as Dialog } from './Dialog';
 export { default as EmptyState } from './EmptyState';
+export { default as GroupedList } from './GroupedList';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as Pressable } from './Pressable';
