@@ -4,10 +4,10 @@ import { useDrawing } from './useDrawing';
 
 /** A still picture of a scene, as wide as its parent. A `quiet` one is a sketch: no grid, y axis or legend. */
 export default function Plot({ scene, quiet = false, height = quiet ? 120 : 280, label }) {
-  const { drawing, box, viewProps } = useDrawing(scene, { height, quiet, label });
+  const { drawing, box, viewProps } = useDrawing(scene, { quiet, label });
 
   return (
-    <View {...viewProps}>
+    <View {...viewProps} style={{ height }}>
       {drawing && <Drawing elements={[...drawing.inside, ...drawing.around]} box={box} />}
     </View>
   );

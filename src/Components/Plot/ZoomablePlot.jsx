@@ -35,15 +35,15 @@ function Following({ live, home, drawn, frame, elements }) {
   );
 }
 
-/** A scene that is pinched, dragged or zoomed by buttons, with `children` beside those. */
-export default function ZoomablePlot({ scene, height, label, children }) {
+/** A scene that fills its parent and is pinched, dragged or zoomed by buttons, with `children` beside those. */
+export default function ZoomablePlot({ scene, label, children }) {
   const { t } = useTranslation();
   const home = useMemo(() => homeView(scene), [scene]);
   // The view under the fingers, on the UI thread, and the one that is drawn. Null is the scene's own.
   const live = useSharedValue(null);
   const [moved, setMoved] = useState(null);
   const view = moved ?? home;
-  const { drawing, box, viewProps } = useDrawing(scene, { height, view, label });
+  const { drawing, box, viewProps } = useDrawing(scene, { view, label });
   const frame = drawing?.frame;
   const gesture = useViewGesture({ live, home, frame, isMoved: moved !== null, onMove: setMoved });
 
@@ -55,24 +55,6 @@ export default function ZoomablePlot({ scene, height, label, children }) {
 
   return (
     <View style={styles.plot}>
-      <GestureDetector gesture={gesture} touchAction={moved ? 'none' : 'pan-y'}>
-        <View {...viewProps}>
-          {drawing && (
-            <>
-              {/* The key makes a new drawing and its transform arrive together, without a flicker. */}
-              <Following
-                key={`${view.x} ${view.y}`}
-                live={live}
-                home={home}
-                drawn={view}
-                frame={frame}
-                elements={drawing.inside}
-              />
-              <Drawing elements={drawing.around} box={box} />
-            </>
-          )}
-        </View>
-      </GestureDetector>
       <View style={styles.tools}>
         <View style={styles.beside}>{children}</View>
         <View style={styles.buttons}>
@@ -90,15 +72,33 @@ export default function ZoomablePlot({ scene, height, label, children }) {
           />
         </View>
       </View>
+      <GestureDetector gesture={gesture} touchAction={moved ? 'none' : 'pan-y'}>
+        <View {...viewProps} style={styles.fill}>
+          {drawing && (
+            <>
+              {/* The key makes a new drawing and its transform arrive together, without a flicker. */}
+              <Following
+                key={`${view.x} ${view.y}`}
+                live={live}
+                home={home}
+                drawn={view}
+                frame={frame}
+                elements={drawing.inside}
+              />
+              <Drawing elements={drawing.around} box={box} />
+            </>
+          )}
+        </View>
+      </GestureDetector>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plot: { gap: space.sm },
+  plot: { flex: 1, gap: space.sm },
   fill: { flex: 1 },
   frame: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
-  tools: { flexDirection: 'row', flexWrap: 'wrap-reverse', justifyContent: 'flex-end', gap: space.sm },
-  beside: { flexGrow: 1, flexBasis: 150, justifyContent: 'center' },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  beside: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center' },
   buttons: { flexDirection: 'row', gap: space.xs + 2 },
 });

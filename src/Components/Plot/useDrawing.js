@@ -10,13 +10,13 @@ const FONT_SIZE = 12;
 // Larger labels would leave no room for the picture; its spoken form and the table hold the same numbers.
 const LARGEST_FONT_SCALE = 1.4;
 
-/** Draws a scene as wide as the view that gets `viewProps`. There is no drawing until that is measured. */
-export function useDrawing(scene, { height, view, quiet, label }) {
+/** Draws a scene as large as the view that gets `viewProps`. There is no drawing until that is measured. */
+export function useDrawing(scene, { view, quiet, label }) {
   const { colors } = useTheme();
   const wording = useWording();
   const { decimalSep } = wording;
   const fontSize = FONT_SIZE * Math.min(useWindowDimensions().fontScale, LARGEST_FONT_SCALE);
-  const [{ width }, onLayout] = useLayout();
+  const [{ width, height }, onLayout] = useLayout();
 
   const drawing = useMemo(
     () => (width > 0 ? drawScene(scene, { width, height, view, quiet, colors, decimalSep, fontSize }) : null),
@@ -32,7 +32,6 @@ export function useDrawing(scene, { height, view, quiet, label }) {
       role: 'img',
       'aria-label': label ? `${label}. ${spoken}` : spoken,
       onLayout,
-      style: { height },
     },
   };
 }

@@ -24,3 +24,23 @@ export function emsOf(rich) {
   }
   return ems;
 }
+
+// In the text font's tabular digits, whose bold signs are a little wider than the regular ones.
+const FIGURE = { digit: 0.6, minus: 0.63, separator: 0.38, timesTen: 1.86, raised: 0.5 };
+
+/** The ems of a figure before its decimal separator, and from there on. */
+export function figureEms({ mantissa, exponent }) {
+  const [, minus, whole, decimals] = mantissa.match(/^(−?)(\d*)\D?(.*)/);
+  return {
+    lead: minus.length * FIGURE.minus + whole.length * FIGURE.digit,
+    tail:
+      (decimals ? FIGURE.separator + decimals.length * FIGURE.digit : 0) +
+      (exponent ? FIGURE.timesTen + exponent.length * FIGURE.raised : 0),
+  };
+}
+
+export function cellEms(cell) {
+  if (!cell?.mantissa) return emsOf(cell ?? '—');
+  const { lead, tail } = figureEms(cell);
+  return lead + tail;
+}

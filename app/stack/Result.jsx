@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import SolveButton from '@/Components/Forms/SolveButton';
+import { Button, Screen } from '@/Components/Kit';
+import NotesButton from '@/Components/Result/NotesButton';
+import Summary from '@/Components/Result/summary/Summary';
+import { useRework } from '@/Components/Result/useRework';
+import WorksheetView from '@/Components/Result/WorksheetView';
+import { useWording } from '@/hooks/useWording';
+import { worksheetOf } from '@/presentation/worksheet';
+import { useRecordStore } from '@/stores/useRecordStore';
+import { space } from '@/theme/tokens';
+
+// On a lower screen, such as a phone on its side, the buttons scroll away with the summary.
+const LEAST_HEIGHT_FOR_FOOTER = 440;
+
+export default function Result({ navigation }) {
+  const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const wording = useWording();
+  const record = useRecordStore((state) => state.record);
+  const worksheet = useMemo(() => worksheetOf(record, wording), [record, wording]);
+  const { edit, takeOffer, task } = useRework(record);
+  const hasFooter = height / fontScale >= LEAST_HEIGHT_FOR_FOOTER;
+
+  const buttons = task.isRunning ? (
+    <SolveButton task={task} />
+  ) : (
+    <>
+      <Button variant="secondary" icon="pencil-outline" label={t('result.edit')} onPress={edit} />
+      <Button grow label={t('result.export')} onPress={() => navigation.navigate('PdfPreview')} />
+    </>
+  );
+  const summary = (
+    <>
+      <Summary record={record} worksheet={worksheet} onOffer={takeOffer} />
+      {!hasFooter && <View style={styles.buttons}>{buttons}</View>}
+    </>
+  );
+
+  return (
+    <Screen
+      title={record.title ?? worksheet.name}
+      onBack={navigation.goBack}
+      action={<NotesButton notes={record.notes} />}
+      scroll={false}
+      footer={hasFooter && buttons}
+    >
+      <WorksheetView key={record.id} worksheet={worksheet} summary={summary} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

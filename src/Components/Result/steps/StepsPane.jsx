@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
+import { pageHolding } from '@/presentation/result/paging';
+import { space } from '@/theme/tokens';
+import Pager from '../Pager';
+import { usePane } from '../ResultScroll';
+import StepList from './StepList';
+
+/** While `hidden` it stays mounted, so that its page is not loaded again. */
+export default function StepsPane({ worksheet, selection, hidden }) {
+  const { t } = useTranslation();
+  const { sight, reveal } = usePane();
+  const [list, onListLayout] = useLayout();
+  const [place, setPlace] = useState({ turn: 0 });
+  const { count } = worksheet.steps;
+
+  const revealSelected = useEffectEvent(() => reveal(list.y + place.top, place.height));
+  useEffect(() => {
+    if (!hidden && place.turn > 0) revealSelected();
+  }, [hidden, place.turn]);
+
+  const pager = (
+    <Pager
+      title={t('result.tabs.steps')}
+      count={count}
+      page={pageHolding(selection.selected, count)}
+      labelAt={(index) => index + 1}
+      onChange={(page) => selection.goTo(page.start)}
+    />
+  );
+
+  return (
+    <View aria-hidden={hidden} inert={hidden} style={hidden && styles.hidden}>
+      <View style={styles.pane}>
+        {pager}
+        <StepList
+          worksheet={worksheet}
+          selection={selection}
+          reach={hidden ? 0 : sight.bottom}
+          onPlaced={setPlace}
+          onLayout={onListLayout}
+        />
+        {pager}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { gap: space.md },
+  hidden: { height: 0, overflow: 'hidden' },
+});

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import Pager from '../Pager';
+import { usePane } from '../ResultScroll';
+
+export default function TablePager({ table, style }) {
+  const { t } = useTranslation();
+  const { reveal, room } = usePane();
+  // Rows are numbered from 0 or from 1, as the first column has them.
+  const firstNumber = table.rows[0]?.[0] === String(table.page.start) ? 0 : 1;
+
+  const turnTo = (page) => {
+    table.turnTo(page);
+    reveal(0, room);
+  };
+
+  return (
+    <Pager
+      title={t('result.rows')}
+      count={table.rowCount}
+      page={table.page}
+      labelAt={(index) => firstNumber + index}
+      onChange={turnTo}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme/tokens';
+import { useRevealOnOpening } from '../ResultScroll';
+import TableBody from './TableBody';
+import TablePager from './TablePager';
+import { useColumns } from './useTable';
+
+const ROWS_AT_A_GLANCE = 4;
+
+export default function TablePane({ table }) {
+  const { rowHeight } = useColumns(table);
+  useRevealOnOpening(Math.min(table.rows.length, ROWS_AT_A_GLANCE) * rowHeight);
+
+  return (
+    <View style={styles.pane}>
+      <TableBody key={table.choice} table={table} />
+      <TablePager table={table} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { gap: space.md },
+});
