@@ -21,34 +21,25 @@ sub {
   padding: 0.15em 0;
 }
 
-/* Nested inline blocks break from the outside in: between sides, then between terms, then inside a term. */
-.side,
-.side > * {
-  display: inline-block;
-}
-
-.side > * {
-  margin: 0.14em 0;
-  text-indent: 0;
-}
-
+/* Nested boxes break from the outside in: between sides, then between terms, then inside a term. */
+.equation,
+.sides,
 .side {
-  padding-left: 1.4em;
-  text-indent: -1.4em;
-}
-
-.equation {
-  padding-left: 0.8em;
-  text-align: left;
-  text-indent: -0.8em;
-}
-
-.equation.aligned {
   display: flex;
   flex-wrap: wrap;
   align-items: baseline;
-  padding-left: 0;
-  text-indent: 0;
+}
+
+.side > * {
+  margin-block: 0.14em;
+}
+
+.hanging {
+  padding-left: 1.3em;
+}
+
+.hanging > :first-child {
+  margin-left: -1.3em;
 }
 
 .sides {

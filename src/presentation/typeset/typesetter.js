@@ -37,14 +37,14 @@ export function createTypesetter({ language, math = texHtml } = {}) {
     const terms = termsOf(tex).map((term, i) =>
       math(`\\displaystyle ${index > 0 && i === 0 ? '{}' : ''}${term}`),
     );
-    return `<span class="side">${terms.join('')}</span>`;
+    return `<span class="side${terms.length > 1 ? ' hanging' : ''}">${terms.join('')}</span>`;
   }
 
   function equation({ sides }) {
     const [left, ...others] = relatedSides(sides).map(side);
     return others.length > 0 && lengthOf(`$${sides[0]}$`) <= LONGEST_ALIGNED_SIDE
-      ? `<div class="equation aligned">${left}<span class="sides">${others.join('')}</span></div>`
-      : `<div class="equation">${left}${others.join('')}</div>`;
+      ? `<div class="equation">${left}<span class="sides">${others.join('')}</span></div>`
+      : `<div class="equation${others.length > 0 ? ' hanging' : ''}">${left}${others.join('')}</div>`;
   }
 
   function matrix({ name, rows, divider, markedRows, boxed }) {

@@ -1,5 +1,6 @@
 .grid {
   --cellPadding: 7pt;
+  --inset: calc(var(--cellPadding) + var(--stretch, 0px) / 2);
   margin: 2pt auto 4pt;
   border-spacing: 0;
   font-size: 9pt;
@@ -14,20 +15,18 @@
   line-height: 14px;
 }
 
-.grid :is(th, td) {
-  padding: 2px var(--cellPadding);
+.grid td {
+  padding: 2px var(--inset) 2px var(--cellPadding);
   border-bottom: 1px solid var(--line);
-  font-weight: normal;
   text-align: right;
   white-space: nowrap;
 }
 
 .grid th {
-  padding-block: 4px;
-  border-bottom-color: var(--fieldBorder);
+  padding: 4px var(--cellPadding);
+  border-bottom: 1px solid var(--fieldBorder);
   background: var(--well);
   font-family: var(--font-semibold);
-  white-space: normal;
 }
 
 .grid th .katex {

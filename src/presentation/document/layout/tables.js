@@ -19,14 +19,14 @@ function rowHtml({ cells, isAnswer, omission }, { shown, exponents }, set) {
   const entries = shown.map((column) => {
     const cell = cells[column];
     const spare = typeof cell === 'string' ? 0 : exponents[column] - exponentEms(cell);
-    const style = spare > 0 ? ` style="padding-right:calc(var(--cellPadding) + ${spare.toFixed(2)}em)"` : '';
+    const style = spare > 0 ? ` style="padding-right:calc(var(--inset) + ${spare.toFixed(2)}em)"` : '';
     return `<td${style}>${set.cell(cell)}</td>`;
   });
   return `<tr${isAnswer ? ' class="answered"' : ''}>${entries.join('')}</tr>`;
 }
 
-function openingHtml({ shown, headers, look, widths }) {
-  const size = widths ? ` style="width:${sum(widths)}px"` : '';
+function openingHtml({ shown, headers, look, widths, stretch = 0 }) {
+  const size = widths ? ` style="width:${sum(widths)}px;--stretch:${stretch}px"` : '';
   const columns = widths?.map((width) => `<col style="width:${width}px">`).join('') ?? '';
   const header = shown.map((column) => `<th>${headers[column]}</th>`).join('');
   return `<table class="grid ${look}"${size}>${columns}<tr>${header}</tr>`;
@@ -57,10 +57,11 @@ function* naturalWidths(samples, layout, set) {
   return widths;
 }
 
-function stretched(natural, room) {
+function fitted(layout, natural, room) {
   const spare = room - sum(natural);
-  if (spare < 0) return [natural[0], room - natural[0]];
-  return natural.map((width) => width + Math.min(MOST_STRETCH, spare / natural.length));
+  if (spare < 0) return { ...layout, look: 'compact wrapping', widths: [natural[0], room - natural[0]] };
+  const stretch = Math.min(MOST_STRETCH, spare / natural.length);
+  return { ...layout, stretch, widths: natural.map((width) => width + stretch) };
 }
 
 /** One layout if the table fits, in small type if need be. Otherwise several, each with the first column. */
@@ -82,8 +83,7 @@ function* layoutsOf({ columns }, samples, { set, area }) {
   return columnGroups(widths.slice(1), area.width - widths[0]).map((group) => {
     const shown = [0, ...group.map((column) => column + 1)];
     const natural = shown.map((column) => widths[column]);
-    const look = sum(natural) > area.width ? 'compact wrapping' : whole.look;
-    return { ...whole, shown, look, widths: stretched(natural, area.width) };
+    return fitted({ ...whole, shown }, natural, area.width);
   });
 }
 
