@@ -1,6 +1,6 @@
 import subsetFont from 'subset-font';
 import { fonts } from '../../src/theme/typography.js';
-import { readInstalled, writeTextModule } from './files.mjs';
+import { readInstalled, writeGenerated, writeTextModule } from './files.mjs';
 import { charactersIn, inlineSource } from './fontFiles.mjs';
 
 const FILES = {
@@ -16,8 +16,14 @@ const CHARACTERS = charactersIn([0x20, 0x17f], [0x2000, 0x22ff]);
 // Without ligatures, text copied from a PDF is the text that was typed.
 const OPTIONS = { targetFormat: 'woff', noHinting: true, keepFeatures: ['kern', 'tnum'] };
 
+// Plus Jakarta Sans draws the x of "2x" as ×, and native text cannot turn that off, so the app's copies lack it.
+const APP_CHARACTERS = charactersIn([0x20, 0x25ff]);
+const APP_OPTIONS = { targetFormat: 'sfnt', keepFeatures: ['kern', 'tnum', 'ccmp', 'mark', 'mkmk'] };
+
 async function fontFace([role, file]) {
-  const font = await subsetFont(readInstalled(`@expo-google-fonts/${file}`), CHARACTERS, OPTIONS);
+  const whole = readInstalled(`@expo-google-fonts/${file}`);
+  writeGenerated(`fonts/${fonts[role]}.ttf`, await subsetFont(whole, APP_CHARACTERS, APP_OPTIONS));
+  const font = await subsetFont(whole, CHARACTERS, OPTIONS);
   return (
     `@font-face{font-family:"${fonts[role]}";font-weight:100 900;${inlineSource(font, 'woff')}}` +
     `:root{--font-${role}:"${fonts[role]}",sans-serif}`
