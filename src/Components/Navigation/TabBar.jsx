@@ -13,7 +13,7 @@ const ICONS = {
 // On a phone held sideways the label stands beside its icon, to leave height for the screen.
 const SHORT_WINDOW = 480;
 
-export default function TabBar({ state, navigation, insets }) {
+export default function TabBar({ state, descriptors, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const { width, height } = useWindowDimensions();
@@ -30,6 +30,7 @@ export default function TabBar({ state, navigation, insets }) {
       style={[
         styles.bar,
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+        descriptors[state.routes[state.index].key].options.tabBarStyle,
       ]}
     >
       <Column role="tablist" style={styles.tabs}>
