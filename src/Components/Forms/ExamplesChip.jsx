@@ -5,7 +5,7 @@ import { RichText } from '@/Components/Math';
 import { space } from '@/theme/tokens';
 import { useSheet } from './useSheet';
 
-/** Opens a list of `examples` (`{ title, note }`) to pick one from. */
+/** Opens a list of `examples` (`{ title, note? }`) to pick one from. */
 export default function ExamplesChip({ examples, onPick }) {
   const { t } = useTranslation();
   const { open, ...sheet } = useSheet();
@@ -23,7 +23,7 @@ export default function ExamplesChip({ examples, onPick }) {
           <Pressable key={example.title} depth={4} onPress={() => pick(example)} faceStyle={styles.example}>
             <View style={styles.words}>
               <RichText variant="heading">{example.title}</RichText>
-              <RichText color="softInk">{example.note}</RichText>
+              {example.note && <RichText color="softInk">{example.note}</RichText>}
             </View>
             <Icon name="chevron-right" />
           </Pressable>

@@ -15,9 +15,10 @@ const SIDE_WIDTH = 324;
  * A Screen of fields inside a KeypadProvider. The focused field and the `submit` button stay in sight with
  * the keypad or the keyboard open. `order` lists the fields' names as Next walks them.
  */
-export default function FormScreen({ title, order, submit, children, ...screen }) {
+export default function FormScreen({ title, order, submit, footer = submit, children, ...screen }) {
   const keypad = use(KeypadContext);
   const isTyping = useKeypad((state) => state.active !== null);
+  const usesSystemKeyboard = useKeypad((state) => state.usesSystemKeyboard);
   const { reveal, scrollProps } = useReveal();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -31,17 +32,18 @@ export default function FormScreen({ title, order, submit, children, ...screen }
     scrollProps.onLayout(event);
     revealField();
   }
+  const below = { paddingBottom: usesSystemKeyboard ? 0 : insets.bottom };
   const beside = { width: SIDE_WIDTH + insets.right, paddingTop: insets.top, paddingRight: insets.right };
 
   return (
     <View style={styles.row}>
-      <SafeAreaInsetsContext value={isBeside ? { ...insets, right: 0 } : insets}>
+      <SafeAreaInsetsContext value={isTyping ? { ...insets, [isBeside ? 'right' : 'bottom']: 0 } : insets}>
         <Screen
           {...screen}
           title={isBeside ? null : title}
           scrollProps={{ ...scrollProps, onLayout, onContentSizeChange: revealField }}
-          footer={!isTyping && submit}
-          dock={isTyping && !isBeside && <KeypadPanel style={styles.below}>{submit}</KeypadPanel>}
+          footer={!isTyping && footer}
+          dock={isTyping && !isBeside && <KeypadPanel style={[styles.below, below]}>{submit}</KeypadPanel>}
         >
           <RevealContext value={reveal}>{children}</RevealContext>
         </Screen>

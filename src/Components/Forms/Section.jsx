@@ -9,17 +9,13 @@ import { RevealContext } from './useReveal';
 const SETTLE_MS = 100;
 
 /**
- * Some fields, by their `names`, with their messages below; one that several share shows once. Each new
- * `refusal` (`{ name }`, the first faulty field) that names one of them scrolls here.
+ * Some fields, by their `names`: `children(messages)` draws them with their messages. Each new `refusal`
+ * (`{ name }`, the first faulty field) that names one of them scrolls here.
  */
 export default function Section({ names, errors, refusal, onOffer, children }) {
   const { getValues } = useFormContext();
   const reveal = use(RevealContext);
   const view = useRef(null);
-  const faulty = names.filter((name) => errors[name]);
-  const distinct = faulty.filter(
-    (name) => faulty.find((other) => errors[other].text === errors[name].text) === name,
-  );
   const ownRefusal = names.includes(refusal?.name) ? refusal : null;
 
   useEffect(() => {
@@ -27,14 +23,13 @@ export default function Section({ names, errors, refusal, onOffer, children }) {
     return () => clearTimeout(timer);
   }, [ownRefusal, reveal]);
 
+  const messages = names
+    .filter((name) => errors[name]?.owner === name)
+    .map((name) => <FieldError key={name} error={errors[name]} typed={getValues(name)} onOffer={onOffer} />);
+
   return (
     <View ref={view} collapsable={false} style={styles.section}>
-      {children}
-      {distinct
-        .filter((name) => names.includes(errors[name].owner))
-        .map((name) => (
-          <FieldError key={name} error={errors[name]} typed={getValues(name)} onOffer={onOffer} />
-        ))}
+      {children(messages)}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useWording } from '@/hooks/useWording';
 import { haptics } from '@/services/haptics';
 import { useDraftStore } from '@/stores/useDraftStore';
 import { useKeypad } from './keypad/keypadStore';
-import { useShownErrors } from './useShownErrors';
+import { ownerOf, useShownErrors } from './useShownErrors';
 
 const resolverOf = (read) => (values) => {
   const faults = Object.entries(read(values).errors ?? {});
@@ -38,9 +38,10 @@ export function useProblemForm({ id, defaultValues, read, precision }) {
     return subscribe({ formState: { values: true }, callback });
   }, [subscribe, id, decimalSep]);
 
-  function refuse(faults) {
+  function refuse() {
+    const [first] = Object.entries(read(form.getValues()).errors);
     haptics.outcome('bad');
-    setRefusal({ name: Object.keys(faults)[0] });
+    setRefusal({ name: ownerOf(first) });
   }
   function submit(solve) {
     close();

@@ -9,12 +9,11 @@ export const RevealContext = createContext(null);
  */
 export function useReveal() {
   const scroller = useRef(null);
-  const content = useRef(null);
   const viewport = useRef({ top: 0, height: 0 });
 
   return useMemo(() => {
     const reveal = (view, edge = 'top') =>
-      view?.current?.measureLayout(content.current, (left, top, width, height) => {
+      view?.current?.measureLayout(scroller.current.getInnerViewRef(), (left, top, width, height) => {
         const showsTop = top - space.xs;
         const showsBottom = top + height + space.sm - viewport.current.height;
         const nearest = Math.min(Math.max(viewport.current.top, showsBottom), showsTop);
@@ -22,7 +21,6 @@ export function useReveal() {
       });
     const scrollProps = {
       ref: scroller,
-      innerViewRef: content,
       scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }) => {
         viewport.current.top = nativeEvent.contentOffset.y;

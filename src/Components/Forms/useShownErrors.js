@@ -3,14 +3,22 @@ import { useWording } from '@/hooks/useWording';
 import { wordNotice } from '@/presentation/notices';
 import { useKeypad } from './keypad/keypadStore';
 
+/** A message about several fields stands under the last of them. */
+export const ownerOf = ([name, notice]) => notice.fields?.at(-1) ?? name;
+
 const PAUSE_MS = 600;
 // What every expression passes through on its way to being typed.
-const UNFINISHED = ['input.empty', 'input.emptyBrackets', 'input.missingAfter'];
+const UNFINISHED = [
+  'input.empty',
+  'input.emptyBrackets',
+  'input.missingAfter',
+  'symbolic.input.bothBounds',
+  'symbolic.input.bothOrNoBounds',
+];
 
 /**
  * Words the errors that are worth showing now. While a field is being typed into, a new error waits for a
- * pause, and the field's being unfinished is no error yet. A message belongs under its `owner`, the last
- * field that it is about.
+ * pause, and the field's being unfinished is no error yet.
  */
 export function useShownErrors(errors, precision) {
   const wording = useWording();
@@ -29,7 +37,7 @@ export function useShownErrors(errors, precision) {
     {
       ...wordNotice(notice, { precision, ...wording }),
       facts: notice.facts,
-      owner: notice.fields?.at(-1) ?? name,
+      owner: ownerOf([name, notice]),
     },
   ];
   return Object.fromEntries(

@@ -8,10 +8,10 @@ import LastKnown from '../LastKnown';
 import Field from './Field';
 
 /**
- * A Field above its preview: the typeset `lines`, the parser's `hint` on how it read them, and a `sketch`.
- * All but the sketch stay in sight while typing.
+ * A Field with its `messages` and its preview: the typeset `lines`, the parser's `hint` on how it read them,
+ * and a `sketch`. All but the sketch stay in sight while typing.
  */
-export default function ExpressionField({ lines, hint, sketch, hasPreview = true, ...field }) {
+export default function ExpressionField({ messages, lines, hint, sketch, hasPreview = true, ...field }) {
   const { t } = useTranslation();
   const anchor = useRef(null);
 
@@ -19,6 +19,7 @@ export default function ExpressionField({ lines, hint, sketch, hasPreview = true
     <View>
       <View ref={anchor} collapsable={false} style={styles.typed}>
         <Field anchor={anchor} {...field} />
+        {messages}
         {hasPreview && (
           <Card well style={[styles.well, sketch && styles.upper]}>
             <LastKnown value={lines}>{(shown) => <MathView lines={shown} scale={1.1} />}</LastKnown>

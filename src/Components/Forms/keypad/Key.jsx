@@ -8,6 +8,7 @@ import { radius } from '@/theme/tokens';
 const REPEAT_MS = 90;
 
 function sizeOf(label) {
+  if ('+−×÷='.includes(label)) return styles.operator;
   if (label.length === 1 || label.startsWith('$')) return styles.sign;
   return label.length > 4 && !label.includes('$') ? styles.longName : styles.name;
 }
@@ -46,6 +47,7 @@ export default function Key({ definition: { id, label, icon, spoken, look = 'pag
 
 const styles = StyleSheet.create({
   key: { flex: 1, userSelect: 'none' },
+  operator: { fontSize: 24, lineHeight: 30 },
   sign: { fontSize: 18, lineHeight: 26 },
   name: { fontSize: 13 },
   longName: { fontSize: 11, letterSpacing: -0.2 },

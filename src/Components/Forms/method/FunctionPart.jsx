@@ -14,7 +14,7 @@ function layoutOf({ variables, sideOf }) {
   return sideOf ? 'equation' : 'function';
 }
 
-export default function FunctionPart({ params: [param], guide, values, problem, errors }) {
+export default function FunctionPart({ params: [param], guide, values, problem, errors, messages }) {
   const { t } = useTranslation();
   const { decimalSep } = useWording();
   const { key, required, variables } = param;
@@ -37,6 +37,7 @@ export default function FunctionPart({ params: [param], guide, values, problem, 
       invalid={Boolean(errors[key])}
       placeholder={required ? undefined : t('form.optional')}
       hasPreview={required || !isBlank(values[key])}
+      messages={messages}
       lines={lines}
       hint={read?.hint}
       sketch={hasSketch && <Sketch scene={scene} />}

@@ -16,7 +16,7 @@ const overlaid = (before = [], typed) =>
     : typed;
 
 /** The matrix A with its right-hand side b beside it, and the start vector x0 below, where a method has them. */
-export default function MatrixPart({ params, guide, values, errors }) {
+export default function MatrixPart({ params, guide, values, errors, messages }) {
   const { t } = useTranslation();
   const { entry, change, ...pasting } = useEntry(placeInSystem);
   const largest = useRef({});
@@ -71,6 +71,7 @@ export default function MatrixPart({ params, guide, values, errors }) {
           <Grid headings={unknowns} rows={[x0.map((value, row) => cell('x0', value, row))]} entry={entry} />
         </View>
       )}
+      {messages}
     </GridCard>
   );
 }

@@ -68,9 +68,20 @@ export default function MethodForm({ method, guide, initial, onBack }) {
             refusal={refusal}
             onOffer={takeOffer}
           >
-            <Part params={params} guide={guide} values={values} problem={problem} errors={errors} />
-            {method.plannedSteps && params.includes(lastNumber) && (
-              <PlannedSteps method={method} problem={problem} precision={precision} />
+            {(messages) => (
+              <>
+                <Part
+                  messages={messages}
+                  params={params}
+                  guide={guide}
+                  values={values}
+                  problem={problem}
+                  errors={errors}
+                />
+                {method.plannedSteps && params.includes(lastNumber) && (
+                  <PlannedSteps method={method} problem={problem} precision={precision} />
+                )}
+              </>
             )}
           </Section>
         ))}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import FieldRow from '../fields/FieldRow';
 
-export default function NumbersPart({ params, guide, errors }) {
+export default function NumbersPart({ params, guide, errors, messages }) {
   const { t } = useTranslation();
   const fields = params.map(({ key, required, takesPercent }) => ({
     name: key,
@@ -11,5 +11,10 @@ export default function NumbersPart({ params, guide, errors }) {
     placeholder: required ? undefined : t('form.optional'),
   }));
 
-  return <FieldRow fields={fields} />;
+  return (
+    <>
+      <FieldRow fields={fields} />
+      {messages}
+    </>
+  );
 }

@@ -23,7 +23,7 @@ const RemoveButton = memo(function RemoveButton({ row, disabled, onRemove }) {
   );
 });
 
-export default function PointsPart({ params: [{ min, max }], guide, values: { points }, errors }) {
+export default function PointsPart({ params: [{ min, max }], guide, values: { points }, errors, messages }) {
   const { t } = useTranslation();
   const { getValues } = useFormContext();
   const { entry, change, ...pasting } = useEntry(placeInPoints);
@@ -48,6 +48,7 @@ export default function PointsPart({ params: [{ min, max }], guide, values: { po
         entry={entry}
         rowAction={(row) => <RemoveButton row={row} disabled={points.length <= min} onRemove={remove} />}
       />
+      {messages}
       <Chip
         icon="plus"
         label={t(points.length < max ? 'form.addPoint' : 'form.tableFull', { max })}
