@@ -1,27 +1,26 @@
 import { create } from 'zustand';
-import { i18n } from '@/presentation/i18n';
-import { jsonStorage } from '@/services/storage/jsonStorage';
-import { showToast } from './useToastStore';
+import { deviceStorage } from '@/services/storage/deviceStorage';
+import { couldNotSave } from './useToastStore';
 
 const stores = [];
 
 /**
  * A small zustand store that outlives the app, and that Delete all data puts back to `initial()`.
  * `initial()` gives its data, which must be JSON, and `actions(set, get)` its functions.
+ * `revive(saved)` may weed what was read back.
  */
-export function createPersistedStore(name, initial, actions) {
+export function createPersistedStore(name, initial, actions, revive = (saved) => saved) {
   const key = `store/${name}`;
   const store = create((set, get) => ({ ...initial(), ...actions(set, get) }));
-  const write = (state) =>
-    jsonStorage.write(key, state).catch(() => showToast(i18n.t('common.couldNotSave')));
+  const write = (state) => deviceStorage.write(key, state).catch(couldNotSave);
 
-  const loaded = jsonStorage.read(key).then(
+  const loaded = deviceStorage.read(key).then(
     (saved) => {
-      store.setState({ ...saved });
+      if (saved) store.setState(revive({ ...saved }));
       store.subscribe(write);
     },
     // What could not be read is not written over.
-    () => store.subscribe(() => showToast(i18n.t('common.couldNotSave'))),
+    () => store.subscribe(couldNotSave),
   );
 
   stores.push({ loaded, reset: () => store.setState(initial()) });

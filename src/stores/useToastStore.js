@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { i18n } from '@/presentation/i18n';
 
 const SHOWN_MS = 4000;
 
@@ -12,3 +13,5 @@ export function showToast(text) {
   useToastStore.setState({ text });
   timer = setTimeout(() => useToastStore.setState({ text: null }), SHOWN_MS);
 }
+
+export const couldNotSave = () => showToast(i18n.t('common.couldNotSave'));
