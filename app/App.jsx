@@ -3,6 +3,7 @@ import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { iconFontFiles } from '@/Components/Kit/Icon';
 import { persistedStoresLoaded } from '@/stores/persistedStore';
+import { useHistoryStore } from '@/stores/useHistoryStore';
 import { textFontFiles } from '@/theme/fonts';
 import { mathFontFiles } from '@/theme/mathFonts';
 import Providers from './Providers';
@@ -18,6 +19,7 @@ export default function App() {
 
   useEffect(() => {
     persistedStoresLoaded().then(() => setStoresLoaded(true));
+    useHistoryStore.getState().load();
   }, []);
 
   if (!storesLoaded || !(fontsLoaded || fontError)) return null;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { guardScreen } from '@/Components/Navigation/ScreenGuard';
 import TabBar from '@/Components/Navigation/TabBar';
+import History from './tabs/History';
 import Methods from './tabs/Methods';
 import Settings from './tabs/Settings';
 
@@ -14,6 +15,7 @@ export default function HomeTabs() {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Methods" component={Methods} />
+      <Tabs.Screen name="History" component={History} />
       <Tabs.Screen name="Settings" component={Settings} />
     </Tabs.Navigator>
   );

@@ -9,6 +9,7 @@ const VARIANTS = {
   primary: { look: 'accent', color: 'onAccent' },
   secondary: { look: 'card', color: 'ink' },
   danger: { look: 'danger', color: 'red' },
+  done: { look: 'card', color: 'green' },
 };
 
 /** With `grow` it takes the spare width of a row, such as a footer. */

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/Components/Kit';
+import { haptics } from '@/services/haptics';
+import { saveStateOf, useHistoryStore } from '@/stores/useHistoryStore';
+import { showToast } from '@/stores/useToastStore';
+
+/** Saves a record to History, and then says that it is there. Other props go to its Button. */
+export default function SaveButton({ record, ...props }) {
+  const { t } = useTranslation();
+  const state = useHistoryStore(saveStateOf(record.id));
+  const save = useHistoryStore((history) => history.save);
+
+  async function press() {
+    const saved = await save(record);
+    haptics.outcome(saved ? 'good' : 'bad');
+    if (saved) showToast(t('history.savedToHistory'));
+  }
+
+  return (
+    <Button
+      variant={state === 'saved' ? 'done' : 'secondary'}
+      icon={state === 'saved' ? 'bookmark-check' : 'bookmark-outline'}
+      label={t(state === 'saved' ? 'history.saved' : 'history.save')}
+      busy={state === 'saving'}
+      onPress={press}
+      {...props}
+    />
+  );
+}
