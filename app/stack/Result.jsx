@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import SolveButton from '@/Components/Forms/SolveButton';
-import { Button, Screen } from '@/Components/Kit';
+import { Screen } from '@/Components/Kit';
 import NotesButton from '@/Components/Result/NotesButton';
+import ResultButtons from '@/Components/Result/ResultButtons';
 import Summary from '@/Components/Result/summary/Summary';
 import { useRework } from '@/Components/Result/useRework';
 import WorksheetView from '@/Components/Result/WorksheetView';
@@ -16,7 +15,6 @@ import { space } from '@/theme/tokens';
 const LEAST_HEIGHT_FOR_FOOTER = 440;
 
 export default function Result({ navigation }) {
-  const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const wording = useWording();
   const record = useRecordStore((state) => state.record);
@@ -24,13 +22,13 @@ export default function Result({ navigation }) {
   const { edit, takeOffer, task } = useRework(record);
   const hasFooter = height / fontScale >= LEAST_HEIGHT_FOR_FOOTER;
 
-  const buttons = task.isRunning ? (
-    <SolveButton task={task} />
-  ) : (
-    <>
-      <Button variant="secondary" icon="pencil-outline" label={t('result.edit')} onPress={edit} />
-      <Button grow label={t('result.export')} onPress={() => navigation.navigate('PdfPreview')} />
-    </>
+  const buttons = (
+    <ResultButtons
+      record={record}
+      task={task}
+      onEdit={edit}
+      onExport={() => navigation.navigate('PdfPreview')}
+    />
   );
   const summary = (
     <>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { IconButton } from '@/Components/Kit';
+import { useLayout } from '@/hooks/useLayout';
 import { homeView } from '@/presentation/plot/homeView';
 import { centreOf } from '@/presentation/plot/polylines';
 import { transformBetween, zoomView } from '@/presentation/plot/view';
@@ -47,6 +48,8 @@ export default function ZoomablePlot({ scene, label, children }) {
   const frame = drawing?.frame;
   const gesture = useViewGesture({ live, home, frame, isMoved: moved !== null, onMove: setMoved });
 
+  const [buttons, onButtonsLayout] = useLayout();
+
   const show = (next) => {
     live.set(next);
     setMoved(next);
@@ -57,7 +60,7 @@ export default function ZoomablePlot({ scene, label, children }) {
     <View style={styles.plot}>
       <View style={styles.tools}>
         <View style={styles.beside}>{children}</View>
-        <View style={styles.buttons}>
+        <View onLayout={onButtonsLayout} style={styles.buttons}>
           <IconButton
             icon="magnify-minus-outline"
             label={t('plot.zoomOut')}
@@ -73,7 +76,7 @@ export default function ZoomablePlot({ scene, label, children }) {
         </View>
       </View>
       <GestureDetector gesture={gesture} touchAction={moved ? 'none' : 'pan-y'}>
-        <View {...viewProps} style={styles.fill}>
+        <View {...viewProps} style={[styles.fill, buttons.y > 0 && styles.tucked]}>
           {drawing && (
             <>
               {/* The key makes a new drawing and its transform arrive together, without a flicker. */}
@@ -97,8 +100,10 @@ export default function ZoomablePlot({ scene, label, children }) {
 const styles = StyleSheet.create({
   plot: { flex: 1, gap: space.sm },
   fill: { flex: 1 },
+  // Buttons on a row of their own share it with the title of the y axis.
+  tucked: { marginTop: -space.xl - space.xs },
   frame: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
-  tools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  tools: { zIndex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
   beside: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center' },
   buttons: { flexDirection: 'row', gap: space.xs + 2 },
 });

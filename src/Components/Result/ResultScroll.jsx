@@ -74,7 +74,7 @@ export default function ResultScroll({ summary, tabs, bar, children }) {
         onLayout={onViewportLayout}
         onScroll={follow}
         scrollEventThrottle={16}
-        contentContainerStyle={columnStyle}
+        contentContainerStyle={[columnStyle, { minHeight: top.height + viewport.height }]}
       >
         <View onLayout={onTopLayout} style={styles.top}>
           {summary}
@@ -86,7 +86,7 @@ export default function ResultScroll({ summary, tabs, bar, children }) {
             {bar}
           </View>
         </View>
-        <View style={[styles.pane, { minHeight: room }]}>{children}</View>
+        <View style={styles.pane}>{children}</View>
       </ScrollView>
     </Pane>
   );

@@ -3,6 +3,8 @@ import { cellEms, emsOf, figureEms } from '../typeset/textWidth.js';
 // In ems. The spare room absorbs what the estimates of width miss.
 const PADDING = 0.7;
 const SPARE = 1.06;
+// The middle of a wider column may be off the screen.
+const WIDE = 14;
 
 /** A cell's two widths if it is a number, which a row's count in plain text is too. */
 function numberEms(cell) {
@@ -18,8 +20,11 @@ function columnOf(heading, cells) {
     digits,
     ...cells.filter((cell) => !numberEms(cell)).map((cell) => SPARE * cellEms(cell)),
   );
-  const width = Math.max(content, SPARE * emsOf(heading)) + 2 * PADDING;
-  return { heading, width, margin: (width - content) / 2, point: (width + digits) / 2 - tail };
+  const titled = SPARE * emsOf(heading) + 2 * PADDING;
+  const width = Math.max(content + 2 * PADDING, titled);
+  const margin = (width - content) / 2;
+  const headingWidth = Math.max(Math.min(width, WIDE), titled);
+  return { heading, headingWidth, width, margin, point: margin + digits - tail };
 }
 
 /** Each column's `heading`, `left` and `width` in ems: wide enough for every one of the rows. */
@@ -41,7 +46,7 @@ export function columnsOf(headings, rows) {
 
 /** How many ems into its column a cell starts, so that the decimal separators stand in one line. */
 export function indentOf(cell, { width, margin, point }) {
-  if (cell === null) return (width - cellEms(cell)) / 2;
+  if (cell === null) return Math.min(width, WIDE) / 2 - cellEms(cell) / 2;
   const number = numberEms(cell);
   return number ? point - number.lead : margin;
 }

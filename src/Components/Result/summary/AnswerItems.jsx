@@ -1,6 +1,5 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CellText, RichText } from '@/Components/Math';
-import { useLayout } from '@/hooks/useLayout';
 import { cellEms } from '@/presentation/typeset/textWidth';
 import { space } from '@/theme/tokens';
 import { fonts } from '@/theme/typography';
@@ -19,21 +18,22 @@ function typeFor(items, width) {
   if (items.length === 1) return display(alone >= 18 ? Math.min(36, alone) : Math.min(26, 1.8 * alone));
   if (items.length <= MOST_SIDE_BY_SIDE && alone >= 16)
     return display(Math.min(24, inOneRow >= 16 ? inOneRow : Math.min(20, alone)));
-  return { fontFamily: fonts.bold, fontSize: Math.min(17, width / (ems + LABEL_EMS)) };
+  return {
+    fontFamily: fonts.bold,
+    fontSize: Math.min(17, width / (ems + (items.length > MOST_SIDE_BY_SIDE ? LABEL_EMS : 0))),
+  };
 }
 
 /** The numbers of an answer: one in large type, a few under their labels, or many as a list. */
-export default function AnswerItems({ items }) {
-  const window = useWindowDimensions();
-  const [{ width }, onLayout] = useLayout();
-  const type = typeFor(items, (width || window.width - 4 * space.gutter) / window.fontScale);
+export default function AnswerItems({ items, width }) {
+  const { fontScale } = useWindowDimensions();
+  const type = typeFor(items, width / fontScale);
   const fontSize = Math.max(12, Math.floor(type.fontSize));
   const isList = items.length > MOST_SIDE_BY_SIDE;
-  const minWidth =
-    (LABEL_EMS + Math.max(...items.map(({ value }) => cellEms(value)))) * fontSize * window.fontScale;
+  const minWidth = (LABEL_EMS + Math.max(...items.map(({ value }) => cellEms(value)))) * fontSize * fontScale;
 
   return (
-    <View testID="answer" onLayout={onLayout} style={styles.items}>
+    <View testID="answer" style={styles.items}>
       {items.map(({ label, value }, index) => (
         <View
           key={index}

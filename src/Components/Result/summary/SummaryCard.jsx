@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Banner, Card, StatusPill, Text } from '@/Components/Kit';
-import { CellText, RichText } from '@/Components/Math';
+import { RichText } from '@/Components/Math';
+import { useLayout } from '@/hooks/useLayout';
 import { radius, size, space } from '@/theme/tokens';
 import { fonts } from '@/theme/typography';
 import AnswerItems from './AnswerItems';
 import AnswerLines from './AnswerLines';
+import Stats from './Stats';
 
 function Reason({ reason: { text, hint }, tone }) {
   return (
@@ -18,30 +20,16 @@ function Reason({ reason: { text, hint }, tone }) {
   );
 }
 
-function Stats({ stats }) {
-  return (
-    <View style={styles.stats}>
-      {stats.map(({ label, value }) => (
-        <View key={label} accessible style={styles.stat}>
-          <RichText variant="overline" color="softInk">
-            {label}
-          </RichText>
-          <CellText variant="strong" cell={value} />
-        </View>
-      ))}
-    </View>
-  );
-}
-
 function Check({ check: { tone, text } }) {
   const { t } = useTranslation();
-  const words = (
-    <>
-      <Text style={styles.bold}>{t('result.check')} </Text>
-      <RichText>{text}</RichText>
-    </>
+  return (
+    <Banner tone={tone} style={styles.check}>
+      <Text variant="caption">
+        <Text style={styles.bold}>{t('result.check')} </Text>
+        <RichText>{text}</RichText>
+      </Text>
+    </Banner>
   );
-  return <Banner tone={tone} text={words} style={styles.check} />;
 }
 
 /** A worksheet's answer, or the reason why it has none. An `action` stands by the heading, `children` under the stats. */
@@ -51,9 +39,12 @@ export default function SummaryCard({
   children,
 }) {
   const { t } = useTranslation();
+  const window = useWindowDimensions();
+  const [card, onLayout] = useLayout();
+  const width = (card.width || window.width - 2 * space.gutter) - 2 * space.lg;
 
   return (
-    <Card style={styles.card}>
+    <Card onLayout={onLayout} style={styles.card}>
       <View style={styles.top}>
         <View style={styles.heading}>
           <RichText role="heading" aria-level={2} variant="overline" color="softInk" style={styles.shrinks}>
@@ -64,9 +55,9 @@ export default function SummaryCard({
         <StatusPill tone={status.tone} label={status.label} />
       </View>
       {answer?.lines.length > 0 && <AnswerLines lines={answer.lines} />}
-      {answer?.items.length > 0 && <AnswerItems items={answer.items} />}
+      {answer?.items.length > 0 && <AnswerItems items={answer.items} width={width} />}
       {reason && <Reason reason={reason} tone={status.tone} />}
-      {stats.length > 0 && <Stats stats={stats} />}
+      {stats.length > 0 && <Stats stats={stats} width={width} />}
       {children}
       {check && <Check check={check} />}
     </Card>
@@ -76,7 +67,7 @@ export default function SummaryCard({
 const INSET = space.lg - size.border;
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs + 2 },
+  card: { gap: space.sm },
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -87,14 +78,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexShrink: 1, alignItems: 'center' },
   shrinks: { flexShrink: 1 },
   reason: { gap: space.xs, paddingVertical: space.xs },
-  stats: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-    rowGap: space.sm,
-  },
-  stat: { maxWidth: '100%' },
   bold: { fontFamily: fonts.bold },
   check: {
     margin: -INSET,

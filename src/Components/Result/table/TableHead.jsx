@@ -4,15 +4,17 @@ import { RichText } from '@/Components/Math';
 import { useStyles } from '@/hooks/useTheme';
 import { FONT_SIZE, useColumns } from './useTable';
 
-/** The headings, which follow the body sideways. A screen reader hears them in each row instead. */
+/** The headings, which follow the body sideways over a bar that shows how much of it is in view. */
 export default function TableHead({ table }) {
   const styles = useStyles(makeStyles);
-  const { rowHeight, fixed, fixedWidth, moving, movingWidth } = useColumns(table);
+  const { em, rowHeight, fixed, fixedWidth, moving, movingWidth, shownWidth } = useColumns(table);
   const { scrollX } = table;
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
+  const share = shownWidth / movingWidth;
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() * share }] }));
 
-  const heading = ({ ems, left, width }) => (
-    <View key={ems.index} style={[styles.cell, { left, width }]}>
+  const heading = ({ ems, left }) => (
+    <View key={ems.index} style={[styles.cell, { left, width: ems.headingWidth * em }]}>
       <RichText variant="strong" style={styles.heading}>
         {ems.heading}
       </RichText>
@@ -26,6 +28,7 @@ export default function TableHead({ table }) {
         <Animated.View style={[styles.headings, { width: movingWidth }, following]}>
           {moving.map(heading)}
         </Animated.View>
+        {share < 1 && <Animated.View style={[styles.thumb, { width: shownWidth * share }, sliding]} />}
       </View>
     </View>
   );
@@ -45,6 +48,7 @@ const makeStyles = ({ colors, radius, size }) =>
     fixed: { borderRightWidth: 1, borderColor: colors.line },
     moving: { flex: 1, overflow: 'hidden' },
     headings: { flex: 1 },
+    thumb: { position: 'absolute', bottom: 0, height: 3, borderRadius: 2, backgroundColor: colors.accent },
     cell: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
     heading: { fontSize: FONT_SIZE - 1, textAlign: 'center' },
   });

@@ -57,6 +57,7 @@ export function useColumns({ columns }) {
       fixedWidth,
       moving: columns.slice(count).map((column, i) => placed(column, (i + 0.5) * spare - fixedWidth)),
       movingWidth: Math.max(room, needed) - fixedWidth,
+      shownWidth: room - fixedWidth,
     };
   }, [columns, em, room]);
 }
