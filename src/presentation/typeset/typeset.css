@@ -35,11 +35,11 @@ sub {
 }
 
 .hanging {
-  padding-left: 1.3em;
+  padding-left: 1.3rem;
 }
 
 .hanging > :first-child {
-  margin-left: -1.3em;
+  margin-left: -1.3rem;
 }
 
 .sides {

@@ -43,6 +43,11 @@
   white-space: normal;
 }
 
+.grid .vacant {
+  padding-right: var(--cellPadding);
+  text-align: center;
+}
+
 .grid .answered {
   background: var(--greenTint);
   font-family: var(--font-bold);

@@ -18,6 +18,7 @@ function rowHtml({ cells, isAnswer, omission }, { shown, exponents }, set) {
   if (omission) return `<tr><td class="omission" colspan="${shown.length}">${set.rich(omission)}</td></tr>`;
   const entries = shown.map((column) => {
     const cell = cells[column];
+    if (cell === null) return `<td class="vacant">${set.cell(cell)}</td>`;
     const spare = typeof cell === 'string' ? 0 : exponents[column] - exponentEms(cell);
     const style = spare > 0 ? ` style="padding-right:calc(var(--inset) + ${spare.toFixed(2)}em)"` : '';
     return `<td${style}>${set.cell(cell)}</td>`;
