@@ -5,7 +5,7 @@ import Pressable from './Pressable';
 import Text from './Text';
 
 /** A small button. Given `selected`, true or false, it is a checkbox, or whatever `role` says. */
-export default function Chip({ label, icon, trailingIcon, selected, ...props }) {
+export default function Chip({ label, icon, trailingIcon, selected, faceStyle, ...props }) {
   const color = selected ? 'onAccent' : 'ink';
 
   return (
@@ -13,7 +13,7 @@ export default function Chip({ label, icon, trailingIcon, selected, ...props }) 
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       look={selected ? 'accent' : 'card'}
-      faceStyle={styles.face}
+      faceStyle={[styles.face, faceStyle]}
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
