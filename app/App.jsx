@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { iconFontFiles } from '@/Components/Kit/Icon';
+import { clearTemporaryPdfs } from '@/services/pdfFiles';
 import { persistedStoresLoaded } from '@/stores/persistedStore';
 import { useHistoryStore } from '@/stores/useHistoryStore';
 import { textFontFiles } from '@/theme/fonts';
@@ -18,6 +19,7 @@ export default function App() {
   const [storesLoaded, setStoresLoaded] = useState(false);
 
   useEffect(() => {
+    clearTemporaryPdfs();
     persistedStoresLoaded().then(() => setStoresLoaded(true));
     useHistoryStore.getState().load();
   }, []);

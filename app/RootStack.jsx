@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { guardScreen } from '@/Components/Navigation/ScreenGuard';
 import HomeTabs from './HomeTabs';
 import MethodInput from './stack/MethodInput';
+import PdfPreview from './stack/PdfPreview';
 import Result from './stack/Result';
 
 const Stack = createStackNavigator();
@@ -18,6 +19,7 @@ export default function RootStack() {
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="MethodInput" component={MethodInput} />
       <Stack.Screen name="Result" component={Result} />
+      <Stack.Screen name="PdfPreview" component={PdfPreview} />
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,11 @@
 // Plays the phone's part in Chromium: its WebView, which lays a document out, and its printer.
 import documentPage from '../../src/generated/documentPage.js';
-import { PAGE_LIMIT, defaultChoices, isTooLong } from '../../src/presentation/document/choices.js';
+import {
+  PAGE_LIMIT,
+  STEP_CHOICES,
+  defaultChoices,
+  isTooLong,
+} from '../../src/presentation/document/choices.js';
 import { PAPERS } from '../../src/presentation/document/paper.js';
 import { createPress } from '../../src/presentation/document/press.js';
 import { pageHtml } from '../../src/presentation/pages/pageHtml.js';
@@ -24,7 +29,7 @@ export function exportOf(request) {
     include: { ...defaults.include, ...include },
   };
   if (!Object.hasOwn(PAPERS, choices.paper)) throw new Error('"paper" is "a4" or "letter".');
-  if (!['all', 'ends', 'summary'].includes(choices.include.steps))
+  if (!STEP_CHOICES.includes(choices.include.steps))
     throw new Error('"steps" is "all", "ends" or "summary".');
   if (isTooLong(worksheet, choices.include))
     throw new Error(

@@ -2,8 +2,9 @@
 // { title, name, course, notes, date, paper, include: { inputs, steps: 'all' | 'ends' | 'summary', table, graph, notes } }
 import { translatorFor } from '../i18n.js';
 
+export const STEP_CHOICES = ['all', 'ends', 'summary'];
 export const LONG_RUN_STEPS = 200;
-export const ALWAYS_WHOLE_STEPS = 1000;
+const ALWAYS_WHOLE_STEPS = 1000;
 export const PAGE_LIMIT = 500;
 
 // How much a page holds, for an estimate that needs no typesetting.

@@ -7,6 +7,7 @@ import { LONG_RUN_STEPS } from './choices.js';
 import { documentHtml } from './documentHtml.js';
 import { runningTitleOf } from './titles.js';
 
+const RELOADED = 'The page was loaded afresh, and has lost the document';
 const BLOCKS_IN_A_MESSAGE = 100;
 // About what 200 steps of RK4 hold. Beyond it, KaTeX's markup makes printing slow.
 const MOST_TEX_FOR_KATEX = 150_000;
@@ -71,13 +72,16 @@ export function createPress(send) {
     const sending = sendDocument((message) => send({ ...message, job }), worksheet, choices, wording);
     const frame = await finishInSlices(sending, { signal, onProgress: half(0) });
     if (!frame) return null;
+    if (job !== latestJob) throw new Error(RELOADED);
     const { pageCount } = await ask({ type: 'layOut', job, frame }, half(0.5));
     return { pageCount, html: () => htmlOf(job, frame, pageCount) };
   }
 
   function receive(message) {
-    if (message.type === 'ready') listener?.({ type: 'failed', cause: 'The page was loaded afresh' });
-    else if (message.job === latestJob) listener?.(message);
+    if (message.job === latestJob) listener?.(message);
+    if (message.type !== 'ready') return;
+    latestJob += 1;
+    listener?.({ type: 'failed', cause: RELOADED });
   }
 
   return { layOut, receive };

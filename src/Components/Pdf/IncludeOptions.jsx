@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip, Segmented, Text } from '@/Components/Kit';
+import { STEP_CHOICES } from '@/presentation/document/choices';
+import { space } from '@/theme/tokens';
+
+/** Which parts go into the PDF. A part that the worksheet lacks is not offered. */
+export default function IncludeOptions({ worksheet, include, onChange }) {
+  const { t } = useTranslation();
+  const parts = [
+    'inputs',
+    worksheet.tables.length > 0 && 'table',
+    worksheet.plots.length > 0 && 'graph',
+    'notes',
+  ];
+
+  return (
+    <>
+      <View role="group" aria-label={t('pdf.include.label')} style={styles.group}>
+        <Text variant="label" color="softInk">
+          {t('pdf.include.label')}
+        </Text>
+        <View style={styles.chips}>
+          {parts.filter(Boolean).map((part) => (
+            <Chip
+              key={part}
+              label={t(`pdf.include.${part}`)}
+              icon={include[part] ? 'check' : 'plus'}
+              selected={include[part]}
+              onPress={() => onChange({ [part]: !include[part] })}
+              style={styles.chip}
+              faceStyle={styles.face}
+            />
+          ))}
+        </View>
+      </View>
+      {worksheet.steps.count > 0 && (
+        <Segmented
+          label={t('pdf.sections.steps')}
+          options={STEP_CHOICES.map((value) => ({ value, label: t(`pdf.steps.${value}`) }))}
+          value={include.steps}
+          onChange={(steps) => onChange({ steps })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + 2 },
+  chip: { flexGrow: 1 },
+  face: { gap: 2, paddingHorizontal: space.xs },
+});
