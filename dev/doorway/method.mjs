@@ -7,6 +7,9 @@ import { recordOf, settingsOf } from './records.mjs';
 // Where each category's steps of the kind "estimate" keep their estimate.
 const ESTIMATES = {
   roots: ({ x }) => x.re ?? x,
+  differentiation: ({ row }) => row.at(-1),
+  integration: ({ row }) => row.at(-1),
+  ode: ({ y }) => y,
 };
 
 const traceOf = (steps, category) =>

@@ -5,6 +5,7 @@ import { toTex } from '../engine/expression/toTex.js';
 import {
   add,
   constant,
+  foldTree,
   mul,
   number,
   replaceVariables,
@@ -45,10 +46,14 @@ export function lineWriters({ precision, decimalSep }) {
   }
 
   function markedNumeral({ value, isFresh }, extra) {
+    if (!isFinite(value)) return variable(tex(value));
     if (!isFresh) return numeral(value, extra);
     const written = formulaTex(numeral(value, extra));
     return variable(`(\\fresh{${written}})`);
   }
+
+  const filledTex = (tree, extra = 0) =>
+    formulaTex(replaceVariables(tree, (node) => markedNumeral(node, extra)));
 
   /** The fewest extra decimals with which the printed numbers give the printed outcome, if any do. */
   function decimalsToAddUp(tree, outcome) {
@@ -79,10 +84,10 @@ export function lineWriters({ precision, decimalSep }) {
     const opening = [name, formula].filter(Boolean);
     if (someNode(tree, (node) => node.type === 'variable' && !isFinite(node.value)))
       return equation(...opening);
-    const filled = (extra) => formulaTex(replaceVariables(tree, (node) => markedNumeral(node, extra)));
-    if (!isFinite(outcome)) return equation(...opening, filled(0));
+
+    if (!isFinite(outcome)) return equation(...opening, filledTex(tree));
     const { extra, addsUp } = decimalsToAddUp(tree, outcome);
-    const working = filled(extra);
+    const working = filledTex(tree, extra);
     const isWhole = !isComplex(outcome) && ar.isInteger(outcome);
     const closing = isAnswer ? `\\answer{${(isWhole ? brief : tex)(outcome)}}` : brief(outcome);
     const middle = !tree.args || working === brief(outcome) || working === formula ? [] : [working];
@@ -102,5 +107,11 @@ export function lineWriters({ precision, decimalSep }) {
     return equation(call, ...(filledCall === call ? [] : [filledCall]), brief(outcome));
   }
 
-  return { worked, evaluated, formulaTex };
+  function valueOf(tree) {
+    const at = {};
+    foldTree(tree, ({ name, value }) => (at[name] = value));
+    return evaluate(tree, { ar, at, angleUnit: precision.angleUnit });
+  }
+
+  return { worked, evaluated, formulaTex, filledTex, valueOf };
 }

@@ -1,3 +1,6 @@
+import { differentiationMethods } from './differentiation/index.js';
+import { integrationMethods } from './integration/index.js';
+import { odeMethods } from './ode/index.js';
 import { rootFinders } from './roots/index.js';
 
 export const CATEGORIES = [
@@ -11,6 +14,6 @@ export const CATEGORIES = [
   'eigen',
 ];
 
-export const methods = [...rootFinders];
+export const methods = [...rootFinders, ...differentiationMethods, ...integrationMethods, ...odeMethods];
 
 export const methodById = (id) => methods.find((method) => method.id === id);

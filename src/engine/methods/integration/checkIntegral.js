@@ -1,0 +1,41 @@
+import { noiseOf, zeroIfNoise } from '../../run/roundingNoise.js';
+import { poleWithin } from './integrand.js';
+import { refinedIntegral } from './refinedIntegral.js';
+
+const FEWEST_SPLITS = 80;
+const SUBINTERVALS_A_SPLIT = 20;
+const UNSEEN_DIGITS = 6;
+const NOISE_ULPS = 64;
+
+function onlyASum(warning, warn) {
+  warn(warning);
+  return { check: [{ key: 'integration.check.none', isDoubt: true }], facts: { isOnlyASum: true } };
+}
+
+function findingsOf(estimate, { value, doubt, bulk }, ar) {
+  const refined = zeroIfNoise(value, bulk, ar, NOISE_ULPS);
+  const gap = ar.abs(ar.sub(estimate, refined));
+  const isSharp = ar.lt(ar.mul(doubt, ar.from(4)), gap);
+  const error = isSharp ? gap : ar.add(gap, doubt);
+  const check = [
+    { key: isSharp ? 'integration.check.refined' : 'integration.check.bounded', values: { refined, error } },
+  ];
+  if (ar.gt(ar.mul(error, ar.from(4)), bulk)) check.push({ key: 'integration.check.large', isDoubt: true });
+  return { check, error };
+}
+
+export function* checkIntegral(problem, { result, precision, finalError }, { ar, warn }) {
+  const pole = yield* poleWithin(problem, ar);
+  if (pole !== null) return onlyASum({ key: 'integration.poleBetween', values: { x: pole } }, warn);
+
+  const unseenShare = ar.from(`1e-${precision.digits + UNSEEN_DIGITS}`);
+  const isEnough = ({ value, doubt, bulk }) =>
+    ar.le(ar.mul(doubt, ar.from(1000)), ar.min(ar.abs(ar.sub(result.value, value)), bulk)) ||
+    ar.le(doubt, ar.max(ar.mul(bulk, unseenShare), noiseOf(bulk, ar, NOISE_ULPS)));
+  const mostSplits = Math.max(FEWEST_SPLITS, (problem.n ?? 0) / SUBINTERVALS_A_SPLIT);
+  const refined = yield* refinedIntegral(problem, ar, { isEnough, mostSplits });
+  if (refined.gapAt !== undefined)
+    return onlyASum({ key: 'integration.gapBetween', values: { x: refined.gapAt } }, warn);
+  const { check, error } = findingsOf(result.value, refined, ar);
+  return { check, finalError: finalError ?? error };
+}

@@ -1,0 +1,68 @@
+// f can only break where some part of it is zero: a denominator, a logarithm's argument, the cosine in a tangent.
+import { double } from '../../arithmetic/double.js';
+import { smallFractionOf } from '../../expression/smallFraction.js';
+import { call, foldTree, number, sub } from '../../expression/tree.js';
+
+const CELLS = 64;
+const HALVINGS = 60;
+const DIP = 0.75;
+const VANISHING = 1e-4;
+
+const itself = (u) => u;
+const cosine = (u) => call('cos', u);
+const sine = (u) => call('sin', u);
+const BREAKS_AT_ZERO_OF = {
+  ln: itself,
+  log: itself,
+  csch: itself,
+  coth: itself,
+  tan: cosine,
+  sec: cosine,
+  cot: sine,
+  csc: sine,
+  atanh: (u) => sub(call('abs', u), number(1)),
+};
+
+function criticalPartOf({ type, name, args }, varies) {
+  if (type === 'div') return varies[1] && args[1];
+  if (type === 'pow') return varies[0] && !(smallFractionOf(args[1])?.top >= 0) && args[0];
+  return type === 'call' && varies[0] && BREAKS_AT_ZERO_OF[name]?.(args[0]);
+}
+
+function criticalParts(tree) {
+  const parts = [];
+  foldTree(tree, (node, varies) => {
+    parts.push(criticalPartOf(node, varies));
+    return node.type === 'variable' || varies.includes(true);
+  });
+  return parts.filter(Boolean);
+}
+
+/** The bottom of a dip in |part|. The sign of part·part′ finds it whether the part crosses 0 or touches it. */
+function bottomOf(part, from, to) {
+  let [low, high] = [from, to];
+  for (let count = 0; count < HALVINGS; count++) {
+    const middle = (low + high) / 2;
+    if (Math.sign(part.at(middle)) * part.derivative().at(middle) < 0) low = middle;
+    else high = middle;
+  }
+  return Math.abs(part.at(high)) <= Math.abs(part.at(low)) ? high : low;
+}
+
+function zerosOf(part, from, to) {
+  const placeOf = (index) => from + ((to - from) * Math.min(Math.max(index, 0), CELLS)) / CELLS;
+  const sizes = Array.from({ length: CELLS + 1 }, (_, index) => Math.abs(part.at(placeOf(index))));
+  return sizes.flatMap((size, index) => {
+    if (sizes[index - 1] < size || sizes[index + 1] <= size) return [];
+    const rim = Math.max(...sizes.slice(Math.max(index - 2, 0), index + 3));
+    if (!(size < DIP * rim)) return [];
+    const x = bottomOf(part, placeOf(index - 1), placeOf(index + 1));
+    return Math.abs(part.at(x)) <= VANISHING * rim ? [x] : [];
+  });
+}
+
+/** The places in [a, b], as doubles, where f may have a pole or a hole. */
+export function singularPoints({ f, a, b }, ar) {
+  const [from, to] = [ar.min(a, b), ar.max(a, b)].map(ar.toNumber);
+  return criticalParts(f.tree).flatMap((tree) => zerosOf(f.over(double).withTree(tree), from, to));
+}

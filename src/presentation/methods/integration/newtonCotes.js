@@ -1,0 +1,142 @@
+import { add, div, mul, number, sub } from '../../../engine/expression/tree.js';
+import { NEWTON_COTES, weightAt } from '../../../engine/methods/integration/newtonCotes.js';
+import { equation } from '../../lines.js';
+import { operand } from '../../worked.js';
+import {
+  heightLine,
+  INTEGRAL,
+  integralPresenter,
+  panelPlot,
+  panelThrough,
+  pointOf,
+  sumOf,
+  withLimitNote,
+} from './common.js';
+import { nodeTable } from './nodeTable.js';
+
+const MOST_TERMS_WRITTEN = 12;
+
+const ruleOf = ({ run }) => NEWTON_COTES[run.methodId];
+const widthOf = ({ run }) => operand('h', run.steps[0].values.h);
+const weightOf = (i, sheet) => weightAt(i, sheet.problem.n, ruleOf(sheet).pattern);
+const scaled = (count, tree) => (count === 1 ? tree : mul(number(count), tree));
+const factorOf = (sheet) =>
+  div(scaled(ruleOf(sheet).factor[0], widthOf(sheet)), number(ruleOf(sheet).factor[1]));
+
+// The nodes follow the first step, and a run that diverged ends among them.
+const nodesOf = ({ run, problem }) => ({
+  length: run.steps.at(-1).kind === 'total' ? problem.n + 1 : run.steps.length - 1,
+  at: (i) => run.steps[i + 1].values,
+});
+
+const indicesWeighing = (weight, sheet) =>
+  [...Array(sheet.problem.n + 1).keys()].filter((i) => weightOf(i, sheet) === weight);
+
+function sumLine({ values, facts }, sheet) {
+  const { worked, formulaTex, filledTex, brief } = sheet;
+  const [name, indices] = [`S_${facts.weight}`, indicesWeighing(facts.weight, sheet)];
+  const termsAt = (some) => sumOf(some.map((i) => operand(`f(x_{${i}})`, nodesOf(sheet).at(i).fx)));
+  if (indices.length <= MOST_TERMS_WRITTEN) return worked(name, termsAt(indices), values.sum);
+  const shortened = (write) =>
+    `${write(termsAt(indices.slice(0, 2)))}+\\dots+${write(termsAt(indices.slice(-1)))}`.replace('+-', '-');
+  return equation(name, shortened(formulaTex), shortened(filledTex), brief(values.sum));
+}
+
+function totalLine({ values }, sheet) {
+  const sums = sheet.run.steps.slice(sheet.problem.n + 2, -1);
+  const weighted = sums.map(({ values: { sum }, facts: { weight } }) =>
+    scaled(weight, operand(`S_${weight}`, sum)),
+  );
+  const [formula, ...rest] = sheet.worked(null, mul(factorOf(sheet), sumOf(weighted)), values.value, {
+    isAnswer: true,
+  }).sides;
+  return equation('I', `\\approx ${formula}`, ...rest);
+}
+
+const steps = {
+  width: {
+    titleInLines: true,
+    title: ({ values }, { brief }) => `$h=${brief(values.h)}$`,
+    lines: ({ values }, { problem: { a, b, n }, ar, worked }) => [
+      worked('h', div(sub(operand('b', b), operand('a', a)), operand('n', ar.from(n))), values.h),
+    ],
+    sentence: ({ values }, { problem, ar, say }) =>
+      say(ar.sign(values.h) < 0 ? 'integration.backwards' : 'integration.width', values, {
+        count: problem.n,
+      }),
+  },
+  node: {
+    titleInLines: true,
+    title: ({ values }, { tex }, index) => `$f(x_{${index - 1}})=${tex(values.fx)}$`,
+    lines: ({ values }, sheet, index) => [
+      sheet.worked(
+        `x_{${index - 1}}`,
+        index === 1
+          ? operand('a', values.x)
+          : add(operand('a', sheet.problem.a), scaled(index - 1, widthOf(sheet))),
+        values.x,
+      ),
+      heightLine(`x_{${index - 1}}`, values, sheet),
+    ],
+    sentence: ({ values }, sheet, index) =>
+      withLimitNote(
+        sheet.say(
+          [`integration.${sheet.run.methodId}.node.${weightOf(index - 1, sheet)}`, 'integration.endNode'],
+          { x: values.x },
+        ),
+        [values],
+        sheet,
+      ),
+  },
+  sum: {
+    titleInLines: true,
+    title: ({ values, facts }, { tex }) => `$S_${facts.weight}=${tex(values.sum)}$`,
+    lines: (step, sheet) => [sumLine(step, sheet)],
+    sentence: ({ facts: { weight } }, sheet) =>
+      sheet.t('integration.sum', { weight, count: indicesWeighing(weight, sheet).length }),
+  },
+  total: {
+    titleInLines: true,
+    title: ({ values }, { tex }) => `$I\\approx ${tex(values.value)}$`,
+    lines: (step, sheet) => [totalLine(step, sheet)],
+    sentence: ({ values }, { run, say }) => say(`integration.${run.methodId}.total`, values),
+  },
+};
+
+function tables(sheet) {
+  const { ar, cell, formulaTex, valueOf } = sheet;
+  const factor = valueOf(factorOf(sheet));
+  const columns = [
+    ['x_i', ({ x }) => cell(x)],
+    ['f(x_i)', ({ fx }) => cell(fx)],
+    ['w_i', (_, i) => String(weightOf(i, sheet))],
+    ['w_i\\,f(x_i)', ({ fx }, i) => cell(ar.mul(ar.from(weightOf(i, sheet)), fx))],
+    [
+      `${formulaTex(factorOf(sheet))}\\cdot w_i\\,f(x_i)`,
+      ({ fx }, i) => cell(ar.mul(ar.mul(factor, ar.from(weightOf(i, sheet))), fx)),
+    ],
+  ];
+  return [nodeTable(nodesOf(sheet), 0, columns, sheet)];
+}
+
+function partsAt(selected, sheet) {
+  const [nodes, span] = [nodesOf(sheet), ruleOf(sheet).pattern.length];
+  const points = Array.from({ length: nodes.length }, (_, i) => pointOf(nodes.at(i), sheet));
+  const { kind, facts } = sheet.run.steps[selected] ?? {};
+  const isMarked = (_, i) =>
+    kind === 'sum' ? weightOf(i, sheet) === facts.weight : kind === 'node' && i === selected - 1;
+  const panelAt = (_, index) => panelThrough(points.slice(index * span, (index + 1) * span + 1));
+  return {
+    panels: Array.from({ length: (points.length - 1) / span }, panelAt),
+    points,
+    marked: points.filter(isMarked),
+  };
+}
+
+export const newtonCotes = (formula) => ({
+  ...integralPresenter,
+  formulas: () => [equation(INTEGRAL, `\\approx ${formula}`)],
+  steps,
+  tables,
+  plots: (sheet) => [panelPlot((selected) => partsAt(selected, sheet), sheet)],
+});

@@ -1,0 +1,108 @@
+import { equation } from '../../lines.js';
+import { domainAround } from '../scenes.js';
+import { tableOf } from '../tables.js';
+import { odeSteps, pointAt } from './steps.js';
+
+const trueError = ({ x, y }, { problem, ar, cell }) => cell(ar.abs(ar.sub(y, problem.exact.at(x))));
+
+function problem({ problem: { f, x0, y0, xEnd, exact }, say, brief, formulaTex, t }) {
+  const [slope, start] = [formulaTex(f.tree), `y(${brief(x0)})`];
+  return {
+    brief: `$y'=${slope}$ · $${start}=${brief(y0)}$`,
+    statement: say('ode.statement', { xEnd }),
+    lines: [
+      equation("y'", slope),
+      equation(start, brief(y0)),
+      ...(exact ? [equation(`y_{\\text{${t('ode.exact')}}}`, formulaTex(exact.tree))] : []),
+    ],
+  };
+}
+
+const answer = ({ run, problem: { xEnd }, t, cell, brief }) => ({
+  heading: t('ode.answer'),
+  items: [{ label: `$y(${brief(xEnd)})$`, value: cell(run.result.y) }],
+  lines: [],
+});
+
+function table(stepper, sheet) {
+  const {
+    run,
+    problem: { exact },
+    t,
+    cell,
+  } = sheet;
+  const rows = { length: run.steps.length + 1, at: (i) => pointAt(i, sheet) };
+  const columns = [
+    ['$i$', (_, i) => String(i)],
+    ['$x_i$', ({ x }) => cell(x)],
+    ['$y_i$', ({ y }) => cell(y)],
+    ...Object.entries(stepper.columns(sheet)).map(([key, tex]) => [
+      `$${tex}$`,
+      (_, i) => cell(run.steps[i]?.values[key]),
+    ]),
+    exact && ['$y(x_i)$', ({ x }) => cell(exact.at(x))],
+    exact && [t('run.stats.trueError'), (point) => trueError(point, sheet)],
+  ];
+  return tableOf(t('ode.table'), rows, columns, run.result && run.steps.length);
+}
+
+function scene(sheet, selected) {
+  const {
+    run,
+    problem: { f, exact },
+    ar,
+    t,
+    plotted,
+  } = sheet;
+  // The value that ended a diverged run would flatten all the others.
+  const count = run.steps.length + (run.result ? 1 : 0);
+  const points = Array.from({ length: count }, (_, i) => pointAt(i, sheet)).map(({ x, y }) => [
+    ar.toNumber(x),
+    ar.toNumber(y),
+  ]);
+  const marked = selected === null ? [] : points.slice(selected, selected + 2);
+  return {
+    x: { domain: domainAround([points[0][0], points.at(-1)[0]], 0.06), label: '$x$' },
+    y: { label: '$y$' },
+    marks: [
+      { kind: 'slopes', tone: 'soft', at: plotted(f) },
+      ...(exact
+        ? [{ kind: 'curve', tone: 'blue', dash: 'dashed', at: plotted(exact), legend: t('ode.exact') }]
+        : []),
+      { kind: 'path', tone: 'accent', shape: 'circle', points, legend: t(`ode.${run.methodId}.name`) },
+      {
+        kind: 'points',
+        tone: 'green',
+        shape: 'diamond',
+        points: marked,
+        labels: marked.map((_, offset) => `$y_{${selected + offset}}$`),
+      },
+    ],
+  };
+}
+
+/**
+ * The write-up of an ODE method, from its `formulas`, the `columns` of its slopes, and `work`, which gives a
+ * step's `lines` and the tree of the `next` y.
+ */
+export const odePresenter = (stepper) => ({
+  formulas: stepper.formulas,
+  workings: stepper.workings,
+  problem,
+  answer,
+  stats: (sheet) =>
+    sheet.problem.exact
+      ? [{ label: sheet.t('run.stats.trueError'), value: trueError(sheet.run.steps.at(-1).values, sheet) }]
+      : [],
+  steps: odeSteps(stepper),
+  tables: (sheet) => [table(stepper, sheet)],
+  plots: (sheet) => [
+    {
+      id: 'solution',
+      title: sheet.t('ode.plot'),
+      caption: sheet.t('ode.caption'),
+      followsStep: true,
+      sceneAt: (selected) => scene(sheet, selected),
+    },
+  ],
+});
