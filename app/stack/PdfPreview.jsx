@@ -24,11 +24,7 @@ export default function PdfPreview({ navigation }) {
   const [isEnlarged, setEnlarged] = useState(false);
 
   return (
-    <Screen
-      title={t('pdf.heading')}
-      onBack={navigation.goBack}
-      footer={<ShareActions layout={layout} choices={choices} />}
-    >
+    <Screen title={t('pdf.heading')} onBack={navigation.goBack} footer={<ShareActions layout={layout} />}>
       {!isEnlarged && (
         <>
           <TextField

@@ -1,35 +1,36 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { haptics } from '@/services/haptics';
 import { renderPdf } from '@/services/pdfFiles';
 
+// The system cannot be stopped once it is rendering, so a cancelled file is discarded when it arrives.
+async function renderAndShare(document, signal, onRendered) {
+  const html = await document.html();
+  if (signal.aborted) return;
+  const pdf = await renderPdf({ ...document, html });
+  if (signal.aborted) return pdf.discard();
+  onRendered();
+  await pdf.share();
+}
+
 /**
- * Shares the laid-out `document`, waiting for it if it is not there yet.
+ * Shares the laid-out `document`, waiting for it if it is not there yet. Leaving the screen cancels.
  * `phase` is 'idle', 'rendering' (which can be cancelled), 'sharing' (the sheet is open) or 'failed'.
  */
-export function usePdfShare(document, { title, paper }) {
+export function usePdfShare(document) {
   const [phase, setPhase] = useState('idle');
-
-  const renderAndShare = useEffectEvent(async (signal) => {
-    const html = await document.html();
-    if (signal.aborted) return;
-    const pdf = await renderPdf({ html, title, paper });
-    if (signal.aborted) return pdf.discard();
-    setPhase('sharing');
-    await pdf.share();
-    setPhase('idle');
-  });
-
   const isBusy = phase === 'rendering' || phase === 'sharing';
+
   useEffect(() => {
     if (!isBusy || !document) return;
     const cancelled = new AbortController();
-    renderAndShare(cancelled.signal).catch(() => {
-      if (cancelled.signal.aborted) return;
-      haptics.outcome('bad');
-      setPhase('failed');
-    });
+    const enter = (next) => () => cancelled.signal.aborted || setPhase(next);
+    renderAndShare(document, cancelled.signal, enter('sharing')).then(enter('idle'), enter('failed'));
     return () => cancelled.abort();
   }, [isBusy, document]);
 
-  return { phase, isBusy, start: () => isBusy || setPhase('rendering'), cancel: () => setPhase('idle') };
+  useEffect(() => {
+    if (phase === 'failed') haptics.outcome('bad');
+  }, [phase]);
+
+  return { phase, isBusy, start: () => setPhase('rendering'), cancel: () => setPhase('idle') };
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { i18n } from '@/presentation/i18n';
+import { clearTemporaryPdfs } from '@/services/pdfFiles';
 import { resetPersistedStores } from './persistedStore';
 import { useHistoryStore } from './useHistoryStore';
 import { useRecordStore } from './useRecordStore';
@@ -12,6 +13,7 @@ export async function deleteAllData() {
   // A reset is written through, so it comes before the keys are removed.
   resetPersistedStores();
   useRecordStore.setState({ record: null });
+  clearTemporaryPdfs();
   useDeletionCount.setState((count) => count + 1);
   try {
     await useHistoryStore.getState().clear();

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Banner, Button } from '@/Components/Kit';
 import { usePdfShare } from '@/hooks/usePdfShare';
 
-function Sharing({ document, choices }) {
+function Sharing({ document }) {
   const { t } = useTranslation();
-  const { phase, isBusy, start, cancel } = usePdfShare(document, choices);
+  const { phase, isBusy, start, cancel } = usePdfShare(document);
   const isRendering = phase === 'rendering';
 
   return (
@@ -31,9 +31,9 @@ function Sharing({ document, choices }) {
 }
 
 /** The footer of PDF Preview. A share that is waiting for pages ends when they turn out to be impossible. */
-export default function ShareActions({ layout: { status, document }, choices }) {
+export default function ShareActions({ layout: { status, document } }) {
   const { t } = useTranslation();
-  if (status === 'working' || status === 'ready') return <Sharing document={document} choices={choices} />;
+  if (status === 'working' || status === 'ready') return <Sharing document={document} />;
   return <Button grow disabled icon="share-variant-outline" label={t('pdf.share.label')} />;
 }
 

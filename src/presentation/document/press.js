@@ -62,7 +62,7 @@ export function createPress(send) {
     return documentHtml({ ...frame, sheets: sheets.join(''), styles: documentPage.styles });
   }
 
-  /** Shows the document in the page. Gives `{ pageCount, html() }`, or null if `signal` is aborted early. */
+  /** Shows the document in the page. Gives `{ pageCount, title, paper, html() }`, or null if aborted early. */
   async function layOut(worksheet, choices, wording, { signal, onProgress } = {}) {
     const job = (latestJob += 1);
     const half =
@@ -74,7 +74,12 @@ export function createPress(send) {
     if (!frame) return null;
     if (job !== latestJob) throw new Error(RELOADED);
     const { pageCount } = await ask({ type: 'layOut', job, frame }, half(0.5));
-    return { pageCount, html: () => htmlOf(job, frame, pageCount) };
+    return {
+      pageCount,
+      title: choices.title,
+      paper: choices.paper,
+      html: () => htmlOf(job, frame, pageCount),
+    };
   }
 
   function receive(message) {
