@@ -115,7 +115,7 @@ export function boundsOf(e) {
 
 /** 1, −1 or 0 when `e` has that sign wherever it is defined, else null. A real constant always has one. */
 export function signOf(e) {
-  if (isNumber(e)) return Math.sign(Number(e.n));
+  if (isNumber(e)) return e.n < 0n ? -1 : Number(e.n > 0n);
   if (isConstant(e)) return signOfConstant(e);
   const [low, high] = boundsOf(e);
   if (low > 0) return 1;
