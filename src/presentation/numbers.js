@@ -15,8 +15,8 @@ function doubtfulCharacters(shown, mantissa, decimals) {
 }
 
 /** A finite number as it is drawn. Where only `decimals` places are known to hold, the rest is doubtful. */
-export function figureOf(value, { precision, decimalSep }, decimals = null) {
-  const shown = shownNumber(value, precision);
+export function figureOf(value, { precision, decimalSep }, decimals = null, textOf = shownNumber) {
+  const shown = textOf(value, precision);
   const [mantissa, exponent] = shown.split('e');
   return {
     mantissa: withMinus(mantissa).replace('.', decimalSep),
@@ -59,11 +59,12 @@ export function numberWriters({ precision, decimalSep }) {
   }
 
   const tex = writer(shownNumber);
-  function cell(value, decimals) {
+  function cell(value, { decimals, isBrief } = {}) {
     if (value === null || value === undefined) return null;
     if (value.im !== undefined) return ar.isZero(value.im) ? cell(value.re) : `$${tex(value)}$`;
-    if (ar.isFinite(value)) return figureOf(value, { precision, decimalSep }, decimals);
+    if (ar.isFinite(value))
+      return figureOf(value, { precision, decimalSep }, decimals, isBrief ? operandText : shownNumber);
     return ar.sign(value) ? `$${tex(value)}$` : null;
   }
-  return { tex, brief: writer(operandText), cell: (value, { decimals } = {}) => cell(value, decimals) };
+  return { tex, brief: writer(operandText), cell };
 }

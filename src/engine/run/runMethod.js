@@ -2,11 +2,18 @@ import { arithmeticOf, finerThan } from '../arithmetic/index.js';
 import { toNeutral } from '../expression/separator.js';
 import { readFields, readProblem } from './problem.js';
 
-/** What a method works with: its arithmetic, and the means to write down steps and warnings. */
-const workOn = ({ precision, steps, warnings }) => ({
+/** What a method works with: its arithmetic, its neutral inputs, and the means to write down steps and warnings. */
+const workOn = (method, { inputs, precision, steps, warnings }) => ({
   ar: arithmeticOf(precision.arithmetic),
+  inputs,
   record: (kind, values, facts) => steps.push(facts ? { kind, values, facts } : { kind, values }),
   warn: (notice) => warnings.push(notice),
+  /** Gives `{ ar, problem }`: the inputs read afresh with more digits than the run has. */
+  finer() {
+    const ar = finerThan(arithmeticOf(precision.arithmetic));
+    const { problem } = readFields(method, inputs, { precision: { ...precision, arithmetic: ar.name } });
+    return { ar, problem };
+  },
 });
 
 /** The first half of a run: gives `{ errors }`, or `{ run, problem }` with no closing check yet. */
@@ -26,22 +33,13 @@ export function* solveProblem(method, inputs, { precision, decimalSep }) {
     check: [],
     steps: [],
   };
-  return { run: Object.assign(run, yield* method.solve(problem, workOn(run))), problem };
+  return { run: Object.assign(run, yield* method.solve(problem, workOn(method, run))), problem };
 }
 
-/**
- * The second half. A method's `check` gives `{ check: notices }`, and may add `finalError` and `facts`.
- * Its `work.finer()` gives `{ ar, problem }`: the inputs read afresh with more digits than the run had.
- */
+/** The second half. A method's `check` gives `{ check: notices }`, and may add `finalError` and `facts`. */
 export function* checkRun(method, { run, problem }) {
   if (!run.result) return run;
-  const work = workOn(run);
-  function finer() {
-    const ar = finerThan(work.ar);
-    const precision = { ...run.precision, arithmetic: ar.name };
-    return { ar, problem: readFields(method, run.inputs, { precision }).problem };
-  }
-  const findings = yield* method.check(problem, run, { ...work, finer });
+  const findings = yield* method.check(problem, run, workOn(method, run));
   return { ...run, ...findings, facts: { ...run.facts, ...findings.facts } };
 }
 

@@ -17,7 +17,7 @@ export const percentCell = (move, size, { ar, cell }) =>
   move === null ? null : cell(ar.mul(relativeError(move, size, ar), ar.from(100)));
 
 /** `errorAt(index)` gives a step's `[iteration, error]`, or null for a step that is no iteration. */
-export function errorPlot(errorAt, { run, problem, ar, t }) {
+export function errorPlot(errorAt, { run, problem, ar, t }, counter = 'n') {
   function pointAt(index) {
     const [iteration, error] = errorAt(index) ?? [];
     return error && ar.toNumber(error) > 0 && ar.isFinite(error) ? [[iteration, ar.toNumber(error)]] : [];
@@ -28,7 +28,7 @@ export function errorPlot(errorAt, { run, problem, ar, t }) {
     caption: t('run.errorPlot.caption'),
     followsStep: true,
     sceneAt: (selected) => ({
-      x: { domain: [0.5, Math.max(run.iterations, 2) + 0.5], label: '$n$', integer: true },
+      x: { domain: [0.5, Math.max(run.iterations, 2) + 0.5], label: `$${counter}$`, integer: true },
       y: { label: t(`run.errorPlot.${problem.stop ?? 'absolute'}`), log: true },
       marks: [
         {
