@@ -7,6 +7,8 @@ import { recordOf, settingsOf } from './records.mjs';
 // Where each category's steps of the kind "estimate" keep their estimate.
 const ESTIMATES = {
   roots: ({ x }) => x.re ?? x,
+  linear: ({ x }) => x,
+  eigen: ({ eigenvalue }) => eigenvalue,
   differentiation: ({ row }) => row.at(-1),
   integration: ({ row }) => row.at(-1),
   ode: ({ y }) => y,

@@ -1,6 +1,8 @@
 import { differentiationMethods } from './differentiation/index.js';
 import { integrationMethods } from './integration/index.js';
 import { odeMethods } from './ode/index.js';
+import { powerMethod } from './eigen/powerMethod.js';
+import { linearSolvers } from './linear/index.js';
 import { rootFinders } from './roots/index.js';
 
 export const CATEGORIES = [
@@ -14,6 +16,13 @@ export const CATEGORIES = [
   'eigen',
 ];
 
-export const methods = [...rootFinders, ...differentiationMethods, ...integrationMethods, ...odeMethods];
+export const methods = [
+  ...rootFinders,
+  ...linearSolvers,
+  ...differentiationMethods,
+  ...integrationMethods,
+  ...odeMethods,
+  powerMethod,
+];
 
 export const methodById = (id) => methods.find((method) => method.id === id);

@@ -1,0 +1,32 @@
+import { normOf } from '../linear/matrices.js';
+import { spectrumOf } from './spectrum.js';
+
+// Shares of the spectral radius: sizes this close are equal, and eigenvalues this far apart are distinct.
+const SAME_SIZE = 1e-11;
+const SURELY_DISTINCT = 1e-2;
+const BLURS_APART = 10;
+
+const sizeOf = ({ re, im }) => Math.hypot(re, im);
+
+/**
+ * Where a real eigenvalue stands among all those of A. Gives the spectral `radius`, and the `standing`:
+ * "dominant", "smaller" than the dominant one, or "tied" when A has none because several share the largest size.
+ */
+export function* standingOf(eigenvalue, A, ar) {
+  const scale = normOf(A.flat(), ar);
+  const toDouble = (value) => ar.toNumber(ar.div(value, scale));
+  const spectrum = yield* spectrumOf(A.map((row) => row.map(toDouble)));
+  const radius = Math.max(...spectrum.map(sizeOf));
+  const largest = spectrum.filter((other) => sizeOf(other) >= radius * (1 - SAME_SIZE));
+  const gapsTo = (value, others) => others.map(({ re, im }) => Math.hypot(re - value, im) / radius);
+
+  // Rounding scatters a repeated eigenvalue around its place, and the nearest copy shows how widely.
+  const blur = Math.min(...gapsTo(toDouble(eigenvalue), spectrum));
+  const within = Math.min(BLURS_APART * blur + SAME_SIZE, SURELY_DISTINCT);
+  const isDominant = Math.max(...gapsTo(toDouble(eigenvalue), largest)) <= within;
+  const isTied = !(Math.max(...gapsTo(largest[0].re, largest)) <= within);
+  return {
+    standing: isDominant ? 'dominant' : isTied ? 'tied' : 'smaller',
+    radius: ar.mul(ar.from(radius), scale),
+  };
+}

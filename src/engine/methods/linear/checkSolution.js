@@ -1,0 +1,39 @@
+import { failed, morePrecision } from '../../run/outcomes.js';
+import { accuracyOf } from './accuracy.js';
+import { normOf, residualOf } from './matrices.js';
+import { reachOf } from './reach.js';
+import { SINGULAR } from './singular.js';
+import { solveSystem } from './solveSystem.js';
+
+const doubtAbout = (digits, ar) => ({
+  key: digits > 0 ? 'linear.fewDigitsHold' : 'linear.noDigitHolds',
+  facts: { count: digits },
+  offer: morePrecision(ar),
+});
+
+/** Solves the system again with more digits. `isRounding(error)` says whether rounding is to blame for an error. */
+function* checkSolution(system, { result: { x }, precision, finalError }, work, isRounding) {
+  const { ar } = work;
+  const { ar: fine, problem } = work.finer();
+  const truth = yield* solveSystem(problem, fine);
+  // Rounding can hide a zero pivot behind columns that are themselves nearly dependent.
+  if (!truth) return failed(SINGULAR, { result: null });
+  yield;
+  const { error, decimals, digits, verdict } = accuracyOf(x, truth, { ar, fine, precision });
+  const isSpoiled = Number.isFinite(digits) && isRounding(error);
+  if (isSpoiled) work.warn(doubtAbout(digits, ar));
+  yield;
+  const residual = normOf(residualOf(system, x, ar), ar);
+  return {
+    check: [{ key: 'linear.check.residual', values: { residual }, isDoubt: isSpoiled }, verdict],
+    finalError: finalError ?? residual,
+    facts: { decimals },
+  };
+}
+
+export const checkDirect = (system, run, work) => checkSolution(system, run, work, () => true);
+
+export function checkIterative(problem, run, work) {
+  const reach = reachOf(problem, normOf(run.result.x, work.ar), work.ar);
+  return checkSolution(problem, run, work, (error) => run.status === 'converged' && work.ar.gt(error, reach));
+}

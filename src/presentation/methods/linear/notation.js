@@ -1,0 +1,55 @@
+// How entries, sums and matrices are written. Places count from 0 here, and from 1 on the page.
+import { parseExpression } from '../../../engine/expression/parse.js';
+import { add, mul, neg, number, sub } from '../../../engine/expression/tree.js';
+import { isBlank } from '../../../engine/run/fields.js';
+import { matrixLine } from '../../lines.js';
+import { operand } from '../../worked.js';
+
+/** A letter with its subscripts, such as a₂₃, which a comma parts once one has two digits. */
+export const indexed = (letter, ...places) =>
+  `${letter}_{${places.map((place) => place + 1).join(places.some((place) => place >= 9) ? ',' : '')}}`;
+
+export const entryOf = (letter, rows, i, j) => operand(indexed(letter, i, j), rows[i][j]);
+export const componentOf = (letter, x, i) => operand(indexed(letter, i), x[i]);
+
+/** Component i of the estimate at iteration k. */
+export const iterateName = (i, k) => `${indexed('x', i)}^{(${k})}`;
+export const iterateOf = (x, i, k, isFresh) => operand(iterateName(i, k), x[i], isFresh);
+
+export const normTex = (inner) => `\\lVert ${inner}\\rVert_\\infty `;
+export const tupleTex = (x, { brief, comma }) => `(${x.map(brief).join(comma)})`;
+
+/** The tree of `first` less the product of each pair of operands. A product with a zero in it is dropped. */
+export const lessProducts = (first, pairs, ar, product = mul) =>
+  pairs
+    .filter((pair) => !pair.some(({ value }) => ar.isZero(value)))
+    .reduce((tree, pair) => sub(tree, product(...pair)), first);
+
+/** The tree of a constant plus `[coefficient, operand]` terms, as written by hand: 6 − x₂ + 2x₃. */
+export function combination(constant, terms, { ar, brief }) {
+  const numeral = (value) => operand(brief(value), value);
+  let tree = ar.isZero(constant) ? null : numeral(constant);
+  for (const [coefficient, unknown] of terms.filter(([factor]) => !ar.isZero(factor))) {
+    const size = ar.abs(coefficient);
+    const term = ar.eq(size, ar.one) ? unknown : mul(numeral(size), unknown);
+    if (ar.sign(coefficient) < 0) tree = tree ? sub(tree, term) : neg(term);
+    else tree = tree ? add(tree, term) : term;
+  }
+  return tree ?? number(0);
+}
+
+/** The line for a matrix of numbers, with any marks of `matrixLine`. An entry that is null is not known yet. */
+export const numbersLine = ({ rows, ...marks }, { cell }) =>
+  matrixLine(
+    rows.map((row) => row.map((entry) => (entry === null ? '$\\cdot$' : cell(entry, { isBrief: true })))),
+    marks,
+  );
+
+export const vectorLine = (name, x, sheet) => numbersLine({ name, rows: x.map((entry) => [entry]) }, sheet);
+
+/** The line for a matrix as it was typed, with its fractions and roots. */
+export const typedLine = (rows, marks, { formulaTex }) =>
+  matrixLine(
+    rows.map((row) => row.map((text = '') => `$${isBlank(text) ? 0 : formulaTex(parseExpression(text))}$`)),
+    marks,
+  );
