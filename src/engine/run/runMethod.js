@@ -5,6 +5,7 @@ import { readFields, readProblem } from './problem.js';
 /** What a method works with: its arithmetic, its neutral inputs, and the means to write down steps and warnings. */
 const workOn = (method, { inputs, precision, steps, warnings }) => ({
   ar: arithmeticOf(precision.arithmetic),
+  precision,
   inputs,
   record: (kind, values, facts) => steps.push(facts ? { kind, values, facts } : { kind, values }),
   warn: (notice) => warnings.push(notice),
