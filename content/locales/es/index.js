@@ -2,6 +2,7 @@ import algebra from './algebra.json' with { type: 'json' };
 import calculator from './calculator.json' with { type: 'json' };
 import catalog from './catalog.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
+import data from './data.json' with { type: 'json' };
 import differentiation from './differentiation.json' with { type: 'json' };
 import eigen from './eigen.json' with { type: 'json' };
 import equations from './equations.json' with { type: 'json' };
@@ -31,6 +32,7 @@ export default {
   calculator,
   catalog,
   common,
+  data,
   differentiation,
   eigen,
   equations,

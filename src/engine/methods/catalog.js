@@ -1,8 +1,10 @@
 import { differentiationMethods } from './differentiation/index.js';
 import { integrationMethods } from './integration/index.js';
+import { interpolationMethods } from './interpolation/index.js';
 import { odeMethods } from './ode/index.js';
 import { powerMethod } from './eigen/powerMethod.js';
 import { linearSolvers } from './linear/index.js';
+import { regressionMethods } from './regression/index.js';
 import { rootFinders } from './roots/index.js';
 
 export const CATEGORIES = [
@@ -19,6 +21,8 @@ export const CATEGORIES = [
 export const methods = [
   ...rootFinders,
   ...linearSolvers,
+  ...interpolationMethods,
+  ...regressionMethods,
   ...differentiationMethods,
   ...integrationMethods,
   ...odeMethods,

@@ -1,0 +1,53 @@
+import { dataMethod } from '../data/dataMethod.js';
+import { columnsOf, largestSize, rangeOf } from '../data/lists.js';
+import { groupedByX } from '../data/repeats.js';
+
+function repeatedX({ points }, ar) {
+  const group = groupedByX(points, ar).find(({ length }) => length > 1);
+  if (!group) return null;
+  const rows = group.map(({ row }) => row).sort((a, b) => a - b);
+  return {
+    key: 'interpolation.repeatedX',
+    fields: ['points'],
+    values: { x: group[0].x },
+    facts: { earlier: rows.slice(0, -1).join(', '), row: rows[rows.length - 1], column: 1 },
+    hint: { key: 'interpolation.keepOne' },
+  };
+}
+
+/** Whether a value is farther from the heights of the points than these are from each other. */
+function strays(value, ys, ar) {
+  const { low, high } = rangeOf(ys, ar);
+  return ar.lt(low, high) && ar.gt(ar.max(ar.sub(low, value), ar.sub(value, high)), ar.sub(high, low));
+}
+
+function* checkInterpolant(heightAt, points, { result, precision }, ar) {
+  const { ys } = columnsOf(points);
+  const residuals = [];
+  for (const [i, { x, y }] of points.entries()) {
+    residuals.push(ar.sub(y, heightAt(x, i)));
+    yield;
+  }
+  const residual = largestSize(residuals, ar);
+  const unseen = ar.from(`1e-${Math.min(precision.digits, Math.floor(ar.digits / 2))}`);
+  const isDoubt = !ar.le(residual, ar.mul(largestSize(ys, ar), unseen));
+  const verdict = isDoubt ? 'misses' : ar.isZero(residual) ? 'exact' : 'passes';
+  const isStray = result.value !== null && strays(result.value, ys, ar);
+  return {
+    check: [
+      { key: `interpolation.check.${verdict}`, values: { residual }, isDoubt },
+      ...(isStray ? [{ key: 'interpolation.check.strays', isDoubt: true }] : []),
+    ],
+    finalError: residual,
+  };
+}
+
+/** `asWritten(points, run, ar)` rebuilds the interpolant from a finished run, as a function of (xᵢ, i). */
+export const interpolator = ({ id, solve, asWritten }) =>
+  dataMethod({
+    id,
+    category: 'interpolation',
+    validate: repeatedX,
+    solve,
+    check: ({ points }, run, ar) => checkInterpolant(asWritten(points, run, ar), points, run, ar),
+  });

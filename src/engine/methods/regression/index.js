@@ -1,0 +1,4 @@
+import { linearRegression } from './linearRegression.js';
+import { polynomialRegression } from './polynomialRegression.js';
+
+export const regressionMethods = [linearRegression, polynomialRegression];

@@ -1,0 +1,55 @@
+// Solving the normal equations as they stand squares the problem's condition, which with years as x leaves no
+// digit right. In polynomials that are orthogonal over the points, the same equations are diagonal.
+import { columnsOf, dot, mean } from '../data/lists.js';
+import { plusMultiple, timesFactor } from '../data/polynomials.js';
+
+/** The multiple of a basis polynomial that comes closest to these heights. */
+const shareOf = (heights, { onPoints, norm }, ar) => ar.div(dot(onPoints, heights, ar), norm);
+
+/**
+ * Forsythe's polynomials pₖ₊₁ = (x − αₖ)pₖ − βₖpₖ₋₁, orthogonal over `xs`. Each has its `coefficients`, its
+ * `norm` Σpₖ(xᵢ)², and its `heights` at `xs` and then at the `further` places.
+ */
+function* orthogonalBasis(xs, further, degree, ar) {
+  const centre = mean(xs, ar);
+  const offsets = [...xs, ...further].map((x) => ar.sub(x, centre));
+  const basis = [];
+  let heights = offsets.map(() => ar.one);
+  let coefficients = [ar.one];
+  for (let k = 0; ; k++) {
+    const onPoints = heights.slice(0, xs.length);
+    const p = { coefficients, heights, onPoints, norm: dot(onPoints, onPoints, ar) };
+    yield;
+    heights = heights.map((height, i) => ar.mul(offsets[i], height));
+    const alpha = ar.add(centre, shareOf(heights, p, ar));
+    const beta = k > 0 ? ar.div(p.norm, basis[k - 1].norm) : ar.zero;
+    basis.push({ ...p, alpha, beta });
+    if (k === degree) return basis;
+    const earlier = basis[k - 1]?.coefficients ?? [];
+    coefficients = plusMultiple(timesFactor(coefficients, alpha, ar), ar.neg(beta), earlier, ar);
+    // In exact arithmetic two of these would do. The others remove what rounding lets back in.
+    for (let j = k; j >= 0; j--) {
+      yield;
+      heights = plusMultiple(heights, ar.neg(shareOf(heights, basis[j], ar)), basis[j].heights, ar);
+    }
+  }
+}
+
+/** The least-squares polynomial, as the sum of a `share` of each polynomial of its `basis`. */
+export function* orthogonalFit({ points, degree, at }, ar) {
+  const { xs, ys } = columnsOf(points);
+  const basis = yield* orthogonalBasis(xs, at ? [at] : [], degree, ar);
+  const shares = [];
+  let coefficients = basis.map(() => ar.zero);
+  let fits = basis[0].heights.map(() => ar.zero);
+  let residuals = ys;
+  for (const p of basis) {
+    yield;
+    const share = shareOf(residuals, p, ar);
+    shares.push(share);
+    coefficients = plusMultiple(coefficients, share, p.coefficients, ar);
+    fits = plusMultiple(fits, share, p.heights, ar);
+    residuals = ys.map((y, i) => ar.sub(y, fits[i]));
+  }
+  return { basis, shares, coefficients, fits, residuals, value: at && fits[points.length] };
+}

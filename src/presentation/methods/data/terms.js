@@ -1,0 +1,70 @@
+// The trees of the sums, products and polynomials that the steps write out.
+import { add, mul, neg, number, pow, sub, variable } from '../../../engine/expression/tree.js';
+import { lastPlaceOf, shownNumber } from '../../../engine/run/shownNumber.js';
+import { operandText } from '../../numbers.js';
+import { operand } from '../../worked.js';
+import { decimalsOf } from './doubts.js';
+
+const MOST_TERMS = 12;
+const TYPED_EXTRA_DECIMALS = 6;
+
+export const X = variable('x');
+export const ELLIPSIS = variable('\\cdots ');
+
+export const indexed = (letter, index, value) => operand(`${letter}_{${index}}`, value);
+export const squared = (tree) => pow(tree, number(2));
+
+/** `base` to a whole power, or null for the power 0, which a product leaves out. */
+export const raised = (base, power) => (power === 0 ? null : power === 1 ? base : pow(base, number(power)));
+export const times = (...factors) => factors.filter(Boolean).reduce((left, right) => mul(left, right));
+
+/** A tree for each item. A long list keeps its first two and its last, around an ellipsis. */
+export function abridged(items, treeOf, most = MOST_TERMS) {
+  if (items.length <= most) return items.map(treeOf);
+  const at = (index) => treeOf(items[index], index);
+  return [at(0), at(1), ELLIPSIS, at(items.length - 1)];
+}
+
+export const sumOver = (items, termOf) => abridged(items, termOf).reduce((left, right) => add(left, right));
+
+/** x − node, with the node as it was typed and its sign folded in. */
+export function factorOf(node, { ar, run: { precision } }) {
+  if (ar.isZero(node)) return X;
+  const size = ar.abs(node);
+  const typed = operandText(size, precision, TYPED_EXTRA_DECIMALS);
+  const text = ar.eq(ar.from(typed), size) ? typed : operandText(size, precision);
+  return (ar.sign(node) < 0 ? add : sub)(X, number(text));
+}
+
+// A formula cannot dim a digit, so it leaves the doubtful ones out.
+function sizeText(coefficient, sheet) {
+  const { precision } = sheet.run;
+  const size = sheet.ar.abs(coefficient);
+  const decimals = decimalsOf(coefficient, sheet);
+  const doubtful = decimals === undefined ? 0 : lastPlaceOf(shownNumber(size, precision)) - decimals;
+  return operandText(size, precision, -Math.min(doubtful, precision.digits));
+}
+
+/** Σ cₖ·(factors of k) as it is written by hand: no zero terms, no coefficient 1, and no "+ −". */
+export function combination(coefficients, factorsOf, sheet, { descending = false } = {}) {
+  const { ar } = sheet;
+  const kept = [...coefficients.keys()].filter((k) => !ar.isZero(coefficients[k]));
+  const terms = abridged(descending ? kept.reverse() : kept, (k) => {
+    const [size, factors] = [sizeText(coefficients[k], sheet), factorsOf(k).filter(Boolean)];
+    const term = times(size === '1' && factors.length > 0 ? null : number(size), ...factors);
+    return ar.sign(coefficients[k]) < 0 ? neg(term) : term;
+  });
+  if (terms.length === 0) return number(0);
+  return terms.reduce((left, term) => (term.type === 'neg' ? sub(left, term.args[0]) : add(left, term)));
+}
+
+export const polynomial = (coefficients, sheet, { base = X, descending } = {}) =>
+  combination(coefficients, (k) => [raised(base, k)], sheet, { descending });
+
+/** The same sum with operands, for a line that puts numbers into it. */
+export function polynomialAt(coefficients, base, { ar }) {
+  const kept = [...coefficients.keys()].filter((k) => !ar.isZero(coefficients[k]));
+  return sumOver(kept.length > 0 ? kept : [0], (k) =>
+    times(indexed('a', k, coefficients[k]), raised(base, k)),
+  );
+}

@@ -1,0 +1,11 @@
+import { cubicSpline } from './cubicSpline.js';
+import { lagrange } from './lagrange.js';
+import { linearSpline } from './linearSpline.js';
+import { newtonInterpolation } from './newtonInterpolation.js';
+
+export const interpolationPresenters = {
+  lagrange,
+  'newton-interpolation': newtonInterpolation,
+  'linear-spline': linearSpline,
+  'cubic-spline': cubicSpline,
+};
