@@ -10,7 +10,7 @@ const placeholdersOf = (text) => [...new Set(text.match(/{{\w+/g))].sort();
 const english = new Map(entriesOf(locales.en));
 const spanish = new Map(entriesOf(locales.es));
 // Spanish has a plural form for millions that English lacks.
-const inEnglish = (key) => key.replace(/_many$/, '_other');
+const inEnglish = (key) => (english.has(key) ? key : key.replace(/_many$/, '_other'));
 
 test('both languages have the same keys', () => {
   expect([...new Set([...spanish.keys()].map(inEnglish))].sort()).toEqual([...english.keys()].sort());

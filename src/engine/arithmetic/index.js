@@ -10,7 +10,7 @@ const made = { double };
 export const arithmeticOf = (name) => (made[name] ??= decimalArithmetic(DECIMAL_DIGITS[name]));
 
 /** The name of the next arithmetic that a student can choose, if there is one. */
-export const nextArithmetic = (name) => ARITHMETICS[ARITHMETICS.indexOf(name) + 1];
+export const nextArithmetic = (name) => ARITHMETICS.find((_, index) => ARITHMETICS[index - 1] === name);
 
 /** An arithmetic with enough further digits to judge the results of `ar`. */
 export const finerThan = (ar) => arithmeticOf(nextArithmetic(ar.name) ?? 'hp96');

@@ -8,6 +8,7 @@ export const TWO = number(2);
 
 export const isZero = (tree) => isNumber(tree, '0');
 const isOne = (tree) => isNumber(tree, '1');
+const isWhole = (tree) => smallFractionOf(tree)?.bottom === 1;
 const isNegated = (tree) => tree.type === 'neg';
 const isReciprocal = (tree) => tree.type === 'div' && isOne(tree.args[0]);
 const isDecimal = (tree) => (isNegated(tree) ? isDecimal(tree.args[0]) : Boolean(tree.text?.includes('.')));
@@ -39,10 +40,17 @@ function coefficientAndRest(tree) {
   return tree.type === 'mul' && smallFractionOf(tree.args[0]) ? tree.args : [ONE, tree];
 }
 
+// The derivative of xⁿ·ln x holds xⁿ/x.
+function quotient(top, bottom) {
+  const [base, exponent] = top.type === 'pow' ? top.args : [top, ONE];
+  const cancels = base.type === 'variable' && base.name === bottom.name && smallFractionOf(exponent);
+  return cancels ? raised(base, minus(exponent, ONE)) : div(top, bottom);
+}
+
 function product(left, right) {
   if (isOne(left)) return right;
   if (isOne(right)) return left;
-  return isReciprocal(right) && left.type !== 'div' ? div(left, right.args[1]) : mul(left, right);
+  return isReciprocal(right) && left.type !== 'div' ? quotient(left, right.args[1]) : mul(left, right);
 }
 
 export function times(left, right) {
@@ -62,5 +70,7 @@ export function over(top, bottom) {
 
 export function raised(base, exponent) {
   if (isZero(exponent)) return ONE;
+  if (base.type === 'pow' && isWhole(base.args[1]) && isWhole(exponent))
+    return raised(base.args[0], times(base.args[1], exponent));
   return isOne(exponent) ? base : pow(base, exponent);
 }

@@ -5,6 +5,8 @@ const FIXED_EXPONENTS = { min: -3, max: 8 };
 const NOISY_DIGITS = 2;
 const LEAST_GUARD_DIGITS = 4;
 
+const isModerate = ({ e }) => e >= FIXED_EXPONENTS.min && e <= FIXED_EXPONENTS.max;
+
 /** Rounds at a decimal place, which may lie left of the point or beyond the first digit. */
 function atPlace(value, place, mode = Decimal.ROUND_HALF_UP) {
   const significant = place + value.e + 1;
@@ -38,14 +40,19 @@ export function shownNumber(number, precision) {
   const ar = arithmeticOf(precision.arithmetic);
   const value = new Decimal(ar.toText(number));
   if (value.isZero()) return value.abs().toFixed(Math.min(precision.digits, ar.digits));
-  const { e } =
-    value.e === FIXED_EXPONENTS.min - 1 ? value.toSignificantDigits(ar.digits - NOISY_DIGITS) : value;
-  const isModerate = e >= FIXED_EXPONENTS.min && e <= FIXED_EXPONENTS.max;
-  return (isModerate && fixed(value, precision, ar)) || scientific(value, precision, ar);
+  const settled =
+    value.e === FIXED_EXPONENTS.min - 1 ? value.toDecimalPlaces(ar.digits - NOISY_DIGITS) : value;
+  return (isModerate(settled) && fixed(value, precision, ar)) || scientific(value, precision, ar);
 }
 
 /** The decimal place of a shown number's last digit: 6 for "1.414214", 8 for "1.25e-6". */
 export function lastPlaceOf(shown) {
   const [mantissa, exponent = 0] = shown.split('e');
   return (mantissa.split('.')[1]?.length ?? 0) - Number(exponent);
+}
+
+/** An estimate to two significant digits, as a decimal string: more would claim what is not known. */
+export function roughly(number, ar) {
+  const value = new Decimal(ar.toText(number)).toSignificantDigits(2);
+  return isModerate(value) ? value.toFixed() : value.toExponential();
 }

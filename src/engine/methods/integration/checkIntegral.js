@@ -1,4 +1,5 @@
 import { noiseOf, zeroIfNoise } from '../../run/roundingNoise.js';
+import { roughly } from '../../run/shownNumber.js';
 import { poleWithin } from './integrand.js';
 import { refinedIntegral } from './refinedIntegral.js';
 
@@ -18,7 +19,11 @@ function findingsOf(estimate, { value, doubt, bulk }, ar) {
   const isSharp = ar.lt(ar.mul(doubt, ar.from(4)), gap);
   const error = isSharp ? gap : ar.add(gap, doubt);
   const check = [
-    { key: isSharp ? 'integration.check.refined' : 'integration.check.bounded', values: { refined, error } },
+    {
+      key: isSharp ? 'integration.check.refined' : 'integration.check.bounded',
+      values: { refined },
+      numerals: { error: roughly(error, ar) },
+    },
   ];
   if (ar.gt(ar.mul(error, ar.from(4)), bulk)) check.push({ key: 'integration.check.large', isDoubt: true });
   return { check, error };
@@ -30,8 +35,10 @@ export function* checkIntegral(problem, { result, precision, finalError }, { ar,
 
   const unseenShare = ar.from(`1e-${precision.digits + UNSEEN_DIGITS}`);
   const isEnough = ({ value, doubt, bulk }) =>
-    ar.le(ar.mul(doubt, ar.from(1000)), ar.min(ar.abs(ar.sub(result.value, value)), bulk)) ||
-    ar.le(doubt, ar.max(ar.mul(bulk, unseenShare), noiseOf(bulk, ar, NOISE_ULPS)));
+    ar.le(
+      ar.mul(doubt, ar.from(1000)),
+      ar.min(ar.abs(ar.sub(result.value, value)), ar.mul(bulk, ar.from('1e-5'))),
+    ) || ar.le(doubt, ar.max(ar.mul(bulk, unseenShare), noiseOf(bulk, ar, NOISE_ULPS)));
   const mostSplits = Math.max(FEWEST_SPLITS, (problem.n ?? 0) / SUBINTERVALS_A_SPLIT);
   const refined = yield* refinedIntegral(problem, ar, { isEnough, mostSplits });
   if (refined.gapAt !== undefined)

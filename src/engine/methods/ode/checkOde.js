@@ -1,3 +1,4 @@
+import { roughly } from '../../run/shownNumber.js';
 import { march } from './march.js';
 import { rk4 } from './rk4.js';
 
@@ -33,9 +34,10 @@ export function* checkOde(method, problem, { result: { y }, iterations }, { ar, 
     return { check: [{ key: 'ode.check.none', isDoubt: true }] };
   }
   const { other, error } = estimate.values;
+  const finding = { ...estimate, values: { other }, numerals: { error: roughly(error, ar) } };
   const isLarge = ar.gt(error, ar.mul(ar.abs(other), ar.from(LARGE_SHARE)));
   return {
-    check: isLarge ? [estimate, { key: 'ode.check.large', isDoubt: true }] : [estimate],
+    check: isLarge ? [finding, { key: 'ode.check.large', isDoubt: true }] : [finding],
     finalError: error,
   };
 }

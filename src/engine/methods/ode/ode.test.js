@@ -1,0 +1,67 @@
+import fc from 'fast-check';
+import { solve } from '../../../../dev/testing/solve.js';
+import { ARITHMETICS } from '../../arithmetic/index.js';
+
+const ORDERS = { euler: 1, heun: 2, 'taylor-2': 2, rk4: 4 };
+const GROWTH = { f: 'y', x0: '0', y0: '1', h: '1', xEnd: '1' };
+
+test.each([
+  ['euler', 2],
+  ['heun', 2.5],
+  ['taylor-2', 2.5],
+  ['rk4', 65 / 24],
+])('one step of %s on y′ = y is a partial sum of e', (id, sum) => {
+  expect(solve(id, GROWTH).run.result.y).toBeCloseTo(sum, 14);
+});
+
+test.each(Object.entries(ORDERS))(
+  '%s shows the order %i, and its check finds the true error',
+  (id, order) => {
+    fc.assert(
+      fc.property(fc.integer({ min: 5, max: 20 }), (tenths) => {
+        const rate = tenths / 10;
+        const [coarse, fine] = ['1/32', '1/64'].map((h) => solve(id, { ...GROWTH, f: `${rate}y+x`, h }).run);
+        const exact = (1 + 1 / rate ** 2) * Math.exp(rate) - 1 / rate - 1 / rate ** 2;
+        const [larger, smaller] = [coarse, fine].map(({ result }) => Math.abs(result.y - exact));
+        expect(Math.abs(Math.log2(larger / smaller) - order)).toBeLessThan(0.1);
+        expect(fine.finalError / smaller).toBeGreaterThan(0.9);
+        expect(fine.finalError / smaller).toBeLessThan(1.1);
+      }),
+      { seed: 3, numRuns: 10 },
+    );
+  },
+);
+
+describe.each(ARITHMETICS)('in %s', (arithmetic) => {
+  const nodesOf = (inputs) =>
+    solve('euler', { ...GROWTH, ...inputs }, { arithmetic }).run.steps.map(({ values }) => Number(values.x));
+
+  test('rounding adds no step, and leaves no speck at 0', () => {
+    const nodes = nodesOf({ x0: '-0.3', h: '0.1', xEnd: '0.6' });
+    expect([nodes.length, nodes[2], nodes[8]]).toEqual([9, 0, 0.6]);
+    expect(nodesOf({ h: 'pi/7', xEnd: 'pi' })).toHaveLength(7);
+  });
+
+  test('a last, shorter step lands on the end', () => {
+    expect(nodesOf({ h: '0.75', xEnd: '2' })).toEqual([0.75, 1.5, 2]);
+    expect(nodesOf({ h: '5' })).toEqual([1]);
+  });
+});
+
+test('a long run is checked by doubling h', () => {
+  const { run } = solve('euler', { ...GROWTH, h: '0.0001' });
+  expect(run.finalError / (Math.E - 1.0001 ** 10000)).toBeCloseTo(1, 2);
+});
+
+test('stepping over the end of a solution gets a warning', () => {
+  const { run } = solve('euler', { ...GROWTH, f: 'y^2', h: '0.5', xEnd: '1.5' });
+  expect(run.warnings).toMatchObject([{ key: 'ode.mayNotReach' }]);
+});
+
+test('a slope that has no value inside a step is named', () => {
+  const { run } = solve('rk4', { ...GROWTH, f: 'ln(y)-6' });
+  expect(run).toMatchObject({
+    status: 'diverged',
+    reason: { values: { x: 0.5, y: -2 }, hint: { facts: { name: 'ln' } } },
+  });
+});
