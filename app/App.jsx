@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { iconFontFiles } from '@/Components/Kit/Icon';
+import SolverPage from '@/Components/Symbolic/SolverPage';
 import { clearTemporaryPdfs } from '@/services/pdfFiles';
 import { persistedStoresLoaded } from '@/stores/persistedStore';
 import { useHistoryStore } from '@/stores/useHistoryStore';
@@ -27,6 +28,7 @@ export default function App() {
   if (!storesLoaded || !(fontsLoaded || fontError)) return null;
   return (
     <Providers onReady={hideSplash}>
+      <SolverPage />
       <RootStack />
     </Providers>
   );

@@ -4,6 +4,7 @@ import TabBar from '@/Components/Navigation/TabBar';
 import History from './tabs/History';
 import Methods from './tabs/Methods';
 import Settings from './tabs/Settings';
+import Symbolic from './tabs/Symbolic';
 
 const Tabs = createBottomTabNavigator();
 
@@ -15,6 +16,7 @@ export default function HomeTabs() {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Methods" component={Methods} />
+      <Tabs.Screen name="Symbolic" component={Symbolic} />
       <Tabs.Screen name="History" component={History} />
       <Tabs.Screen name="Settings" component={Settings} />
     </Tabs.Navigator>

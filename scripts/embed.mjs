@@ -4,9 +4,10 @@ import { embedKatex } from './embed/katex.mjs';
 import { embedLicences } from './embed/licences.mjs';
 import { embedPages } from './embed/pages.mjs';
 import { embedScriptFonts } from './embed/scriptFonts.mjs';
+import { embedSymbolicWorker } from './embed/symbolicWorker.mjs';
 import { embedTextFonts } from './embed/textFonts.mjs';
 
 // In order, so that a page can import what an earlier step wrote.
-const steps = [embedLicences, embedKatex, embedTextFonts, embedScriptFonts, embedPages];
+const steps = [embedLicences, embedKatex, embedTextFonts, embedScriptFonts, embedSymbolicWorker, embedPages];
 
 for (const step of steps) await step();

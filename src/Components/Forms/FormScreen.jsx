@@ -25,12 +25,14 @@ export default function FormScreen({ title, order, submit, footer = submit, chil
   const isBeside = isTyping && height < SHORT_WINDOW && width > SHORT_WINDOW;
 
   useEffect(() => keypad.setState({ order }), [keypad, order]);
-  useEffect(() => keypad.subscribe(({ active }) => reveal(active?.anchor)), [keypad, reveal]);
+  useEffect(
+    () => keypad.subscribe(({ active }, before) => active !== before.active && reveal(active?.anchor)),
+    [keypad, reveal],
+  );
 
-  const revealField = () => reveal(keypad.getState().active?.anchor);
   function onLayout(event) {
     scrollProps.onLayout(event);
-    revealField();
+    reveal(keypad.getState().active?.anchor);
   }
   const below = { paddingBottom: usesSystemKeyboard ? 0 : insets.bottom };
   const beside = { width: SIDE_WIDTH + insets.right, paddingTop: insets.top, paddingRight: insets.right };
@@ -41,7 +43,7 @@ export default function FormScreen({ title, order, submit, footer = submit, chil
         <Screen
           {...screen}
           title={isBeside ? null : title}
-          scrollProps={{ ...scrollProps, onLayout, onContentSizeChange: revealField }}
+          scrollProps={{ ...scrollProps, onLayout }}
           footer={!isTyping && footer}
           dock={isTyping && !isBeside && <KeypadPanel style={[styles.below, below]}>{submit}</KeypadPanel>}
         >

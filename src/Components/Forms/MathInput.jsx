@@ -1,19 +1,20 @@
-import { useEffect, useMemo, useRef } from 'react';
-import { View } from 'react-native';
+import { use, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { TextField } from '@/Components/Kit';
+import { AnchorContext } from './InSight';
 import { useKeypad } from './keypad/keypadStore';
 import { useCaret } from './keypad/useCaret';
+import { RevealContext } from './useReveal';
 
 const selectAll = ({ text }) => ({ text, start: 0, end: text.length });
 
 /**
- * A TextField that the keypad types into, with the keys of `layout`. While it is focused its `anchor` (a
- * view's ref, or else itself) stays in sight. With `replaces`, typing starts by replacing what it holds.
+ * A TextField that the keypad types into, with the keys of `layout`. With `replaces`, typing starts
+ * by replacing what it holds.
  */
 export default function MathInput({
   name,
   layout = 'number',
-  anchor,
   replaces = false,
   value,
   onChange,
@@ -23,6 +24,8 @@ export default function MathInput({
 }) {
   const input = useRef(null);
   const frame = useRef(null);
+  const anchor = use(AnchorContext) ?? frame;
+  const reveal = use(RevealContext);
   const [selection, caret] = useCaret(value, onChange);
   const { register, enter, leave, next } = useKeypad((state) => state.actions);
   const usesSystemKeyboard = useKeypad((state) => state.usesSystemKeyboard);
@@ -31,12 +34,15 @@ export default function MathInput({
     () => ({
       name,
       layout,
-      anchor: anchor ?? frame,
-      edit: caret.edit,
+      anchor,
+      edit(change) {
+        caret.edit(change);
+        reveal(anchor);
+      },
       focus: () => input.current.focus(),
       blur: () => input.current.blur(),
     }),
-    [name, layout, anchor, caret],
+    [name, layout, anchor, caret, reveal],
   );
   useEffect(() => register(field), [register, field]);
 
@@ -71,8 +77,13 @@ export default function MathInput({
           caret.release();
           leave(field);
         }}
+        inputStyle={styles.input}
         {...props}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { letterSpacing: 0.5 },
+});

@@ -47,7 +47,10 @@ export function useProblemForm({ id, defaultValues, read, precision }) {
     close();
     return form.handleSubmit(solve, refuse)();
   }
-  const fill = (inputs) => Object.entries(inputs).forEach(([name, value]) => form.setValue(name, value));
+  function fill(inputs) {
+    close();
+    for (const [name, value] of Object.entries(inputs)) form.setValue(name, value);
+  }
 
   return { form, values, reading, errors, refusal, submit, fill };
 }

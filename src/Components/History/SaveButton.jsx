@@ -4,8 +4,8 @@ import { haptics } from '@/services/haptics';
 import { saveStateOf, useHistoryStore } from '@/stores/useHistoryStore';
 import { showToast } from '@/stores/useToastStore';
 
-/** Saves a record to History, and then says that it is there. Other props go to its Button. */
-export default function SaveButton({ record, ...props }) {
+/** Saves a record to History, and then says that it is there. It is a Button, or the control `as`. */
+export default function SaveButton({ record, as: Control = Button, ...props }) {
   const { t } = useTranslation();
   const state = useHistoryStore(saveStateOf(record.id));
   const save = useHistoryStore((history) => history.save);
@@ -17,7 +17,7 @@ export default function SaveButton({ record, ...props }) {
   }
 
   return (
-    <Button
+    <Control
       variant={state === 'saved' ? 'done' : 'secondary'}
       icon={state === 'saved' ? 'bookmark-check' : 'bookmark-outline'}
       label={t(state === 'saved' ? 'history.saved' : 'history.save')}

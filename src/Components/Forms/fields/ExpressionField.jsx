@@ -1,9 +1,9 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '@/Components/Kit';
 import { MathView } from '@/Components/Math';
 import { space } from '@/theme/tokens';
+import InSight from '../InSight';
 import LastKnown from '../LastKnown';
 import Field from './Field';
 
@@ -13,12 +13,11 @@ import Field from './Field';
  */
 export default function ExpressionField({ messages, lines, hint, sketch, hasPreview = true, ...field }) {
   const { t } = useTranslation();
-  const anchor = useRef(null);
 
   return (
     <View>
-      <View ref={anchor} collapsable={false} style={styles.typed}>
-        <Field anchor={anchor} {...field} />
+      <InSight>
+        <Field {...field} />
         {messages}
         {hasPreview && (
           <Card well style={[styles.well, sketch && styles.upper]}>
@@ -30,7 +29,7 @@ export default function ExpressionField({ messages, lines, hint, sketch, hasPrev
             )}
           </Card>
         )}
-      </View>
+      </InSight>
       {sketch && (
         <Card well style={[styles.well, styles.lower]}>
           {sketch}
@@ -41,7 +40,6 @@ export default function ExpressionField({ messages, lines, hint, sketch, hasPrev
 }
 
 const styles = StyleSheet.create({
-  typed: { gap: space.sm },
   well: { padding: space.sm },
   upper: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   lower: { marginTop: -1, paddingTop: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },

@@ -11,10 +11,5 @@ export default function NumbersPart({ params, guide, errors, messages }) {
     placeholder: required ? undefined : t('form.optional'),
   }));
 
-  return (
-    <>
-      <FieldRow fields={fields} />
-      {messages}
-    </>
-  );
+  return <FieldRow fields={fields} messages={messages} />;
 }

@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, IconButton } from '@/Components/Kit';
@@ -27,16 +27,22 @@ export default function PointsPart({ params: [{ min, max }], guide, values: { po
   const { t } = useTranslation();
   const { getValues } = useFormContext();
   const { entry, change, ...pasting } = useEntry(placeInPoints);
+  const [hasAdded, setHasAdded] = useState(false);
   const remove = useCallback(
     (row) => change({ points: getValues('points').filter((_, index) => index !== row) }),
     [change, getValues],
   );
+  function add() {
+    setHasAdded(true);
+    change({ points: [...points, ['', '']] });
+  }
 
   const rows = points.map((cells, row) =>
     cells.map((value, column) => ({
       name: `points.${row}.${column}`,
       value,
       invalid: blames(errors.points, row, column),
+      autoFocus: hasAdded && column === 0 && cells.join('') === '',
     })),
   );
 
@@ -53,7 +59,7 @@ export default function PointsPart({ params: [{ min, max }], guide, values: { po
         icon="plus"
         label={t(points.length < max ? 'form.addPoint' : 'form.tableFull', { max })}
         disabled={points.length >= max}
-        onPress={() => change({ points: [...points, ['', '']] })}
+        onPress={add}
       />
     </GridCard>
   );

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, use, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RevealContext } from '@/Components/Forms/useReveal';
+import SaveButton from '@/Components/History/SaveButton';
+import { Button, Chip } from '@/Components/Kit';
+import Pager from '@/Components/Result/Pager';
+import StepList from '@/Components/Result/steps/StepList';
+import { useStepSelection } from '@/Components/Result/steps/useStepSelection';
+import SummaryCard from '@/Components/Result/summary/SummaryCard';
+import { useCopyAnswer } from '@/Components/Result/summary/useCopyAnswer';
+import { useWording } from '@/hooks/useWording';
+import { pageHolding } from '@/presentation/result/paging';
+import { worksheetOf } from '@/presentation/worksheet';
+import { useRecordStore } from '@/stores/useRecordStore';
+import { space } from '@/theme/tokens';
+
+function Answer({ record }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const wording = useWording();
+  const reveal = use(RevealContext);
+  const card = useRef(null);
+  const worksheet = useMemo(() => worksheetOf(record, wording), [record, wording]);
+  const selection = useStepSelection();
+  const copy = useCopyAnswer(record, worksheet);
+  const { fallback, status } = record;
+  const { count } = worksheet.steps;
+
+  const openFallback = () =>
+    navigation.navigate('MethodInput', { ...fallback, precision: { angleUnit: 'rad' } });
+  function exportPdf() {
+    useRecordStore.getState().open(record);
+    navigation.navigate('PdfPreview');
+  }
+
+  return (
+    <>
+      <View ref={card} aria-live="polite" onLayout={() => reveal(card)}>
+        <SummaryCard worksheet={worksheet}>
+          {fallback && (
+            <Button label={t(`calculator.fallback.${fallback.methodId}`)} onPress={openFallback} />
+          )}
+          {status !== 'error' && (
+            <View style={styles.actions}>
+              {worksheet.answer && <Chip icon="content-copy" label={t('calculator.copy')} onPress={copy} />}
+              <SaveButton as={Chip} record={record} />
+              <Chip icon="file-document-outline" label={t('result.export')} onPress={exportPdf} />
+            </View>
+          )}
+        </SummaryCard>
+      </View>
+      {count > 0 && <StepList worksheet={worksheet} selection={selection} />}
+      <Pager
+        title={t('result.tabs.steps')}
+        count={count}
+        page={pageHolding(selection.selected, count)}
+        labelAt={(index) => index + 1}
+        onChange={(page) => selection.goTo(page.start)}
+      />
+    </>
+  );
+}
+
+export default memo(Answer);
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
+});
