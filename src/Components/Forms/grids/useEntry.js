@@ -9,6 +9,14 @@ import { justPasted } from '@/services/justPasted';
 import { useKeypad } from '../keypad/keypadStore';
 import { insertionOf } from './cells';
 
+const squeezed = (text) => text.replace(/\s/g, '');
+
+/** A cell's text as it was copied. Dictation and suggestions also type a lot at once, with no clipboard. */
+async function withLineEnds(text) {
+  const copied = await justPasted();
+  return copied.trim() && squeezed(text).includes(squeezed(copied)) ? copied : text;
+}
+
 /**
  * Typing and pasting into a grid. `place(text, { values, cell, decimalSep })` says what pasted text changes
  * (see engine/paste/placing). Gives the `entry` for Grid, `paste` for a button, and the last paste's `report`.
@@ -35,7 +43,7 @@ export function useEntry(place) {
     const onChange = (name, text) => change({ [name]: text });
     async function onKeyboardChange(name, text) {
       const isTable = insertionOf(getValues(name), text).length > 1 && holdsSeveralValues(text);
-      if (isTable) take((await justPasted()) || text, name.split('.'));
+      if (isTable) take(await withLineEnds(text), name.split('.'));
       else onChange(name, text);
     }
     const paste = () => getStringAsync().then(take, () => setReport({ error: { key: 'paste.denied' } }));
