@@ -1,6 +1,7 @@
-export const sum = (terms, ar) => terms.reduce((total, term) => ar.add(total, term), ar.zero);
+import { sumOf } from '../linear/matrices.js';
+
 export const product = (factors, ar) => factors.reduce((total, factor) => ar.mul(total, factor), ar.one);
-export const mean = (values, ar) => ar.div(sum(values, ar), ar.from(values.length));
+export const mean = (values, ar) => ar.div(sumOf(values, ar), ar.from(values.length));
 
 /** Σ uᵢvᵢ over the entries of `u`. */
 export const dot = (u, v, ar) => u.reduce((total, entry, i) => ar.add(total, ar.mul(entry, v[i])), ar.zero);
@@ -13,8 +14,6 @@ export const rangeOf = (values, ar) => ({
   low: values.reduce((least, value) => ar.min(least, value)),
   high: values.reduce((most, value) => ar.max(most, value)),
 });
-
-export const largestSize = (values, ar) => rangeOf(values.map(ar.abs), ar).high;
 
 export const sortedBy = (keyOf, items, ar) =>
   items

@@ -29,6 +29,7 @@ function judged(number, numbers, { ar, precision }) {
   if (!ar.isFinite(value) || ar.eq(value, corrected)) return { value };
   if (!ar.isFinite(corrected)) return { value: corrected };
   const shown = shownNumber(value, precision);
+  if (ar.eq(ar.from(shown), corrected)) return { value: corrected };
   if (shown === shownNumber(corrected, precision)) return { value };
   const [decimals, lastPlace] = [numbers.decimalsOf(number), lastPlaceOf(shown)];
   // Noise far below the last digit can still tip it, as when 0.283 comes out as 0.28299999999999903.

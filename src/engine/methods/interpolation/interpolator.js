@@ -1,6 +1,7 @@
 import { dataMethod } from '../data/dataMethod.js';
-import { columnsOf, largestSize, rangeOf } from '../data/lists.js';
+import { columnsOf, rangeOf } from '../data/lists.js';
 import { groupedByX } from '../data/repeats.js';
+import { normOf } from '../linear/matrices.js';
 
 function repeatedX({ points }, ar) {
   const group = groupedByX(points, ar).find(({ length }) => length > 1);
@@ -28,9 +29,9 @@ function* checkInterpolant(heightAt, points, { result, precision }, ar) {
     residuals.push(ar.sub(y, heightAt(x, i)));
     yield;
   }
-  const residual = largestSize(residuals, ar);
+  const residual = normOf(residuals, ar);
   const unseen = ar.from(`1e-${Math.min(precision.digits, Math.floor(ar.digits / 2))}`);
-  const isDoubt = !ar.le(residual, ar.mul(largestSize(ys, ar), unseen));
+  const isDoubt = !ar.le(residual, ar.mul(normOf(ys, ar), unseen));
   const verdict = isDoubt ? 'misses' : ar.isZero(residual) ? 'exact' : 'passes';
   const isStray = result.value !== null && strays(result.value, ys, ar);
   return {

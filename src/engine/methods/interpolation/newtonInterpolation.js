@@ -1,5 +1,6 @@
-import { columnsOf, recordInParts, sum } from '../data/lists.js';
+import { columnsOf, recordInParts } from '../data/lists.js';
 import { withRoots } from '../data/polynomials.js';
+import { sumOf } from '../linear/matrices.js';
 import { interpolator } from './interpolator.js';
 import { dividedDifferences, nestedValue } from './newtonForm.js';
 import { expand, isExpandedByHand, settleValue } from './polynomial.js';
@@ -23,7 +24,7 @@ function* valueOf({ xs, b }, problem, work) {
     factors = ar.mul(factors, ar.sub(problem.at, xs[k]));
   }
   yield* recordInParts('terms', terms, LINES_IN_A_STEP, work);
-  return yield* settleValue(sum(terms, ar), problem, work);
+  return yield* settleValue(sumOf(terms, ar), problem, work);
 }
 
 export const newtonInterpolation = interpolator({

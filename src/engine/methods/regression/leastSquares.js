@@ -1,6 +1,7 @@
 import { dataMethod } from '../data/dataMethod.js';
-import { columnsOf, dot, largestSize, mean, recordedItems, recordInParts, sum } from '../data/lists.js';
+import { columnsOf, dot, mean, recordedItems, recordInParts } from '../data/lists.js';
 import { groupedByX } from '../data/repeats.js';
+import { normOf, sumOf } from '../linear/matrices.js';
 import { orthogonalFit } from './orthogonalFit.js';
 
 const SUMS_IN_A_STEP = 2;
@@ -22,10 +23,10 @@ function* normalEquations({ points, degree }, work) {
   const { ar, record, tabulate } = work;
   const { xs, ys } = columnsOf(points);
   const powerSums = [];
-  const moments = [sum(ys, ar)];
+  const moments = [sumOf(ys, ar)];
   let powers = xs;
   for (let k = 1; k <= 2 * degree; k++) {
-    powerSums.push(sum(powers, ar));
+    powerSums.push(sumOf(powers, ar));
     if (k <= degree) moments.push(dot(powers, ys, ar));
     powers = powers.map((power, i) => ar.mul(power, xs[i]));
     yield;
@@ -59,7 +60,7 @@ function* measureFit({ fits, residuals }, { points, degree }, work) {
 function* checkFit({ points }, { steps }, ar) {
   yield;
   const residuals = recordedItems('residuals', steps).map(({ residual }) => residual);
-  const residual = largestSize(residuals, ar);
+  const residual = normOf(residuals, ar);
   const { x } = points[residuals.findIndex((each) => ar.eq(ar.abs(each), residual))];
   const key = `regression.check.${ar.isZero(residual) ? 'exact' : 'largest'}`;
   return { check: [{ key, values: { residual, x } }], finalError: residual };

@@ -1,6 +1,6 @@
 // Solving the normal equations as they stand squares the problem's condition, which with years as x leaves no
 // digit right. In polynomials that are orthogonal over the points, the same equations are diagonal.
-import { columnsOf, dot, mean } from '../data/lists.js';
+import { columnsOf, dot, sortedBy } from '../data/lists.js';
 import { plusMultiple, timesFactor } from '../data/polynomials.js';
 
 /** The multiple of a basis polynomial that comes closest to these heights. */
@@ -11,7 +11,8 @@ const shareOf = (heights, { onPoints, norm }, ar) => ar.div(dot(onPoints, height
  * `norm` Σpₖ(xᵢ)², and its `heights` at `xs` and then at the `further` places.
  */
 function* orthogonalBasis(xs, further, degree, ar) {
-  const centre = mean(xs, ar);
+  // Distances from one of the points are exact, where those from their mean would be rounded.
+  const centre = sortedBy((x) => x, xs, ar)[Math.floor(xs.length / 2)];
   const offsets = [...xs, ...further].map((x) => ar.sub(x, centre));
   const basis = [];
   let heights = offsets.map(() => ar.one);
@@ -27,10 +28,9 @@ function* orthogonalBasis(xs, further, degree, ar) {
     if (k === degree) return basis;
     const earlier = basis[k - 1]?.coefficients ?? [];
     coefficients = plusMultiple(timesFactor(coefficients, alpha, ar), ar.neg(beta), earlier, ar);
-    // In exact arithmetic two of these would do. The others remove what rounding lets back in.
-    for (let j = k; j >= 0; j--) {
+    for (const lower of basis.slice(-2).reverse()) {
       yield;
-      heights = plusMultiple(heights, ar.neg(shareOf(heights, basis[j], ar)), basis[j].heights, ar);
+      heights = plusMultiple(heights, ar.neg(shareOf(heights, lower, ar)), lower.heights, ar);
     }
   }
 }

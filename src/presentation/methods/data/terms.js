@@ -25,7 +25,20 @@ export function abridged(items, treeOf, most = MOST_TERMS) {
   return [at(0), at(1), ELLIPSIS, at(items.length - 1)];
 }
 
-export const sumOver = (items, termOf) => abridged(items, termOf).reduce((left, right) => add(left, right));
+/** A term without the minus sign of the operand that opens it, or null if it has none. */
+function withoutMinus(term, ar) {
+  if (term.type !== 'mul')
+    return term.value && ar.sign(term.value) < 0 ? { ...term, value: ar.neg(term.value) } : null;
+  const opening = withoutMinus(term.args[0], ar);
+  return opening && mul(opening, term.args[1]);
+}
+
+/** A sum of terms with operands, in which a negative term is subtracted. */
+export const sumOver = (items, { ar }, termOf) =>
+  abridged(items, termOf).reduce((left, term) => {
+    const size = withoutMinus(term, ar);
+    return size ? sub(left, size) : add(left, term);
+  });
 
 /** x − node, with the node as it was typed and its sign folded in. */
 export function factorOf(node, { ar, run: { precision } }) {
@@ -45,10 +58,13 @@ function sizeText(coefficient, sheet) {
   return operandText(size, precision, -Math.min(doubtful, precision.digits));
 }
 
+const nonZeroIn = (coefficients, { ar }) =>
+  [...coefficients.keys()].filter((k) => !ar.isZero(coefficients[k]));
+
 /** Σ cₖ·(factors of k) as it is written by hand: no zero terms, no coefficient 1, and no "+ −". */
 export function combination(coefficients, factorsOf, sheet, { descending = false } = {}) {
   const { ar } = sheet;
-  const kept = [...coefficients.keys()].filter((k) => !ar.isZero(coefficients[k]));
+  const kept = nonZeroIn(coefficients, sheet);
   const terms = abridged(descending ? kept.reverse() : kept, (k) => {
     const [size, factors] = [sizeText(coefficients[k], sheet), factorsOf(k).filter(Boolean)];
     const term = times(size === '1' && factors.length > 0 ? null : number(size), ...factors);
@@ -62,9 +78,9 @@ export const polynomial = (coefficients, sheet, { base = X, descending } = {}) =
   combination(coefficients, (k) => [raised(base, k)], sheet, { descending });
 
 /** The same sum with operands, for a line that puts numbers into it. */
-export function polynomialAt(coefficients, base, { ar }) {
-  const kept = [...coefficients.keys()].filter((k) => !ar.isZero(coefficients[k]));
-  return sumOver(kept.length > 0 ? kept : [0], (k) =>
+export function polynomialAt(coefficients, base, sheet) {
+  const kept = nonZeroIn(coefficients, sheet);
+  return sumOver(kept.length > 0 ? kept : [0], sheet, (k) =>
     times(indexed('a', k, coefficients[k]), raised(base, k)),
   );
 }

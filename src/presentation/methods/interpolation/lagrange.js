@@ -79,12 +79,12 @@ export const lagrange = polynomialPresenter({
     form: wordedStep('interpolation.lagrange.form', formLines),
   },
   coefficientSum: (k, sheet) =>
-    sumOver(basisOf(sheet), ({ y, numerator, denominator }) =>
+    sumOver(basisOf(sheet), sheet, ({ y, numerator, denominator }) =>
       div(times(operand('y', y), operand('c', numerator[k])), operand('D', denominator)),
     ),
   valueFormula: (sheet) => `\\sum ${atAsked('y_iL_i', sheet)}`,
   valueSum: (sheet) =>
-    sumOver(basisOf(sheet), ({ y, weight }) => times(operand('y', y), operand('L', weight))),
+    sumOver(basisOf(sheet), sheet, ({ y, weight }) => times(operand('y', y), operand('L', weight))),
   table,
   partAt: ({ kind, facts }, points) =>
     kind === 'basis' && {

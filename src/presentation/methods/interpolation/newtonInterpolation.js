@@ -49,7 +49,7 @@ function termLine(term, k, sheet) {
 
 function coefficientSum(power, sheet) {
   const products = productsOf(sheet);
-  return sumOver(topsOf(sheet).slice(power), (b, later) =>
+  return sumOver(topsOf(sheet).slice(power), sheet, (b, later) =>
     times(operand('b', b), later > 0 && operand('c', products[power + later][power])),
   );
 }
@@ -98,7 +98,8 @@ export const newtonInterpolation = polynomialPresenter({
   },
   coefficientSum,
   valueFormula: () => '\\sum t_k',
-  valueSum: ({ run }) => sumOver(recordedItems('terms', run.steps), (term, k) => indexed('t', k, term)),
+  valueSum: (sheet) =>
+    sumOver(recordedItems('terms', sheet.run.steps), sheet, (term, k) => indexed('t', k, term)),
   table,
   partAt: ({ kind, facts }, points) =>
     kind === 'differences' && { name: `P_{${facts.order}}(x)`, points: points.slice(0, facts.order + 1) },

@@ -39,8 +39,8 @@ function solutionLines(_, sheet) {
 
 function deviationLines({ values: { meanX, meanY, sxx, sxy } }, sheet) {
   const { points } = sheet.problem;
-  const squares = sumOver(points, ({ x }) => squared(deviation(x, meanX)));
-  const products = sumOver(points, ({ x, y }) => mul(deviation(x, meanX), deviation(y, meanY)));
+  const squares = sumOver(points, sheet, ({ x }) => squared(deviation(x, meanX)));
+  const products = sumOver(points, sheet, ({ x, y }) => mul(deviation(x, meanX), deviation(y, meanY)));
   return [
     meanLine('x', meanX, sheet),
     meanLine('y', meanY, sheet),

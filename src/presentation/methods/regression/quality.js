@@ -30,8 +30,8 @@ function residualLines({ fit, residual }, position, sheet) {
 }
 
 function squareLines({ values: { meanY, total, unexplained } }, sheet) {
-  const aboutMean = sumOver(sheet.problem.points, ({ y }) => squared(deviation(y, meanY)));
-  const aboutFit = sumOver(recordedItems('residuals', sheet.run.steps), ({ residual }) =>
+  const aboutMean = sumOver(sheet.problem.points, sheet, ({ y }) => squared(deviation(y, meanY)));
+  const aboutFit = sumOver(recordedItems('residuals', sheet.run.steps), sheet, ({ residual }) =>
     squared(operand('e', residual)),
   );
   return [

@@ -32,7 +32,9 @@ const sumStep = (kind, nameOf, termOf) =>
   wordedStep(
     `regression.${kind}`,
     eachItem((sum, k, sheet) => {
-      const tree = sumOver(sheet.problem.points, ({ x, y }) => termOf(k, operand('x', x), operand('y', y)));
+      const tree = sumOver(sheet.problem.points, sheet, ({ x, y }) =>
+        termOf(k, operand('x', x), operand('y', y)),
+      );
       return workedSeries(`\\sum ${nameOf(k)}`, tree, sum, sheet);
     }),
     ({ values, facts }, { problem, comma }) => ({
