@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, ChipRow, Text } from '@/Components/Kit';
@@ -12,15 +12,20 @@ const INSET = space.sm + 2 + size.border;
 const LEAST_HEIGHT = 250;
 const GOOD_HEIGHT = 320;
 
-/** Under the summary if it fits well there, else as tall as the screen or a little taller than it is wide. */
-function heightIn({ width, room, roomAtRest }) {
-  const [atRest, scrolled] = [roomAtRest, room].map((available) => available - INSET - space.sm - 1);
-  return Math.max(LEAST_HEIGHT, Math.min(atRest >= GOOD_HEIGHT ? atRest : scrolled, width + 120));
+/** Under the summary if it opens there and fits well, else as tall as the screen or a little taller than wide. */
+function useHeight() {
+  const { width, room, roomNow } = usePane();
+  const [covered] = useState(room - roomNow);
+  const whole = room - INSET - space.md;
+  return Math.max(
+    LEAST_HEIGHT,
+    Math.min(whole - covered >= GOOD_HEIGHT ? whole - covered : whole, width + 120),
+  );
 }
 
 export default function GraphPane({ plots, choice, onChoose, step }) {
   const { t } = useTranslation();
-  const height = heightIn(usePane());
+  const height = useHeight();
   useRevealOnOpening(height + INSET);
 
   const plot = plots[choice];

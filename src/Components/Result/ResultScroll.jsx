@@ -14,7 +14,7 @@ const Pane = createContext(null);
 
 /**
  * What a pane knows of the page, in points from its own top: its `width`, the `room` that it has once the
- * summary has scrolled away, the `roomAtRest` before that, the span that is in `sight`, and `reveal(top, height)`.
+ * summary has scrolled away, its `roomNow`, the span that is in `sight`, and `reveal(top, height)`.
  */
 export const usePane = () => use(Pane);
 
@@ -63,7 +63,7 @@ export default function ResultScroll({ summary, tabs, bar, children }) {
   }
 
   const sight = { top: depth - STRIDE, bottom: depth + height + STRIDE };
-  const pane = { width: top.width, room, roomAtRest: room - top.height, sight, reveal };
+  const pane = { width: top.width, room, roomNow: room + Math.min(0, depth), sight, reveal };
 
   return (
     <Pane value={pane}>

@@ -110,6 +110,15 @@ p,
       no-repeat;
 }
 
+.line + .line {
+  margin-top: 0.3em;
+}
+
+.equation,
+.sides {
+  row-gap: 0.15em;
+}
+
 p {
   margin: 0 2px;
   font-size: 0.96rem;

@@ -17,6 +17,7 @@ const typedOf = (rich) =>
     .map(({ text, rise }) => (rise > 0 && !text.includes('′') ? `^${text}` : text))
     .join('')
     .replace(/−/g, '-')
+    .replace(/×10\^/g, 'e')
     .replace(/\s/g, ' ');
 
 /** A record's answer as text for the clipboard, one value a line. */

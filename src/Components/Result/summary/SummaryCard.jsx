@@ -9,6 +9,9 @@ import AnswerItems from './AnswerItems';
 import AnswerLines from './AnswerLines';
 import Stats from './Stats';
 
+// With less than this beside the status, the heading takes a row of its own.
+const HEADING_ROOM = 156;
+
 function Reason({ reason: { text, hint }, tone }) {
   return (
     <View style={styles.reason}>
@@ -46,7 +49,7 @@ export default function SummaryCard({
   return (
     <Card onLayout={onLayout} style={styles.card}>
       <View style={styles.top}>
-        <View style={styles.heading}>
+        <View style={[styles.heading, { flexBasis: HEADING_ROOM * window.fontScale }]}>
           <RichText role="heading" aria-level={2} variant="overline" color="softInk" style={styles.shrinks}>
             {answer?.heading ?? t('result.noAnswer')}
           </RichText>
@@ -75,7 +78,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.xs,
   },
-  heading: { flexDirection: 'row', flexShrink: 1, alignItems: 'center' },
+  heading: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, alignItems: 'center' },
   shrinks: { flexShrink: 1 },
   reason: { gap: space.xs, paddingVertical: space.xs },
   bold: { fontFamily: fonts.bold },

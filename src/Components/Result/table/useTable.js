@@ -7,6 +7,8 @@ import { size } from '@/theme/tokens';
 import { usePane } from '../ResultScroll';
 
 export const FONT_SIZE = 14;
+// Each column gives up this many ems of its padding if the table then needs no scrolling.
+const GREATEST_SQUEEZE = 0.6;
 const WIDEST_FIXED_SHARE = 0.4;
 
 /** The chosen table and page, which its pinned head and its body share. Nothing is written until it `isShown`. */
@@ -44,7 +46,9 @@ export function useColumns({ columns }) {
     const count = columns[0].width * em <= WIDEST_FIXED_SHARE * room ? 1 : 0;
     const fixedWidth = count * columns[0].width * em;
     const needed = columns.reduce((sum, { width }) => sum + width * em, 0);
-    const spare = Math.max(0, room - needed) / (columns.length - count);
+    const slack = (room - needed) / (columns.length - count);
+    const fits = slack >= -GREATEST_SQUEEZE * em;
+    const spare = fits ? slack : 0;
     const placed = (column, shift) => ({
       ems: column,
       left: column.left * em + shift,
@@ -56,7 +60,7 @@ export function useColumns({ columns }) {
       fixed: columns.slice(0, count).map((column) => placed(column, 0)),
       fixedWidth,
       moving: columns.slice(count).map((column, i) => placed(column, (i + 0.5) * spare - fixedWidth)),
-      movingWidth: Math.max(room, needed) - fixedWidth,
+      movingWidth: (fits ? room : needed) - fixedWidth,
       shownWidth: room - fixedWidth,
     };
   }, [columns, em, room]);
