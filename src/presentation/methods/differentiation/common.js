@@ -93,7 +93,7 @@ export function errorPlots(caption, marksFrom, sheet) {
 export const derivativePresenter = {
   problem({ problem: { f, x0 }, say, brief, formulaTex, defined }) {
     const statement = say('differentiation.statement', { x0 });
-    return { brief: `$${formulaTex(f.tree)}$ · $x_0=${brief(x0)}$`, statement, lines: [defined('f(x)', f)] };
+    return { brief: `$${formulaTex(f.tree)}$, $x_0=${brief(x0)}$`, statement, lines: [defined('f(x)', f)] };
   },
   workings: ({ problem, defined }) => [defined("f'(x)", problem.f.derivative())],
   answer: ({ run, problem, t, cell, brief }) => ({

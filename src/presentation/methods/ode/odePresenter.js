@@ -8,7 +8,7 @@ const trueError = ({ x, y }, { problem, ar, cell }) => cell(ar.abs(ar.sub(y, pro
 function problem({ problem: { f, x0, y0, xEnd, exact }, say, brief, formulaTex, t }) {
   const [slope, start] = [formulaTex(f.tree), `y(${brief(x0)})`];
   return {
-    brief: `$y'=${slope}$ · $${start}=${brief(y0)}$`,
+    brief: `$y'=${slope}$, $${start}=${brief(y0)}$`,
     statement: say('ode.statement', { xEnd }),
     lines: [
       equation("y'", slope),
