@@ -13,6 +13,8 @@ const shared = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@(assets|content)/(.*)$': '<rootDir>/$1/$2',
+    // The source, which is what Metro takes: Babel cannot find the worklets in the CommonJS build.
+    '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
   },
   // d3 ships as .mjs, which Jest's default pattern leaves out.
   transform: { '\\.mjs$': 'babel-jest' },

@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { persistedStoresLoaded } from '@/stores/persistedStore';
 import { useSettingsStore } from '@/stores/useSettingsStore';
@@ -32,3 +32,7 @@ export async function renderScreen(Component, { params, settings } = {}) {
   await act(async () => {});
   return { currentRoute: () => current };
 }
+
+/** Presses a control by its name, and lets whatever that starts settle. */
+export const press = (name, role = 'button') =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));

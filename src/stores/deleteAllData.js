@@ -3,7 +3,6 @@ import { i18n } from '@/presentation/i18n';
 import { clearTemporaryPdfs } from '@/services/pdfFiles';
 import { resetPersistedStores } from './persistedStore';
 import { useHistoryStore } from './useHistoryStore';
-import { useRecordStore } from './useRecordStore';
 import { showToast } from './useToastStore';
 
 /** Counts the deletions, so that a tab which stays mounted can be keyed by it and start afresh. */
@@ -12,7 +11,6 @@ export const useDeletionCount = create(() => 0);
 export async function deleteAllData() {
   // A reset is written through, so it comes before the keys are removed.
   resetPersistedStores();
-  useRecordStore.setState({ record: null });
   clearTemporaryPdfs();
   useDeletionCount.setState((count) => count + 1);
   try {

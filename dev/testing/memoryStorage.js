@@ -1,0 +1,28 @@
+/**
+ * An AsyncStorage in memory. `hooks.beforeRead(key)` and `hooks.beforeWrite(key, text)` may throw to make it
+ * fail. As on iOS and the web, removing several keys is several writes.
+ */
+export function memoryStorage(contents = []) {
+  const items = new Map(contents);
+  const hooks = {};
+
+  return {
+    items,
+    hooks,
+    getAllKeys: async () => [...items.keys()],
+    async getItem(key) {
+      hooks.beforeRead?.(key);
+      return items.get(key) ?? null;
+    },
+    async setItem(key, text) {
+      hooks.beforeWrite?.(key, text);
+      items.set(key, text);
+    },
+    async multiRemove(keys) {
+      for (const key of keys) {
+        hooks.beforeWrite?.(key, '');
+        items.delete(key);
+      }
+    },
+  };
+}
