@@ -45,11 +45,11 @@ export function lineWriters({ precision, decimalSep }) {
     return (ar.sign(im) < 0 ? sub : add)(numeral(re, extra), size);
   }
 
-  function markedNumeral({ value, isFresh }, extra) {
+  function markedNumeral({ value, isFresh, isBracketed }, extra) {
     if (!isFinite(value)) return variable(tex(value));
-    if (!isFresh) return numeral(value, extra);
+    if (!isFresh && !isBracketed) return numeral(value, extra);
     const written = formulaTex(numeral(value, extra));
-    return variable(`(\\fresh{${written}})`);
+    return variable(isFresh ? `(\\fresh{${written}})` : `(${written})`);
   }
 
   const filledTex = (tree, extra = 0) =>
