@@ -36,7 +36,7 @@ export function* checkEigenpair({ A }, run, { ar, warn, finer }) {
   yield;
   const { verdict, decimals } =
     truth.isSharp && truths.every(fine.isFinite)
-      ? accuracyOf([eigenvalue, ...eigenvector], truths, { ar, fine, precision: run.precision })
+      ? yield* accuracyOf([eigenvalue, ...eigenvector], truths, { ar, fine, precision: run.precision })
       : { verdict: { key: 'eigen.check.unconfirmed', isDoubt: true }, decimals: [] };
   const isDominant = run.status === 'converged' && rank.standing === 'dominant';
   return {

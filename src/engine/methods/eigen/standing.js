@@ -4,6 +4,8 @@ import { spectrumOf } from './spectrum.js';
 // Shares of the spectral radius: sizes this close are equal, and eigenvalues this far apart are distinct.
 const SAME_SIZE = 1e-11;
 const SURELY_DISTINCT = 1e-2;
+// Rounding blurs a double eigenvalue by about √ε, which would otherwise hide its tie with a distinct one.
+const SAME_SIZE_IF_BLURRED = 5e-7;
 const BLURS_APART = 10;
 
 const sizeOf = ({ re, im }) => Math.hypot(re, im);
@@ -17,16 +19,17 @@ export function* standingOf(eigenvalue, A, ar) {
   const toDouble = (value) => ar.toNumber(ar.div(value, scale));
   const spectrum = yield* spectrumOf(A.map((row) => row.map(toDouble)));
   const radius = Math.max(...spectrum.map(sizeOf));
-  const largest = spectrum.filter((other) => sizeOf(other) >= radius * (1 - SAME_SIZE));
+  const largest = (share) => spectrum.filter((other) => sizeOf(other) >= radius * (1 - share));
   const gapsTo = (value, others) => others.map(({ re, im }) => Math.hypot(re - value, im) / radius);
 
   // Rounding scatters a repeated eigenvalue around its place, and the nearest copy shows how widely.
   const blur = Math.min(...gapsTo(toDouble(eigenvalue), spectrum));
   const within = Math.min(BLURS_APART * blur + SAME_SIZE, SURELY_DISTINCT);
-  const isDominant = Math.max(...gapsTo(toDouble(eigenvalue), largest)) <= within;
-  const isTied = !(Math.max(...gapsTo(largest[0].re, largest)) <= within);
+  const leads = (value) =>
+    gapsTo(value, largest(SAME_SIZE)).every((gap) => gap <= within) &&
+    gapsTo(value, largest(SAME_SIZE_IF_BLURRED)).every((gap) => gap <= SURELY_DISTINCT);
   return {
-    standing: isDominant ? 'dominant' : isTied ? 'tied' : 'smaller',
+    standing: leads(toDouble(eigenvalue)) ? 'dominant' : leads(largest(0)[0].re) ? 'smaller' : 'tied',
     radius: ar.mul(ar.from(radius), scale),
   };
 }

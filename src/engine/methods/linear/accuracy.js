@@ -7,13 +7,37 @@ const exponentOf = (value, ar) => Math.floor(ar.toNumber(ar.log10(ar.abs(value))
 /** The last decimal place at which an error is under half a unit. It is negative left of the point. */
 const placeHeldBy = (error, ar) => -exponentOf(ar.mul(ar.two, error), ar) - 1;
 
+const roundsAlike = ({ shown, truth }, place, ar) => {
+  const rounded = (value) => ar.round(ar.mul(value, ar.from(`1e${place}`)));
+  return ar.eq(rounded(ar.from(shown)), rounded(truth));
+};
+
+/** The last place, up to `most`, at which each shown number rounds as its true value does. */
+function placeAgreed(pairs, most, ar) {
+  let place = most;
+  while (!pairs.every((pair) => roundsAlike(pair, place, ar))) place--;
+  return place;
+}
+
 function compare(value, truth, fine, precision) {
   const shown = shownNumber(value, precision);
-  const error = fine.sub(value, truth);
-  const isRight = shown === shownNumber(truth, precision);
-  const decimals = isRight ? Infinity : placeHeldBy(error, fine);
-  if (decimals >= lastPlaceOf(shown)) return { error, isRight, decimals: null, digits: Infinity };
-  return { error, isRight, decimals, digits: Math.max(0, decimals + exponentOf(value, fine) + 1) };
+  const pair = { shown, truth, error: fine.sub(value, truth), decimals: null, digits: Infinity };
+  if (shown === shownNumber(truth, precision)) return pair;
+  const held = placeHeldBy(pair.error, fine);
+  const decimals = placeAgreed([pair], Math.min(held, lastPlaceOf(shown) - 1), fine);
+  // The least error can tip a last digit that lies on the edge. That is no loss of accuracy.
+  if (held >= lastPlaceOf(shown)) return { ...pair, decimals };
+  return { ...pair, decimals, digits: Math.max(0, decimals + exponentOf(value, fine) + 1) };
+}
+
+function verdictOn(doubtful, error, fine, { ar, precision }) {
+  if (!doubtful.length) return { key: 'linear.check.allDigits' };
+  const most = Math.min(placeHeldBy(error, fine), precision.digits, ...doubtful.map((one) => one.decimals));
+  const count = placeAgreed(doubtful, most, fine);
+  const values = { error: convert(error, fine, ar) };
+  return count > 0
+    ? { key: 'linear.check.someDecimals', values, facts: { count } }
+    : { key: 'linear.check.noDecimals', values, isDoubt: true };
 }
 
 /**
@@ -21,19 +45,19 @@ function compare(value, truth, fine, precision) {
  * `decimals` that hold in each (null where all do), the fewest significant `digits` that hold in a doubtful one,
  * and the `verdict` for the closing check.
  */
-export function accuracyOf(numbers, truths, { ar, fine, precision }) {
-  const each = numbers.map((value, i) => compare(convert(value, ar, fine), truths[i], fine, precision));
+export function* accuracyOf(numbers, truths, { ar, fine, precision }) {
+  const each = [];
+  for (const [i, value] of numbers.entries()) {
+    each.push(compare(convert(value, ar, fine), truths[i], fine, precision));
+    yield;
+  }
   const all = (key) => each.map((one) => one[key]);
-  const largest = normOf(all('error'), fine);
-  const error = convert(largest, fine, ar);
-  const count = Math.min(placeHeldBy(largest, fine), precision.digits);
-  const verdict = all('isRight').every(Boolean)
-    ? { key: 'linear.check.allDigits' }
-    : {
-        key: count > 0 ? 'linear.check.someDecimals' : 'linear.check.noDecimals',
-        values: { error },
-        facts: { count },
-        isDoubt: count <= 0,
-      };
-  return { error, decimals: all('decimals'), digits: Math.min(...all('digits')), verdict };
+  const error = normOf(all('error'), fine);
+  const doubtful = each.filter((one) => one.decimals !== null);
+  return {
+    error: convert(error, fine, ar),
+    decimals: all('decimals'),
+    digits: Math.min(...all('digits')),
+    verdict: verdictOn(doubtful, error, fine, { ar, precision }),
+  };
 }

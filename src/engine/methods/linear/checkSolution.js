@@ -18,11 +18,9 @@ function* checkSolution(system, { result: { x }, precision, finalError }, work, 
   const truth = yield* solveSystem(problem, fine);
   // Rounding can hide a zero pivot behind columns that are themselves nearly dependent.
   if (!truth) return failed(SINGULAR, { result: null });
-  yield;
-  const { error, decimals, digits, verdict } = accuracyOf(x, truth, { ar, fine, precision });
+  const { error, decimals, digits, verdict } = yield* accuracyOf(x, truth, { ar, fine, precision });
   const isSpoiled = Number.isFinite(digits) && isRounding(error);
   if (isSpoiled) work.warn(doubtAbout(digits, ar));
-  yield;
   const residual = normOf(residualOf(system, x, ar), ar);
   return {
     check: [{ key: 'linear.check.residual', values: { residual }, isDoubt: isSpoiled }, verdict],

@@ -1,5 +1,3 @@
-import { normOf, sumOf } from './matrices.js';
-
 /** Solves Ly = b from the top down. */
 export function* substituteForward(L, b, filter, { ar, record }) {
   const y = [];
@@ -12,15 +10,25 @@ export function* substituteForward(L, b, filter, { ar, record }) {
   return y;
 }
 
-/** Solves Ux = y from the bottom up. */
+/**
+ * Solves Ux = y from the bottom up. A component that is only noise is given as 0, but goes into the rows above
+ * as computed, with the size of the terms that made it: there its error offsets those of the others.
+ */
 export function* substituteBack(U, y, filter, { ar, record }) {
+  const { sub, mul, div, abs, max } = ar;
   const n = y.length;
-  const x = y.slice();
+  const [x, computed, sizes] = [y.slice(), y.slice(), y.slice()];
   for (let i = n - 1; i >= 0; i--) {
-    const known = [];
-    for (let j = i + 1; j < n; j++) known.push(ar.mul(U[i][j], x[j]));
-    const value = ar.div(ar.sub(y[i], sumOf(known, ar)), U[i][i]);
-    x[i] = filter.clean(value, ar.div(normOf(known, ar), U[i][i]), n, i, n);
+    let rest = y[i];
+    let largest = ar.zero;
+    for (let j = i + 1; j < n; j++) {
+      rest = sub(rest, mul(U[i][j], computed[j]));
+      largest = max(largest, abs(mul(U[i][j], sizes[j])));
+    }
+    const size = div(largest, U[i][i]);
+    computed[i] = div(rest, U[i][i]);
+    x[i] = filter.clean(computed[i], size, n, i, n);
+    sizes[i] = ar.isZero(x[i]) && !ar.isZero(rest) ? size : x[i];
     record('back', { value: x[i] }, { row: i });
     yield;
   }

@@ -19,11 +19,14 @@ export const iterateOf = (x, i, k, isFresh) => operand(iterateName(i, k), x[i], 
 export const normTex = (inner) => `\\lVert ${inner}\\rVert_\\infty `;
 export const tupleTex = (x, { brief, comma }) => `(${x.map(brief).join(comma)})`;
 
+/** A product that follows a minus sign, where a negative factor keeps its own brackets: 5 − (−2)·3. */
+export const productOf = (left, right, ar) => mul({ ...left, isBracketed: ar.sign(left.value) < 0 }, right);
+
 /** The tree of `first` less the product of each pair of operands. A product with a zero in it is dropped. */
-export const lessProducts = (first, pairs, ar, product = mul) =>
+export const lessProducts = (first, pairs, ar, product = productOf) =>
   pairs
     .filter((pair) => !pair.some(({ value }) => ar.isZero(value)))
-    .reduce((tree, pair) => sub(tree, product(...pair)), first);
+    .reduce((tree, pair) => sub(tree, product(...pair, ar)), first);
 
 /** The tree of a constant plus `[coefficient, operand]` terms, as written by hand: 6 − x₂ + 2x₃. */
 export function combination(constant, terms, { ar, brief }) {
