@@ -4,7 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Screen } from '@/Components/Kit';
 import { size } from '@/theme/tokens';
 import KeypadPanel from './keypad/KeypadPanel';
-import { KeypadContext, useKeypad } from './keypad/keypadStore';
+import { KeypadContext, useIsTyping, useKeypad } from './keypad/keypadStore';
 import { RevealContext, useReveal } from './useReveal';
 
 // Below this height the keypad would leave no room above itself, so it stands beside the form.
@@ -15,9 +15,9 @@ const SIDE_WIDTH = 324;
  * A Screen of fields inside a KeypadProvider. The focused field and the `submit` button stay in sight with
  * the keypad or the keyboard open. `order` lists the fields' names as Next walks them.
  */
-export default function FormScreen({ title, order, submit, footer = submit, children, ...screen }) {
+export default function FormScreen({ title, order, submit, footer = submit, floating, children, ...screen }) {
   const keypad = use(KeypadContext);
-  const isTyping = useKeypad((state) => state.active !== null);
+  const isTyping = useIsTyping();
   const usesSystemKeyboard = useKeypad((state) => state.usesSystemKeyboard);
   const { reveal, scrollProps } = useReveal();
   const insets = useSafeAreaInsets();
@@ -44,6 +44,7 @@ export default function FormScreen({ title, order, submit, footer = submit, chil
           {...screen}
           title={isBeside ? null : title}
           scrollProps={{ ...scrollProps, onLayout }}
+          floating={!isTyping && floating}
           footer={!isTyping && footer}
           dock={isTyping && !isBeside && <KeypadPanel style={[styles.below, below]}>{submit}</KeypadPanel>}
         >

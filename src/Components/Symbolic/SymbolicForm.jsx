@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ExpressionField from '@/Components/Forms/fields/ExpressionField';
 import FormScreen from '@/Components/Forms/FormScreen';
-import { useKeypad } from '@/Components/Forms/keypad/keypadStore';
+import { useIsTyping } from '@/Components/Forms/keypad/keypadStore';
 import Section from '@/Components/Forms/Section';
 import SolveButton from '@/Components/Forms/SolveButton';
+import { useExample } from '@/Components/Forms/useExample';
 import { useProblemForm } from '@/Components/Forms/useProblemForm';
 import { Banner, Card, ChipRow } from '@/Components/Kit';
 import { precisionOf } from '@/constants/settings';
@@ -29,7 +30,7 @@ export default function SymbolicForm({ defaultValues }) {
   const { t } = useTranslation();
   const wording = useWording();
   const settings = useSettingsStore((state) => state.settings);
-  const isTyping = useKeypad((state) => state.active !== null);
+  const isTyping = useIsTyping();
   const solver = useSymbolicSolver();
   const precision = precisionOf(settings);
   const read = useCallback((typed) => readSymbolicProblem(requestOf(typed), wording), [wording]);
@@ -46,6 +47,7 @@ export default function SymbolicForm({ defaultValues }) {
     navigation.setOptions({ tabBarStyle: isTyping && styles.hidden });
   }, [navigation, isTyping]);
 
+  const { takeExample, undoBar } = useExample(form, fill);
   const { operation } = values;
   const { fields } = operationById(operation);
   const tex = problemTex(reading.problem, wording);
@@ -62,6 +64,7 @@ export default function SymbolicForm({ defaultValues }) {
         title={t('symbolic.title')}
         order={['expression', ...fields.flatMap(({ key }) => [key, `${key}.0`, `${key}.1`])]}
         submit={solveButton}
+        floating={undoBar}
         footer={null}
       >
         <ChipRow
@@ -99,7 +102,10 @@ export default function SymbolicForm({ defaultValues }) {
           {!isTyping && (
             <View style={styles.solve}>
               {!solver.isLong && (
-                <SymbolicExamples operation={operation} onPick={(example) => fill(valuesOf(example))} />
+                <SymbolicExamples
+                  operation={operation}
+                  onPick={(example) => takeExample(valuesOf(example))}
+                />
               )}
               {solveButton}
             </View>

@@ -18,7 +18,7 @@ function PasteReport({ report }) {
       icon="clipboard-check-outline"
       title={<RichText>{t(`paste.read.${kind}`, { height: count })}</RichText>}
       text={texts && t('paste.skipped', { texts })}
-      action={{ label: t('paste.undo'), icon: 'undo', onPress: undo }}
+      action={{ label: t('form.undo'), icon: 'undo', onPress: undo }}
     />
   );
 }

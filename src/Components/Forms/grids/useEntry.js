@@ -1,12 +1,12 @@
 import { getStringAsync } from 'expo-clipboard';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { attempt } from '@/engine/expression/inputError';
 import { toLocal } from '@/engine/expression/separator';
 import { holdsSeveralValues } from '@/engine/paste/readPaste';
 import { useWording } from '@/hooks/useWording';
 import { justPasted } from '@/services/justPasted';
-import { useKeypad } from '../keypad/keypadStore';
+import { useIsTyping, useKeypad } from '../keypad/keypadStore';
 import { insertionOf } from './cells';
 
 const squeezed = (text) => text.replace(/\s/g, '');
@@ -23,13 +23,17 @@ async function withLineEnds(text) {
  */
 export function useEntry(place) {
   const { decimalSep } = useWording();
-  const { getValues, setValue } = useFormContext();
+  const { getValues, setValue, subscribe } = useFormContext();
   const { close } = useKeypad((state) => state.actions);
   const [report, setReport] = useState(null);
 
+  // The report goes before the keypad comes, so that the grid does not move under the typing.
+  const isTyping = useIsTyping();
+  if (isTyping && report) setReport(null);
+  useEffect(() => subscribe({ formState: { values: true }, callback: () => setReport(null) }), [subscribe]);
+
   const actions = useMemo(() => {
     function change(changes) {
-      setReport(null);
       for (const [name, value] of Object.entries(changes)) setValue(name, value);
     }
     function take(text, cell) {
@@ -46,7 +50,10 @@ export function useEntry(place) {
       if (isTable) take(await withLineEnds(text), name.split('.'));
       else onChange(name, text);
     }
-    const paste = () => getStringAsync().then(take, () => setReport({ error: { key: 'paste.denied' } }));
+    function paste() {
+      close();
+      return getStringAsync().then(take, () => setReport({ error: { key: 'paste.denied' } }));
+    }
     return { entry: { onChange, onKeyboardChange }, change, paste };
   }, [place, decimalSep, getValues, setValue, close]);
 

@@ -53,3 +53,5 @@ export function createKeypadStore() {
 export const KeypadContext = createContext(null);
 
 export const useKeypad = (select) => useStore(use(KeypadContext), select);
+
+export const useIsTyping = () => useKeypad((state) => state.active !== null);

@@ -78,5 +78,5 @@ export default function MatrixPart({ params, guide, values, errors, messages }) 
 
 const styles = StyleSheet.create({
   sizer: { flexDirection: 'row', alignItems: 'center' },
-  size: { minWidth: 64, textAlign: 'center' },
+  size: { minWidth: 60, paddingHorizontal: 4, textAlign: 'center' },
 });

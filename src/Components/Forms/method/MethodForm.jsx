@@ -13,6 +13,7 @@ import Choice from '../fields/Choice';
 import FormScreen from '../FormScreen';
 import Section from '../Section';
 import SolveButton from '../SolveButton';
+import { useExample } from '../useExample';
 import { useProblemForm } from '../useProblemForm';
 import GuideChip from './GuideChip';
 import PlannedSteps from './PlannedSteps';
@@ -35,6 +36,7 @@ export default function MethodForm({ method, guide, initial, onBack }) {
     read,
     precision,
   });
+  const { takeExample, undoBar } = useExample(form, fill);
   const { problem } = reading;
   const lastNumber = method.params.findLast(({ type, required }) => type === 'number' && required);
 
@@ -49,7 +51,8 @@ export default function MethodForm({ method, guide, initial, onBack }) {
       <FormScreen
         title={guide.name}
         onBack={onBack}
-        action={<PrecisionChip precision={precision} onChange={changePrecision} />}
+        action={<PrecisionChip beside={guide.name} precision={precision} onChange={changePrecision} />}
+        floating={undoBar}
         order={walkOf(method, values)}
         submit={
           <SolveButton task={solver} onPress={() => submit((inputs) => solver.solve(inputs, precision))} />
@@ -57,7 +60,7 @@ export default function MethodForm({ method, guide, initial, onBack }) {
       >
         <View style={styles.chips}>
           <GuideChip guide={guide} />
-          <ExamplesChip examples={guide.examples} onPick={(example) => fill(example.inputs)} />
+          <ExamplesChip examples={guide.examples} onPick={(example) => takeExample(example.inputs)} />
         </View>
         <ShortOfDigits precision={precision} onChange={changePrecision} />
         {partsOf(method).map(({ Part, params }) => (

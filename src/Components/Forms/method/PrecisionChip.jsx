@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button, Chip, Sheet, Slider, Text } from '@/Components/Kit';
 import { DIGITS_RANGE } from '@/constants/settings';
 import { ARITHMETICS } from '@/engine/arithmetic';
@@ -7,20 +7,25 @@ import Choice from '../fields/Choice';
 import { useSheet } from '../useSheet';
 import ShortOfDigits from './ShortOfDigits';
 
-export default function PrecisionChip({ precision, onChange }) {
+// The header's other parts take this much, and its title this much a letter over two lines.
+const HEADER = { taken: 240, perLetter: 6 };
+
+/** Shows the digits, and opens their sheet. It shrinks to the number when the title `beside` it needs the room. */
+export default function PrecisionChip({ beside, precision, onChange }) {
   const { t } = useTranslation();
   const { open, ...sheet } = useSheet();
   const { digits, arithmetic } = precision;
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width / fontScale >= HEADER.taken + HEADER.perLetter * beside.length;
   const label = t('form.precision.digits', { digits });
 
   return (
     <>
       <Chip
         icon="tune-variant"
-        label={label}
+        label={hasRoom ? label : digits}
         aria-label={`${t('form.precision.title')}: ${label}`}
         onPress={open}
-        style={styles.chip}
       />
       <Sheet
         title={t('form.precision.title')}
@@ -58,7 +63,6 @@ export default function PrecisionChip({ precision, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '45%' },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
