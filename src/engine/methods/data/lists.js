@@ -23,9 +23,11 @@ export const sortedBy = (keyOf, items, ar) =>
 
 /** Records `items` under `values.items`, in even steps of at most `most`, so that each step fits a page. */
 export function* recordInParts(kind, items, most, { record }, facts) {
-  const size = Math.ceil(items.length / Math.ceil(items.length / most));
-  for (let from = 0; from < items.length; from += size) {
-    record(kind, { items: items.slice(from, from + size) }, { ...facts, from });
+  const parts = Math.ceil(items.length / most);
+  const startOf = (part) => Math.ceil((part * items.length) / parts);
+  for (let part = 0; part < parts; part++) {
+    const from = startOf(part);
+    record(kind, { items: items.slice(from, startOf(part + 1)) }, { ...facts, from });
     yield;
   }
 }

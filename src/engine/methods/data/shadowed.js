@@ -40,6 +40,8 @@ export function shadowed(ar, fine) {
     sqrt: unary('sqrt'),
     lt: (a, b) => ar.lt(a.value, b.value),
     isZero: (a) => ar.isZero(a.value),
+    /** Sums and products that keep their noise, for measuring it. */
+    verbatim: { zero, add: binary('add'), mul: binary('mul'), div: binary('div') },
     /** Whether rounding has cost a value no more than its last few digits. */
     isSound: (a) => isWithin(errorOf(a), slight, a.shadow),
     /** The last decimal place at which a value is off by no more than half a unit. */

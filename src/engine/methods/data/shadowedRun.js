@@ -22,17 +22,18 @@ function mapShadowed(data, change) {
   return Object.fromEntries(Object.entries(data).map(([key, part]) => [key, mapShadowed(part, change)]));
 }
 
-/** A number's `value`, with the `decimals` that hold if they are fewer than those shown. */
+/**
+ * A number's `value`, with the `decimals` that hold if they are fewer than those shown. Noise beyond the shown
+ * digits is taken out, lest 0.283 be truncated from 0.28299999999999903.
+ */
 function judged(number, numbers, { ar, precision }) {
   const { value } = number;
+  if (!ar.isFinite(value)) return { value };
   const corrected = numbers.corrected(number);
-  if (!ar.isFinite(value) || ar.eq(value, corrected)) return { value };
-  if (!ar.isFinite(corrected)) return { value: corrected };
+  if (!ar.isFinite(corrected) || ar.eq(value, corrected)) return { value: corrected };
   const shown = shownNumber(value, precision);
-  if (ar.eq(ar.from(shown), corrected)) return { value: corrected };
-  if (shown === shownNumber(corrected, precision)) return { value };
+  if (shown === shownNumber(corrected, precision)) return { value: corrected };
   const [decimals, lastPlace] = [numbers.decimalsOf(number), lastPlaceOf(shown)];
-  // Noise far below the last digit can still tip it, as when 0.283 comes out as 0.28299999999999903.
   if (decimals >= lastPlace + GUARD_DIGITS) return { value: corrected };
   return { value, decimals: Math.min(decimals, lastPlace - 1) };
 }

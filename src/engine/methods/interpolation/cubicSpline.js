@@ -48,10 +48,13 @@ export const cubicSpline = spline({
     yield* recordInParts('equations', equations, ROWS_IN_A_STEP, work);
     if (equations.length > 1 && equations.length <= LARGEST_MATRIX) record('system', {});
     const c = yield* solveTridiagonal(equations, work);
-    return chords.map(({ h, m }, i) => {
+    const pieces = [];
+    for (const [i, { h, m }] of chords.entries()) {
       const b = ar.sub(m, ar.div(ar.mul(h, ar.add(ar.mul(ar.two, c[i]), c[i + 1])), three));
       const d = ar.div(ar.sub(c[i + 1], c[i]), ar.mul(three, h));
-      return [knots[i].y, b, c[i], d];
-    });
+      pieces.push([knots[i].y, b, c[i], d]);
+      yield;
+    }
+    return pieces;
   },
 });

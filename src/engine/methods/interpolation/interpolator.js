@@ -3,6 +3,8 @@ import { columnsOf, rangeOf } from '../data/lists.js';
 import { groupedByX } from '../data/repeats.js';
 import { normOf } from '../linear/matrices.js';
 
+const STRAY_SHARE = '0.75';
+
 function repeatedX({ points }, ar) {
   const group = groupedByX(points, ar).find(({ length }) => length > 1);
   if (!group) return null;
@@ -16,10 +18,11 @@ function repeatedX({ points }, ar) {
   };
 }
 
-/** Whether a value is farther from the heights of the points than these are from each other. */
+/** Whether a value lies beyond the heights of the points by most of their spread. */
 function strays(value, ys, ar) {
   const { low, high } = rangeOf(ys, ar);
-  return ar.lt(low, high) && ar.gt(ar.max(ar.sub(low, value), ar.sub(value, high)), ar.sub(high, low));
+  const leeway = ar.mul(ar.sub(high, low), ar.from(STRAY_SHARE));
+  return ar.lt(low, high) && ar.gt(ar.max(ar.sub(low, value), ar.sub(value, high)), leeway);
 }
 
 function* checkInterpolant(heightAt, points, { result, precision }, ar) {

@@ -6,6 +6,17 @@ import { plusMultiple, timesFactor } from '../data/polynomials.js';
 /** The multiple of a basis polynomial that comes closest to these heights. */
 const shareOf = (heights, { onPoints, norm }, ar) => ar.div(dot(onPoints, heights, ar), norm);
 
+/** Among very uneven x, rounding lets the lower polynomials back into a new one. This takes them out again. */
+function* purified(heights, basis, ar) {
+  if (heights.every((height) => ar.isZero(height) || ar.isSound(height))) return heights;
+  let pure = heights;
+  for (const lower of basis) {
+    yield;
+    pure = plusMultiple(pure, ar.neg(shareOf(pure, lower, ar.verbatim)), lower.heights, ar);
+  }
+  return heights.map((height, i) => (ar.isZero(height) ? height : pure[i]));
+}
+
 /**
  * Forsythe's polynomials pₖ₊₁ = (x − αₖ)pₖ − βₖpₖ₋₁, orthogonal over `xs`. Each has its `coefficients`, its
  * `norm` Σpₖ(xᵢ)², and its `heights` at `xs` and then at the `further` places.
@@ -32,6 +43,7 @@ function* orthogonalBasis(xs, further, degree, ar) {
       yield;
       heights = plusMultiple(heights, ar.neg(shareOf(heights, lower, ar)), lower.heights, ar);
     }
+    heights = yield* purified(heights, basis, ar);
   }
 }
 

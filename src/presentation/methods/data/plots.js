@@ -1,6 +1,8 @@
 import { domainAround } from '../scenes.js';
 
 const MARGIN = 0.06;
+const FRAMING_SAMPLES = 100;
+const WIDEST_SWING = 5;
 
 export const plottedPoints = (points, { ar }) => points.map(({ x, y }) => [ar.toNumber(x), ar.toNumber(y)]);
 
@@ -22,6 +24,7 @@ function spreadOut(points, count) {
  * would draw only noise at 50 points or with years as x.
  */
 export function curveThrough(points, degree) {
+  if (degree === 0) return () => points[0][1];
   const nodes = spreadOut(points, degree + 1);
   const xs = nodes.map(([x]) => x);
   // Distances in this unit keep long products of them near 1.
@@ -50,6 +53,21 @@ export const xAxisOver = (points) => ({
   label: '$x$',
 });
 
+/** Heights that hold the points and the curves between them, unless a swing would flatten the points. */
+function heightsAround(points, marks) {
+  const [left, right] = domainAround(
+    points.map(([x]) => x),
+    0,
+  );
+  const heights = points.map(([, y]) => y);
+  const [floor, ceiling] = domainAround(heights, WIDEST_SWING);
+  for (const { at } of marks.filter(({ kind }) => kind === 'curve')) {
+    for (let i = 0; i <= FRAMING_SAMPLES; i++)
+      heights.push(Math.min(Math.max(at(left + ((right - left) * i) / FRAMING_SAMPLES), floor), ceiling));
+  }
+  return domainAround(heights, MARGIN);
+}
+
 /** The given marks, under the points and the value that was asked for. */
 export function dataScene(marks, valueName, sheet) {
   const { run, problem, t } = sheet;
@@ -57,7 +75,7 @@ export function dataScene(marks, valueName, sheet) {
   const asked = valueName ? plottedPoints([{ x: problem.at, y: run.result.value }], sheet) : [];
   return {
     x: xAxisOver([...points, ...asked]),
-    y: { label: '$y$' },
+    y: { domain: heightsAround([...points, ...asked], marks), label: '$y$' },
     marks: [
       ...marks,
       { kind: 'points', tone: 'accent', shape: 'circle', points, legend: t('data.plot.points') },

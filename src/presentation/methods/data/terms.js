@@ -1,5 +1,7 @@
 // The trees of the sums, products and polynomials that the steps write out.
 import { add, mul, neg, number, pow, sub, variable } from '../../../engine/expression/tree.js';
+import { columnsOf } from '../../../engine/methods/data/lists.js';
+import { normOf } from '../../../engine/methods/linear/matrices.js';
 import { lastPlaceOf, shownNumber } from '../../../engine/run/shownNumber.js';
 import { operandText } from '../../numbers.js';
 import { operand } from '../../worked.js';
@@ -49,24 +51,27 @@ export function factorOf(node, { ar, run: { precision } }) {
   return (ar.sign(node) < 0 ? add : sub)(X, number(text));
 }
 
-// A formula cannot dim a digit, so it leaves the doubtful ones out.
-function sizeText(coefficient, sheet) {
+/** A coefficient's size, to at least `wanted` decimals. A formula cannot dim, so it leaves doubtful ones out. */
+function sizeText(coefficient, wanted, sheet) {
   const { precision } = sheet.run;
   const size = sheet.ar.abs(coefficient);
-  const decimals = decimalsOf(coefficient, sheet);
-  const doubtful = decimals === undefined ? 0 : lastPlaceOf(shownNumber(size, precision)) - decimals;
-  return operandText(size, precision, -Math.min(doubtful, precision.digits));
+  const usual = lastPlaceOf(shownNumber(size, precision));
+  const decimals = decimalsOf(coefficient, sheet) ?? Math.max(usual, wanted ?? usual);
+  return operandText(size, precision, Math.max(decimals - usual, -precision.digits));
 }
 
 const nonZeroIn = (coefficients, { ar }) =>
   [...coefficients.keys()].filter((k) => !ar.isZero(coefficients[k]));
 
 /** Σ cₖ·(factors of k) as it is written by hand: no zero terms, no coefficient 1, and no "+ −". */
-export function combination(coefficients, factorsOf, sheet, { descending = false } = {}) {
+export function combination(coefficients, factorsOf, sheet, { descending, decimalsFor } = {}) {
   const { ar } = sheet;
   const kept = nonZeroIn(coefficients, sheet);
   const terms = abridged(descending ? kept.reverse() : kept, (k) => {
-    const [size, factors] = [sizeText(coefficients[k], sheet), factorsOf(k).filter(Boolean)];
+    const [size, factors] = [
+      sizeText(coefficients[k], decimalsFor?.(k), sheet),
+      factorsOf(k).filter(Boolean),
+    ];
     const term = times(size === '1' && factors.length > 0 ? null : number(size), ...factors);
     return ar.sign(coefficients[k]) < 0 ? neg(term) : term;
   });
@@ -74,10 +79,19 @@ export function combination(coefficients, factorsOf, sheet, { descending = false
   return terms.reduce((left, term) => (term.type === 'neg' ? sub(left, term.args[0]) : add(left, term)));
 }
 
-export const polynomial = (coefficients, sheet, { base = X, descending } = {}) =>
-  combination(coefficients, (k) => [raised(base, k)], sheet, { descending });
+export const polynomial = (coefficients, sheet, { base = X, ...options } = {}) =>
+  combination(coefficients, (k) => [raised(base, k)], sheet, options);
 
-/** The same sum with operands, for a line that puts numbers into it. */
+/** The run's polynomial, with the extra decimals that it needs, when x is large, to follow the points as printed. */
+export function resultPolynomial(sheet, options) {
+  const { run, problem, ar } = sheet;
+  const { xs, ys } = columnsOf(problem.points);
+  const [reach, height] = [xs, ys].map((values) => ar.toNumber(ar.log10(normOf(values, ar))));
+  const decimalsFor = (k) => Math.ceil(k * reach - height + run.precision.digits / 2);
+  return polynomial(run.result.coefficients, sheet, { ...options, decimalsFor });
+}
+
+/** A polynomial with operands, for a line that puts numbers into it. */
 export function polynomialAt(coefficients, base, sheet) {
   const kept = nonZeroIn(coefficients, sheet);
   return sumOver(kept.length > 0 ? kept : [0], sheet, (k) =>

@@ -4,11 +4,12 @@ import { equation } from '../../lines.js';
 import { coefficientItems, coefficientTable, dataPresenter } from '../data/dataPresenter.js';
 import { curveThrough, plottedPoints } from '../data/plots.js';
 import { answerTex, atAsked, eachItem, namesInPart, wordedStep, workedSeries } from '../data/steps.js';
-import { polynomial } from '../data/terms.js';
+import { polynomial, resultPolynomial } from '../data/terms.js';
 
 const HIGHEST_LISTED_DEGREE = 10;
+const DESCENDING = { descending: true };
 
-export const expanded = (coefficients, sheet) => polynomial(coefficients, sheet, { descending: true });
+export const expanded = (coefficients, sheet) => polynomial(coefficients, sheet, DESCENDING);
 
 const degreeIn = ({ run, ar }) => degreeOf(run.result.coefficients, ar);
 
@@ -26,7 +27,7 @@ function summary(sheet) {
 
 const expandedStep = wordedStep(
   'interpolation.expanded',
-  (_, sheet) => [equation('P(x)', answerTex(expanded(sheet.run.result.coefficients, sheet), sheet))],
+  (_, sheet) => [equation('P(x)', answerTex(resultPolynomial(sheet, DESCENDING), sheet))],
   (_, sheet) => {
     const { points } = sheet.problem;
     const [degree, most] = [degreeIn(sheet), points.length - 1];
@@ -79,9 +80,7 @@ export const polynomialPresenter = (own) =>
     curveName: 'P',
     formulas: own.formulas,
     summary,
-    summaryLines: (sheet) => [
-      equation('P(x)', sheet.formulaTex(expanded(sheet.run.result.coefficients, sheet))),
-    ],
+    summaryLines: (sheet) => [equation('P(x)', sheet.formulaTex(resultPolynomial(sheet, DESCENDING)))],
     steps: {
       ...own.steps,
       collect: wordedStep(

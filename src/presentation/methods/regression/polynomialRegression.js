@@ -21,16 +21,15 @@ const augmented = (rows, { cell }, marks) =>
   );
 
 function eliminationLines({ values: { multipliers, rows }, facts: { column } }, sheet) {
-  const { run, worked, t } = sheet;
+  const { run, worked } = sheet;
   const before = recordedValues('eliminate', run.steps)[column - 1]?.rows ?? normalRows(sheet);
-  const rowName = (index) => `${t('regression.rowLetter')}_{${index}}`;
   const markedRows = multipliers.map((_, offset) => column + 1 + offset);
   const entry = (row) => operand('s', before[row][column]);
   return [
     ...markedRows.map((row, offset) =>
       worked(`w_{${row + 1}}`, div(entry(row), entry(column)), multipliers[offset], { formula: null }),
     ),
-    equation(rowName('i'), `\\leftarrow ${rowName('i')}-w_i${rowName(column + 1)}`),
+    equation('R_i', `\\leftarrow R_i-w_iR_{${column + 1}}`),
     augmented(rows, sheet, { markedRows, boxed: [column, column] }),
   ];
 }

@@ -5,14 +5,12 @@ import { coefficientItems, coefficientTable, dataPresenter, pointColumns } from 
 import { judgedCell } from '../data/doubts.js';
 import { curveThrough, xAxisOver } from '../data/plots.js';
 import { answerTex, atAsked, wordedStep } from '../data/steps.js';
-import { polynomial } from '../data/terms.js';
+import { resultPolynomial } from '../data/terms.js';
 import { tableOf } from '../tables.js';
 import { fitAt, qualitySteps } from './quality.js';
 import { fromOne, sumSteps, sumTable } from './sums.js';
 
 const FIT = '\\hat{y}';
-
-const fitTree = (sheet) => polynomial(sheet.run.result.coefficients, sheet);
 
 const fittedPoints = ({ run, problem }) =>
   recordedItems('residuals', run.steps).map((row, i) => ({ ...problem.points[i], ...row }));
@@ -87,12 +85,14 @@ export const regressionPresenter = ({ formulas, steps }) =>
       heading: sheet.t('regression.heading'),
       items: coefficientItems(sheet.run.result.coefficients, sheet),
     }),
-    summaryLines: (sheet) => [equation(FIT, sheet.formulaTex(fitTree(sheet)))],
+    summaryLines: (sheet) => [equation(FIT, sheet.formulaTex(resultPolynomial(sheet)))],
     stats,
     steps: {
       ...sumSteps,
       ...steps,
-      fit: wordedStep('regression.fit', (_, sheet) => [equation(FIT, answerTex(fitTree(sheet), sheet))]),
+      fit: wordedStep('regression.fit', (_, sheet) => [
+        equation(FIT, answerTex(resultPolynomial(sheet), sheet)),
+      ]),
       ...qualitySteps,
       value: valueStep,
     },
