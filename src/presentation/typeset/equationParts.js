@@ -1,4 +1,4 @@
-// Where an equation may break: between its sides, and inside a side before each outermost + or −.
+// Where an equation may break: between its sides, before each outermost + or −, and between bracketed factors.
 import { SYMBOLS } from './texSymbols.js';
 
 const TOKEN = /\\(?:left|right)(?![a-zA-Z])\s*(?:\\[a-zA-Z]+|\\?[^])|\\[a-zA-Z]+|\\[^]|[\d.]+|\S/g;
@@ -26,6 +26,8 @@ function cutsIn(tex) {
   let previous = 'relation';
   for (const { 0: token, index } of tex.matchAll(TOKEN)) {
     const role = roleOf(token);
+    if (token === '(' && depth === 0 && !isBetweenBars && tex.endsWith(') ', index))
+      cuts.push({ index, lead: '' });
     if (role === 'open') depth += 1;
     if (role === 'close') depth -= 1;
     if (depth < 0) return null;
