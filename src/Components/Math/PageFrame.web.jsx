@@ -17,7 +17,7 @@ export default function PageFrame({ ref, html, title, onText }) {
     return () => window.removeEventListener('message', listener);
   }, []);
 
-  return <iframe ref={frame} title={title} srcDoc={html} sandbox="allow-scripts" style={style} />;
+  return <iframe ref={frame} title={title} srcDoc={html} style={style} />;
 }
 
 // A frame is see-through only while its colour scheme is that of the page inside it.

@@ -39,7 +39,7 @@ export function createViewer(scroller, onPinched) {
     scroller.scrollTo(left * scale - x, top * scale - y);
   }
 
-  function zoomTo(wanted, about = [scroller.clientWidth / 2, 0]) {
+  function zoomTo(wanted, about) {
     zoom = withinZoomRange(wanted);
     rescale(about);
   }
