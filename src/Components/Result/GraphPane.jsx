@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, ChipRow, Text } from '@/Components/Kit';
 import { RichText } from '@/Components/Math';
 import { Plot, ZoomablePlot } from '@/Components/Plot';
+import { clamp } from '@/presentation/plot/polylines';
 import { size, space } from '@/theme/tokens';
 import { usePane, useRevealOnOpening } from './ResultScroll';
 
@@ -12,25 +13,27 @@ const INSET = space.sm + 2 + size.border;
 const LEAST_HEIGHT = 250;
 const GOOD_HEIGHT = 320;
 
-/** Under the summary if it opens there and fits well, else as tall as the screen or a little taller than wide. */
-function useHeight() {
+/** Under the summary if it opens there and fits well, else within the whole screen. */
+function useHeight({ heat }) {
   const { width, room, roomNow } = usePane();
   const [covered] = useState(room - roomNow);
   const whole = room - INSET - space.md;
-  return Math.max(
+  const natural = heat ? (width * heat.rows.length) / heat.rows[0].length + size.target : 1.35 * width;
+  return clamp(
+    natural,
     LEAST_HEIGHT,
-    Math.min(whole - covered >= GOOD_HEIGHT ? whole - covered : whole, width + 120),
+    whole - covered >= Math.min(natural, GOOD_HEIGHT) ? whole - covered : whole,
   );
 }
 
-export default function GraphPane({ plots, choice, onChoose, step }) {
+export default function GraphPane({ worksheet: { plots, steps }, choice, onChoose, step }) {
   const { t } = useTranslation();
-  const height = useHeight();
+  const plot = plots[choice];
+  const shownStep = plot.followsStep && steps.count > 0 ? step : null;
+  const scene = useMemo(() => plot.sceneAt(shownStep), [plot, shownStep]);
+  const height = useHeight(scene);
   useRevealOnOpening(height + INSET);
 
-  const plot = plots[choice];
-  const shownStep = plot.followsStep ? step : null;
-  const scene = useMemo(() => plot.sceneAt(shownStep), [plot, shownStep]);
   const options = plots.map(({ title }, value) => ({ value, label: title }));
   const choices =
     plots.length > 1 ? (
@@ -55,6 +58,11 @@ export default function GraphPane({ plots, choice, onChoose, step }) {
           </ZoomablePlot>
         )}
       </View>
+      {shownStep !== null && (
+        <RichText variant="strong" style={styles.words}>
+          {steps.titleAt(shownStep)}
+        </RichText>
+      )}
       <RichText variant="caption" color="softInk" style={styles.words}>
         {plot.caption}
       </RichText>
@@ -63,7 +71,7 @@ export default function GraphPane({ plots, choice, onChoose, step }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, padding: INSET - size.border },
+  card: { gap: space.xs, padding: INSET - size.border },
   picture: { gap: space.sm },
   words: { paddingHorizontal: space.xs },
 });

@@ -74,6 +74,7 @@ export default function ResultScroll({ summary, tabs, bar, children }) {
         onLayout={onViewportLayout}
         onScroll={follow}
         scrollEventThrottle={16}
+        style={styles.scroller}
         contentContainerStyle={[columnStyle, { minHeight: top.height + viewport.height }]}
       >
         <View onLayout={onTopLayout} style={styles.top}>
@@ -94,6 +95,8 @@ export default function ResultScroll({ summary, tabs, bar, children }) {
 
 const makeStyles = ({ colors }) =>
   StyleSheet.create({
+    // A browser would shift the page to keep an old pane's content in place.
+    scroller: { overflowAnchor: 'none' },
     top: { gap: space.md, paddingVertical: space.xs },
     pinned: { gap: space.sm + 2, paddingTop: space.sm, backgroundColor: colors.page },
     pane: { paddingBottom: space.lg },

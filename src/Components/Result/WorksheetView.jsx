@@ -45,10 +45,10 @@ export default function WorksheetView({ worksheet, summary }) {
       {table && <TablePane table={table} />}
       {tab === 'graph' && (
         <GraphPane
-          plots={plots}
+          worksheet={worksheet}
           choice={plotChoice}
           onChoose={setPlotChoice}
-          step={steps.count > 0 ? selection.selected : null}
+          step={selection.selected}
         />
       )}
     </ResultScroll>

@@ -1,5 +1,6 @@
 import { boxOf, strokeOf } from './elements.js';
-import { centreOf, frameOf } from './polylines.js';
+import { penOf } from './pen.js';
+import { centreOf, clamp, frameOf } from './polylines.js';
 import { shortLabel } from './ticks.js';
 
 const LARGEST_CELL = 84;
@@ -9,11 +10,11 @@ const SEAM = 1.5;
 const DEEPEST = 0.42;
 const PALEST = 0.08;
 
-/** Writes entries to as many digits as all have room for, or else their signs, which colour alone should not carry. */
+/** Writes entries to as many digits as all have room for. One too long even for two shows just its sign. */
 function labellerOf(values, room, decimalSep, pen) {
-  const labellers = [4, 3, 2].map((digits) => (value) => shortLabel(value, digits, decimalSep));
-  const fitting = labellers.find((labelOf) => values.every((value) => pen.widthOf(labelOf(value)) <= room));
-  return fitting ?? ((value) => '−0+'[Math.sign(value) + 1]);
+  const fits = (value, digits) => pen.widthOf(shortLabel(value, digits, decimalSep)) <= room;
+  const digits = [4, 3].find((tried) => values.every((value) => fits(value, tried))) ?? 2;
+  return (value) => (fits(value, digits) ? shortLabel(value, digits, decimalSep) : value < 0 ? '−' : '+');
 }
 
 function gridOf({ rows, divider = Infinity }, { width, height }, pen) {
@@ -48,7 +49,9 @@ function drawEntries(rows, cellAt, decimalSep, pen) {
     }),
   ];
   return rows.flatMap((row, i) =>
-    row.flatMap((value, j) => (Number.isFinite(value) ? entry(value, cellAt(i, j)) : [])),
+    row.flatMap((value, j) =>
+      Number.isFinite(value) ? entry(value, cellAt(i, j)) : pen.write('·', centreOf(cellAt(i, j))),
+    ),
   );
 }
 
@@ -75,10 +78,14 @@ function drawOutlines({ rows, divider, markedRows = [], boxed }, cellAt, { color
 /** A matrix as shaded cells: blue for positive, the accent for negative, deeper for larger. */
 export function drawHeatMap(heat, options, pen) {
   const cellAt = gridOf(heat, options, pen);
-  const { left, top } = cellAt(0, 0);
+  const { left, top, width } = cellAt(0, 0);
+  const entryPen = penOf({
+    ...options,
+    fontSize: clamp(width / 4.5, 0.85 * options.fontSize, 1.3 * options.fontSize),
+  });
   const offset = pen.lineHeight / 2 + 5;
   return [
-    ...drawEntries(heat.rows, cellAt, options.decimalSep, pen),
+    ...drawEntries(heat.rows, cellAt, options.decimalSep, entryPen),
     ...drawOutlines(heat, cellAt, pen),
     ...heat.rows.map((_, i) => pen.write(`${i + 1}`, [left - offset, centreOf(cellAt(i, 0))[1]])),
     ...heat.rows[0].map((_, j) => pen.write(`${j + 1}`, [centreOf(cellAt(0, j))[0], top - offset])),

@@ -8,25 +8,14 @@ import { PROBLEM } from './useStepSelection';
 // A closed card and its gap take at least this many points.
 const CARD_PITCH = 62;
 
-function problemCard({ problem, method }, { opened }, badge) {
-  const parts = [
+/** What an open card says: parts that each have `lines` of mathematics and then a `sentence`. */
+function partsOf({ steps, problem, method }, index) {
+  if (index !== PROBLEM) return [steps.at(index)];
+  return [
     { lines: [], sentence: problem.statement },
-    { lines: problem.lines, sentence: method.text },
-    { lines: method.lines },
+    { lines: problem.lines, sentence: method?.text },
+    { lines: method?.lines ?? [] },
   ];
-  return { index: PROBLEM, badge, title: problem.brief, parts: opened.includes(PROBLEM) ? parts : undefined };
-}
-
-function stepCards({ steps }, { selected, opened }, reach) {
-  const page = pageHolding(selected, steps.count);
-  const lastInSight = Math.max(selected, page.start + reach / CARD_PITCH);
-  return indicesOf(page).map((index) => ({
-    index,
-    badge: index + 1,
-    isSelected: index === selected,
-    title: index <= lastInSight || opened.includes(index) ? steps.titleAt(index) : undefined,
-    parts: opened.includes(index) ? [steps.at(index)] : undefined,
-  }));
 }
 
 /**
@@ -34,15 +23,36 @@ function stepCards({ steps }, { selected, opened }, reach) {
  * Only those within `reach` points of its top are written and typeset. `onPlaced({ turn, top, height })` tells
  * where the selected card lies.
  */
-export default function StepList({ worksheet, selection, reach = Infinity, onPlaced, ...props }) {
+export default function StepList({
+  worksheet,
+  selection,
+  withProblem,
+  reach = Infinity,
+  onPlaced,
+  ...props
+}) {
   const { t } = useTranslation();
+  const { selected, opened, turn } = selection;
+  const parts = useMemo(
+    () => new Map(opened.map((index) => [index, partsOf(worksheet, index)])),
+    [worksheet, opened],
+  );
 
   const content = useMemo(() => {
-    const cards = stepCards(worksheet, selection, reach);
-    const opensWithProblem = worksheet.method && !(cards[0]?.index > 0);
-    if (opensWithProblem) cards.unshift(problemCard(worksheet, selection, t('result.problem')));
-    return { cards, turn: selection.turn };
-  }, [worksheet, selection, reach, t]);
+    const { steps, problem } = worksheet;
+    const page = pageHolding(selected, steps.count);
+    const lastInSight = Math.max(selected, ...parts.keys(), page.start + reach / CARD_PITCH);
+    const card = (index, badge, title) => ({
+      index,
+      badge,
+      title,
+      parts: parts.get(index),
+      isSelected: index === selected,
+    });
+    const cards = indicesOf(page).map((i) => card(i, i + 1, i <= lastInSight ? steps.titleAt(i) : undefined));
+    if (withProblem && page.start === 0) cards.unshift(card(PROBLEM, t('result.problem'), problem.brief));
+    return { cards, turn };
+  }, [worksheet, selected, parts, turn, reach, withProblem, t]);
 
   function receive(message) {
     if (message.type === 'toggle') selection.toggle(message.index);

@@ -36,6 +36,7 @@ export default function StepsPane({ worksheet, selection, hidden }) {
       <View style={styles.pane}>
         {pager}
         <StepList
+          withProblem
           worksheet={worksheet}
           selection={selection}
           reach={hidden ? 0 : sight.bottom}

@@ -6,6 +6,9 @@ import SummaryCard from './SummaryCard';
 import { useCopyAnswer } from './useCopyAnswer';
 import Warning from './Warning';
 
+const isOfferedAgain = (warnings, index) =>
+  warnings[index + 1]?.offer?.label === warnings[index].offer?.label;
+
 /** All that Result says above its tabs: the card, the warnings and the student's notes. */
 export default function Summary({ record, worksheet, onOffer }) {
   const { t } = useTranslation();
@@ -19,8 +22,12 @@ export default function Summary({ record, worksheet, onOffer }) {
   return (
     <>
       <SummaryCard worksheet={worksheet} action={worksheet.answer && copyButton} />
-      {worksheet.warnings.map((warning) => (
-        <Warning key={warning.text} warning={warning} onOffer={onOffer} />
+      {worksheet.warnings.map((warning, index, all) => (
+        <Warning
+          key={warning.text}
+          warning={warning}
+          onOffer={isOfferedAgain(all, index) ? undefined : onOffer}
+        />
       ))}
       {Boolean(record.notes) && (
         <Card well style={styles.notes}>

@@ -3,14 +3,23 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Banner, Card, StatusPill, Text } from '@/Components/Kit';
 import { RichText } from '@/Components/Math';
 import { useLayout } from '@/hooks/useLayout';
+import { lengthOf } from '@/presentation/typeset/runs';
 import { radius, size, space } from '@/theme/tokens';
 import { fonts } from '@/theme/typography';
 import AnswerItems from './AnswerItems';
 import AnswerLines from './AnswerLines';
 import Stats from './Stats';
 
-// With less than this beside the status, the heading takes a row of its own.
-const HEADING_ROOM = 156;
+// A heading wraps beside the status if it has this many points there, and else takes a row of its own.
+const HEADING_ROOM = 112;
+const CAPITAL_WIDTH = 9;
+
+function Answer({ answer: { items, lines }, width }) {
+  const numbers = items.length > 0 && <AnswerItems key="numbers" items={items} width={width} />;
+  const formulas = lines.length > 0 && <AnswerLines key="formulas" lines={lines} width={width} />;
+  // A number without a label is what the heading names.
+  return items[0]?.label ? [formulas, numbers] : [numbers, formulas];
+}
 
 function Reason({ reason: { text, hint }, tone }) {
   return (
@@ -45,20 +54,21 @@ export default function SummaryCard({
   const window = useWindowDimensions();
   const [card, onLayout] = useLayout();
   const width = (card.width || window.width - 2 * space.gutter) - 2 * space.lg;
+  const heading = answer?.heading ?? t('result.noAnswer');
+  const headingRoom = Math.min(HEADING_ROOM, CAPITAL_WIDTH * lengthOf(heading));
 
   return (
     <Card onLayout={onLayout} style={styles.card}>
       <View style={styles.top}>
-        <View style={[styles.heading, { flexBasis: HEADING_ROOM * window.fontScale }]}>
+        <View style={[styles.heading, { flexBasis: size.target + headingRoom * window.fontScale }]}>
           <RichText role="heading" aria-level={2} variant="overline" color="softInk" style={styles.shrinks}>
-            {answer?.heading ?? t('result.noAnswer')}
+            {heading}
           </RichText>
           {action}
         </View>
         <StatusPill tone={status.tone} label={status.label} />
       </View>
-      {answer?.lines.length > 0 && <AnswerLines lines={answer.lines} />}
-      {answer?.items.length > 0 && <AnswerItems items={answer.items} width={width} />}
+      {answer && <Answer answer={answer} width={width} />}
       {reason && <Reason reason={reason} tone={status.tone} />}
       {stats.length > 0 && <Stats stats={stats} width={width} />}
       {children}

@@ -48,7 +48,13 @@ const makeStyles = ({ colors, radius, size }) =>
     fixed: { borderRightWidth: 1, borderColor: colors.line },
     moving: { flex: 1, overflow: 'hidden' },
     headings: { flex: 1 },
-    thumb: { position: 'absolute', bottom: 0, height: 3, borderRadius: 2, backgroundColor: colors.accent },
+    thumb: {
+      position: 'absolute',
+      bottom: 0,
+      height: 3,
+      borderRadius: 2,
+      backgroundColor: colors.fieldBorder,
+    },
     cell: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
     heading: { fontSize: FONT_SIZE - 1, textAlign: 'center' },
   });
