@@ -7,7 +7,9 @@ function mapTexts(inputs, change) {
 
 /** Rewrites typed text, at any depth, with dots and semicolons, which read the same under either separator. */
 export const toNeutral = (inputs, decimalSep) =>
-  mapTexts(inputs, (text) => text.replace(/,/g, decimalSep === ',' ? '.' : ';'));
+  mapTexts(inputs, (text) =>
+    text.includes(',') ? text.replace(/,/g, decimalSep === ',' ? '.' : ';') : text,
+  );
 
 // Outside brackets a semicolon parts the equations of a system, under either separator.
 function commasInsideBrackets(text) {
