@@ -35,7 +35,8 @@ export function rowOperations(system, { ar, record }) {
     const multiplier = div(entries[k], pivotRow[k]);
     entries[k] = ar.zero;
     for (let j = k + 1; j < entries.length; j++) {
-      entries[j] = clean(sub(entries[j], mul(multiplier, pivotRow[j])), entries[j], k + 1, i, j);
+      const taken = mul(multiplier, pivotRow[j]);
+      entries[j] = clean(sub(entries[j], taken), taken, k + 1, i, j);
     }
     rows[i] = entries;
     record('eliminate', { multiplier, entries }, { row: i, column: k });

@@ -61,7 +61,7 @@ export function systemPlot(steps, sheet) {
       const step = run.steps[index];
       const { rows, divider, markedRows, boxed } = steps[step.kind].matrix(step, sheet, index);
       const doubles = rows.map((row) => row.map((entry) => (entry === null ? NaN : ar.toNumber(entry))));
-      return { heat: { rows: doubles, divider, markedRows, boxed } };
+      return { heat: { rows: doubles, divider, ...(selected !== null && { markedRows, boxed }) } };
     },
   };
 }
