@@ -1,6 +1,7 @@
-import { converged, diverged, failed, morePrecision, outOfIterations } from '../../run/outcomes.js';
+import { converged, failed, outOfIterations } from '../../run/outcomes.js';
 import { matrix, MAX_ITERATIONS, TOLERANCE, vector } from '../../run/params.js';
 import { warnIfTooFine } from '../../run/stopTest.js';
+import { endInOverflow } from '../linear/endings.js';
 import { netOf, placeOfLargest, productsOf } from '../linear/matrices.js';
 import { reachOf } from '../linear/reach.js';
 import { checkEigenpair } from './checkEigenpair.js';
@@ -48,8 +49,7 @@ function* solve(problem, work) {
 }
 
 function endUnscalable(y, iterations, { ar, record }) {
-  if (!y.every(ar.isFinite))
-    return diverged({ key: 'linear.overflow', offer: morePrecision(ar) }, { iterations });
+  if (!y.every(ar.isFinite)) return endInOverflow(ar, { iterations });
   record('vanished', { y });
   return failed({ key: 'eigen.vanished.title', hint: { key: 'eigen.vanished.why' } }, { iterations });
 }

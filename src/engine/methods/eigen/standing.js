@@ -19,6 +19,7 @@ export function* standingOf(eigenvalue, A, ar) {
   const toDouble = (value) => ar.toNumber(ar.div(value, scale));
   const spectrum = yield* spectrumOf(A.map((row) => row.map(toDouble)));
   const radius = Math.max(...spectrum.map(sizeOf));
+  if (radius === 0) return { standing: 'dominant', radius: ar.zero };
   const largest = (share) => spectrum.filter((other) => sizeOf(other) >= radius * (1 - share));
   const gapsTo = (value, others) => others.map(({ re, im }) => Math.hypot(re - value, im) / radius);
 

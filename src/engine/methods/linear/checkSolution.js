@@ -1,8 +1,9 @@
 import { failed, morePrecision } from '../../run/outcomes.js';
 import { accuracyOf } from './accuracy.js';
+import { endInOverflow, SINGULAR } from './endings.js';
+import { finerSystem } from './finerSystem.js';
 import { normOf, residualOf } from './matrices.js';
 import { reachOf } from './reach.js';
-import { SINGULAR } from './singular.js';
 import { solveSystem } from './solveSystem.js';
 
 const doubtAbout = (digits, ar) => ({
@@ -14,10 +15,11 @@ const doubtAbout = (digits, ar) => ({
 /** Solves the system again with more digits. `isRounding(error)` says whether rounding is to blame for an error. */
 function* checkSolution(system, { result: { x }, precision, finalError }, work, isRounding) {
   const { ar } = work;
-  const { ar: fine, problem } = work.finer();
-  const truth = yield* solveSystem(problem, fine);
+  const { fine, ...finer } = finerSystem(system, work);
+  const truth = yield* solveSystem(finer, fine);
   // Rounding can hide a zero pivot behind columns that are themselves nearly dependent.
   if (!truth) return failed(SINGULAR, { result: null });
+  if (!truth.every(fine.isFinite)) return endInOverflow(ar, { result: null });
   const { error, decimals, digits, verdict } = yield* accuracyOf(x, truth, { ar, fine, precision });
   const isSpoiled = Number.isFinite(digits) && isRounding(error);
   if (isSpoiled) work.warn(doubtAbout(digits, ar));

@@ -1,7 +1,7 @@
-import { completed, diverged, morePrecision } from '../../run/outcomes.js';
+import { completed } from '../../run/outcomes.js';
 import { matrix, vector } from '../../run/params.js';
 import { checkDirect } from './checkSolution.js';
-import { endAsSingular } from './singular.js';
+import { endAsSingular, endInOverflow } from './endings.js';
 
 /** Makes a MethodDef of `*solve(system, work)`, which gives the result, or null for a singular matrix. */
 export const directMethod = ({ id, validate, solve }) => ({
@@ -13,9 +13,8 @@ export const directMethod = ({ id, validate, solve }) => ({
   validate,
   *solve(system, work) {
     const result = yield* solve(system, work);
-    if (!result) return yield* endAsSingular(work);
-    if (result.x.every(work.ar.isFinite)) return completed(result);
-    return diverged({ key: 'linear.overflow', offer: morePrecision(work.ar) });
+    if (!result) return yield* endAsSingular(system, work);
+    return result.x.every(work.ar.isFinite) ? completed(result) : endInOverflow(work.ar);
   },
   check: checkDirect,
 });

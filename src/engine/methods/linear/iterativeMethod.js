@@ -5,9 +5,10 @@ import { errorUnder, RUNAWAY, warnIfTooFine } from '../../run/stopTest.js';
 import { checkIterative } from './checkSolution.js';
 import { arrangeRows } from './dominance.js';
 import { eliminateAndSubstitute } from './elimination.js';
+import { endAsSingular } from './endings.js';
+import { finerSystem } from './finerSystem.js';
 import { distanceOf, inOrder, netOf, normOf, residualOf } from './matrices.js';
 import { reachOf } from './reach.js';
-import { endAsSingular } from './singular.js';
 import { solveSystem } from './solveSystem.js';
 
 /** Equation i solved for its own unknown, with the others taken from x. */
@@ -35,9 +36,9 @@ function* solutionOrProof(problem, work) {
   const { ar } = work;
   const solved = yield* eliminateAndSubstitute(problem, { ar, record() {} });
   if (!solved) return yield* eliminateAndSubstitute(problem, work);
-  const fine = work.finer();
-  const solution = yield* solveSystem(fine.problem, fine.ar);
-  return solution?.map((value) => convert(value, fine.ar, ar)) ?? solved.x;
+  const { fine, ...finer } = finerSystem(problem, work);
+  const solution = yield* solveSystem(finer, fine);
+  return solution?.map((value) => convert(value, fine, ar)) ?? solved.x;
 }
 
 function* iterate(sweep, problem, solution, work) {
@@ -67,7 +68,7 @@ export const iterativeMethod = ({ id, params = [], sweep }) => ({
   minPoints: null,
   *solve(problem, work) {
     const solution = yield* solutionOrProof(problem, work);
-    if (!solution) return yield* endAsSingular(work, { iterations: 0 });
+    if (!solution) return yield* endAsSingular(problem, work, { iterations: 0 });
     const order = arrangeRows(problem.A, work);
     const arranged = { ...problem, A: inOrder(problem.A, order), b: inOrder(problem.b, order) };
     work.record('rearrange', {});

@@ -52,6 +52,7 @@ test('a comma parts subscripts once one has two digits', () => {
 test.each([...Object.keys(linearPresenters), 'power-method'])('%s writes up awkward systems', (id) => {
   const systems = [
     ['1e-200 0; 0 1', '1e200 1'],
+    ['1e-300 0; 0 1/(0.1+0.2-0.3)', '0 1'],
     ['2 0 0; 0 1 0; 0 0 3', undefined],
     ...(id === 'cholesky'
       ? []
