@@ -19,7 +19,7 @@ import { operations } from './operations/index.js';
 import { readSymbolicProblem } from './problem.js';
 import { remark, storedRemark, storedStep } from './steps.js';
 
-const MOST_EFFORT = 30_000_000;
+const MOST_EFFORT = 20_000_000;
 const LONGEST_ANSWER = 30_000;
 
 /** The problem as operations take it, with Exprs in place of trees. */

@@ -1,4 +1,4 @@
-import { TooLarge } from './effort.js';
+import { TooLarge, spend } from './effort.js';
 
 const MOST_BITS = 20_000;
 const LARGEST_TRIAL_DIVISOR = 20_000n;
@@ -8,7 +8,9 @@ export const magnitude = (n) => (n < 0n ? -n : n);
 export const bitLength = (n) => magnitude(n).toString(2).length;
 
 export function gcd(a, b) {
-  while (b !== 0n) {
+  for (let round = 0; b !== 0n; round++) {
+    // Only long numbers take many rounds, and each of their rounds is slow.
+    spend(round >> 6);
     const rest = a % b;
     a = b;
     b = rest;

@@ -86,8 +86,11 @@ function quadraticBounds(sum) {
   return ANY;
 }
 
+// What is left of a cancellation is rounding, and tells nothing about the sign.
+const total = (a, b) => (Math.abs(a + b) < 1e-12 * Math.abs(a) ? 0 : a + b);
+
 function sumBounds(sum) {
-  const [low, high] = sum.args.map(boundsOf).reduce(([a, b], [c, d]) => [a + c, b + d]);
+  const [low, high] = sum.args.map(boundsOf).reduce(([a, b], [c, d]) => [total(a, c), total(b, d)]);
   const [least, most] = quadraticBounds(sum);
   return [Math.max(low, least), Math.min(high, most)];
 }

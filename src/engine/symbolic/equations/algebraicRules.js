@@ -20,8 +20,8 @@ import {
 } from '../core/index.js';
 import { written } from '../notation.js';
 import { factorList, fractionOf, together } from '../polynomials/index.js';
-import { isRoot } from '../simplify/index.js';
-import { varyingParts } from './shapes.js';
+import { isRoot, unrollFactorials } from '../simplify/index.js';
+import { rewritten, varyingParts } from './shapes.js';
 
 export function zeroProductRule({ e, x }) {
   if (!isProduct(e) || e.args.some((factor) => has(factor, x) && asPower(factor)[1].n < 0n)) return null;
@@ -82,3 +82,5 @@ export function absoluteCasesRule({ e, x, left, right }) {
   const branches = [u, neg(u)].map((value) => [left, right].map((side) => substitute(side, bars, value)));
   return { name: 'absolute-cases', branches, parts: { bars, u, opposite: neg(u) } };
 }
+
+export const factorialRule = ({ e }) => rewritten('factorials', e, unrollFactorials(e));

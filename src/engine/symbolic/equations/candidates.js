@@ -5,6 +5,7 @@ import { step } from '../steps.js';
 import {
   absoluteCasesRule,
   denominatorRule,
+  factorialRule,
   factoringRule,
   radicalRule,
   zeroProductRule,
@@ -34,6 +35,7 @@ const RULES = [
   factoringRule,
   ...TRIGONOMETRIC_RULES,
   ...SPLITTING_RULES,
+  factorialRule,
   inspectionRule,
 ];
 const DEEPEST = 16;
@@ -80,7 +82,8 @@ function search([left, right], context) {
   const id = `${left.key}=${right.key}`;
   if (context.path.length > DEEPEST || context.path.includes(id) || context.failed.has(id)) return null;
   const equation = { ...context, left, right, e: sub(left, right), shown: written.equation(left, right) };
-  for (const rule of RULES) {
+  // The other rules reason about real numbers, and would lose complex roots.
+  for (const rule of context.isComplex ? [polynomialRule] : RULES) {
     const result = rule(equation);
     const found = result && follow(result, equation.shown, { ...context, path: [...context.path, id] });
     if (found) return found;

@@ -21,7 +21,7 @@ import {
   valueAt,
 } from '../core/index.js';
 import { linearIn } from '../polynomials/index.js';
-import { varyingParts } from './shapes.js';
+import { knownSignOf, varyingParts } from './shapes.js';
 
 const SMOOTH = ['sin', 'cos', 'atan', 'sinh', 'cosh', 'tanh', 'asinh'];
 const HIGHEST_ORDER = 3;
@@ -54,12 +54,13 @@ export function inspectionRule({ e, x }) {
     order <= HIGHEST_ORDER && !isZero(last);
     order++, last = derivative(last, x)
   ) {
-    if (!isNonNegative(last) && !isNonPositive(last)) continue;
+    const signed = substitute(last, x, knownSignOf(x, e));
+    if (!isNonNegative(signed) && !isNonPositive(signed)) continue;
     if (roots.length === order)
       return { name: order === 1 ? 'monotonic' : 'rolle', roots, parts: { n: order, derivative: last } };
     const turn = order === 2 && GUESSES.find(vanishesAt(slope, x));
     const extreme = turn ? substitute(e, x, turn) : UNDEFINED;
-    const clearance = signOf(mul(isNonNegative(last) ? 1 : -1, extreme));
+    const clearance = signOf(mul(isNonNegative(signed) ? 1 : -1, extreme));
     if (clearance === 0 || clearance === 1)
       return { name: 'extreme-value', roots: clearance ? [] : [turn], parts: { e, x, turn, extreme } };
   }

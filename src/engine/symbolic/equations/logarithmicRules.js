@@ -1,18 +1,20 @@
 // Equations with several logarithms or exponentials.
 import {
   HYPERBOLIC,
+  asPower,
   div,
   exp,
   expand,
+  factorsOf,
   has,
   isCall,
   isNumber,
   isPower,
+  isSum,
   ln,
   looksNegative,
   mul,
   neg,
-  positiveSymbol,
   pow,
   rewrite,
   same,
@@ -25,11 +27,10 @@ import {
 import { commonMeasure } from '../core/rational.js';
 import { written } from '../notation.js';
 import { splitLogarithm, toExponentials, withPrimeBases } from '../simplify/index.js';
-import { rewritten, splitTerms, varyingParts } from './shapes.js';
+import { knownSignOf, rewritten, splitTerms, varyingParts } from './shapes.js';
 
-/** Applies `change` knowing that x is positive, if a logarithm in `e` says so. */
 function inDomain(e, x, change) {
-  const known = has(e, ln(x)) ? positiveSymbol(x.name) : x;
+  const known = knownSignOf(x, e);
   return change(substitute(e, x, known))?.map((side) => substitute(side, known, x));
 }
 
@@ -53,6 +54,12 @@ function joinLogarithmsRule({ e, x }) {
 
 function takeLogarithmsRule({ e, x }) {
   if (termsOf(e).length !== 2 || !hasExponential(e, x)) return null;
+  if (
+    e.args
+      .flatMap(factorsOf)
+      .some((factor) => has(factor, x) && isSum(asPower(factor)[0]) && isNumber(asPower(factor)[1]))
+  )
+    return null;
   const sides = inDomain(e, x, (sum) => {
     const [positive, negative] = [1, -1].map((sign) => termsOf(sum).find((term) => signOf(term) === sign));
     return positive && negative && [positive, neg(negative)].map(splitLogarithm);

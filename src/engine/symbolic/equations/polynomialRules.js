@@ -2,11 +2,13 @@ import {
   ZERO,
   asPower,
   div,
+  expand,
   has,
   isConstant,
   isOne,
   isSum,
   isZero,
+  looksNegative,
   mul,
   neg,
   pow,
@@ -28,6 +30,7 @@ import {
   rootsOfCoefficients,
   strideOf,
 } from '../polynomials/index.js';
+import { leading } from '../polynomials/rings.js';
 import { simplify } from '../simplify/index.js';
 import { step } from '../steps.js';
 import { loneTerm, newUnknown } from './shapes.js';
@@ -128,14 +131,15 @@ function squareOfLinear({ e, x }) {
 
 function byFactors(p, equation) {
   const { e, x, left, right, shown } = equation;
-  const standard = isSum(e) ? polynomialOf(p, x) : e;
+  const standard = isSum(e) ? expand(polynomialOf(p, x)) : e;
   const steps =
     isZero(right) && same(left, standard)
       ? []
       : [step('equations.standard-form', shown, written.equation(standard, 0))];
   const factoring = factorWithSteps(standard);
   const factors = factoring.factors.filter(([base]) => has(base, x));
-  if (factors.length === 1 && factors[0][1] === 1) {
+  const isPureSquare = p.length === 3 && isZero(p[1]) && isSum(e);
+  if (isPureSquare || (factors.length === 1 && factors[0][1] === 1)) {
     const solution = irreducible(p, equation);
     if (!solution?.before) return solution && { steps, ...(steps.length && { before: null }), ...solution };
     const isIsolated = same(left, solution.before.args[0]) && !has(right, x);
@@ -158,5 +162,8 @@ export function polynomialRule(equation) {
   const p = coefficientsOf(equation.e, equation.x);
   if (!p) return null;
   if (p.length <= 2) return p.length === 2 ? linear(p, equation) : withoutUnknown(p);
-  return !equation.isLinearOnly && (squareOfLinear(equation) ?? byFactors(p, equation));
+  return (
+    !equation.isLinearOnly &&
+    (squareOfLinear(equation) ?? byFactors(looksNegative(leading(p)) ? p.map(neg) : p, equation))
+  );
 }

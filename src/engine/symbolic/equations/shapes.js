@@ -4,8 +4,10 @@ import {
   div,
   freshSymbol,
   has,
+  ln,
   neg,
   partsOf,
+  positiveSymbol,
   same,
   splitConstant,
   termsOf,
@@ -32,3 +34,6 @@ export function loneTerm(e, x) {
 
 /** The result of a rule that only writes e = 0 another way, if it does. */
 export const rewritten = (name, e, result) => !same(e, result) && { name, branches: [[result, ZERO]] };
+
+/** x, as a positive symbol if a logarithm in `e` demands that. */
+export const knownSignOf = (x, e) => (has(e, ln(x)) ? positiveSymbol(x.name) : x);

@@ -1,9 +1,20 @@
 // One equation in one unknown.
 import { foldTree } from '../../expression/tree.js';
 import { concluded } from '../answers.js';
-import { agree, distinct, fromTree, isConstant, isInteger } from '../core/index.js';
+import {
+  agree,
+  coefficientOf,
+  distinct,
+  fromTree,
+  isConstant,
+  isInteger,
+  mul,
+  termsOf,
+} from '../core/index.js';
+import { lcm } from '../core/integers.js';
 import { conditionsOf } from '../domain.js';
 import { written } from '../notation.js';
+import { isReal } from '../polynomials/index.js';
 import { denested } from '../simplify/index.js';
 import { remark, step } from '../steps.js';
 import { findCandidates } from './candidates.js';
@@ -12,7 +23,7 @@ import { solutionIntervals } from './intervals.js';
 import { memberOf, sieve } from './sieve.js';
 import { assumptionsOf, openingSteps, solutionSet } from './solutionSet.js';
 
-const MAY_GAIN_ROOTS = /raise|denominators|absolute-cases|logarithms|square-out|inverse-function/;
+const MAY_GAIN_ROOTS = /raise|denominators|absolute-cases|join-logarithms|square-out|inverse-function/;
 
 /** Whether the tree was typed as a polynomial in x, which x²/x and |x|² were not. */
 function isTypedPolynomial(tree, x) {
@@ -28,6 +39,14 @@ function isTypedPolynomial(tree, x) {
     return isBarred ? OTHER : Math.max(first, second);
   };
   return foldTree(tree, kindOf) !== OTHER;
+}
+
+// A textbook writes (1 + √5)/2.
+function overOneDenominator(root) {
+  const denominators = termsOf(root).map((term) => coefficientOf(term).d);
+  if (denominators.length < 2 || denominators.includes(1n) || !isReal(root)) return root;
+  const common = denominators.reduce(lcm);
+  return written.div(mul(common, root), common);
 }
 
 function identityAnswer(typedSides, x, { roots, steps }, holds) {
@@ -59,7 +78,7 @@ export function solveSingle({ equations: [typedSides], x, letters }) {
     sieve({ k, roots: distinct(found.roots.map(denested)) }, (root) => isComplex || holds(root)) ?? {};
   if (!kept) return null;
   const shownOf = ({ start, period }) =>
-    period ? written.sum(start, memberOf({ start: 0, period }, k)) : start;
+    period ? written.sum(start, memberOf({ start: 0, period }, k)) : overOneDenominator(start);
   const lines = (families) => families.map((family) => written.equation(x, shownOf(family)));
   const needsCheck =
     conditionsOf(...typedSides).length > 0 || steps.some(({ rule }) => MAY_GAIN_ROOTS.test(rule));
@@ -67,7 +86,7 @@ export function solveSingle({ equations: [typedSides], x, letters }) {
   if (rejected.length) {
     const name = rejected.some(({ period }) => period) ? 'reject-members' : 'reject';
     steps.push(step(`equations.${name}`, null, lines(kept), { rejected: lines(rejected) }));
-  } else if (needsCheck && kept.length && !hasOtherLetters)
+  } else if ((needsCheck || !steps.length) && kept.length && !hasOtherLetters)
     steps.push(step('equations.confirm', null, lines(kept)));
 
   const remarks = [

@@ -5,11 +5,13 @@ import {
   abs,
   add,
   call,
+  coefficientOf,
   cos,
   div,
   expand,
   has,
   isCall,
+  isInteger,
   isZero,
   mul,
   neg,
@@ -18,6 +20,7 @@ import {
   same,
   signOf,
   sin,
+  splitCoefficient,
   splitConstant,
   sqrt,
   sub,
@@ -28,11 +31,12 @@ import { coefficientsOf, linearIn } from '../polynomials/index.js';
 import {
   productsToSums,
   splitAngleSum,
+  splitMultipleAngle,
   toCommonAngle,
   toSinesAndCosines,
   withoutSquaresOf,
 } from '../simplify/index.js';
-import { rewritten, varyingParts } from './shapes.js';
+import { rewritten, splitTerms, varyingParts } from './shapes.js';
 import { inOneKernel } from './substitutionRules.js';
 
 const ratiosIn = (e, x) => varyingParts(e, x, (part) => isCall(part, ...TRIGONOMETRIC));
@@ -125,11 +129,18 @@ function squareOutCosine({ e, x }) {
   );
 }
 
+// An angle that is 0 has the sine 0, and the sine of a sum of inverse functions is algebraic.
+function takeSine({ e, x }) {
+  const isAngle = (term) =>
+    isInteger(coefficientOf(term)) && isCall(splitCoefficient(term)[1], 'asin', 'acos', 'atan');
+  if (!splitTerms(e, x).varying.every(isAngle)) return null;
+  const sine = rewrite(rewrite(sin(e), splitAngleSum), (part) => splitMultipleAngle(part));
+  return !ratiosIn(sine, x).length && rewritten('take-sine', e, expand(sine));
+}
+
+const withRatios = (rule) => (equation) => ratiosIn(equation.e, equation.x).length > 0 && rule(equation);
+
 export const TRIGONOMETRIC_RULES = [
-  equalRatios,
-  toOneRatio,
-  divideByCosine,
-  auxiliaryAngle,
-  toOneAngle,
-  squareOutCosine,
-].map((rule) => (equation) => ratiosIn(equation.e, equation.x).length > 0 && rule(equation));
+  ...[equalRatios, toOneRatio, divideByCosine, auxiliaryAngle, toOneAngle, squareOutCosine].map(withRatios),
+  takeSine,
+];

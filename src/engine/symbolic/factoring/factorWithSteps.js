@@ -27,17 +27,19 @@ export function factorWithSteps(e) {
     found.set(kept.key, [kept, (found.get(kept.key)?.[1] ?? 0) + count]);
   }
 
-  function split(factor, repeats) {
+  // Exponentials can lead a piece back to a sum on its own `path`, since e⁻ˣ·eˣ is 1.
+  function split(factor, repeats, path = []) {
     const [base, exponent] = asPower(factor);
     if (isNumber(factor)) coefficient = mul(coefficient, pow(factor, repeats));
     else if (!isInteger(exponent) || exponent.n < 0n) keep(factor, repeats);
     else {
       const count = repeats * Number(exponent.n);
-      const { name, pieces, parts, through } = (isSum(base) && splitOnce(base)) || {};
+      const { name, pieces, parts, through } =
+        (isSum(base) && !path.includes(base.key) && splitOnce(base)) || {};
       if (name)
         steps.push(stepThrough(`algebra.${name}`, [base, through, written.product(...pieces)], parts));
       else keep(base, count);
-      pieces?.flatMap(factorsOf).forEach((piece) => split(piece, count));
+      pieces?.flatMap(factorsOf).forEach((piece) => split(piece, count, [...path, base.key]));
     }
   }
 

@@ -79,11 +79,22 @@ function splitMultivariate(p, count) {
   return recombine(ringOf(count), p, irreducibles(image, 1), lift);
 }
 
+// Any factors would still show after numbers are put in for all the variables but the first.
+function isPlainlyIrreducible(p) {
+  return [2, 5].some((start) => {
+    const valueOf = ({ coefficient, powers }) =>
+      powers.reduce((value, power, place) => value * BigInt(start + place) ** BigInt(power), coefficient);
+    const image = p.map((inner) => total([0n, ...monomialsOf(inner).map(valueOf)]));
+    return leading(image) !== 0n && irreducibles(image, 1).length === 1;
+  });
+}
+
 function splitPrimitive(p, count) {
   const ring = ringOf(count);
   const { zero, one, isZero } = ring.coefficients;
   if (p.length <= 2) return p.length === 2 ? [p] : [];
   if (isZero(p[0])) return [[zero, one], ...splitPrimitive(p.slice(1), count)];
+  if (count > 1 && isPlainlyIrreducible(p)) return [p];
   const repeated = ring.primitive(ring.gcd(p, slopeOf(p, count)));
   if (repeated.length > 1)
     return [ring.quotient(p, repeated), repeated].flatMap((part) => splitPrimitive(part, count));

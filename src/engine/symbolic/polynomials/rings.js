@@ -20,6 +20,7 @@ export const leading = (p) => p[p.length - 1];
 
 export function polynomialsOver(ring) {
   function trimmed(p) {
+    spend(p.length + 2);
     while (p.length && ring.isZero(leading(p))) p.pop();
     return p;
   }

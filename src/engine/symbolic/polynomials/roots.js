@@ -37,11 +37,17 @@ export const isReal = (e) => !has(e, I);
 /** `[a, b]` of a + b·i. */
 export const complexParts = (e) => [0, 1].map((power) => coefficientsOf(expand(e), I)[power] ?? ZERO);
 
+function polarForm(e) {
+  const [a, b] = complexParts(e);
+  const size = isZero(b) ? abs(a) : sqrt(expand(add(pow(a, 2), pow(b, 2))));
+  return [size, mul(signOf(b) || 1, call('acos', div(a, size)))];
+}
+
 /** One of the two square roots, with squares taken out: 2a for 4a², 3i for −9. */
 export function eitherRoot(e) {
   if (!isReal(e)) {
     const [a, b] = complexParts(e);
-    const size = sqrt(expand(add(pow(a, 2), pow(b, 2))));
+    const [size] = polarForm(e);
     return add(sqrt(div(add(size, a), 2)), mul(call('sign', b), sqrt(div(sub(size, a), 2)), I));
   }
   if (!isZero(e) && isNonPositive(e)) return mul(I, eitherRoot(neg(e)));
@@ -65,12 +71,11 @@ function quadraticRoots(p) {
 
 /** The roots of xⁿ = value, evenly spaced on a circle. */
 function binomialRoots(value, degree) {
-  const sign = degree % 2 ? 1 : signOf(value);
-  if (!sign || !isReal(value)) return null;
-  const radius = pow(mul(sign, value), num(1, degree));
+  const [size, direction] = degree % 2 && isReal(value) ? [value, ZERO] : polarForm(value);
+  if (!isConstant(direction)) return null;
   return Array.from({ length: degree }, (_, k) => {
-    const angle = mul(num(2 * k + (sign < 0 ? 1 : 0), degree), PI);
-    return expand(mul(radius, add(cos(angle), mul(I, sin(angle)))));
+    const angle = div(add(direction, mul(2 * k, PI)), degree);
+    return expand(mul(pow(size, num(1, degree)), add(cos(angle), mul(I, sin(angle)))));
   });
 }
 

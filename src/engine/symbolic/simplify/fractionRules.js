@@ -4,6 +4,9 @@ import { factored, fractionOf, together, withoutCommonFactor } from '../polynomi
 
 export const shortest = (...forms) => forms.reduce((a, b) => (lengthOf(b) < lengthOf(a) ? b : a));
 
+/** Applies `change` to the numerator and to the denominator. */
+export const eachSide = (e, change) => div(...fractionOf(e).map((side) => change(side)));
+
 function commonDenominator(e) {
   const [top, bottom] = together(e);
   if (isNumber(bottom) ? isNumber(fractionOf(e)[1]) : same(bottom, fractionOf(e)[1])) return null;
@@ -34,5 +37,6 @@ export const FRACTION_RULES = [
   { name: 'multiply-out', apply: expandNumerator },
   { name: 'common-denominator', apply: commonDenominator },
   { name: 'multiply-out', apply: expand },
+  { name: 'multiply-out', apply: (e) => eachSide(e, expand) },
   { name: 'write-factored', apply: factored, cost: 2.5 },
 ];

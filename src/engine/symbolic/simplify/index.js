@@ -11,4 +11,4 @@ export {
   toExponentials,
   toSinesAndCosines,
   withoutSquaresOf,
-} from './trigonometricRules.js';
+} from './identities.js';

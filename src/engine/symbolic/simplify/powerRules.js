@@ -5,6 +5,7 @@ import {
   add,
   asPower,
   call,
+  coefficientOf,
   div,
   expand,
   factorsOf,
@@ -28,7 +29,7 @@ import {
   termsOf,
 } from '../core/index.js';
 import { primeFactors } from '../core/integers.js';
-import { exactQuotient, factorList, lowestTerms } from '../polynomials/index.js';
+import { cancel, exactQuotient, factorList, lowestTerms } from '../polynomials/index.js';
 
 const LONGEST_FACTORIAL_GAP = 12n;
 
@@ -41,19 +42,23 @@ function extractPowers(e) {
   if (!isRoot(e) || !(isSum(e.args[0]) || isProduct(e.args[0]))) return null;
   const [radicand, exponent] = e.args;
   const index = Number(exponent.d);
-  const [inside, outside] = [[], []];
-  lowestTerms(radicand)
-    .map(factorList)
-    .forEach(({ coefficient, factors }, isBelow) => {
-      const side = isBelow ? -1 : 1;
-      inside.push(
-        pow(coefficient, side),
-        ...factors.map(([base, count]) => pow(base, side * (count % index))),
-      );
-      outside.push(...factors.map(([base, count]) => pow(base, side * Math.floor(count / index))));
-    });
-  const taken = mul(...outside);
-  return !isOne(taken) && mul(pow(index % 2 ? taken : abs(taken), exponent.n), pow(mul(...inside), exponent));
+  const wholePowers = ({ coefficient, factors }) =>
+    mul(
+      coefficientOf(pow(abs(coefficient), num(1, index))),
+      ...factors.map(([base, count]) => pow(base, Math.floor(count / index))),
+    );
+  const taken = div(...lowestTerms(radicand).map(factorList).map(wholePowers));
+  if (isOne(taken)) return null;
+  return mul(
+    pow(index % 2 ? taken : abs(taken), exponent.n),
+    pow(cancel(div(radicand, pow(taken, index))), exponent),
+  );
+}
+
+function splitAbsoluteValue(e) {
+  if (!isCall(e, 'abs')) return null;
+  const { coefficient, factors } = factorList(e.args[0]);
+  return mul(abs(coefficient), ...factors.map(([base, count]) => pow(abs(base), count)));
 }
 
 // √(a + √b) is a sum of two roots when a² − b is a square.
@@ -143,5 +148,6 @@ export const POWER_RULES = [
     apply: everywhere(shareExponent),
   },
   { name: 'common-base', needs: (e) => isPower(e) && isNumber(e.args[0]), apply: withPrimeBases },
+  { name: 'absolute-product', needs: (e) => isCall(e, 'abs'), apply: everywhere(splitAbsoluteValue) },
   { name: 'factorials', needs: (e) => isCall(e, 'factorial'), apply: unrollFactorials },
 ];

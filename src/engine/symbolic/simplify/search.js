@@ -7,7 +7,10 @@ import { POWER_RULES, hasSquareRoot } from './powerRules.js';
 import { TRIGONOMETRIC_RULES } from './trigonometricRules.js';
 
 // A rule is `{ name, apply(e), needs?(part), cost? }`. It gives an Expr, `{ result, through, parts }` or nothing.
-const RULES = [...FRACTION_RULES, ...POWER_RULES, ...LOGARITHM_RULES, ...TRIGONOMETRIC_RULES];
+const ALGEBRAIC_RULES = [...FRACTION_RULES, ...POWER_RULES, ...LOGARITHM_RULES];
+const ALL_RULES = [...ALGEBRAIC_RULES, ...TRIGONOMETRIC_RULES];
+// Identities seldom shorten a long expression, and are slow on one.
+const rulesFor = ({ score }) => (score > 70 ? ALGEBRAIC_RULES : ALL_RULES);
 
 const USUAL_COST = 0.1;
 const FORMS_KEPT = 4;
@@ -47,7 +50,7 @@ function bestForm(e) {
     let forms = [best];
     for (let idle = 0; forms.length && idle < ROUNDS_WITHOUT_GAIN && best.score >= 3; idle++) {
       forms = forms
-        .flatMap((form) => RULES.flatMap((rule) => advance(form, rule, seen)))
+        .flatMap((form) => rulesFor(form).flatMap((rule) => advance(form, rule, seen)))
         .sort((a, b) => a.score - b.score)
         .slice(0, FORMS_KEPT);
       if (forms[0]?.score < best.score) [best, idle] = [forms[0], -1];

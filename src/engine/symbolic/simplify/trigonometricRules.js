@@ -1,200 +1,97 @@
-// Each identity serves the circular functions and the hyperbolic ones, which differ from them only in a sign.
 import {
+  E,
   HYPERBOLIC,
   PI,
   TRIGONOMETRIC,
   add,
-  asPower,
   call,
+  coefficientOf,
   div,
+  exp,
   expand,
-  factorsOf,
-  hyperbolicByDefinition,
+  has,
   isCall,
   isInteger,
+  isPower,
   isSum,
-  looksNegative,
-  mul,
   neg,
-  num,
   partsOf,
   pow,
   rewrite,
-  same,
   splitCoefficient,
   sub,
   termsOf,
 } from '../core/index.js';
-import { commonMeasure } from '../core/rational.js';
-import { RATIOS } from '../core/trigonometry.js';
 import { written } from '../notation.js';
-import { fractionOf } from '../polynomials/index.js';
-
-const LARGEST_MULTIPLE = 12n;
-
-export const isTrigonometric = (e) => isCall(e, ...TRIGONOMETRIC, ...HYPERBOLIC);
-const isWave = (e) => isCall(e, 'sin', 'cos', 'sinh', 'cosh');
-
-/** For a call such as cosh(u): its plain name "cos", the sign in cos² + sign·sin² = 1, and its relatives. */
-function familyOf({ name }) {
-  const suffix = name.slice(3);
-  const relative = (plain) => (u) => call(plain + suffix, u);
-  return {
-    plain: name.slice(0, 3),
-    sign: suffix ? -1 : 1,
-    relative,
-    sine: relative('sin'),
-    cosine: relative('cos'),
-  };
-}
-
-export const toSinesAndCosines = (e) =>
-  rewrite(e, (part) => {
-    if (!isTrigonometric(part)) return null;
-    const { plain, sine, cosine } = familyOf(part);
-    return RATIOS[plain](sine(part.args[0]), cosine(part.args[0]));
-  });
-
-/** The call f(a + b + …) by the addition formulas. */
-function ofAngles(part, angles) {
-  const { plain, sign, sine, cosine, relative } = familyOf(part);
-  if (plain === 'tan' && angles.length === 2) {
-    const [a, b] = angles.map(relative('tan'));
-    return div(add(a, b), sub(1, mul(sign, a, b)));
-  }
-  const turn = ([s, c], [t, d]) => [add(mul(s, d), mul(c, t)), sub(mul(c, d), mul(sign, s, t))].map(expand);
-  return RATIOS[plain](...angles.map((angle) => [sine(angle), cosine(angle)]).reduce(turn));
-}
-
-export const splitAngleSum = (part) =>
-  isTrigonometric(part) && isSum(part.args[0]) && ofAngles(part, part.args[0].args);
-
-/** f(n·u) in functions of u, where u has the coefficient `unit`. */
-export function splitMultipleAngle(part, unit = num(1)) {
-  if (!isTrigonometric(part)) return null;
-  const count = div(splitCoefficient(part.args[0])[0], unit);
-  const splits =
-    isInteger(count) && count.n > 1n && count.n <= LARGEST_MULTIPLE && part.args[0].kind !== 'number';
-  return splits && ofAngles(part, new Array(Number(count.n)).fill(div(part.args[0], count)));
-}
-
-/** Writes sin 4x beside cos 2x in functions of 2x. */
-export function toCommonAngle(e) {
-  const angles = partsOf(e, isTrigonometric).map(({ args }) => splitCoefficient(args[0]));
-  return rewrite(e, (part) => {
-    if (!isTrigonometric(part)) return null;
-    const [count, rest] = splitCoefficient(part.args[0]);
-    const counts = angles.filter((angle) => same(angle[1], rest)).map((angle) => angle[0]);
-    return splitMultipleAngle(part, commonMeasure([count, ...counts]));
-  });
-}
-
-const SQUARES = {
-  sin: (square, sign) => mul(sign, sub(1, square('cos'))),
-  cos: (square, sign) => sub(1, mul(sign, square('sin'))),
-  tan: (square, sign) => mul(sign, sub(square('sec'), 1)),
-  sec: (square, sign) => add(1, mul(sign, square('tan'))),
-  cot: (square, sign) => sub(square('csc'), sign),
-  csc: (square, sign) => add(square('cot'), sign),
-};
-
-/** Replaces the squares of the function `name` by the Pythagorean identity. */
-export const withoutSquaresOf = (name, e) =>
-  rewrite(e, (part) => {
-    const [base, count] = asPower(part);
-    if (!isCall(base, name, `${name}h`) || !isInteger(count) || count.n < 2n) return null;
-    const { sign, relative } = familyOf(base);
-    const square = SQUARES[name]((other) => pow(relative(other)(base.args[0]), 2), sign);
-    return mul(pow(square, count.n / 2n), pow(base, count.n % 2n));
-  });
-
-function productOfWaves(first, second) {
-  const [f, g] = familyOf(first).plain === 'sin' ? [first, second] : [second, first];
-  const { sign, sine, cosine } = familyOf(f);
-  const [total, gap] = [add(f.args[0], g.args[0]), sub(f.args[0], g.args[0])];
-  if (f.name !== g.name) return div(add(sine(total), sine(gap)), 2);
-  return div(
-    familyOf(f).plain === 'cos'
-      ? add(cosine(gap), cosine(total))
-      : mul(sign, sub(cosine(gap), cosine(total))),
-    2,
-  );
-}
-
-/** Turns all products and powers of sines and cosines into sums of single ones. */
-export const productsToSums = (e) => add(...termsOf(expand(e)).map(termToSum));
-
-function termToSum(term) {
-  const waves = factorsOf(term)
-    .map(asPower)
-    .filter(([base, count]) => isWave(base) && isInteger(count) && count.n > 0n)
-    .flatMap(([base, count]) => (count.n > 1n ? [base, base] : [base]));
-  const [first, second] = waves.filter((wave) => familyOf(wave).sign === familyOf(waves[0]).sign);
-  return second ? productsToSums(mul(div(term, mul(first, second)), productOfWaves(first, second))) : term;
-}
-
-// sin/cos is tan, and 1/cos is sec.
-function termToRatios(term) {
-  const powers = factorsOf(term).map(asPower);
-  const below = powers.find(
-    ([base, count]) => isTrigonometric(base) && isInteger(count) && looksNegative(count),
-  );
-  if (!below) return term;
-  const [base, count] = [below[0], neg(below[1])];
-  const { plain, relative } = familyOf(base);
-  const raised = (name) => pow(relative(name)(base.args[0]), count);
-  const [reciprocal, partner, ratio] = RECIPROCALS[plain];
-  const isPaired =
-    partner && powers.some(([other, n]) => same(other, asPower(raised(partner))[0]) && n.n >= count.n);
-  return termToRatios(
-    mul(term, raised(plain), isPaired ? div(raised(ratio), raised(partner)) : raised(reciprocal)),
-  );
-}
-const RECIPROCALS = {
-  sin: ['csc', 'cos', 'cot'],
-  cos: ['sec', 'sin', 'tan'],
-  tan: ['cot'],
-  cot: ['tan'],
-  sec: ['cos'],
-  csc: ['sin'],
-};
+import { eachSide } from './fractionRules.js';
+import {
+  isTrigonometric,
+  isWave,
+  productsToSums,
+  splitAngleSum,
+  splitMultipleAngle,
+  termToRatios,
+  toCommonAngle,
+  toExponentials,
+  toSinesAndCosines,
+  withoutSquaresOf,
+} from './identities.js';
 
 const COMPLEMENTS = { acos: 'asin', acot: 'atan', asec: 'acsc' };
 const hasComplement = (e) => isCall(e, ...Object.keys(COMPLEMENTS));
-const isHyperbolic = (e) => isCall(e, ...HYPERBOLIC);
-
-export const toExponentials = (e) =>
-  rewrite(e, (part) => isHyperbolic(part) && hyperbolicByDefinition(part.name, part.args[0]));
+const toComplement = (part) =>
+  hasComplement(part) && sub(div(PI, 2), call(COMPLEMENTS[part.name], part.args[0]));
 
 function pythagoreanRule(name) {
-  const needs = (e) => e.kind === 'power' && isCall(e.args[0], name, `${name}h`);
+  const needs = (e) =>
+    isPower(e) && isCall(e.args[0], name, `${name}h`) && isInteger(e.args[1]) && e.args[1].n !== -1n;
   function apply(e) {
     const square = pow(partsOf(e, needs)[0].args[0], 2);
-    const result = div(...fractionOf(e).map((side) => expand(withoutSquaresOf(name, side))));
+    const result = eachSide(e, (side) => expand(withoutSquaresOf(name, side)));
     return { result, work: [written.equation(square, withoutSquaresOf(name, square))] };
   }
-  return {
-    name: 'pythagorean',
-    needs: (e) => needs(e) && isInteger(e.args[1]) && e.args[1].n !== -1n,
-    apply,
-  };
+  return { name: 'pythagorean', needs, apply };
 }
+
+// 1 ± cos 2u is twice a square.
+const isOneAndCosine = (e) =>
+  isSum(e) && e.args.length === 2 && isInteger(e.args[0]) && isCall(splitCoefficient(e.args[1])[1], 'cos');
+const halveAngles = (square) => (e) =>
+  rewrite(
+    e,
+    (part) =>
+      isWave(part) &&
+      withoutSquaresOf(square, splitMultipleAngle(part, div(coefficientOf(part.args[0]), 2)) || part),
+  );
+
+const isExponential = (e) => isPower(e) && e.args[0] === E;
+const toHyperbolic = (e) =>
+  rewrite(
+    e,
+    (part) =>
+      isExponential(part) &&
+      has(e, exp(neg(part.args[1]))) &&
+      add(call('cosh', part.args[1]), call('sinh', part.args[1])),
+  );
 
 export const TRIGONOMETRIC_RULES = [
   ...TRIGONOMETRIC.map(pythagoreanRule),
   { name: 'to-sines-and-cosines', needs: (e) => isTrigonometric(e) && !isWave(e), apply: toSinesAndCosines },
-  { name: 'angle-sum', needs: isTrigonometric, apply: (e) => rewrite(e, splitAngleSum) },
-  { name: 'multiple-angle', needs: isTrigonometric, apply: toCommonAngle },
-  { name: 'to-ratios', needs: isTrigonometric, apply: (e) => add(...termsOf(e).map(termToRatios)) },
-  { name: 'join-angles', needs: isWave, apply: productsToSums, cost: 0.6 },
-  { name: 'hyperbolic-definition', needs: isHyperbolic, apply: toExponentials },
   {
-    name: 'complementary-angles',
-    needs: hasComplement,
-    apply: (e) =>
-      rewrite(
-        e,
-        (part) => hasComplement(part) && sub(div(PI, 2), call(COMPLEMENTS[part.name], part.args[0])),
-      ),
+    name: 'angle-sum',
+    needs: (e) => isTrigonometric(e) && isSum(e.args[0]),
+    apply: (e) => rewrite(e, splitAngleSum),
   },
+  { name: 'multiple-angle', needs: isTrigonometric, apply: toCommonAngle },
+  ...['sin', 'cos'].map((square) => ({
+    name: 'multiple-angle',
+    needs: isOneAndCosine,
+    apply: halveAngles(square),
+    cost: 2.5,
+  })),
+  { name: 'to-ratios', needs: isTrigonometric, apply: (e) => add(...termsOf(e).map(termToRatios)) },
+  { name: 'join-angles', needs: isWave, apply: (e) => eachSide(e, productsToSums), cost: 0.6 },
+  { name: 'hyperbolic-definition', needs: (e) => isCall(e, ...HYPERBOLIC), apply: toExponentials },
+  { name: 'hyperbolic-definition', needs: isExponential, apply: toHyperbolic, cost: 7.5 },
+  { name: 'complementary-angles', needs: hasComplement, apply: (e) => rewrite(e, toComplement) },
 ];
