@@ -7,8 +7,8 @@ import { SYMBOLS } from './texSymbols.js';
 const TOKEN =
   /\\(?:text(?:rm|bf|it)?|mathrm|mathbb|operatorname|begin|end){[^{}]*}|{\\,\\times\\,}|\\[a-zA-Z]+|\\[^]|\d+(?:(?:\.|{,})\d+)?|\S/g;
 const IGNORED = /^\\((display|text|script)style|(no)?limits|[bB]igg?[lrm]?|middle|allowbreak|math(ord|op))$/;
-const STYLED =
-  /^\\(answer|fresh|mathbf|boldsymbol|mathit|mathcal|underline|overline|bar|hat|tilde|vec|boxed)$/;
+const STYLED = /^\\(answer|fresh|mathbf|boldsymbol|mathit|mathcal|underline|overline|vec|boxed)$/;
+const ACCENTS = { '\\hat': '\u0302', '\\tilde': '\u0303', '\\bar': '\u0304' };
 const AWAITS_OPERAND = ['binary', 'sign', 'relation', 'open', 'punctuation', 'operator'];
 
 const symbol = (role, text) => ({ type: 'symbol', role, text });
@@ -28,6 +28,15 @@ function worded(command, words) {
   return symbol(command === 'operatorname' ? 'operator' : 'words', text);
 }
 
+const accented = (letters, accent) =>
+  symbol(
+    'letter',
+    letters
+      .map(({ text = '' }) => text + accent)
+      .join('')
+      .normalize(),
+  );
+
 function commandOf(token, tokens) {
   switch (token) {
     case '\\frac':
@@ -46,6 +55,7 @@ function commandOf(token, tokens) {
       return { ...argumentOf(tokens)[0], role: token === '\\mathbin' ? 'binary' : 'relation' };
     default: {
       if (IGNORED.test(token)) return null;
+      if (ACCENTS[token]) return accented(argumentOf(tokens), ACCENTS[token]);
       if (STYLED.test(token)) return { type: 'group', style: token.slice(1), body: argumentOf(tokens) };
       const [command, words] = token.slice(1).split(/[{}]/);
       return words === undefined ? symbol('unknown', command) : worded(command, words);

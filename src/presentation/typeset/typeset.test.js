@@ -60,3 +60,7 @@ test('TeX is strict and cannot link anywhere', () => {
   expect(() => rich(raw`$\nonsense$`)).toThrow('Undefined control sequence');
   expect(rich(raw`$\href{page}{x}$`)).not.toContain('<a');
 });
+
+test('an accent stays on its letter, so that a fitted or mean y is not read as y', () => {
+  expect(runsOf('$\\hat{y}\\bar y$').map(({ text }) => text)).toEqual(['ŷȳ']);
+});
