@@ -39,7 +39,7 @@ test.each([
   [raw`=\answer{a+b}`, [raw`=\answer{a}`, raw`\answer{{}+b}`]],
   [raw`=\answer{a}+\frac{b}{c}`, [raw`=\answer{a}`, raw`{}+\frac{b}{c}`]],
   ['2 (x-1) (x-2)', ['2 (x-1) ', '(x-2)']],
-])('%s breaks only before an outermost plus or minus', (side, terms) => {
+])('%s breaks only at an outermost plus or minus, or between factors', (side, terms) => {
   expect(termsOf(side)).toEqual(terms);
 });
 

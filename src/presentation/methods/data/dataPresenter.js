@@ -3,6 +3,7 @@ import { tableOf } from '../tables.js';
 import { judgedCell } from './doubts.js';
 import { dataScene } from './plots.js';
 import { atAsked, wordedStep } from './steps.js';
+import { ELLIPSIS } from './terms.js';
 
 const LONGEST_SUMMARY_TEX = 120;
 
@@ -50,7 +51,8 @@ function problemOf(own, sheet) {
 function answerOf(own, sheet) {
   const { run, problem, t, brief } = sheet;
   const lines = own.summaryLines(sheet);
-  const isShort = lines.flatMap(({ sides }) => sides).join('').length <= LONGEST_SUMMARY_TEX;
+  const written = lines.flatMap(({ sides }) => sides).join('');
+  const isShort = written.length <= LONGEST_SUMMARY_TEX && !written.includes(ELLIPSIS.name);
   const asked = () => ({
     heading: t('data.valueAt', { at: brief(problem.at) }),
     items: [{ label: null, value: judgedCell(run.result.value, sheet) }],

@@ -1,6 +1,7 @@
 import { div, sub } from '../../../engine/expression/tree.js';
 import { recordedItems, recordedValues } from '../../../engine/methods/data/lists.js';
 import { triangleOf } from '../../../engine/methods/interpolation/newtonInterpolation.js';
+import { isExpandedByHand } from '../../../engine/methods/interpolation/polynomial.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
 import { pointColumns } from '../data/dataPresenter.js';
@@ -10,7 +11,7 @@ import { abridged, combination, factorOf, indexed, sumOver, times } from '../dat
 import { tableOf } from '../tables.js';
 import { expanded, polynomialPresenter } from './polynomialPresenter.js';
 
-const MOST_FACTORS = 7;
+const MOST_FACTORS = 4;
 
 const triangleIn = ({ run, problem }) => triangleOf(problem.points, run.steps);
 const topsOf = (sheet) => triangleIn(sheet).map(([top]) => top);
@@ -19,7 +20,11 @@ const differenceName = (i, order, sheet) => `f[${namesBetween('x', i, i + order,
 
 /** A tree for each of the first k nodes. */
 const overNodes = (k, treeOf, { problem }) =>
-  abridged(problem.points.slice(0, k), ({ x }) => treeOf(x), MOST_FACTORS);
+  abridged(
+    problem.points.slice(0, k),
+    ({ x }) => treeOf(x),
+    isExpandedByHand(problem.points) ? k : MOST_FACTORS,
+  );
 const factorsOf = (k, sheet) => overNodes(k, (node) => factorOf(node, sheet), sheet);
 
 function differenceLine(difference, i, sheet, { order }) {
