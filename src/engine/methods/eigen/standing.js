@@ -1,14 +1,25 @@
 import { normOf } from '../linear/matrices.js';
 import { spectrumOf } from './spectrum.js';
 
-// Shares of the spectral radius: sizes this close are equal, and eigenvalues this far apart are distinct.
+// Shares of the spectral radius. Rounding scatters an eigenvalue that is repeated m times by about ᵐ√ε.
 const SAME_SIZE = 1e-11;
-const SURELY_DISTINCT = 1e-2;
-// Rounding blurs a double eigenvalue by about √ε, which would otherwise hide its tie with a distinct one.
-const SAME_SIZE_IF_BLURRED = 5e-7;
+const SAME_SIZE_IF_SCATTERED = 5e-7;
+const WIDEST_SCATTER = 5e-4;
+const FARTHEST_ESTIMATE = 1e-2;
 const BLURS_APART = 10;
 
 const sizeOf = ({ re, im }) => Math.hypot(re, im);
+
+function standingIn(spectrum, radius, eigenvalue) {
+  const largest = (share) => spectrum.filter((other) => sizeOf(other) >= radius * (1 - share));
+  const gapsTo = (value, others) => others.map(({ re, im }) => Math.hypot(re - value, im) / radius);
+  const spread = gapsTo(largest(0)[0].re, largest(SAME_SIZE_IF_SCATTERED));
+  if (spread.some((gap) => gap > WIDEST_SCATTER)) return 'tied';
+  // The nearest copy of a repeated eigenvalue shows how far off its other copies may be.
+  const blur = Math.min(...gapsTo(eigenvalue, spectrum));
+  const within = Math.min(BLURS_APART * blur + SAME_SIZE, FARTHEST_ESTIMATE);
+  return gapsTo(eigenvalue, largest(SAME_SIZE)).every((gap) => gap <= within) ? 'dominant' : 'smaller';
+}
 
 /**
  * Where a real eigenvalue stands among all those of A. Gives the spectral `radius`, and the `standing`:
@@ -19,18 +30,8 @@ export function* standingOf(eigenvalue, A, ar) {
   const toDouble = (value) => ar.toNumber(ar.div(value, scale));
   const spectrum = yield* spectrumOf(A.map((row) => row.map(toDouble)));
   const radius = Math.max(...spectrum.map(sizeOf));
-  if (radius === 0) return { standing: 'dominant', radius: ar.zero };
-  const largest = (share) => spectrum.filter((other) => sizeOf(other) >= radius * (1 - share));
-  const gapsTo = (value, others) => others.map(({ re, im }) => Math.hypot(re - value, im) / radius);
-
-  // Rounding scatters a repeated eigenvalue around its place, and the nearest copy shows how widely.
-  const blur = Math.min(...gapsTo(toDouble(eigenvalue), spectrum));
-  const within = Math.min(BLURS_APART * blur + SAME_SIZE, SURELY_DISTINCT);
-  const leads = (value) =>
-    gapsTo(value, largest(SAME_SIZE)).every((gap) => gap <= within) &&
-    gapsTo(value, largest(SAME_SIZE_IF_BLURRED)).every((gap) => gap <= SURELY_DISTINCT);
   return {
-    standing: leads(toDouble(eigenvalue)) ? 'dominant' : leads(largest(0)[0].re) ? 'smaller' : 'tied',
+    standing: standingIn(spectrum, radius, toDouble(eigenvalue)),
     radius: ar.mul(ar.from(radius), scale),
   };
 }
