@@ -91,7 +91,9 @@ function application(name, [argument, base]) {
 // In the compact style a dot stays only before a number, a fraction or a function, and after a function.
 function product(left, right, compact) {
   const isJuxtaposed =
-    compact && !left.endsInFunction && /^([a-zA-Z(]|\\(left|lvert|pi|sqrt|omega|lambda))/.test(right.tex);
+    compact &&
+    !left.endsInFunction &&
+    /^([a-zA-Z(]|\\(left|lvert|cdots|pi|sqrt|omega|lambda))/.test(right.tex);
   const isCoefficient = compact && /^-?[\d.{,}]+$/.test(left.tex) && /^\\(?!frac)/.test(right.tex);
   const tex = joined(left, isJuxtaposed || isCoefficient ? ' ' : '\\cdot ', right, PRODUCT);
   return { ...tex, endsInFunction: Boolean(right.raisedTo) };
