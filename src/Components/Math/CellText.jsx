@@ -31,7 +31,7 @@ export default function CellText({ cell, style, ...props }) {
     <Text {...shared}>
       {mantissa.slice(0, sure)}
       {doubtful > 0 && (
-        <Text color="fieldBorder" style={styles.doubtful}>
+        <Text color="dimInk" style={styles.doubtful}>
           {mantissa.slice(sure)}
         </Text>
       )}

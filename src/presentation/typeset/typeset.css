@@ -7,7 +7,7 @@
 }
 
 .doubtful {
-  color: var(--fieldBorder);
+  color: var(--dimInk);
   text-decoration: underline dotted;
 }
 
