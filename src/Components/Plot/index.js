@@ -1,2 +1,3 @@
 export { default as Plot } from './Plot';
+export { default as PlotPanel } from './PlotPanel';
 export { default as ZoomablePlot } from './ZoomablePlot';

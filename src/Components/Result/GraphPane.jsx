@@ -3,27 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, ChipRow, Text } from '@/Components/Kit';
 import { RichText } from '@/Components/Math';
-import { Plot, ZoomablePlot } from '@/Components/Plot';
+import { Plot, PlotPanel, ZoomablePlot } from '@/Components/Plot';
 import { clamp } from '@/presentation/plot/polylines';
 import { size, space } from '@/theme/tokens';
 import { usePane, useRevealOnOpening } from './ResultScroll';
 
 const INSET = space.sm + 2 + size.border;
 // Heights of the picture together with the buttons above it.
-const LEAST_HEIGHT = 250;
+const LEAST_HEIGHT = { upright: 250, sideways: 160 };
 const GOOD_HEIGHT = 320;
 
 /** Under the summary if it opens there and fits well, else within the whole screen. */
-function useHeight({ heat }) {
+function useFit({ heat }) {
   const { width, room, roomNow } = usePane();
   const [covered] = useState(room - roomNow);
   const whole = room - INSET - space.md;
-  const natural = heat ? (width * heat.rows.length) / heat.rows[0].length + size.target : 1.35 * width;
-  return clamp(
-    natural,
-    LEAST_HEIGHT,
-    whole - covered >= Math.min(natural, GOOD_HEIGHT) ? whole - covered : whole,
-  );
+  const sideways = width > 2 * whole;
+  const natural = heat ? (width * heat.rows.length) / heat.rows[0].length + space.xl : 1.35 * width;
+  const available = whole - covered >= Math.min(natural, GOOD_HEIGHT) ? whole - covered : whole;
+  return { sideways, height: clamp(natural, LEAST_HEIGHT[sideways ? 'sideways' : 'upright'], available) };
 }
 
 export default function GraphPane({ worksheet: { plots, steps }, choice, onChoose, step }) {
@@ -31,11 +29,11 @@ export default function GraphPane({ worksheet: { plots, steps }, choice, onChoos
   const plot = plots[choice];
   const shownStep = plot.followsStep && steps.count > 0 ? step : null;
   const scene = useMemo(() => plot.sceneAt(shownStep), [plot, shownStep]);
-  const height = useHeight(scene);
+  const { sideways, height } = useFit(scene);
   useRevealOnOpening(height + INSET);
 
   const options = plots.map(({ title }, value) => ({ value, label: title }));
-  const choices =
+  const heading =
     plots.length > 1 ? (
       <ChipRow label={t('result.tabs.graph')} options={options} value={choice} onChange={onChoose} />
     ) : (
@@ -46,16 +44,19 @@ export default function GraphPane({ worksheet: { plots, steps }, choice, onChoos
 
   return (
     <Card style={styles.card}>
-      <View style={[styles.picture, { height }]}>
+      <View style={{ height }}>
         {scene.heat ? (
-          <>
-            {choices}
-            <Plot scene={scene} label={plot.title} height={height - size.target - space.sm} />
-          </>
+          <PlotPanel heading={heading} sideways={sideways}>
+            <Plot scene={scene} label={plot.title} height="100%" />
+          </PlotPanel>
         ) : (
-          <ZoomablePlot key={plot.id} scene={scene} label={plot.title}>
-            {choices}
-          </ZoomablePlot>
+          <ZoomablePlot
+            key={plot.id}
+            scene={scene}
+            label={plot.title}
+            heading={heading}
+            sideways={sideways}
+          />
         )}
       </View>
       {shownStep !== null && (
@@ -72,6 +73,5 @@ export default function GraphPane({ worksheet: { plots, steps }, choice, onChoos
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, padding: INSET - size.border },
-  picture: { gap: space.sm },
   words: { paddingHorizontal: space.xs },
 });

@@ -24,7 +24,7 @@ export function penOf({ colors, fontSize, quiet }) {
     lineHeight: Math.round(1.3 * fontSize),
     colorOf: (tone) => (tone === 'soft' ? colors.fieldBorder : colors[tone]),
     widthOf: (rich) => emsOf(rich) * fontSize,
-    clear: (box) => boxOf(box, { fill: quiet ? colors.well : colors.card, fillOpacity: 0.8, rx: 3 }),
+    clear: (box) => boxOf(box, { fill: quiet ? colors.well : colors.card, fillOpacity: 0.6, rx: 3 }),
     write: (rich, [x, middle], { anchor = 'middle', color = colors.softInk, strong = false } = {}) =>
       element(
         'text',
