@@ -52,7 +52,7 @@ test('the keypad types at the caret, whatever the phone reports on the way', asy
   await webViews[0].say({ type: 'ready' });
   await send('f', 'focus');
   await moveCaret('f', 3);
-  await press('plus', 'sine');
+  await press('plus', 'sin: sine');
   await moveCaret('f', 11);
   await press('pi');
   expect(field('f').props).toMatchObject({

@@ -2,7 +2,7 @@ import { use, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextField } from '@/Components/Kit';
 import { AnchorContext } from './InSight';
-import { useKeypad } from './keypad/keypadStore';
+import { KeypadContext, useKeypad } from './keypad/keypadStore';
 import { useCaret } from './keypad/useCaret';
 import { RevealContext } from './useReveal';
 
@@ -25,6 +25,7 @@ export default function MathInput({
   const input = useRef(null);
   const frame = useRef(null);
   const anchor = use(AnchorContext) ?? frame;
+  const keypad = use(KeypadContext);
   const reveal = use(RevealContext);
   const [selection, caret] = useCaret(value, onChange);
   const { register, enter, leave, next } = useKeypad((state) => state.actions);
@@ -66,12 +67,14 @@ export default function MathInput({
         onSelectionChange={caret.follow}
         onKeyPress={caret.release}
         onChangeText={(text) => {
-          caret.release();
+          caret.typed(text);
           onKeyboardChange(text);
         }}
         onFocus={() => {
+          // A swap of keyboards focuses the field again, and must leave its caret alone.
+          if (keypad.getState().active === field) caret.edit((unchanged) => unchanged);
+          else if (replaces) caret.edit(selectAll);
           enter(field);
-          if (replaces) caret.edit(selectAll);
         }}
         onBlur={() => {
           caret.release();

@@ -15,6 +15,9 @@ function sizeOf(label) {
 
 export default function Key({ definition: { id, label, icon, spoken, look = 'page', repeats }, onPress }) {
   const { t } = useTranslation();
+  const meaning = spoken ?? t(`form.keys.${id}`);
+  // Voice control finds a key by the word that is written on it.
+  const isWord = !icon && /^\w{2,}$/.test(label);
   const repeating = useRef(null);
   const stop = () => clearInterval(repeating.current);
   const repeat = () => {
@@ -24,7 +27,7 @@ export default function Key({ definition: { id, label, icon, spoken, look = 'pag
 
   return (
     <Pressable
-      aria-label={spoken ?? t(`form.keys.${id}`)}
+      aria-label={isWord ? `${label}: ${meaning}` : meaning}
       tabIndex={-1}
       look={look}
       radius={radius.sm}

@@ -11,6 +11,8 @@ export function useCaret(value, onChange) {
   const [selection, setSelection] = useState(undefined);
   const now = useRef({ text: value, start: value.length, end: value.length, placedAt: 0, onChange });
   useLayoutEffect(() => {
+    // Text from elsewhere, such as an example, leaves the caret at its end.
+    if (value !== now.current.text) Object.assign(now.current, { start: value.length, end: value.length });
     Object.assign(now.current, { text: value, onChange });
   });
 
@@ -33,7 +35,11 @@ export function useCaret(value, onChange) {
       Object.assign(now.current, reported);
       release();
     }
-    return { edit, follow, release };
+    function typed(text) {
+      now.current.text = text;
+      release();
+    }
+    return { edit, follow, typed, release };
   }, []);
 
   return [selection, caret];
