@@ -9,7 +9,7 @@ export const double = {
   pi: Math.PI,
   e: Math.E,
 
-  from: (value) => Number(value),
+  from: (value) => +value,
   toText: (a) => String(a),
   toNumber: (a) => a,
 

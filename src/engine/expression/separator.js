@@ -1,6 +1,7 @@
 function mapTexts(inputs, change) {
   if (typeof inputs === 'string') return change(inputs);
-  if (Array.isArray(inputs)) return inputs.map((part) => mapTexts(part, change));
+  if (Array.isArray(inputs))
+    return inputs.map(typeof inputs[0] === 'string' ? change : (part) => mapTexts(part, change));
   if (typeof inputs !== 'object' || inputs === null) return inputs;
   return Object.fromEntries(Object.entries(inputs).map(([key, part]) => [key, mapTexts(part, change)]));
 }

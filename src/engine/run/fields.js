@@ -4,9 +4,15 @@ import { parseEquation, parseExpression } from '../expression/parse.js';
 import { functionOf } from './functionOf.js';
 import { undefinedCause } from './undefinedCause.js';
 
-// Most cells hold a plain number, which needs no parser.
-const PLAIN_NUMBER = /^-?\d{1,40}(\.\d{1,80})?(e-?\d\d?)?$/;
 const PERCENT = /%\s*$/;
+
+// Most cells hold a plain number, which needs no parser. JavaScript would also read "", "0x10" and " 1".
+export const isPlainNumber = (text) =>
+  text !== '' &&
+  text.length < 100 &&
+  Number.isFinite(+text) &&
+  !(text[0] === '0' && text[1] > '9') &&
+  text.trim() === text;
 
 export const isBlank = (text) => text.trim() === '';
 
@@ -15,7 +21,7 @@ export const splitPercent = (text) => ({ amount: text.replace(PERCENT, ''), isPe
 
 /** The value of a constant expression. `setting` is `{ ar, angleUnit, decimalSep }`. */
 export function readConstant(text, setting) {
-  if (PLAIN_NUMBER.test(text)) return setting.ar.from(text);
+  if (isPlainNumber(text)) return setting.ar.from(text);
   const tree = parseExpression(text, setting);
   const value = evaluate(tree, setting);
   return setting.ar.isFinite(value) ? value : refuse('notANumber', { hint: undefinedCause(tree, setting) });

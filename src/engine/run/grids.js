@@ -1,22 +1,23 @@
 import { attempt, InputError, refuse } from '../expression/inputError.js';
-import { isBlank, readConstant } from './fields.js';
+import { isBlank, isPlainNumber, readConstant } from './fields.js';
+
+const BLANK_IS_ZERO = { matrix: true, vector: true };
 
 /** `place` names the kind of grid; `row` and `column` count from 0. */
 function readCell(text, setting, place, row, column) {
+  if (isPlainNumber(text)) return setting.ar.from(text);
+  if (place in BLANK_IS_ZERO && isBlank(text)) return setting.ar.zero;
   const { value, error } = attempt(() => readConstant(text, setting));
   if (!error) return value;
   throw new InputError({ ...error, place, facts: { ...error.facts, row: row + 1, column: column + 1 } });
 }
-
-const readEntry = (text, setting, place, row, column) =>
-  isBlank(text) ? setting.ar.zero : readCell(text, setting, place, row, column);
 
 export function readMatrix(rows, { min, max }, setting) {
   const size = rows.length;
   if (size < min || size > max) refuse('matrixSize', { facts: { size, min, max } });
   return rows.map((cells, row) => {
     if (cells.length !== size) refuse('notSquare', { facts: { row: row + 1, length: cells.length, size } });
-    return cells.map((text, column) => readEntry(text, setting, 'matrix', row, column));
+    return cells.map((text, column) => readCell(text, setting, 'matrix', row, column));
   });
 }
 
@@ -24,7 +25,7 @@ export function readVector(cells, { fill }, setting, { A = [] }) {
   const entries = cells ?? A.map(() => fill);
   if (entries.length !== A.length)
     refuse('vectorSize', { facts: { length: entries.length, size: A.length } });
-  return entries.map((text, row) => readEntry(text, setting, 'vector', row, 0));
+  return entries.map((text, row) => readCell(text, setting, 'vector', row, 0));
 }
 
 /** Gives `[{ x, y, row }]`, where `row` is the point's row in the form, from 1. Empty rows are skipped. */

@@ -6,6 +6,8 @@ import { evenGrid } from '../evenGrid.js';
 import { samplerOf } from './integrand.js';
 import { quadrature, summed } from './quadrature.js';
 
+// The largest partial sum tells noise from a true total, and need not be taken at every node.
+const BULK_SAMPLING = 13;
 const SUBINTERVALS = integer('n', { min: 1, max: 10000, default: '6' });
 
 /** Each rule is `factor`·h times a weighted sum. The ends weigh 1, and inner node i weighs `pattern[i mod span]`. */
@@ -45,7 +47,7 @@ function* applyRule({ factor, pattern }, problem, { ar, record }) {
     record('node', node);
     const weight = weightAt(i, n, pattern);
     sums[weight] = add(sums[weight], node.fx);
-    bulk = ar.max(bulk, abs(sums[weight]));
+    if (i < BULK_SAMPLING || i % BULK_SAMPLING === 0) bulk = ar.max(bulk, abs(sums[weight]));
     if (i % stride === 0) yield { done: i, total: n };
   }
 
