@@ -1,41 +1,83 @@
-import { useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { space } from '@/theme/tokens';
+import { useId, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useTheme } from '@/hooks/useTheme';
+import { size, space } from '@/theme/tokens';
 import Chip from './Chip';
 
-/** One choice among `options` (`{ value, label, icon? }`), in a row that scrolls inside the gutters. */
-export default function ChipRow({ label, options, value, onChange, style }) {
-  const row = useRef(null);
-  const showChosen = ({ nativeEvent: { layout } }) =>
-    row.current?.scrollTo({ x: Math.max(0, layout.x - layout.width), animated: false });
+const FADE = space.xl;
+
+function FadingEdge({ color }) {
+  const id = useId();
 
   return (
-    <ScrollView
-      ref={row}
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.row, style]}
-      contentContainerStyle={styles.chips}
-    >
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          role="radio"
-          label={option.label}
-          icon={option.icon}
-          selected={option.value === value}
-          onLayout={(event) => option.value === value && showChosen(event)}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </ScrollView>
+    <View aria-hidden style={styles.edge}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={id}>
+            <Stop offset={0} stopColor={color} stopOpacity={0} />
+            <Stop offset={1} stopColor={color} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${id})`} />
+      </Svg>
+    </View>
+  );
+}
+
+/**
+ * One choice among `options` (`{ value, label, icon? }`), in a row that scrolls inside the gutters and
+ * fades into `ground`, the palette colour behind it.
+ */
+export default function ChipRow({ label, options, value, onChange, ground = 'page', style }) {
+  const { colors } = useTheme();
+  const reducedMotion = useReducedMotion();
+  const row = useRef(null);
+  const offsets = useRef({});
+
+  const reveal = (chosen, animated) =>
+    row.current?.scrollTo({ x: Math.max(0, offsets.current[chosen] - size.target), animated });
+
+  function place(option, { x }) {
+    offsets.current[option.value] = x;
+    if (option.value === value) reveal(value, false);
+  }
+
+  function choose(option) {
+    reveal(option.value, !reducedMotion);
+    onChange(option.value);
+  }
+
+  return (
+    <View style={style}>
+      <ScrollView
+        ref={row}
+        horizontal
+        role="radiogroup"
+        aria-label={label}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onLayout={({ nativeEvent }) => place(option, nativeEvent.layout)}
+            onPress={() => choose(option)}
+          />
+        ))}
+      </ScrollView>
+      <FadingEdge color={colors[ground]} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm },
+  chips: { gap: space.sm, paddingRight: FADE },
+  edge: { position: 'absolute', top: 0, right: 0, bottom: 0, width: FADE, pointerEvents: 'none' },
 });

@@ -35,7 +35,13 @@ export default function GraphPane({ worksheet: { plots, steps }, choice, onChoos
   const options = plots.map(({ title }, value) => ({ value, label: title }));
   const heading =
     plots.length > 1 ? (
-      <ChipRow label={t('result.tabs.graph')} options={options} value={choice} onChange={onChoose} />
+      <ChipRow
+        ground="card"
+        label={t('result.tabs.graph')}
+        options={options}
+        value={choice}
+        onChange={onChoose}
+      />
     ) : (
       <Text variant="heading" style={styles.words}>
         {plot.title}
