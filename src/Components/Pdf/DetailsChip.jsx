@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, Sheet, Text, TextField } from '@/Components/Kit';
+import { LONGEST_NOTES } from '@/constants/records';
 import { usePdfStore } from '@/stores/usePdfStore';
 import { useRecordStore } from '@/stores/useRecordStore';
 
@@ -43,7 +44,7 @@ export default function DetailsChip({ choices, style }) {
         <Text variant="caption" color="softInk">
           {t('pdf.details.remembered')}
         </Text>
-        <TextField {...field('notes')} multiline />
+        <TextField {...field('notes')} multiline maxLength={LONGEST_NOTES} />
       </Sheet>
     </>
   );

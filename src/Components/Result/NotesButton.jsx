@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Sheet, TextField } from '@/Components/Kit';
+import { LONGEST_NOTES } from '@/constants/records';
 import { useRecordStore } from '@/stores/useRecordStore';
 
 /** Opens the open record's notes in a sheet. However that is closed, what was typed is kept. */
@@ -31,6 +32,7 @@ export default function NotesButton({ notes }) {
         <TextField
           multiline
           autoFocus
+          maxLength={LONGEST_NOTES}
           label={t('result.notesLabel')}
           value={draft ?? notes}
           onChangeText={setDraft}
