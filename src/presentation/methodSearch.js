@@ -6,22 +6,32 @@ const wordsOf = (text) =>
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .match(/[a-z\u0370-\u1fff\u3040-\ud7ff]+|\d+/g) ?? [];
+    .match(/[a-z]+|\d+/g) ?? [];
 
-// Courses mix the two languages, so a method answers to its names in both, and to "method of" and the like.
+// Courses mix the two languages, so a method answers to its names in both.
+const inBothLanguages = (pick) => Object.values(locales).flatMap(pick);
+
 const namesOf = ({ id, category }) =>
-  Object.values(locales).flatMap(({ catalog, [category]: area }) =>
-    wordsOf([area[id].name, area[id].aliases, area.title, area.chip, catalog.commonWords].join(' ')),
-  );
+  inBothLanguages(({ catalog, [category]: area }) => [
+    wordsOf(area[id].name).join(''),
+    ...wordsOf([area[id].name, area[id].aliases, area.title, area.chip, catalog.topics[category]].join(' ')),
+  ]);
 
-let names;
+const NAMES = methods.map(namesOf);
+const COMMON_WORDS = inBothLanguages(({ catalog }) => wordsOf(catalog.commonWords));
 
-/** The methods, in catalog order, in whose names every word of the query starts a word. */
-export function searchMethods(query) {
+const startsOneOf = (words) => (typed) => words.some((word) => word.startsWith(typed));
+
+/** The words of a query that tell methods apart: "the method of" does not, unless it is all there is. */
+function keywordsOf(query) {
   const typed = wordsOf(query);
-  if (typed.length === 0) return methods;
-  names ??= methods.map(namesOf);
-  return methods.filter((_, index) =>
-    typed.every((word) => names[index].some((name) => name.startsWith(word))),
-  );
+  const telling = typed.filter((word) => !startsOneOf(COMMON_WORDS)(word));
+  return telling.length > 0 ? telling : typed;
+}
+
+/** The methods, in catalog order, in whose names every keyword of the query starts a word. */
+export function searchMethods(query) {
+  if (query.trim() === '') return methods;
+  const keywords = keywordsOf(query);
+  return methods.filter((_, index) => keywords.length > 0 && keywords.every(startsOneOf(NAMES[index])));
 }
