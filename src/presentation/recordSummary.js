@@ -1,20 +1,29 @@
 import { SETTING_CHOICES } from '../constants/settings.js';
+import { richOf } from './result/answerText.js';
 import { worksheetOf } from './worksheet.js';
 
-const MOST_CELLS = 3;
-const LONGEST_TEX = 400;
+const MOST_PARTS = 3;
+const LONGEST_TEX = 1000;
+const AND_SO_ON = { lead: '', value: '…' };
+const ONLY_MATHEMATICS = /^\$[^$]*\$$/;
 
 const keyOf = ({ language, decimalSep }) => `${language} ${decimalSep}`;
 
-function cellsOf({ items, lines }) {
-  if (items.length > 0) return items.map(({ value }) => value);
-  return lines.filter(({ kind }) => kind === 'equation').map(({ sides }) => `$${sides.at(-1)}$`);
-}
+const leadOf = (label) => (ONLY_MATHEMATICS.test(label) ? `${label}\u00a0=\u00a0` : `${label}: `);
 
-function briefAnswer(answer) {
-  const cells = answer ? cellsOf(answer) : [];
-  const brief = cells.slice(0, MOST_CELLS).map((cell) => (cell?.length > LONGEST_TEX ? '…' : cell));
-  return cells.length > MOST_CELLS ? [...brief, '…'] : brief;
+const numberParts = ({ heading, items }) =>
+  items.map(({ label, value }) => ({ lead: leadOf(label ?? heading), value }));
+
+const exactParts = ({ lines }) =>
+  lines.filter(({ kind }) => kind !== 'matrix').map((line) => ({ lead: '', value: richOf(line) }));
+
+function briefAnswer({ category, answer }) {
+  if (!answer) return [];
+  const parts = category === 'symbolic' ? exactParts(answer) : numberParts(answer);
+  const brief = parts
+    .slice(0, MOST_PARTS)
+    .map((part) => (part.value?.length > LONGEST_TEX ? AND_SO_ON : part));
+  return parts.length > MOST_PARTS ? [...brief, AND_SO_ON] : brief;
 }
 
 /**
@@ -25,12 +34,13 @@ export function* summarise(record) {
   const summary = { methodId: record.methodId, summaries: {} };
   for (const language of SETTING_CHOICES.language) {
     for (const decimalSep of SETTING_CHOICES.decimalSep) {
-      const { name, category, status, problem, answer } = worksheetOf(record, { language, decimalSep });
+      const worksheet = worksheetOf(record, { language, decimalSep });
+      const { name, category, status, problem } = worksheet;
       summary.category = category;
       summary.summaries[keyOf({ language, decimalSep })] = {
         name,
         problem: problem.brief,
-        answer: briefAnswer(answer),
+        answer: briefAnswer(worksheet),
         status,
       };
       yield;
@@ -39,7 +49,7 @@ export function* summarise(record) {
   return summary;
 }
 
-/** Gives `{ name, problem: rich, answer: [Cell], status }`. */
+/** Gives `{ name, problem: rich, answer: [{ lead: rich, value: Cell }], status }`. */
 export const summaryOf = ({ summaries }, wording) => summaries[keyOf(wording)];
 
 export const titleOf = (entry, wording) => entry.title ?? summaryOf(entry, wording).name;

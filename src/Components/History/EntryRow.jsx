@@ -36,6 +36,7 @@ export default memo(function EntryRow({ entry, opening, onOpen, onMenu }) {
       rightThreshold={SWIPE_TO_DELETE}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableClose={() => (swiped.current = false)}
       onSwipeableOpen={() => remove(entry.id)}
       childrenContainerStyle={styles.row}
     >
@@ -43,7 +44,6 @@ export default memo(function EntryRow({ entry, opening, onOpen, onMenu }) {
         depth={4}
         radius={radius.lg}
         aria-busy={opening}
-        onPressIn={() => (swiped.current = false)}
         onPress={() => swiped.current || onOpen(entry.id)}
         faceStyle={styles.face}
       >

@@ -1,16 +1,15 @@
-import { Fragment } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Icon, StatusPill, Text } from '@/Components/Kit';
-import { CellText, RichText } from '@/Components/Math';
+import { RichText } from '@/Components/Math';
 import { useWording } from '@/hooks/useWording';
 import { summaryOf } from '@/presentation/recordSummary';
 import { space } from '@/theme/tokens';
+import BriefAnswer from './BriefAnswer';
 
 export default function EntrySummary({ entry }) {
   const wording = useWording();
   const lines = Math.ceil(useWindowDimensions().fontScale);
   const { name, problem, answer, status } = summaryOf(entry, wording);
-  const comma = wording.decimalSep === ',' ? '; ' : ', ';
 
   return (
     <View style={styles.summary}>
@@ -22,14 +21,7 @@ export default function EntrySummary({ entry }) {
       </RichText>
       <View style={styles.outcome}>
         <StatusPill tone={status.tone} label={status.label} />
-        <Text variant="strong" numberOfLines={lines + 1} style={styles.shrinking}>
-          {answer.map((cell, index) => (
-            <Fragment key={index}>
-              {index > 0 && comma}
-              <CellText cell={cell} />
-            </Fragment>
-          ))}
-        </Text>
+        <BriefAnswer parts={answer} numberOfLines={lines + 2} style={styles.shrinking} />
       </View>
       {entry.notes !== '' && (
         <View style={styles.notes}>
