@@ -22,16 +22,15 @@ export function answerMethod(request) {
   const { record, errors } = recordOf(request);
   if (errors) return refusalOf(errors, settings);
   const { category, answer, reason, warnings, check } = worksheetOf(record, settings);
-  const { status, iterations, result, finalError, steps } = packNumbers(
-    record,
-    arithmeticOf(settings.arithmetic),
-  );
+  const { status, iterations, steps } = record;
+  const numbers = { result: record.result, finalError: record.finalError, values: traceOf(steps, category) };
+  const { result, finalError, values: trace } = packNumbers(numbers, arithmeticOf(settings.arithmetic));
   return {
     status,
     iterations: iterations ?? steps.length,
     result,
     finalError,
-    trace: traceOf(steps, category),
+    trace,
     shown: (answer?.items.length === 1 && answer.items[0].value.plain) || null,
     message: reason && lineOf(reason),
     warnings: warnings.map(lineOf),
