@@ -1,6 +1,7 @@
 import { derivativeOperation } from './derivative.js';
 import { expandOperation } from './expand.js';
 import { factorOperation } from './factor.js';
+import { limitOperation } from './limit.js';
 import { simplifyOperation } from './simplify.js';
 import { solveOperation } from './solve.js';
 
@@ -12,6 +13,7 @@ export const operations = {
   derivative: derivativeOperation,
   expand: expandOperation,
   factor: factorOperation,
+  limit: limitOperation,
   simplify: simplifyOperation,
   solve: solveOperation,
 };

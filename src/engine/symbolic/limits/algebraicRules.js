@@ -1,0 +1,138 @@
+// Indeterminate forms that algebra removes.
+import { termExpr } from '../asymptotics/expand.js';
+import { leadingTerm, vanishes } from '../asymptotics/index.js';
+import {
+  ONE,
+  abs,
+  add,
+  asPower,
+  div,
+  expand,
+  factorsOf,
+  has,
+  inTermOrder,
+  isCall,
+  isInfinite,
+  isInteger,
+  isNumber,
+  isPower,
+  isSum,
+  ln,
+  looksNegative,
+  mul,
+  partsOf,
+  pow,
+  same,
+  somePart,
+  splitConstant,
+  sub,
+  termsOf,
+  valueAt,
+} from '../core/index.js';
+import { written } from '../notation.js';
+import { factored, fractionOf, isPolynomial, together, withoutCommonFactor } from '../polynomials/index.js';
+import { shortest, toSinesAndCosines, unrollFactorials } from '../simplify/index.js';
+import { FORMS, continued, formOf } from './forms.js';
+
+const isSquareRoot = (e, x) => isPower(e) && e.args[1].d === 2n && has(e, x);
+const hasSquareRoot = (term, x) => factorsOf(term).some((factor) => isSquareRoot(factor, x));
+const HIGHEST_FACTORED_DEGREE = 12;
+
+export function cancelling(f, at) {
+  if (formOf(f, at) !== FORMS.zeroOverZero || isInfinite(at.point)) return null;
+  if (somePart(f, (e) => isPower(e) && Math.abs(valueAt(e.args[1])) > HIGHEST_FACTORED_DEGREE)) return null;
+  const [top, bottom, common] = withoutCommonFactor(...fractionOf(f));
+  if (!vanishes(common, at)) return null;
+  const form = written.div(written.product(common, top), written.product(common, bottom));
+  return continued('cancel', f, at, div(top, bottom), { forms: [form], parts: { common } });
+}
+
+/** Whether the leading terms of a sum's terms cancel. */
+const cancelsOut = (sum, at) => sum.args.some((term) => vanishes(div(sum, term), at));
+
+function conjugateOf(sum, at) {
+  const root = isSum(sum) && inTermOrder(sum.args).find((term) => hasSquareRoot(term, at.x));
+  if (!root || !cancelsOut(sum, at)) return null;
+  const others = sub(sum, root);
+  const sign = looksNegative(root) ? -1 : 1;
+  const product = mul(sign, sub(expand(pow(root, 2)), expand(pow(others, 2))));
+  const hasRoots = termsOf(product)
+    .flatMap(factorsOf)
+    .some((e) => has(e, at.x) && asPower(e)[1].d > 1n);
+  return hasRoots ? null : { partner: mul(sign, sub(root, others)), product };
+}
+
+export function conjugate(f, at) {
+  if (!formOf(f, at)) return null;
+  for (const factor of factorsOf(f)) {
+    const [sum, count] = asPower(factor);
+    const { partner, product } = (isInteger(count) && conjugateOf(sum, at)) || {};
+    if (!partner) continue;
+    const [top, bottom] = fractionOf(div(f, factor));
+    const [above, below] = (count.n > 0n ? [product, partner] : [partner, product]).map((e) =>
+      pow(e, abs(count)),
+    );
+    return continued('conjugate', f, at, mul(top, above, pow(bottom, -1), pow(below, -1)), {
+      forms: [written.div(written.product(top, above), written.product(bottom, below))],
+      parts: { partner },
+      work: [written.equation(written.product(sum, partner), product)],
+    });
+  }
+  return null;
+}
+
+export function singleFraction(f, at) {
+  const hasFractions = (e) =>
+    isSum(e) &&
+    e.args.some((term) => factorsOf(term).some((part) => has(part, at.x) && asPower(part)[1].n < 0n));
+  const g = toSinesAndCosines(f);
+  if (
+    !formOf(f, at) ||
+    !factorsOf(g)
+      .map(asPower)
+      .some(([e, count]) => isInteger(count) && hasFractions(e) && cancelsOut(e, at))
+  )
+    return null;
+  if (!isSum(f) && !same(f, g)) return null;
+  const [top, bottom] = together(g);
+  const numerator = shortest(expand(top), top);
+  return continued('single-fraction', f, at, div(numerator, bottom), {
+    forms: [g, written.div(numerator, bottom)],
+  });
+}
+
+export function singleLogarithm(f, at) {
+  if (formOf(f, at) !== FORMS.difference) return null;
+  const logarithms = f.args.map((term) => splitConstant(term, at.x)).filter(([, e]) => isCall(e, 'ln'));
+  if (logarithms.length < 2) return null;
+  const unit = abs(logarithms[0][0]);
+  if (!logarithms.every(([c]) => isNumber(div(c, unit)))) return null;
+  const joined = mul(unit, ln(mul(...logarithms.map(([c, e]) => pow(e.args[0], div(c, unit))))));
+  return continued('single-logarithm', f, at, add(joined, f, ...logarithms.map(([c, e]) => mul(-1, c, e))));
+}
+
+export function cancellingFactorials(f, at) {
+  const count = (e) => partsOf(e, (part) => isCall(part, 'factorial')).length;
+  const g = count(f) > 1 && factored(unrollFactorials(f));
+  return g && count(g) < count(f) && continued('factorials', f, at, g);
+}
+
+/** A quotient of polynomials at ±∞. */
+export function highestPower(f, at) {
+  const sides = fractionOf(f);
+  const isExpanded = (side) =>
+    termsOf(side).every((term) => !somePart(term, isSum)) && isPolynomial(side, at.x);
+  if (
+    !isInfinite(at.point) ||
+    !sides.some(isSum) ||
+    !formOf(f, at) ||
+    !has(sides[1], at.x) ||
+    !sides.every(isExpanded)
+  )
+    return null;
+  const power = termExpr({ ...leadingTerm(sides[1], at), c: ONE }, at);
+  const divided = sides.map((side) => inTermOrder(termsOf(side)).map((term) => div(term, power)));
+  const [top, bottom] = divided.map((terms) => add(...terms.filter((term) => !vanishes(term, at))));
+  const form = written.div(...divided.map((terms) => written.sum(...terms)));
+  return continued('highest-power', f, at, div(top, bottom), { forms: [form], parts: { power } });
+}

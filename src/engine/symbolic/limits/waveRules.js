@@ -1,0 +1,97 @@
+// Limits of functions with a part that swings for ever, as sin x and (−1)ⁿ do at ∞.
+import { blowsUp, expansionOf, knownGrowth, tendencyOf, vanishes } from '../asymptotics/index.js';
+import { UNIT } from '../asymptotics/scales.js';
+import {
+  MINUS_ONE,
+  TRIGONOMETRIC,
+  ZERO,
+  boundsOf,
+  cos,
+  distinct,
+  div,
+  factorsOf,
+  has,
+  isCall,
+  isInfinite,
+  isOne,
+  isPower,
+  isZero,
+  mul,
+  partsOf,
+  rewrite,
+  same,
+  signOf,
+  somePart,
+  substitute,
+  symbol,
+  valueAt,
+} from '../core/index.js';
+import { written } from '../notation.js';
+import { linearIn } from '../polynomials/index.js';
+import { range } from '../series/powerSeries.js';
+import { step } from '../steps.js';
+import { after, formOf, lim, settled, tendsTo } from './forms.js';
+
+const SWING = 1e-3;
+
+const isAlternation = (e, x) => isPower(e) && has(e.args[1], x) && signOf(e.args[0]) === -1;
+/** Whether f has values only at whole x. */
+export const isSequence = (f, x) =>
+  somePart(f, (e) => isAlternation(e, x) || (isCall(e, 'factorial') && has(e, x)));
+
+const wavesOf = (f, at) =>
+  partsOf(f, (e) => isAlternation(e, at.x) || (isCall(e, ...TRIGONOMETRIC) && blowsUp(e.args[0], at)));
+
+/** A bounded factor times one that vanishes. */
+export function squeeze(f, at) {
+  const bounded = mul(...factorsOf(f).filter((factor) => !tendencyOf(factor, at)));
+  const rest = div(f, bounded);
+  const asWave = rewrite(
+    bounded,
+    (e) => isAlternation(e, at.x) && same(e.args[0], MINUS_ONE) && cos(e.args[1]),
+  );
+  const most = Math.ceil(Math.max(...boundsOf(asWave).map(Math.abs)));
+  if (isOne(bounded) || !Number.isFinite(most) || !vanishes(rest, at)) return null;
+  const work = [written.relation(written.call('abs', bounded), '\\le', most), tendsTo(rest, 0)];
+  const earlier = formOf(rest, at) ? at.solve(rest, at)?.steps : [];
+  return earlier && after(earlier, settled('squeeze', f, at, ZERO, { parts: { bounded, rest }, work }));
+}
+
+/** The least and greatest of many values of `e`, over several orders of magnitude or at whole numbers. */
+function spreadOf(e, { x, point, direction }, isWhole) {
+  const values = range(1, 200)
+    .map((k) => (isWhole ? k : 1.07 ** k))
+    .map((t) => valueAt(e, { [x.name]: isInfinite(point) ? direction * t : valueAt(point) + direction / t }))
+    .filter(Number.isFinite);
+  return [Math.min(...values), Math.max(...values)];
+}
+
+/** The part of f that swings and decides its behaviour, with the scale by which it is multiplied. */
+function swingOf(f, waves, at) {
+  const isPeriodic =
+    distinct(waves.map(({ args }) => args[0])).length === 1 &&
+    !has(
+      waves.reduce((e, wave) => substitute(e, wave, symbol(`_${wave.name}`)), f),
+      at.x,
+    );
+  if (isPeriodic && isCall(waves[0])) return { terms: [{ c: f, scale: UNIT }] };
+  return expansionOf(f, at);
+}
+
+/** No limit, because the leading term keeps swinging. `at.isWhole` keeps x to whole numbers. */
+export function oscillation(f, at) {
+  const waves = wavesOf(f, at);
+  const { terms, error } = waves.length ? swingOf(f, waves, at) : {};
+  if (!terms?.length || !has(terms[0].c, at.x)) return null;
+  const [{ c, scale }] = terms;
+  const isWhole = at.isWhole || isSequence(f, at.x);
+  // At whole numbers only a steadily turning angle is sure to keep swinging.
+  if (isWhole && wavesOf(c, at).some(({ args }) => !linearIn(args[0], at.x))) return null;
+  const [low, high] = spreadOf(c, at, isWhole);
+  const returnsToZero =
+    !error && terms.length === 1 && !isWhole && isZero(rewrite(c, (e) => same(e, waves[0]) && ZERO));
+  const growth = knownGrowth(scale);
+  const swings = growth === 1 ? (low < -SWING && high > SWING) || returnsToZero : growth === 0;
+  if (!swings || !(high - low > SWING)) return null;
+  return { value: null, steps: [step('limits.oscillation', null, lim(f, at), { wave: waves[0] })] };
+}
