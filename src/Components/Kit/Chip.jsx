@@ -26,6 +26,11 @@ export default function Chip({ label, icon, trailingIcon, selected, faceStyle, .
 }
 
 const styles = StyleSheet.create({
-  face: { minWidth: size.field, gap: 6, paddingHorizontal: space.md, paddingVertical: space.xs },
+  face: {
+    minWidth: size.field,
+    gap: 6,
+    paddingHorizontal: space.md - size.border,
+    paddingVertical: space.xs,
+  },
   label: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { useId, useRef } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { size, space } from '@/theme/tokens';
 import Chip from './Chip';
 
-const FADE = space.xl;
+const FADE = space.lg;
 
 function FadingEdge({ color }) {
   const id = useId();
@@ -34,20 +34,15 @@ export default function ChipRow({ label, options, value, onChange, ground = 'pag
   const { colors } = useTheme();
   const reducedMotion = useReducedMotion();
   const row = useRef(null);
-  const offsets = useRef({});
+  const [offsets, setOffsets] = useState({});
+  const offset = offsets[value];
 
-  const reveal = (chosen, animated) =>
-    row.current?.scrollTo({ x: Math.max(0, offsets.current[chosen] - size.target), animated });
+  useEffect(() => {
+    if (offset !== undefined)
+      row.current.scrollTo({ x: Math.max(0, offset - size.target), animated: !reducedMotion });
+  }, [offset, reducedMotion]);
 
-  function place(option, { x }) {
-    offsets.current[option.value] = x;
-    if (option.value === value) reveal(value, false);
-  }
-
-  function choose(option) {
-    reveal(option.value, !reducedMotion);
-    onChange(option.value);
-  }
+  const place = (option, { x }) => setOffsets((placed) => ({ ...placed, [option.value]: x }));
 
   return (
     <View style={style}>
@@ -68,7 +63,7 @@ export default function ChipRow({ label, options, value, onChange, ground = 'pag
             icon={option.icon}
             selected={option.value === value}
             onLayout={({ nativeEvent }) => place(option, nativeEvent.layout)}
-            onPress={() => choose(option)}
+            onPress={() => onChange(option.value)}
           />
         ))}
       </ScrollView>
