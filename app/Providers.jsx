@@ -5,8 +5,11 @@ import { useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
 import { useTheme } from '@/hooks/useTheme';
 import { i18n } from '@/presentation/i18n';
+import { followSettings } from '@/services/systemLook';
+import { useSettingsStore } from '@/stores/useSettingsStore';
 
 const navigationThemeOf = ({ scheme, colors }) => ({
   ...DefaultTheme,
@@ -17,6 +20,13 @@ const navigationThemeOf = ({ scheme, colors }) => ({
 export default function Providers({ onReady, children }) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
+  const look = useSettingsStore(
+    useShallow(({ settings }) => ({ theme: settings.theme, language: settings.language })),
+  );
+
+  useEffect(() => {
+    followSettings(look);
+  }, [look]);
 
   // The window shows behind the screens while the phone turns.
   useEffect(() => {

@@ -1,5 +1,5 @@
 /**
- * Opens a fresh install of the app on a phone-sized page.
+ * Opens a fresh install of the app on a phone-sized page, with any `stored` pairs of key and text.
  * `faults` gathers console errors, page errors and requests that leave the app, which are also stopped.
  */
 export async function openApp(
@@ -10,15 +10,25 @@ export async function openApp(
     height = 844,
     colorScheme = 'light',
     locale = 'en-US',
+    stored = [],
     ...more
   } = {},
 ) {
-  const context = await browser.newContext({ viewport: { width, height }, colorScheme, locale, ...more });
+  const { origin } = new URL(url);
+  const localStorage = [...stored].map(([name, value]) => ({ name, value }));
+  const storageState = { cookies: [], origins: [{ origin, localStorage }] };
+  const context = await browser.newContext({
+    viewport: { width, height },
+    colorScheme,
+    locale,
+    storageState,
+    ...more,
+  });
   const faults = [];
   context.on('console', (message) => message.type() === 'error' && faults.push(`console: ${message.text()}`));
   context.on('weberror', (fault) => faults.push(`page: ${fault.error().stack}`));
   await context.route(
-    (address) => address.origin !== new URL(url).origin,
+    (address) => address.origin !== origin,
     (route) => {
       faults.push(`request: ${route.request().url()}`);
       return route.abort();

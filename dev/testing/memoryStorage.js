@@ -1,3 +1,6 @@
+import { createArchive } from '../../src/services/storage/archive.js';
+import { keyValuesIn } from '../../src/services/storage/keyValues.js';
+
 /**
  * An AsyncStorage in memory. `hooks.beforeRead(key)` and `hooks.beforeWrite(key, text)` may throw to make it
  * fail. As on iOS and the web, removing several keys is several writes.
@@ -25,4 +28,13 @@ export function memoryStorage(contents = []) {
       }
     },
   };
+}
+
+/** The saved work in a storage, as a fresh launch finds it. */
+export const archiveIn = (storage) => createArchive(keyValuesIn(storage));
+
+export async function storageHolding(records) {
+  const storage = memoryStorage();
+  await Promise.all(records.map(archiveIn(storage).save));
+  return storage;
 }

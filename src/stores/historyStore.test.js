@@ -1,7 +1,5 @@
 import * as fc from 'fast-check';
-import { createArchive } from '@/services/storage/archive';
-import { keyValuesIn } from '@/services/storage/keyValues';
-import { memoryStorage } from '../../dev/testing/memoryStorage';
+import { archiveIn, memoryStorage } from '../../dev/testing/memoryStorage';
 import { exampleRun, numbered } from '../../dev/testing/records';
 import { UNDO_MS, createHistoryStore } from './historyStore';
 import { useToastStore } from './useToastStore';
@@ -16,7 +14,7 @@ afterEach(() => jest.useRealTimers());
 
 async function launch(storage) {
   jest.clearAllTimers();
-  const { getState } = createHistoryStore(createArchive(keyValuesIn(storage)));
+  const { getState } = createHistoryStore(archiveIn(storage));
   await getState().load();
   return getState;
 }

@@ -1,7 +1,5 @@
-import { memoryStorage } from '../../../dev/testing/memoryStorage';
+import { archiveIn, memoryStorage, storageHolding } from '../../../dev/testing/memoryStorage';
 import { exampleRun, numbered } from '../../../dev/testing/records';
-import { createArchive } from './archive';
-import { keyValuesIn } from './keyValues';
 
 const short = exampleRun('newton', { maxIter: '1' });
 const paddedTo = (length) => ({ ...short, steps: [{ ...short.steps[0], padding: 'π'.repeat(length) }] });
@@ -9,15 +7,8 @@ const fail = () => {
   throw new Error('The storage failed');
 };
 
-const launch = (storage) => createArchive(keyValuesIn(storage));
 const copyOf = (storage) => memoryStorage(storage.items);
 const records = (count) => Array.from({ length: count }, (_, number) => numbered(number, short));
-
-async function holding(saved) {
-  const storage = memoryStorage();
-  await Promise.all(saved.map(launch(storage).save));
-  return storage;
-}
 
 async function contentsOf(archive) {
   const { entries } = await archive.list();
@@ -34,21 +25,23 @@ test.each(['double', 'hp32', 'hp64'])('a run in %s reopens equal to the last dig
     exampleRun('rk4', { f: 'x-y/3', x0: '0', h: '0.001', xEnd: '1.5' }, { arithmetic, rounding: 'truncate' }),
     exampleRun('fixed-point', { g: 'ln(x)', x0: '2' }, { arithmetic }),
   ].map((run, number) => numbered(number, run));
-  expect(await contentsOf(launch(await holding(saved)))).toEqual(saved);
+  expect(await contentsOf(archiveIn(await storageHolding(saved)))).toEqual(saved);
 });
 
 test('saving a record twice keeps one', async () => {
-  expect(await contentsOf(launch(await holding([...records(1), ...records(1)])))).toEqual(records(1));
+  expect(await contentsOf(archiveIn(await storageHolding([...records(1), ...records(1)])))).toEqual(
+    records(1),
+  );
 });
 
 test('the list reads only the index, and gives its newest screenful first', async () => {
-  const storage = await holding(records(35));
+  const storage = await storageHolding(records(35));
   const read = [];
   storage.hooks.beforeRead = (key) => read.push(key);
   storage.hooks.beforeWrite = jest.fn();
   const onFirstEntries = jest.fn();
 
-  expect((await launch(storage).list(onFirstEntries)).entries).toHaveLength(35);
+  expect((await archiveIn(storage).list(onFirstEntries)).entries).toHaveLength(35);
   expect(onFirstEntries.mock.calls.flat(2).map(({ id }) => id)).toEqual(
     records(35)
       .slice(20)
@@ -82,15 +75,15 @@ describe.each([
     ],
     ['a delete', records(10), discard, others],
   ])('%s leaves the old state or the new one, and no leftovers', async (_, before, change, after) => {
-    const [oldState, newState] = [await holding(before), await holding(after)];
+    const [oldState, newState] = [await storageHolding(before), await storageHolding(after)];
     for (let chosen = 1, writes = 1; chosen <= writes + 1; chosen++) {
       const storage = copyOf(oldState);
       writes = 0;
       storage.hooks.beforeWrite = () => breaks(++writes, chosen) && fail();
-      const [{ status }] = await Promise.allSettled([change(launch(storage))]);
+      const [{ status }] = await Promise.allSettled([change(archiveIn(storage))]);
 
       const restarted = copyOf(storage);
-      const found = await contentsOf(launch(restarted));
+      const found = await contentsOf(archiveIn(restarted));
       const changed = status === 'fulfilled' || found.length !== before.length;
       expect(found).toEqual(changed ? after : before);
       expect(new Set(restarted.items.keys())).toEqual(new Set((changed ? newState : oldState).items.keys()));
@@ -98,13 +91,13 @@ describe.each([
   });
 
   test('whatever is left of a deletion of everything still opens', async () => {
-    const full = await holding(records(12));
+    const full = await storageHolding(records(12));
     for (let chosen = 1; chosen <= full.items.size; chosen++) {
       const storage = copyOf(full);
       let writes = 0;
       storage.hooks.beforeWrite = () => breaks(++writes, chosen) && fail();
-      await expect(launch(storage).clear()).rejects.toThrow();
-      expect(records(12)).toEqual(expect.arrayContaining(await contentsOf(launch(copyOf(storage)))));
+      await expect(archiveIn(storage).clear()).rejects.toThrow();
+      expect(records(12)).toEqual(expect.arrayContaining(await contentsOf(archiveIn(copyOf(storage)))));
     }
   });
 });
@@ -116,20 +109,20 @@ test("under Android's limits a 4 MB run is kept, and one that does not fit harms
   storage.hooks.beforeRead = (key) => bytesAt(key) > 2e6 && fail();
   storage.hooks.beforeWrite = (key, text) => used() - bytesAt(key) + Buffer.byteLength(text) > 6e6 && fail();
   const [huge, tooMuch] = [1, 2].map((number) => numbered(number, paddedTo(2e6)));
-  const archive = launch(storage);
+  const archive = archiveIn(storage);
 
   await archive.save(huge);
   const before = new Map(storage.items);
   await expect(archive.save(tooMuch)).rejects.toThrow();
   expect(storage.items).toEqual(before);
   await archive.save(numbered(3, short));
-  expect(await contentsOf(launch(storage))).toEqual([huge, numbered(3, short)]);
+  expect(await contentsOf(archiveIn(storage))).toEqual([huge, numbered(3, short)]);
 });
 
 test('after a failed read nothing is written, until the index can be read again', async () => {
-  const storage = await holding(records(3));
+  const storage = await storageHolding(records(3));
   const before = new Map(storage.items);
-  const archive = launch(storage);
+  const archive = archiveIn(storage);
 
   storage.hooks.beforeRead = fail;
   await expect(archive.list()).rejects.toThrow();
@@ -149,15 +142,15 @@ describe.each([undefined, '', '{"version":1,"pageCount":1e9}', '[null,7,{"versio
     const saved = records(25);
 
     test.each(['index', 'page/0', 'page/2', `entry/${saved[4].id}`])('at %s loses nothing', async (key) => {
-      const storage = await holding(saved);
+      const storage = await storageHolding(saved);
       spoil(storage, key);
-      expect(await contentsOf(launch(storage))).toEqual(saved);
+      expect(await contentsOf(archiveIn(storage))).toEqual(saved);
     });
 
     test("in one record's work hides no other", async () => {
-      const storage = await holding(saved);
+      const storage = await storageHolding(saved);
       spoil(storage, `work/${saved[0].id}/0`);
-      const archive = launch(storage);
+      const archive = archiveIn(storage);
       await expect(archive.open(saved[0].id)).rejects.toThrow('damaged');
       await archive.remove(saved[0].id);
       expect(await contentsOf(archive)).toEqual(saved.slice(1));
@@ -171,6 +164,6 @@ test('a record of a later version is left alone', async () => {
     ['iterand/work/later/0', 'unknown'],
   ];
   const storage = memoryStorage(later);
-  expect(await contentsOf(launch(storage))).toEqual([]);
+  expect(await contentsOf(archiveIn(storage))).toEqual([]);
   expect([...storage.items]).toEqual(later);
 });
