@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
+import { methodById } from '@/engine/methods/catalog';
+import { examplesOf, guideOf } from '@/presentation/methodGuide';
 import { useDraftStore } from '@/stores/useDraftStore';
 import { useRecordStore } from '@/stores/useRecordStore';
 import { renderScreen } from '../../dev/testing/renderScreen';
@@ -85,6 +87,25 @@ test('what was typed comes back, in the separator of the day', async () => {
   screen.unmount();
   await open('newton', {}, { decimalSep: ',' });
   expect(field('f').props.value).toBe('log(x; 2)-1,5');
+});
+
+test("an example's exact value outlasts a new tolerance, but not a new function", async () => {
+  const { inputs } = examplesOf(methodById('romberg')).find((example) => example.inputs.exact);
+  await open('romberg', { inputs });
+  await send('tol', 'changeText', '1e-3');
+  expect(field('exact').props.value).toBe(inputs.exact);
+  await send('f', 'changeText', 'x^7');
+  expect(field('exact').props.value).toBe('');
+  expect(useDraftStore.getState().drafts.romberg.exact).toBe('');
+});
+
+test('an example can be taken back', async () => {
+  await open('newton');
+  await send('f', 'changeText', 'x^7-3');
+  await press('Examples', guideOf('newton', { language: 'en' }).examples[0].title);
+  expect(field('f').props.value).toBe('x^2-2');
+  await press('Undo');
+  expect(field('f').props.value).toBe('x^7-3');
 });
 
 describe('the grid', () => {

@@ -19,7 +19,8 @@ const WithSolver = (props) => (
 const solverPage = () => webViews.find(({ props }) => props.source.html.includes('new Worker'));
 const currentJob = () => solverPage().received.findLast(({ type }) => type === 'content').content;
 const press = (text) => act(async () => void fireEvent.press(screen.getByText(text)));
-const type = (text) => act(async () => fireEvent.changeText(screen.getByTestId('expression'), text));
+const type = (text, name = 'expression') =>
+  act(async () => fireEvent.changeText(screen.getByTestId(name), text));
 const typed = (name = 'expression') => screen.getByTestId(name).props.value;
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const answer = ({ id, request, context }) =>
@@ -72,6 +73,11 @@ test('a saved entry opens for editing, with a word on radians', async () => {
   await open({ params: { entry }, settings: { decimalSep: ',', angleUnit: 'deg' } });
   expect([typed(), typed('bounds.1')]).toEqual(['0,5x', '1,5']);
   expect(screen.getByText(/in radians/)).toBeOnTheScreen();
+  await press('Solve');
+  await answer(currentJob());
+  expect(screen.getByText('Save')).toBeOnTheScreen();
+  await type('2', 'bounds.1');
+  expect(screen.queryByText('Save')).toBeNull();
 });
 
 test('an expression goes along to another operation, and away with all data', async () => {

@@ -1,5 +1,5 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { toNeutral } from '@/engine/expression/separator';
 import { useWording } from '@/hooks/useWording';
 import { haptics } from '@/services/haptics';
@@ -25,18 +25,22 @@ export function useProblemForm({ id, defaultValues, read, precision }) {
     reValidateMode: 'onSubmit',
     shouldFocusError: false,
   });
-  const values = useWatch({ control: form.control });
-  // A key shows in its field first; the preview and the sketch follow.
-  const deferred = useDeferredValue(values);
-  const reading = useMemo(() => read(deferred), [read, deferred]);
+  const [values, setValues] = useState(defaultValues);
+  const reading = useMemo(() => read(values), [read, values]);
   const errors = useShownErrors(reading.errors, precision);
   const [refusal, setRefusal] = useState(null);
 
-  const { subscribe } = form;
+  const { subscribe, getValues } = form;
   useEffect(() => {
-    const callback = (typed) => useDraftStore.getState().keep(id, toNeutral(typed.values, decimalSep));
+    function callback({ name }) {
+      const typed = getValues();
+      // A key shows in its own field at once; the preview, the sketch and the messages follow.
+      if (name) startTransition(() => setValues(typed));
+      else setValues(typed);
+      useDraftStore.getState().keep(id, toNeutral(typed, decimalSep));
+    }
     return subscribe({ formState: { values: true }, callback });
-  }, [subscribe, id, decimalSep]);
+  }, [subscribe, getValues, id, decimalSep]);
 
   function refuse() {
     const [first] = Object.entries(read(form.getValues()).errors);
@@ -49,7 +53,7 @@ export function useProblemForm({ id, defaultValues, read, precision }) {
   }
   function fill(inputs) {
     close();
-    for (const [name, value] of Object.entries(inputs)) form.setValue(name, value);
+    form.setValues(inputs);
   }
 
   return { form, values, reading, errors, refusal, submit, fill };

@@ -3,6 +3,7 @@ import { evaluate } from '../expression/compile.js';
 import { attempt } from '../expression/inputError.js';
 import { parseExpression } from '../expression/parse.js';
 
+const LONGEST_CELL = 200;
 const GROUPED_BY_COMMAS = /^[+-]?[1-9]\d{0,2}(?:(?:,\d{3})+\.\d*|(?:,\d{3}){2,})$/;
 const GROUPED_BY_POINTS = /^[+-]?[1-9]\d{0,2}(?:(?:\.\d{3})+,\d+|(?:\.\d{3}){2,})$/;
 const GROUPED_BY_SPACES = /^[+-]?[1-9]\d{0,2}(?:[\s'’]\d{3})+(?:[.,]\d+)?$/;
@@ -20,7 +21,7 @@ function withoutGrouping(cell) {
 const neutral = (cell) => withoutGrouping(cell).replace(/,(?=\d)/g, '.');
 
 export function isValue(cell) {
-  if (cell === '' || FALSE_FRIEND.test(cell)) return false;
+  if (cell === '' || cell.length > LONGEST_CELL || FALSE_FRIEND.test(cell)) return false;
   return Number.isFinite(attempt(() => evaluate(parseExpression(neutral(cell)), { ar: double })).value);
 }
 

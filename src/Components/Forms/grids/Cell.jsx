@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStyles } from '@/hooks/useTheme';
@@ -7,12 +8,14 @@ import MathInput from '../MathInput';
 function Cell({ name, width, invalid, onChange, onKeyboardChange, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
+  const value = useWatch({ name });
   const [key, row, column] = name.split('.');
   const place = { row: Number(row) + 1, column: Number(column) + 1 };
 
   return (
     <MathInput
       name={name}
+      value={value}
       aria-label={t([`form.cell.${key}${column}`, `form.cell.${key}`], place)}
       invalid={invalid}
       replaces

@@ -46,7 +46,9 @@ export default function Grid({ headings, rows, divider, rowAction, entry }) {
       {text}
     </RichText>
   );
-  const cell = (props, column) => <Cell key={props.name} width={widths[column]} {...props} {...entry} />;
+  const cell = ({ value, ...props }, column) => (
+    <Cell key={props.name} width={widths[column]} {...props} {...entry} />
+  );
 
   return (
     <View style={styles.grid}>

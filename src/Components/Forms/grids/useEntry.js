@@ -23,7 +23,7 @@ async function withLineEnds(text) {
  */
 export function useEntry(place) {
   const { decimalSep } = useWording();
-  const { getValues, setValue, subscribe } = useFormContext();
+  const { getValues, setValue, setValues, subscribe } = useFormContext();
   const { close } = useKeypad((state) => state.actions);
   const [report, setReport] = useState(null);
 
@@ -33,29 +33,25 @@ export function useEntry(place) {
   useEffect(() => subscribe({ formState: { values: true }, callback: () => setReport(null) }), [subscribe]);
 
   const actions = useMemo(() => {
-    function change(changes) {
-      for (const [name, value] of Object.entries(changes)) setValue(name, value);
-    }
     function take(text, cell) {
       const values = getValues();
       const { value: placed, error } = attempt(() => place(text, { values, cell, decimalSep }));
       const before = Object.fromEntries(Object.keys(placed?.changes ?? {}).map((key) => [key, values[key]]));
-      if (placed) change(toLocal(placed.changes, decimalSep));
-      setReport({ ...placed, error, undo: () => change(before) });
+      if (placed) setValues(toLocal(placed.changes, decimalSep));
+      setReport({ ...placed, error, undo: () => setValues(before) });
       close();
     }
-    const onChange = (name, text) => change({ [name]: text });
     async function onKeyboardChange(name, text) {
       const isTable = insertionOf(getValues(name), text).length > 1 && holdsSeveralValues(text);
       if (isTable) take(await withLineEnds(text), name.split('.'));
-      else onChange(name, text);
+      else setValue(name, text);
     }
     function paste() {
       close();
       return getStringAsync().then(take, () => setReport({ error: { key: 'paste.denied' } }));
     }
-    return { entry: { onChange, onKeyboardChange }, change, paste };
-  }, [place, decimalSep, getValues, setValue, close]);
+    return { entry: { onChange: setValue, onKeyboardChange }, paste };
+  }, [place, decimalSep, getValues, setValue, setValues, close]);
 
   return { ...actions, report };
 }

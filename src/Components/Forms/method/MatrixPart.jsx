@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '@/Components/Kit';
@@ -18,7 +19,8 @@ const overlaid = (before = [], typed) =>
 /** The matrix A with its right-hand side b beside it, and the start vector x0 below, where a method has them. */
 export default function MatrixPart({ params, guide, values, errors, messages }) {
   const { t } = useTranslation();
-  const { entry, change, ...pasting } = useEntry(placeInSystem);
+  const { getValues, setValues } = useFormContext();
+  const { entry, ...pasting } = useEntry(placeInSystem);
   const largest = useRef({});
   const [{ min, max }] = params;
   const { A, b, x0 } = values;
@@ -26,8 +28,8 @@ export default function MatrixPart({ params, guide, values, errors, messages }) 
 
   // Cells that a smaller size hides come back with a larger one.
   function resize(next) {
-    for (const { key } of params) largest.current[key] = overlaid(largest.current[key], values[key]);
-    change(resized(largest.current, next));
+    for (const { key } of params) largest.current[key] = overlaid(largest.current[key], getValues(key));
+    setValues(resized(largest.current, next));
   }
 
   const cell = (key, value, row, column) => ({

@@ -20,6 +20,7 @@ import PlannedSteps from './PlannedSteps';
 import PrecisionChip from './PrecisionChip';
 import { partsOf, walkOf } from './registry';
 import ShortOfDigits from './ShortOfDigits';
+import { useExampleExact } from './useExampleExact';
 
 export default function MethodForm({ method, guide, initial, onBack }) {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ export default function MethodForm({ method, guide, initial, onBack }) {
     precision,
   });
   const { takeExample, undoBar } = useExample(form, fill);
+  useExampleExact(form, method, guide.examples);
   const { problem } = reading;
   const lastNumber = method.params.findLast(({ type, required }) => type === 'number' && required);
 

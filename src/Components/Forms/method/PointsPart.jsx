@@ -25,16 +25,16 @@ const RemoveButton = memo(function RemoveButton({ row, disabled, onRemove }) {
 
 export default function PointsPart({ params: [{ min, max }], guide, values: { points }, errors, messages }) {
   const { t } = useTranslation();
-  const { getValues } = useFormContext();
-  const { entry, change, ...pasting } = useEntry(placeInPoints);
+  const { getValues, setValues } = useFormContext();
+  const { entry, ...pasting } = useEntry(placeInPoints);
   const [hasAdded, setHasAdded] = useState(false);
   const remove = useCallback(
-    (row) => change({ points: getValues('points').filter((_, index) => index !== row) }),
-    [change, getValues],
+    (row) => setValues({ points: getValues('points').filter((_, index) => index !== row) }),
+    [getValues, setValues],
   );
   function add() {
     setHasAdded(true);
-    change({ points: [...points, ['', '']] });
+    setValues({ points: [...getValues('points'), ['', '']] });
   }
 
   const rows = points.map((cells, row) =>
