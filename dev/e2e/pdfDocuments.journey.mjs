@@ -7,7 +7,7 @@ import { examplesOf } from '../../src/presentation/methodGuide.js';
 import { launchChromium } from '../chromium.mjs';
 import { assertInsideMargins, embeddedFontsOf, pageTextsOf, squeezed } from '../pdf/poppler.mjs';
 import { exportOf, openPress, printToPdf } from '../pdf/printing.mjs';
-import { HARD_CASES, rk4Request } from '../pdf/requests.mjs';
+import { HARD_CASES, SYMBOLIC_CASES, rk4Request } from '../pdf/requests.mjs';
 
 const browser = await launchChromium();
 const press = await openPress(browser);
@@ -72,7 +72,7 @@ const examples = methods.map((method) => [
   { method: method.id, inputs: examplesOf(method)[0].inputs },
 ]);
 
-[...examples, ...Object.entries(HARD_CASES)].forEach(([name, request], index) => {
+[...examples, ...Object.entries({ ...HARD_CASES, ...SYMBOLIC_CASES })].forEach(([name, request], index) => {
   test(`the PDF of ${name}`, async () => {
     const { fonts } = await exportAndCheck(name, index % 2 ? inSpanishOnLetter(request) : request);
     assert.deepEqual(

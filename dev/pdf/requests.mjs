@@ -13,7 +13,7 @@ export const HARD_CASES = {
   'a 10×10 system at 30 digits': {
     method: 'gauss',
     inputs: {
-      A: range(10).map((i) => range(10).map((j) => `${((7 * i + 3 * j * j + i * j) % 19) - 9}/7`)),
+      A: range(10).map((i) => range(10).map((j) => `${((i + 2) ** (j + 2) % 23) - 11}/7`)),
       b: range(10).map((i) => `${i + 1}/3`),
     },
     settings: THIRTY_DIGITS,
@@ -21,6 +21,7 @@ export const HARD_CASES = {
   '50 points of divided differences': {
     method: 'newton-interpolation',
     inputs: { points: FIFTY_POINTS, at: '4.9' },
+    export: { include: { steps: 'all' } },
   },
   'Lagrange of degree 49': { method: 'lagrange', inputs: { points: FIFTY_POINTS, at: '4.9' } },
   'a Romberg triangle of 12 rows': {
@@ -30,7 +31,7 @@ export const HARD_CASES = {
   },
   '10,000 steps of RK4': rk4Request(10_000),
   'every one of 1,000 steps of RK4': rk4Request(1000, { steps: 'all' }),
-  'a function so long that one step passes a page': {
+  'a derivative longer than a page': {
     method: 'newton',
     inputs: {
       f: `${range(60)
@@ -46,7 +47,7 @@ export const HARD_CASES = {
     inputs: { f: 'x^4+x+1', x0: '0', x1: '0.5', x2: '1' },
     settings: THIRTY_DIGITS,
   },
-  'a diverged run': { method: 'newton', inputs: { f: 'atan(x)', x0: '2' } },
+  'a diverged run': { method: 'newton', inputs: { f: 'ln(x)', x0: '3' } },
   'a failed run': {
     method: 'gauss',
     inputs: {
@@ -57,4 +58,19 @@ export const HARD_CASES = {
       b: ['1', '2'],
     },
   },
+};
+
+export const SYMBOLIC_CASES = {
+  'a derivative': {
+    operation: 'derivative',
+    expression: 'x^3 sin(x)/sqrt(1+x^2)',
+    options: { var: 'x', order: '2' },
+  },
+  'an integral': {
+    operation: 'integral',
+    expression: 'x e^(-x)',
+    options: { var: 'x', bounds: ['0', 'inf'] },
+  },
+  'a long expansion': { operation: 'expand', expression: '(x+y+z)^12', options: {} },
+  'a system': { operation: 'solve', expression: 'x+y=3; x-y=1', options: { vars: ['x', 'y'] } },
 };

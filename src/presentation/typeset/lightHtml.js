@@ -16,7 +16,7 @@ function holdsFraction(nodes, index) {
   const { role } = nodes[index];
   const direction = role === 'open' ? 1 : -1;
   for (let at = index + direction, depth = 1; nodes[at] && depth > 0; at += direction) {
-    if (nodes[at].type === 'fraction') return true;
+    if (nodes[at].type === 'fraction' && !nodes[at].isSmall) return true;
     if (nodes[at].role === 'open' || nodes[at].role === 'close') depth += nodes[at].role === role ? 1 : -1;
   }
   return false;
@@ -43,7 +43,7 @@ function nodeHtml(nodes, index, size) {
   if (node.type === 'sub') return tagged('sub', listHtml(node.body, 'script'));
   if (node.type === 'sup') return superscriptHtml(node, nodes[index - 1]);
   if (node.type === 'group') return tagged(STYLE_TAGS[node.style], listHtml(node.body, size));
-  if (size !== 'display') return listHtml(unstacked(nodes, index), size);
+  if (size !== 'display' || node.isSmall) return listHtml(unstacked(nodes, index), size);
   if (node.type === 'fraction')
     return classed(
       'fraction',

@@ -1,7 +1,7 @@
 // Reads the TeX that the app writes, for the places where KaTeX does not run: native text, speech and the
 // light markup of very long documents. Gives a list of nodes, each one of
 //   { type: 'symbol', role, text }     { type: 'sub' | 'sup', body }     { type: 'group', body, style? }
-//   { type: 'fraction', top, bottom }  { type: 'root', body, degree? }
+//   { type: 'fraction', top, bottom, isSmall }  { type: 'root', body, degree? }
 import { SYMBOLS } from './texSymbols.js';
 
 const TOKEN =
@@ -42,7 +42,12 @@ function commandOf(token, tokens) {
     case '\\frac':
     case '\\dfrac':
     case '\\tfrac':
-      return { type: 'fraction', top: argumentOf(tokens), bottom: argumentOf(tokens) };
+      return {
+        type: 'fraction',
+        top: argumentOf(tokens),
+        bottom: argumentOf(tokens),
+        isSmall: token === '\\tfrac',
+      };
     case '\\sqrt': {
       const degree = tokens[tokens.length - 1] === '[' && tokens.pop() ? listOf(tokens, ']') : undefined;
       return { type: 'root', degree, body: argumentOf(tokens) };

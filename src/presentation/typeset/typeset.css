@@ -11,6 +11,10 @@
   text-decoration: underline dotted;
 }
 
+.unbroken {
+  white-space: nowrap;
+}
+
 sup,
 sub {
   font-size: 0.72em;
@@ -91,6 +95,8 @@ sub {
 }
 
 .matrix table .katex {
+  display: inline-block;
+  margin-block: 0.12em;
   font-size: 1em;
 }
 

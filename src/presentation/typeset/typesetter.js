@@ -8,6 +8,12 @@ import { texHtml } from './texHtml.js';
 // Aligning on the relation after a longer left side would leave too little room for the other sides.
 const LONGEST_ALIGNED_SIDE = 10;
 
+// In a sentence, a short formula stays on one line with the punctuation that follows it.
+const LONGEST_UNBROKEN_TEX = 32;
+const PUNCTUATION = /^[.,;:)]*/;
+
+const withFullFractions = (value) => (value?.startsWith?.('$') ? `$\\displaystyle ${value.slice(1)}` : value);
+
 function figureHtml({ mantissa, exponent, doubtful }) {
   const sure = mantissa.length - doubtful;
   const dimmed = doubtful > 0 ? `<span class="doubtful">${mantissa.slice(sure)}</span>` : '';
@@ -25,10 +31,17 @@ export function createTypesetter({ language, math = texHtml } = {}) {
   const inline = (tex) =>
     language ? `<span${spoken(spokenRich, `$${tex}$`)}>${math(tex)}</span>` : math(tex);
 
-  const rich = (richText) =>
-    piecesOf(richText)
-      .map(({ text, tex }) => (tex ? inline(tex) : escapeHtml(text)))
-      .join('');
+  function rich(richText) {
+    const pieces = piecesOf(richText);
+    const written = pieces.map(({ text, tex }, index) => {
+      if (!tex) return escapeHtml(index > 0 ? text.replace(PUNCTUATION, '') : text);
+      const html = inline(tex) + (pieces[index + 1]?.text?.match(PUNCTUATION)[0] ?? '');
+      return pieces.length > 1 && tex.length <= LONGEST_UNBROKEN_TEX
+        ? `<span class="unbroken">${html}</span>`
+        : html;
+    });
+    return written.join('');
+  }
 
   const cell = (value) =>
     value === null ? '—' : typeof value === 'string' ? rich(value) : figureHtml(value);
@@ -50,7 +63,8 @@ export function createTypesetter({ language, math = texHtml } = {}) {
   function matrix({ name, rows, divider, markedRows, boxed }) {
     const entry = (value, row, column) => {
       const isBoxed = boxed?.[0] === row && boxed[1] === column;
-      const content = isBoxed ? `<span class="pivot">${cell(value)}</span>` : cell(value);
+      const html = cell(withFullFractions(value));
+      const content = isBoxed ? `<span class="pivot">${html}</span>` : html;
       return `<td${column === divider ? ' class="divided"' : ''}>${content}</td>`;
     };
     const body = rows.map((values, row) => {

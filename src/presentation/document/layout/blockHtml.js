@@ -20,13 +20,20 @@ function outcome({ heading, items, lines }, set) {
 // One short number stands in a row with the other facts. Anything more gets the width of the box above them.
 function summary({ answer, facts, tone }, set) {
   const [first, second] = answer?.items ?? [];
-  const isHeadline = !second && first?.value?.plain?.length <= LONGEST_HEADLINE && answer.lines.length === 0;
+  const isHeadline = !second && first?.value?.plain?.length <= LONGEST_HEADLINE;
   const row = facts.map((each) => fact(each, set));
-  if (isHeadline) {
-    const label = [answer.heading, first.label].filter(Boolean).join(' · ');
-    row.unshift(fact({ label, value: first.value }, set, 'answer headline'));
-  }
-  return `<div class="summary ${tone}">${answer && !isHeadline ? outcome(answer, set) : ''}${inRow(row)}</div>`;
+  const boxed = (html) => `<div class="summary ${tone}">${html}</div>`;
+  if (!isHeadline) return boxed((answer ? outcome(answer, set) : '') + inRow(row));
+
+  const label = [answer.heading, first.label].filter(Boolean).join(' · ');
+  const headline = fact({ label, value: first.value }, set, 'answer headline');
+  const below = answer.lines.length > 0 ? `<div class="outcome">${set.lines(answer.lines)}</div>` : '';
+  return boxed(inRow([headline, ...row]) + below);
+}
+
+function passage({ text, lines }, set) {
+  const isPair = lines.length === 2 && lines.every(({ kind }) => kind === 'equation');
+  return `<p>${set.rich(text)}</p><div class="centered${isPair ? ' abreast' : ''}">${set.lines(lines)}</div>`;
 }
 
 const BLOCKS = {
@@ -39,8 +46,7 @@ const BLOCKS = {
 
   heading: ({ number, text }, { rich }) => `<h2 class="heading"><b>${number}</b> ${rich(text)}</h2>`,
 
-  passage: ({ text, lines }, set) =>
-    `<p>${set.rich(text)}</p><div class="centered">${set.lines(lines)}</div>`,
+  passage,
 
   facts: ({ facts }, set) => inRow(facts.map((each) => fact(each, set))),
 
@@ -67,7 +73,7 @@ const BLOCKS = {
 };
 
 /** The HTML of any block but a table. `set` is a typesetter. */
-export const blockHtml = (block, set) => `<div class="block">${BLOCKS[block.kind](block, set)}</div>`;
+export const blockHtml = (block, set) => BLOCKS[block.kind](block, set);
 
 /** The lines that `blockHtml` sets, in its order. */
 export const linesOf = (block) => block.lines ?? block.answer?.lines ?? [];

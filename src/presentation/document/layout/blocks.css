@@ -63,18 +63,27 @@ p.byline {
   border-color: var(--red);
 }
 
-.summary .facts:last-child {
+.summary > .facts {
   align-items: center;
 }
 
-.summary .facts:only-child {
-  justify-content: space-between;
+.summary > .facts > .fact {
+  flex-grow: 1;
 }
 
 .outcome {
   margin: 5pt 0 2pt;
+  border: 0 solid var(--well);
+}
+
+.outcome:first-child {
   padding-bottom: 5pt;
-  border-bottom: 1px solid var(--well);
+  border-bottom-width: 1px;
+}
+
+.outcome:last-child {
+  padding-top: 4pt;
+  border-top-width: 1px;
 }
 
 .outcome .facts {
@@ -111,12 +120,28 @@ h2.heading {
   padding: 2pt 0;
 }
 
+.abreast {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: center;
+  column-gap: 26pt;
+}
+
+.abreast > * {
+  min-width: 0;
+}
+
+.dense {
+  font-size: 8pt;
+}
+
 .paper .line {
   padding: 0.5pt 2px 0.5pt 0;
 }
 
 .paper .matrix {
-  margin: 3pt 0;
+  margin-block: 3pt;
 }
 
 .compact .matrix table {

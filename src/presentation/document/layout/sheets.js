@@ -9,6 +9,8 @@ import { paginate } from './paginate.js';
 import { boxOf, setStageFor, staged } from './stage.js';
 import { tablePieces } from './tables.js';
 
+const HEADING_HEIGHT = 55;
+
 const toolsFor = ({ paper, words }) => ({
   set: createTypesetter(),
   light: createTypesetter({ math: lightHtml }),
@@ -25,17 +27,20 @@ function withRowsInTables(blocks) {
   return gathered;
 }
 
-function blockPiece(block, tools) {
-  let html = blockHtml(block, tools.set);
-  const [element] = staged(html);
-  if ([element, ...element.querySelectorAll('.line')].some(overflows)) {
-    fitLines(element, linesOf(block), tools);
-    // What is still too wide is a formula inside a sentence.
-    if (overflows(element) && tools.set !== tools.light)
-      return blockPiece(block, { ...tools, set: tools.light });
-    html = element.outerHTML;
-  }
-  return { html, height: boxOf(element).height, keepsWithNext: block.kind === 'heading' };
+function fittedElement(block, tools, look) {
+  const [element] = staged(`<div class="${look}">${blockHtml(block, tools.set)}</div>`);
+  fitLines(element, linesOf(block), tools);
+  // What is still too wide is a formula inside a sentence.
+  const needsLight = overflows(element) && tools.set !== tools.light;
+  return needsLight ? fittedElement(block, { ...tools, set: tools.light }, look) : element;
+}
+
+function blockPiece(block, next, tools) {
+  let element = fittedElement(block, tools, 'block');
+  if (block.kind === 'step' && boxOf(element).height > tools.area.height - HEADING_HEIGHT)
+    element = fittedElement(block, tools, 'block dense');
+  const keepsWithNext = block.kind === 'heading' || next?.kind === 'table';
+  return { html: element.outerHTML, height: boxOf(element).height, keepsWithNext };
 }
 
 const sheetHtml = (content, title, pageNumber) =>
@@ -50,9 +55,9 @@ export function* sheetsOf(received, frame) {
   const blocks = withRowsInTables(received);
 
   const pieces = [];
-  for (const block of blocks) {
+  for (const [index, block] of blocks.entries()) {
     if (block.kind === 'table') pieces.push(yield* tablePieces(block, tools));
-    else pieces.push(blockPiece(block, block.kind === 'step' ? stepTools : tools));
+    else pieces.push(blockPiece(block, blocks[index + 1], block.kind === 'step' ? stepTools : tools));
     yield { done: pieces.length, total: blocks.length };
   }
 

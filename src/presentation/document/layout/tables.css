@@ -58,3 +58,13 @@
   text-align: center;
   white-space: normal;
 }
+
+.folded {
+  display: flex;
+  align-items: flex-start;
+  justify-content: space-between;
+}
+
+.folded > .grid {
+  margin-inline: 0;
+}

@@ -1,42 +1,18 @@
 // Measures a table and gives its rows as pieces for paginate.js, in blocks of columns when it is too wide.
 import { columnGroups } from './columns.js';
 import { boxOf, staged } from './stage.js';
+import { exponentEms, openingHtml, rowHtml, sum, tableHtml } from './tableHtml.js';
 
 const ROWS_AT_ONCE = 100;
 const MOST_ROWS_KEPT_WHOLE = 12;
 const LEAST_ROWS_BY_A_BREAK = 3;
 // In pixels. A table of few columns is centred rather than stretched across the page.
 const MOST_STRETCH = 70;
-const EXPONENT_EMS = { base: 1.8, character: 0.432 };
-
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
-const exponentEms = (cell) =>
-  cell?.exponent ? EXPONENT_EMS.base + EXPONENT_EMS.character * cell.exponent.length : 0;
-
-// Each figure leaves room for its column's longest power of ten, so that the decimal points align.
-function rowHtml({ cells, isAnswer, omission }, { shown, exponents }, set) {
-  if (omission) return `<tr><td class="omission" colspan="${shown.length}">${set.rich(omission)}</td></tr>`;
-  const entries = shown.map((column) => {
-    const cell = cells[column];
-    if (cell === null) return `<td class="vacant">${set.cell(cell)}</td>`;
-    const spare = typeof cell === 'string' ? 0 : exponents[column] - exponentEms(cell);
-    const style = spare > 0 ? ` style="padding-right:calc(var(--inset) + ${spare.toFixed(2)}em)"` : '';
-    return `<td${style}>${set.cell(cell)}</td>`;
-  });
-  return `<tr${isAnswer ? ' class="answered"' : ''}>${entries.join('')}</tr>`;
-}
-
-function openingHtml({ shown, headers, look, widths, stretch = 0 }) {
-  const size = widths ? ` style="width:${sum(widths)}px;--stretch:${stretch}px"` : '';
-  const columns = widths?.map((width) => `<col style="width:${width}px">`).join('') ?? '';
-  const header = shown.map((column) => `<th>${headers[column]}</th>`).join('');
-  return `<table class="grid ${look}"${size}>${columns}<tr>${header}</tr>`;
-}
+const FOLDED = { leastRows: 18, mostRows: 60, gap: 24 };
 
 function* stagedRows(rows, layout, set) {
   for (let first = 0; first < rows.length; first += ROWS_AT_ONCE) {
-    const htmls = rows.slice(first, first + ROWS_AT_ONCE).map((row) => rowHtml(row, layout, set));
-    yield staged(`${openingHtml(layout)}${htmls.join('')}</table>`)[0];
+    yield staged(tableHtml(rows.slice(first, first + ROWS_AT_ONCE), layout, set))[0];
   }
 }
 
@@ -58,7 +34,8 @@ function* naturalWidths(samples, layout, set) {
   return widths;
 }
 
-function fitted(layout, natural, room) {
+function fitted(layout, room) {
+  const { natural } = layout;
   const spare = room - sum(natural);
   if (spare < 0) return { ...layout, look: 'compact wrapping', widths: [natural[0], room - natural[0]] };
   const stretch = Math.min(MOST_STRETCH, spare / natural.length);
@@ -83,8 +60,7 @@ function* layoutsOf({ columns }, samples, { set, area }) {
   widths[0] = Math.min(widths[0], area.width / 2);
   return columnGroups(widths.slice(1), area.width - widths[0]).map((group) => {
     const shown = [0, ...group.map((column) => column + 1)];
-    const natural = shown.map((column) => widths[column]);
-    return fitted({ ...whole, shown }, natural, area.width);
+    return { ...whole, shown, natural: shown.map((column) => widths[column]) };
   });
 }
 
@@ -111,14 +87,31 @@ const keepsWithNext = (index, count) =>
     index < LEAST_ROWS_BY_A_BREAK - 1 ||
     index >= count - LEAST_ROWS_BY_A_BREAK);
 
+/** A narrow table of middling length as two halves side by side, or null for any other. */
+function foldedPiece(rows, layout, { set, area }) {
+  const room = (area.width - FOLDED.gap) / 2;
+  if (rows.length < FOLDED.leastRows || rows.length > FOLDED.mostRows || sum(layout.natural) > room)
+    return null;
+  const middle = Math.ceil(rows.length / 2);
+  const halves = [rows.slice(0, middle), rows.slice(middle)].map((half) =>
+    tableHtml(half, fitted(layout, room), set),
+  );
+  const html = `<div class="block"><div class="folded">${halves.join('')}</div></div>`;
+  const { height } = boxOf(staged(html)[0]);
+  return height < 0.8 * area.height ? { html, height } : null;
+}
+
 export function* tablePieces(table, tools) {
-  const { set, say } = tools;
+  const { set, say, area } = tools;
   const rows = table.rows.map((row) => ({ ...row, shape: shapeOf(row) }));
   const samples = [...new Map(rows.map((row) => [row.shape, row])).values()];
   const layouts = yield* layoutsOf(table, samples, tools);
 
+  const folded = layouts.length === 1 && foldedPiece(rows, layouts[0], tools);
+  if (folded) return [folded];
+
   const pieces = [];
-  for (const [index, layout] of layouts.entries()) {
+  for (const [index, layout] of layouts.map((each) => fitted(each, area.width)).entries()) {
     const part =
       layouts.length > 1
         ? say('tablePart', { title: table.title, part: index + 1, total: layouts.length })
