@@ -22,7 +22,7 @@ import {
 } from './expr.js';
 import { ofDecimal } from './rational.js';
 
-const MOST_TERMS = 2000;
+const MOST_TERMS = 1000;
 const CONSTANTS = { pi: PI, e: E, i: I, inf: INF };
 const OPERATORS = { add, sub, mul, div, pow, neg };
 const BUILDERS = { sum: add, product: mul, power: pow };
@@ -60,11 +60,14 @@ export const splitConstant = (e, x) =>
 
 const isPowerOfSum = (e) => isPower(e) && isSum(e.args[0]) && isInteger(e.args[1]) && e.args[1].n > 1n;
 
-// Roots can multiply into a new sum, so each product is looked at again.
-function distribute(a, b) {
-  const sum = add(...termsOf(a).map((u) => add(...termsOf(b).map((v) => multiplyOut(mul(u, v))))));
+function limited(sum) {
   if (sum.args.length > MOST_TERMS) throw new TooLarge();
   return sum;
+}
+
+// Roots can multiply into a new sum, so each product is looked at again.
+function distribute(a, b) {
+  return limited(add(...termsOf(a).map((u) => add(...termsOf(b).map((v) => multiplyOut(mul(u, v)))))));
 }
 
 function binomialExpansion({ args: [first, ...others] }, count) {
@@ -74,7 +77,8 @@ function binomialExpansion({ args: [first, ...others] }, count) {
   let [ways, restPower] = [1n, ONE];
   for (let k = 0n; k <= count; k++) {
     if (k > 0n) [ways, restPower] = [(ways * (count - k + 1n)) / k, distribute(restPower, rest)];
-    terms.push(distribute(multiplyOut(mul(num(ways), pow(first, count - k))), restPower));
+    terms.push(...termsOf(distribute(multiplyOut(mul(num(ways), pow(first, count - k))), restPower)));
+    if (terms.length > MOST_TERMS) terms.splice(0, terms.length, ...termsOf(limited(add(...terms))));
   }
   return add(...terms);
 }

@@ -1,5 +1,4 @@
-import { double } from '../../arithmetic/double.js';
-import { arithmeticOf } from '../../arithmetic/index.js';
+import { arithmeticOf, convert } from '../../arithmetic/index.js';
 import { differentiate } from '../../expression/differentiate.js';
 import { variablesOf } from '../../expression/tree.js';
 import { symbolsOf } from './expr.js';
@@ -14,17 +13,27 @@ const ENOUGH_POINTS = 4;
 
 const namesOf = (e) => (e.type ? variablesOf(e) : symbolsOf(e).map(({ name }) => name));
 
-/** Whether two values match at a point of doubles; null where the first has no real value. */
+function preciseValues(expressions, at, arithmetic) {
+  const ar = arithmeticOf(arithmetic);
+  const point = Object.fromEntries(Object.entries(at).map(([name, value]) => [name, ar.from(value)]));
+  return expressions.map((e) => convert(valueIn(ar, e, point), ar, arithmeticOf('hp64')));
+}
+
+function isClose(a, b) {
+  const ar = arithmeticOf('hp64');
+  return ar.le(ar.abs(ar.sub(a, b)), ar.add(ar.mul(ar.abs(a), ar.from('1e-20')), ar.from('1e-30')));
+}
+
+/** Whether two values match at a point of doubles; null where the first is not real, or rounding hides the answer. */
 export function agreeAt(reference, candidate, at) {
-  const [expected, found] = [reference, candidate].map((e) => valueIn(double, e, at));
+  const [expected, found] = [reference, candidate].map((e) => valueAt(e, at));
   if (Number.isFinite(expected) && Math.abs(expected - found) < 1e-11 * Math.abs(expected)) return true;
   if (Number.isNaN(expected) && Object.keys(at).length) return null;
-  const ar = arithmeticOf('hp64');
-  const point = Object.fromEntries(Object.entries(at).map(([name, value]) => [name, ar.from(value)]));
-  const [a, b] = [reference, candidate].map((e) => valueIn(ar, e, point));
-  if (!ar.isFinite(a)) return null;
-  const allowed = ar.add(ar.mul(ar.abs(a), ar.from('1e-20')), ar.from('1e-30'));
-  return ar.isFinite(b) && ar.le(ar.abs(ar.sub(a, b)), allowed);
+  const [a, b] = preciseValues([reference, candidate], at, 'hp64');
+  if (!arithmeticOf('hp64').isFinite(a)) return null;
+  if (isClose(a, b) || !arithmeticOf('hp64').isFinite(b)) return isClose(a, b);
+  const finer = preciseValues([reference, candidate], at, 'hp96');
+  return isClose(a, finer[0]) && isClose(b, finer[1]) ? false : null;
 }
 
 /** Whether the two match, at each sampled point where the first is real. */

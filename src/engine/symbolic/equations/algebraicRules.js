@@ -3,10 +3,13 @@ import {
   ZERO,
   add,
   asPower,
+  distinct,
+  div,
   expand,
   factorsOf,
   has,
   isCall,
+  isConstant,
   isPower,
   isProduct,
   isSum,
@@ -15,11 +18,14 @@ import {
   neg,
   pow,
   same,
+  signOf,
+  sub,
   substitute,
   termsOf,
+  valueAt,
 } from '../core/index.js';
 import { written } from '../notation.js';
-import { factorList, fractionOf, together } from '../polynomials/index.js';
+import { factorList, fractionOf, linearIn, together } from '../polynomials/index.js';
 import { isRoot, unrollFactorials } from '../simplify/index.js';
 import { rewritten, varyingParts } from './shapes.js';
 
@@ -75,12 +81,34 @@ export function radicalRule({ e, x, left, right }) {
   };
 }
 
+// Between neighbouring corners every absolute value has one formula.
+function betweenCorners(allBars, { x, left, right }) {
+  const lines = allBars.map(({ args }) => linearIn(args[0], x));
+  if (lines.length < 2 || !lines.every((line) => line?.every(isConstant))) return null;
+  const corners = distinct(lines.map(([a, b]) => div(neg(b), a))).sort((a, b) => valueAt(a) - valueAt(b));
+  const inside = [
+    sub(corners[0], 1),
+    ...corners.map((corner, place) => div(add(corner, corners[place + 1] ?? add(corner, 2)), 2)),
+  ];
+  const opened = (point) => (side, bars) =>
+    substitute(side, bars, mul(signOf(substitute(bars.args[0], x, point)), bars.args[0]));
+  const branches = inside.map((point) => [left, right].map((side) => allBars.reduce(opened(point), side)));
+  return { name: 'absolute-intervals', branches, parts: { corners } };
+}
+
 export function absoluteCasesRule({ e, x, left, right }) {
-  const [bars] = varyingParts(e, x, (part) => isCall(part, 'abs'));
+  const allBars = varyingParts(e, x, (part) => isCall(part, 'abs'));
+  const [bars] = allBars;
   if (!bars) return null;
   const [u] = bars.args;
   const branches = [u, neg(u)].map((value) => [left, right].map((side) => substitute(side, bars, value)));
-  return { name: 'absolute-cases', branches, parts: { bars, u, opposite: neg(u) } };
+  return (
+    betweenCorners(allBars, { x, left, right }) ?? {
+      name: 'absolute-cases',
+      branches,
+      parts: { bars, u, opposite: neg(u) },
+    }
+  );
 }
 
 export const factorialRule = ({ e }) => rewritten('factorials', e, unrollFactorials(e));

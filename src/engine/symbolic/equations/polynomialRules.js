@@ -4,43 +4,23 @@ import {
   div,
   expand,
   has,
-  isConstant,
   isOne,
   isSum,
   isZero,
   looksNegative,
   mul,
   neg,
-  pow,
   same,
   signOf,
 } from '../core/index.js';
 import { factorWithSteps, writtenFactors } from '../factoring/factorWithSteps.js';
 import { written } from '../notation.js';
-import {
-  cancel,
-  coefficientsOf,
-  countRealRoots,
-  depress,
-  discriminantOf,
-  eitherRoot,
-  isReal,
-  linearIn,
-  polynomialOf,
-  rootsOfCoefficients,
-  strideOf,
-} from '../polynomials/index.js';
+import { coefficientsOf, eitherRoot, linearIn, polynomialOf, strideOf } from '../polynomials/index.js';
 import { leading } from '../polynomials/rings.js';
 import { simplify } from '../simplify/index.js';
 import { step } from '../steps.js';
-import { loneTerm, newUnknown } from './shapes.js';
-
-const writtenPolynomial = (p, x) =>
-  written.sum(
-    ...p
-      .map((c, power) => (isSum(c) && power ? written.product(c, pow(x, power)) : mul(c, pow(x, power))))
-      .reverse(),
-  );
+import { irreducible, writtenPolynomial } from './rootFormulas.js';
+import { loneTerm } from './shapes.js';
 
 function withoutUnknown([value = ZERO]) {
   const rest = simplify(value);
@@ -61,63 +41,6 @@ function linear([b, a], { left, right, x, shown }) {
   return { ...found, ...scaling, steps, before: collected };
 }
 
-function quadraticFormula(p, x) {
-  const [c, b, a] = p;
-  const discriminant = discriminantOf(p);
-  const work = [
-    written.equation(written.tex('b^2-4ac'), discriminant),
-    written.equation(
-      x,
-      written.div(written.plusMinus(neg(b), written.call('sqrt', discriminant)), mul(2, a)),
-    ),
-  ];
-  return {
-    name: signOf(discriminant) === -1 ? 'complex-quadratic' : 'quadratic-formula',
-    parts: { a, b, c },
-    work,
-  };
-}
-
-/** The formula by which rootsOfCoefficients solves this polynomial. */
-function formulaFor(p, x) {
-  const stride = strideOf(p);
-  const degree = p.length - 1;
-  const t = newUnknown(x, ...p);
-  if (stride === degree) {
-    const before = written.equation(pow(x, degree), cancel(div(neg(p[0]), p[degree])));
-    return { name: degree === 2 ? 'square-root' : 'roots-on-circle', parts: { n: degree }, before };
-  }
-  if (degree === 2) return quadraticFormula(p, x);
-  if (stride > 1) {
-    const reduced = p.filter((_, power) => power % stride === 0);
-    const work = [
-      written.equation(writtenPolynomial(reduced, t), 0),
-      ...rootsOfCoefficients(reduced).map((root) => written.equation(t, root)),
-    ];
-    return { name: 'in-a-power', parts: { t, power: pow(x, stride) }, work, before: null };
-  }
-  const { shift, depressed } = depress(p);
-  const work = [
-    written.equation(x, written.sum(t, shift)),
-    written.equation(writtenPolynomial(depressed, t), 0),
-  ];
-  const name = degree === 4 ? 'quartic' : countRealRoots(p) === 3 ? 'cubic-by-cosines' : 'cardano';
-  return { name, parts: { p: depressed[1], q: depressed[0] }, ...(!isZero(shift) && { work, before: null }) };
-}
-
-function irreducible(p, { x, isComplex }) {
-  if (!isComplex && p.every(isConstant) && countRealRoots(p) === 0) return { name: 'no-real-roots' };
-  const roots = rootsOfCoefficients(p);
-  if (!roots) return null;
-  const formula = formulaFor(p, x);
-  if (!isComplex && formula.name === 'roots-on-circle') formula.name = 'take-root';
-  return {
-    ...formula,
-    roots: roots.filter((root) => isComplex || isReal(root)),
-    divisors: p.slice(-1).filter((a) => !signOf(a)),
-  };
-}
-
 // (x − 1)² = 5 needs no multiplying out.
 function squareOfLinear({ e, x }) {
   const { term, value } = loneTerm(e, x) ?? {};
@@ -129,33 +52,36 @@ function squareOfLinear({ e, x }) {
   };
 }
 
+// xⁿ = c. A cube or a fourth power reads better factored, if it can be.
+function purePower(p, equation) {
+  const { left, right, x, shown } = equation;
+  const solution = irreducible(p, equation);
+  if (!solution?.before) return solution;
+  const [term] = solution.before.args;
+  const isIsolated = same(left, term) && !has(right, x);
+  return {
+    ...solution,
+    steps: isIsolated ? [] : [step('equations.isolate', shown, solution.before, { term })],
+  };
+}
+
 function byFactors(p, equation) {
   const { e, x, left, right, shown } = equation;
+  const degree = p.length - 1;
+  const isPure = isSum(e) && !isZero(p[0]) && strideOf(p) === degree;
+  if (isPure && degree !== 3 && degree !== 4) return purePower(p, equation);
   const standard = isSum(e) ? expand(polynomialOf(p, x)) : e;
-  const steps =
-    isZero(right) && same(left, standard)
-      ? []
-      : [step('equations.standard-form', shown, written.equation(standard, 0))];
+  const isStandard = isZero(right) && same(left, standard);
+  const steps = isStandard ? [] : [step('equations.standard-form', shown, written.equation(standard, 0))];
   const factoring = factorWithSteps(standard);
   const factors = factoring.factors.filter(([base]) => has(base, x));
-  const isPureSquare = p.length === 3 && isZero(p[1]) && isSum(e);
-  if (isPureSquare || (factors.length === 1 && factors[0][1] === 1)) {
-    const solution = irreducible(p, equation);
-    if (!solution?.before) return solution && { steps, ...(steps.length && { before: null }), ...solution };
-    const isIsolated = same(left, solution.before.args[0]) && !has(right, x);
-    return {
-      ...solution,
-      steps: isIsolated
-        ? []
-        : [step('equations.isolate', shown, solution.before, { term: solution.before.args[0] })],
-    };
+  if (factors.length > 1 || factors[0][1] > 1) {
+    const before = written.equation(writtenFactors(factoring), 0);
+    const branches = factors.map(([base]) => [base, ZERO]);
+    return { name: 'zero-product', steps: [...steps, ...factoring.steps], before, branches };
   }
-  return {
-    name: 'zero-product',
-    steps: [...steps, ...factoring.steps],
-    before: written.equation(writtenFactors(factoring), 0),
-    branches: factors.map(([base]) => [base, ZERO]),
-  };
+  const solution = isPure ? purePower(p, equation) : irreducible(p, equation);
+  return solution && { steps, ...solution };
 }
 
 export function polynomialRule(equation) {

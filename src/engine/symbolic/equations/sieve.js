@@ -51,7 +51,10 @@ function inOrder(families) {
     isReal(start) ? [0, valueAt(start), 0] : [1, ...complexParts(start).map((part) => valueAt(part))];
   const ranked = families.map((family) => ({ family, rank: rankOf(family.start) }));
   ranked.sort(
-    (a, b) => a.rank.map((value, place) => value - b.rank[place]).find((gap) => Math.abs(gap) > 1e-12) ?? 0,
+    (a, b) =>
+      a.rank
+        .map((value, place) => value - b.rank[place])
+        .find((gap) => Math.abs(gap) > 1e-12 * Math.abs(a.rank[1])) ?? 0,
   );
   return ranked.map(({ family }) => family);
 }

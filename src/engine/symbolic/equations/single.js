@@ -23,7 +23,8 @@ import { solutionIntervals } from './intervals.js';
 import { memberOf, sieve } from './sieve.js';
 import { assumptionsOf, openingSteps, solutionSet } from './solutionSet.js';
 
-const MAY_GAIN_ROOTS = /raise|denominators|absolute-cases|join-logarithms|square-out|inverse-function/;
+const MAY_GAIN_ROOTS =
+  /raise|denominators|absolute-(cases|intervals)|take-sine|join-logarithms|square-out|inverse-function/;
 
 /** Whether the tree was typed as a polynomial in x, which x²/x and |x|² were not. */
 function isTypedPolynomial(tree, x) {

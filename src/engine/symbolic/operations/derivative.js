@@ -1,5 +1,6 @@
 import { refused, solved } from '../answers.js';
 import {
+  TooLarge,
   UNDEFINED,
   derivative,
   expand,
@@ -12,12 +13,13 @@ import {
 import { DERIVATIVE_RULES } from '../derivatives/rules.js';
 import { firstResult } from '../firstResult.js';
 import { written } from '../notation.js';
-import { shortest, simplifyWithSteps } from '../simplify/index.js';
+import { simplifyWithSteps } from '../simplify/index.js';
 import { workOut } from '../simplify/workOut.js';
 import { remark, step } from '../steps.js';
 
 // Beyond these, a further derivative is one step: its rules have all been shown by then.
 const DETAILED = { orders: 3, length: 40 };
+const LONGEST = 6000;
 
 /** `{ value, steps }`, with each rule before the ones that it calls for. */
 function differentiateByRules(f, x) {
@@ -41,7 +43,10 @@ function differentiateByRules(f, x) {
 // Multiplying out lets like terms meet, which keeps high derivatives from doubling in length each time.
 function differentiateAtOnce(f, x) {
   const value = derivative(f, x);
-  return shortest(withinEffort(2_000_000, () => expand(value)) ?? value, value);
+  const expanded = withinEffort(2_000_000, () => expand(value)) ?? value;
+  const kept = lengthOf(expanded) < 3 * lengthOf(value) ? expanded : value;
+  if (lengthOf(kept) > LONGEST) throw new TooLarge();
+  return kept;
 }
 
 function solve({ f, typed, x, order }) {

@@ -1,9 +1,13 @@
 // Complete factoring of polynomials with whole coefficients.
-import { spend } from '../core/index.js';
+import { TooLarge, spend } from '../core/index.js';
 import { magnitude } from '../core/integers.js';
 import { factorModulo, polynomialsModulo, primeAbove } from './modular.js';
 import { fromMonomials, monomialsOf, ringOf } from './monomials.js';
 import { leading } from './rings.js';
+
+const HIGHEST_DEGREE = 80;
+// All the subsets of the pieces may have to be tried, so another prime is worth a look when there are more.
+const FEW_PIECES = 12;
 
 const total = (numbers) => numbers.reduce((a, b) => a + b);
 
@@ -39,14 +43,17 @@ const slopeOf = (p, count) =>
   );
 
 // One prime beyond Mignotte's bound on the coefficients of any factor makes lifting needless.
-function splitUnivariate(p, bound = (leading(p) * total(p.map(magnitude))) << BigInt(p.length)) {
+function splitUnivariate(p, bound = (leading(p) * total(p.map(magnitude))) << BigInt(p.length), tries = 3) {
+  if (p.length > HIGHEST_DEGREE + 1) throw new TooLarge();
   const prime = primeAbove(bound);
   const field = polynomialsModulo(prime);
   const reduced = (q) => field.trimmed(q.map((c) => ((c % prime) + prime) % prime));
-  if (field.gcd(reduced(p), reduced(slopeOf(p, 1))).length > 1) return splitUnivariate(p, prime);
-  const lift = (pieces) =>
-    pieces.reduce(field.mul, [leading(p)]).map((c) => (2n * c > prime ? c - prime : c));
-  return recombine(ringOf(1), p, factorModulo(field.primitive(reduced(p)), prime), lift);
+  if (field.gcd(reduced(p), reduced(slopeOf(p, 1))).length > 1) return splitUnivariate(p, prime, tries);
+  const pieces = factorModulo(field.primitive(reduced(p)), prime);
+  if (pieces.length > FEW_PIECES && tries > 1) return splitUnivariate(p, prime, tries - 1);
+  const lift = (chosen) =>
+    chosen.reduce(field.mul, [leading(p)]).map((c) => (2n * c > prime ? c - prime : c));
+  return recombine(ringOf(1), p, pieces, lift);
 }
 
 const mapPowers = (p, count, change) =>

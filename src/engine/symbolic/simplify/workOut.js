@@ -11,6 +11,7 @@ import {
   mul,
   neg,
   somePart,
+  texOf,
   treeOf,
 } from '../core/index.js';
 import { written } from '../notation.js';
@@ -83,7 +84,8 @@ export function workOut(typed, { bound, further = (value) => value } = {}) {
   function read(tree) {
     if (!tree.args) return fromTree(tree, bound);
     const { args, before, value } = combine(tree, read);
-    if (differsInWriting(before, value)) steps.push(step(`algebra.${ruleFor(tree, args)}`, before, value));
+    const isChanged = tree.type === 'call' ? texOf(before) !== texOf(value) : differsInWriting(before, value);
+    if (isChanged) steps.push(step(`algebra.${ruleFor(tree, args)}`, before, value));
     return further(value, steps);
   }
   return { value: read(typed), steps };

@@ -1,0 +1,52 @@
+import * as fc from 'fast-check';
+import { expressions } from '../../../../dev/testing/randomExpressions.js';
+import { entryOf, expr, parsed } from '../../../../dev/testing/symbolic.js';
+import { UNDEFINED, agree, treeOf, valueAt } from '../core/index.js';
+import { operations } from './index.js';
+
+test.each([
+  ['simplify', '(x^2 - 5x + 6)/(x^2 - 4)', '(x - 3)/(x + 2)', 'cancel'],
+  ['simplify', '(1/(x + h) - 1/x)/h', '-1/(x*(x + h))', 'common-denominator'],
+  ['simplify', '(sqrt(3) + 1)/(sqrt(3) - 1)', '2 + sqrt(3)', 'rationalize'],
+  ['simplify', 'sqrt(4x^2 - 4x + 1)', 'abs(2*x - 1)', 'extract-root'],
+  ['simplify', 'ln(x^2 - 1) - ln(x + 1)', 'ln(x - 1)', 'join-logarithms'],
+  ['simplify', '2^(n + 1) - 2^n', '2^n', 'common-base'],
+  ['simplify', 'csc(x) - cos(x) cot(x)', 'sin(x)', 'pythagorean'],
+  ['simplify', '(1 - cos(2x))/sin(2x)', 'tan(x)', 'multiple-angle'],
+  ['simplify', '(n + 1)!/(n - 1)!', 'n*(n + 1)', 'factorials'],
+  ['expand', '(2x - 1)^3', '8*x^3 - 12*x^2 + 6*x - 1', 'cube-of-binomial'],
+  ['expand', '(x + 5)(x - 5)', 'x^2 - 25', 'sum-times-difference'],
+  ['expand', 'ln(x^2 e^x)', 'x + 2*ln(abs(x))', 'split-logarithm'],
+  ['expand', 'cos(x + y)', 'cos(x)*cos(y) - sin(x)*sin(y)', 'angle-sum'],
+  ['factor', '3x + 6', '3*(x + 2)', 'common-factor'],
+  ['factor', '2x^2 + 7x + 3', '(2*x + 1)*(x + 3)', 'split-middle-term'],
+  ['factor', 'x^3 - 8y^3', '(x - 2*y)*(x^2 + 2*x*y + 4*y^2)', 'difference-of-cubes'],
+  ['factor', 'x y + 2x - 3y - 6', '(x - 3)*(y + 2)', 'grouping'],
+  ['factor', 'x^3 - 7x + 6', '(x - 2)*(x - 1)*(x + 3)', 'rational-root'],
+  ['factor', '(4 - x^2)/(x^2 - 2x)', '-(x + 2)/x', 'cancel'],
+  ['factor', '-84', '-2^2*3*7', 'prime-factors'],
+])('%s %s', (operation, text, exact, rule) => {
+  const entry = entryOf(operation, text);
+  expect(entry.exact).toBe(exact);
+  expect(entry.steps.map((step) => step.rule)).toContain(`algebra.${rule}`);
+});
+
+test('a cancelled factor leaves its condition beside the answer', () => {
+  expect(entryOf('simplify', '(x^2 - 1)/(x^2 + x)').remarks[0].parts.conditions).toEqual(['x\\ne -1']);
+});
+
+test.each(['simplify', 'expand', 'factor'])('each step of %s keeps the value', (operation) => {
+  const property = fc.property(expressions(3, ['x', 'y']), (text) => {
+    const typed = parsed(text);
+    fc.pre(expr(text) !== UNDEFINED && agree(typed, typed));
+    const options = { letters: ['x', 'y'], where: (at) => Number.isFinite(valueAt(typed, at)) };
+    const { value, shown = value, steps } = operations[operation].solve({ typed });
+    for (const { before, after } of [...steps, { before: typed, after: shown }]) {
+      const [first, ...others] = (after.type === 'relation' ? after.args : [before ?? after, after]).map(
+        treeOf,
+      );
+      expect(others.filter((form) => !agree(first, form, options))).toEqual([]);
+    }
+  });
+  fc.assert(property, { seed: 3, numRuns: 150 });
+});
