@@ -41,9 +41,11 @@ export default function ResultScroll({ summary, tabs, bar, children }) {
   const [strides, setStrides] = useState(0);
   const [viewport, onViewportLayout] = useLayout();
   const [top, onTopLayout] = useLayout();
+  const [head, onHeadLayout] = useLayout();
   const [pinned, onPinnedLayout] = useLayout();
   const pinsTabs = height / fontScale >= LEAST_HEIGHT_FOR_PINNED_TABS;
   const room = viewport.height - pinned.height;
+  const pastSummary = head.height + space.sm;
   const depth = strides * STRIDE - top.height;
 
   function follow({ nativeEvent }) {
@@ -51,12 +53,12 @@ export default function ResultScroll({ summary, tabs, bar, children }) {
     setStrides(Math.round(offset.current / STRIDE));
   }
 
-  // Having to scroll at all, it goes far enough to pin the bar, which then stays under the thumb.
+  // Having to scroll at all, it rests with the tabs or the bar at the top, which then stay under the thumb.
   function reveal(start, extent) {
     const highest = top.height + start;
     const lowest = Math.min(highest, highest + extent + space.sm - room);
     if (offset.current >= lowest && offset.current <= highest) return;
-    const y = Math.max(top.height, lowest);
+    const y = lowest <= pastSummary ? pastSummary : Math.max(top.height, lowest);
     requestAnimationFrame(() =>
       scroller.current?.scrollTo({ y, animated: Math.abs(y - offset.current) < height }),
     );
@@ -75,10 +77,12 @@ export default function ResultScroll({ summary, tabs, bar, children }) {
         onScroll={follow}
         scrollEventThrottle={16}
         style={styles.scroller}
-        contentContainerStyle={[columnStyle, { minHeight: top.height + viewport.height }]}
+        contentContainerStyle={[columnStyle, { minHeight: pastSummary + viewport.height }]}
       >
         <View onLayout={onTopLayout} style={styles.top}>
-          {summary}
+          <View onLayout={onHeadLayout} style={styles.summary}>
+            {summary}
+          </View>
           {!pinsTabs && tabs}
         </View>
         <View>
@@ -98,6 +102,7 @@ const makeStyles = ({ colors }) =>
     // A browser would shift the page to keep an old pane's content in place.
     scroller: { overflowAnchor: 'none' },
     top: { gap: space.md, paddingVertical: space.xs },
+    summary: { gap: space.md },
     pinned: { gap: space.sm + 2, paddingTop: space.sm, backgroundColor: colors.page },
     pane: { paddingBottom: space.lg },
   });

@@ -100,6 +100,13 @@ p,
   background: var(--well);
 }
 
+@media (max-width: 21em) {
+  .work {
+    padding-inline: 8px;
+    font-size: 0.92rem;
+  }
+}
+
 /* The shades at a line's ends show only while there is more of it that way: the covers scroll, and they do not. */
 .line {
   background:
