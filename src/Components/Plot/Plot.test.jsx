@@ -49,6 +49,13 @@ test('the buttons zoom about the centre, and reset', async () => {
   expect(xEnds()).toEqual(['−8', '8']);
 });
 
+test('zooming in keeps the answer in view', async () => {
+  const root = { kind: 'points', tone: 'green', shape: 'diamond', points: [[Math.PI, 0]] };
+  await show(<ZoomablePlot scene={{ ...scene, marks: [...scene.marks, root] }} />);
+  for (let times = 0; times < 20; times += 1) press('Zoom in');
+  expect(xEnds().map(Number)).toEqual([expect.closeTo(Math.PI, 4), expect.closeTo(Math.PI, 4)]);
+});
+
 test('a pinch zooms about the fingers', async () => {
   await show(<ZoomablePlot scene={scene} />);
   const rightEdge = { focalX: 350, focalY: 100 };

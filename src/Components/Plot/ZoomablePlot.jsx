@@ -5,7 +5,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { IconButton } from '@/Components/Kit';
 import { homeView } from '@/presentation/plot/homeView';
-import { centreOf } from '@/presentation/plot/polylines';
 import { transformBetween, zoomView } from '@/presentation/plot/view';
 import Drawing from './Drawing';
 import PlotPanel from './PlotPanel';
@@ -51,7 +50,7 @@ export default function ZoomablePlot({ scene, label, ...panel }) {
     live.set(next);
     setMoved(next);
   };
-  const zoomBy = (factor) => () => show(zoomView(view, frame, factor, centreOf(frame)));
+  const zoomBy = (factor) => () => show(zoomView(view, frame, factor, drawing.focus));
 
   const buttons = (
     <>

@@ -88,7 +88,7 @@ export default function ResultScroll({ summary, tabs, bar, children }) {
         <View>
           <View onLayout={onPinnedLayout} style={styles.pinned}>
             {pinsTabs && tabs}
-            {bar}
+            <View>{bar}</View>
           </View>
         </View>
         <View style={styles.pane}>{children}</View>

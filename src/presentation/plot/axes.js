@@ -8,11 +8,13 @@ const GAP = 6;
 // The gutter grows in steps, so that the picture does not tremble while it is zoomed.
 const GUTTER_STEP = 8;
 const WIDEST_GUTTER = 0.3;
+const LEAST_HEIGHT_FOR_TITLES = 160;
 
 /** Fits the frame and its ticks into an area. A quiet plot has no y axis and no titles. */
 export function canvasOf(scene, view, { width, height, quiet, decimalSep }, pen) {
-  const top = scene.y.label && !quiet ? pen.lineHeight * 1.5 + GAP : GAP;
-  const bottom = Math.max(top + 1, height - GAP - pen.lineHeight * (scene.x.label && !quiet ? 2 : 1));
+  const hasTitles = !quiet && height >= LEAST_HEIGHT_FOR_TITLES;
+  const top = scene.y.label && hasTitles ? pen.lineHeight * 1.5 + GAP : GAP;
+  const bottom = Math.max(top + 1, height - GAP - pen.lineHeight * (scene.x.label && hasTitles ? 2 : 1));
   const upright = { length: bottom - top, spacing: 48, extentOf: () => pen.lineHeight * 1.5, decimalSep };
   const yTicks = quiet ? [] : ticksOf(scene.y, view.y, upright);
 
@@ -32,6 +34,7 @@ export function canvasOf(scene, view, { width, height, quiet, decimalSep }, pen)
     frame,
     view,
     hasGutter,
+    hasTitles,
     x,
     y,
     pixelOf: (point) => [x(point[0]), y(point[1])],
@@ -63,7 +66,7 @@ function nudgedInside(columns, width, pen) {
   );
 }
 
-export function drawScales(scene, { frame, hasGutter, columns, rows }, { width, quiet }, pen) {
+export function drawScales(scene, { frame, hasGutter, hasTitles, columns, rows }, { width }, pen) {
   const underFrame = frame.bottom + GAP + pen.lineHeight / 2;
   const xLabels = nudgedInside(columns, width, pen).map(({ label, centre }) =>
     pen.write(label, [centre, underFrame]),
@@ -78,5 +81,5 @@ export function drawScales(scene, { frame, hasGutter, columns, rows }, { width, 
     scene.x.label && pen.write(scene.x.label, [frame.right, underFrame + pen.lineHeight], { anchor: 'end' }),
     scene.y.label && pen.write(scene.y.label, [1, pen.lineHeight * 0.6], { anchor: 'start' }),
   ];
-  return [...xLabels, ...yLabels, ...(quiet ? [] : titles.filter(Boolean))];
+  return [...xLabels, ...yLabels, ...(hasTitles ? titles.filter(Boolean) : [])];
 }

@@ -5,8 +5,16 @@ import { drawLabels } from './labels.js';
 import { drawLegend } from './legend.js';
 import { PAINTERS } from './marks.js';
 import { penOf } from './pen.js';
+import { centreOf, contains } from './polylines.js';
 
 const hasInk = ({ attributes }) => attributes.d !== '';
+
+/** Where the zoom buttons aim: at the answer, which scenes mark with a diamond, while it is in view. */
+function focusOf(marks, { frame, pixelOf }) {
+  const answers = marks.filter(({ kind, shape }) => kind === 'points' && shape === 'diamond');
+  const pixels = answers.flatMap(({ points }) => points.map(pixelOf));
+  return pixels.find((pixel) => contains(frame, pixel)) ?? centreOf(frame);
+}
 
 /**
  * Turns a scene into SVG elements, for the screen and the PDF alike. `inside` is what lies in the `frame` and
@@ -31,6 +39,7 @@ export function drawScene(scene, options) {
   ];
   return {
     frame: canvas.frame,
+    focus: focusOf(scene.marks, canvas),
     inside: inside.filter(hasInk),
     around: [...drawScales(scene, canvas, options, pen), ...legend.elements],
   };
