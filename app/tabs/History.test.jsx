@@ -14,7 +14,10 @@ const derivative = numbered(2, entryOf('derivative', 'x^3', { var: 'x', order: '
 const history = useHistoryStore.getState;
 
 jest.useFakeTimers({ advanceTimers: true });
-beforeEach(() => history().clear());
+beforeEach(() => {
+  useRecordStore.setState({ record: null });
+  return history().clear();
+});
 
 async function showing(records, settings) {
   await Promise.all(records.map(history().save));
@@ -70,6 +73,13 @@ test('notes written on an open record reach its saved copy', async () => {
   useRecordStore.getState().open(newton);
   useRecordStore.getState().annotate({ notes: 'Ask about step 3' });
   expect((await history().read(newton.id)).notes).toBe('Ask about step 3');
+});
+
+test('a record that a screen has held since before a rename opens with its new title', async () => {
+  await history().save(derivative);
+  await history().annotate(derivative.id, { title: 'Problem 4' });
+  useRecordStore.getState().open(derivative);
+  expect(useRecordStore.getState().record.title).toBe('Problem 4');
 });
 
 test('a list that cannot be read does not claim to be empty', async () => {

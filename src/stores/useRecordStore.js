@@ -9,17 +9,21 @@ export function recordOf(work, kind) {
   return { ...work, id: randomUUID(), kind, title: null, notes: '', createdAt: now, updatedAt: now };
 }
 
-// A screen may still hold a record that has since been renamed in History.
-function asLastSaved(record) {
-  const { title, notes, updatedAt } =
-    useHistoryStore.getState().entries.find(({ id }) => id === record.id) ?? record;
-  return updatedAt > record.updatedAt ? { ...record, title, notes, updatedAt } : record;
+/** A screen may still hold a record that has since been given a title or notes somewhere else. */
+export function upToDate(record) {
+  const { title, notes, updatedAt } = [
+    useRecordStore.getState().record,
+    ...useHistoryStore.getState().entries,
+  ]
+    .filter((copy) => copy?.id === record.id)
+    .reduce((latest, copy) => (copy.updatedAt > latest.updatedAt ? copy : latest), record);
+  return { ...record, title, notes, updatedAt };
 }
 
 /** The record that Result and PDF Preview show. Once it is saved, its title and notes are written through. */
 export const useRecordStore = create((set, get) => ({
   record: null,
-  open: (work, kind) => set({ record: asLastSaved(recordOf(work, kind)) }),
+  open: (work, kind) => set({ record: upToDate(recordOf(work, kind)) }),
   annotate(changes) {
     const record = { ...get().record, ...changes, updatedAt: new Date().toISOString() };
     const history = useHistoryStore.getState();

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/Components/Kit';
 import { haptics } from '@/services/haptics';
 import { saveStateOf, useHistoryStore } from '@/stores/useHistoryStore';
+import { upToDate } from '@/stores/useRecordStore';
 import { showToast } from '@/stores/useToastStore';
 
 /** Saves a record to History, and then says that it is there. It is a Button, or the control `as`. */
@@ -11,7 +12,7 @@ export default function SaveButton({ record, as: Control = Button, ...props }) {
   const save = useHistoryStore((history) => history.save);
 
   async function press() {
-    const saved = await save(record);
+    const saved = await save(upToDate(record));
     haptics.outcome(saved ? 'good' : 'bad');
     if (saved) showToast(t('history.savedToHistory'));
   }

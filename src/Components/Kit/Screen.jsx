@@ -11,7 +11,7 @@ import Snackbar from './Snackbar';
 
 function Toast() {
   const text = useToastStore((state) => state.text);
-  return useIsFocused() && text ? <Snackbar text={text} /> : null;
+  return text ? <Snackbar text={text} /> : null;
 }
 
 /**
@@ -33,6 +33,7 @@ export default function Screen({
 }) {
   const styles = useStyles(makeStyles);
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const focused = useIsFocused();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
     paddingTop: top,
@@ -45,7 +46,7 @@ export default function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View role="main" style={[styles.fill, safeArea]}>
+      <View role="main" inert={!focused} style={[styles.fill, safeArea]}>
         {!headerScrolls && <Column>{header}</Column>}
         <View style={styles.fill}>
           {scroll ? (
@@ -61,7 +62,7 @@ export default function Screen({
             children
           )}
           <Column style={styles.floating}>
-            <Toast />
+            {focused && <Toast />}
             {floating}
           </Column>
         </View>
