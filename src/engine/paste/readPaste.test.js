@@ -78,6 +78,7 @@ test.each([
   ['7\n1\t2\n5\t6', 'ragged', { row: 1 }],
   ['1,2\n,4\n5,6', 'emptyCell', { row: 2, column: 1 }],
   ['x,y\nn/a,2\n3,4\n5,6', 'notANumber', { row: 2, text: 'n/a' }],
+  ['x y\nabc 2\n3 4\n5 6', 'notANumber', { row: 2, text: 'abc' }],
   ['NaN 2\n3 4\n5 6', 'notANumber', { row: 1, text: 'NaN' }],
   ['1,2\n3,(4)\n5,6', 'notANumber', { row: 2, text: '(4)' }],
   ['1,2\n3,1/0\n5,6', 'notANumber', { row: 2 }],

@@ -10,7 +10,7 @@ const tidy = (cell) =>
   cell
     .trim()
     .replace(/^["']|["';]$|^\|$/g, '')
-    .replace(/[−–]/g, '-')
+    .replace(/[−–—]/g, '-')
     .trim();
 
 function cut(line, delimiter) {
@@ -22,8 +22,8 @@ function cut(line, delimiter) {
     ...line,
     cells,
     fit: values.length > 1 && share > 0.5 ? share : 0,
-    // "Table 1" is a title, while "n/a 1" is a row with a fault, which must not be dropped in silence.
-    isText: !values.some((value) => /\d/.test(value)) || (delimiter === ' ' && WORD.test(cells[0])),
+    hasNumber: values.some((value) => /\d/.test(value)),
+    isPhrase: delimiter === ' ' && WORD.test(cells[0]),
   };
 }
 
@@ -34,11 +34,15 @@ function bestCut(lines) {
   return cuts.reduce((best, rows) => (fitOf(rows) > fitOf(best) ? rows : best));
 }
 
+// "Table 1" is a title. "n/a 1", or any such row under the header, has a fault, and is not dropped in silence.
+const isText = ({ hasNumber, isPhrase, cells }, above) =>
+  !hasNumber || (isPhrase && (above?.hasNumber || above?.cells.length !== cells.length));
+
 function firstDataRow(rows) {
   let first = rows.findIndex((row) => row.fit > 0);
-  if (first < 0) first = rows.findIndex((row) => !row.isText);
+  if (first < 0) first = rows.findIndex((row, index) => !isText(row, rows[index - 1]));
   if (first < 0) refusePaste('noNumbers');
-  while (first > 0 && !rows[first - 1].isText) first--;
+  while (first > 0 && !isText(rows[first - 1], rows[first - 2])) first--;
   return first;
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Pressable } from '@/Components/Kit';
 import { RichText } from '@/Components/Math';
+import { runsOf } from '@/presentation/typeset/runs';
 import { radius } from '@/theme/tokens';
 
 const REPEAT_MS = 90;
@@ -16,8 +17,12 @@ function sizeOf(label) {
 export default function Key({ definition: { id, label, icon, spoken, look = 'page', repeats }, onPress }) {
   const { t } = useTranslation();
   const meaning = spoken ?? t(`form.keys.${id}`);
-  // Voice control finds a key by the word that is written on it.
-  const isWord = !icon && /^\w{2,}$/.test(label);
+  // Voice control finds a key by what is written on it.
+  const written = icon
+    ? ''
+    : runsOf(label)
+        .map((run) => run.text)
+        .join('');
   const repeating = useRef(null);
   const stop = () => clearInterval(repeating.current);
   const repeat = () => {
@@ -27,7 +32,7 @@ export default function Key({ definition: { id, label, icon, spoken, look = 'pag
 
   return (
     <Pressable
-      aria-label={isWord ? `${label}: ${meaning}` : meaning}
+      aria-label={written.length > 1 ? `${written}: ${meaning}` : meaning}
       tabIndex={-1}
       look={look}
       radius={radius.sm}
@@ -40,12 +45,7 @@ export default function Key({ definition: { id, label, icon, spoken, look = 'pag
       {icon ? (
         <Icon name={icon} color={look === 'accent' ? 'onAccent' : 'ink'} />
       ) : (
-        <RichText
-          role={label.includes('$') ? 'img' : undefined}
-          variant="chip"
-          maxFontSizeMultiplier={1.15}
-          style={sizeOf(label)}
-        >
+        <RichText variant="chip" maxFontSizeMultiplier={1.15} style={sizeOf(label)}>
           {label}
         </RichText>
       )}
