@@ -48,6 +48,8 @@ const writer =
   (shown, parts) => ({
     tex: texOf(parts, shown),
     level,
+    // A factor after an operator needs its dot, or it would read as part of the operand.
+    endsInFunction: level === PRODUCT,
     width: parts.reduce((total, { width }) => total + width, 2),
     isTall: isTall || parts.some((part) => part.isTall),
   });

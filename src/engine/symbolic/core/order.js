@@ -18,8 +18,18 @@ const sortedBy = (rankOf) => (list) =>
     .map(({ e }) => e);
 
 const isLetterPower = (e) => asPower(e)[0].kind === 'symbol' && isNumber(asPower(e)[1]);
-const degreeOf = (term) =>
-  factorsOf(term).reduce((total, e) => total + (isLetterPower(e) ? valueAt(asPower(e)[1]) : 0), 0);
+const isBracket = (e) => isSum(asPower(e)[0]) && asPower(e)[1].d === 1n && asPower(e)[1].n > 0n;
+
+function degreeOf(e) {
+  if (isSum(e)) return Math.max(...e.args.map(degreeOf));
+  const powers = factorsOf(e)
+    .filter((factor) => isLetterPower(factor) || isBracket(factor))
+    .map(asPower);
+  return powers.reduce(
+    (total, [base, exponent]) => total + valueAt(exponent) * (isSum(base) ? degreeOf(base) : 1),
+    0,
+  );
+}
 
 function factorRank(factor) {
   const [base, exponent] = asPower(factor);
@@ -30,7 +40,7 @@ function factorRank(factor) {
   if (exponent.d > 1n || !isSum(base)) return [6, 0, base.key];
   return [
     4,
-    Math.max(...base.args.map(degreeOf)),
+    degreeOf(base),
     base.args.length,
     ...inTermOrder(base.args)
       .slice(1)
@@ -47,7 +57,7 @@ const placeOf = ({ name }) => `${Number(!'xyzt'.includes(name))}${name}`;
 // Powers of letters come first, by falling degree; then functions, constants, reciprocals and imaginary parts.
 function termRank(term) {
   const varying = factorsOf(term).filter((factor) => !isConstant(factor));
-  const others = inFactorOrder(varying.filter((factor) => !isLetterPower(factor)));
+  const others = inFactorOrder(varying.filter((factor) => !isLetterPower(factor) && !isBracket(factor)));
   const letters = sortedBy(([base]) => [placeOf(base)])(varying.filter(isLetterPower).map(asPower));
   const isReciprocal = varying.every((factor) => asPower(factor)[1].n < 0n);
   const group = varying.length ? (isReciprocal ? 3 : Math.sign(others.length)) : 2;
@@ -65,3 +75,10 @@ export const inTermOrder = sortedBy(termRank);
 
 /** Whether `e` leads with a minus sign. Of e and −e, exactly one does. */
 export const looksNegative = (e) => coefficientOf(isSum(e) ? inTermOrder(e.args)[0] : e).n < 0n;
+
+/** 1 − x² reads better than −x² + 1, but a longer polynomial, or a complex number, keeps its order. */
+export function writtenTermsOf(sum) {
+  const terms = inTermOrder(sum.args);
+  const swaps = terms.length === 2 && looksNegative(terms[0]) && !looksNegative(terms[1]);
+  return swaps && !has(sum, I) ? terms.reverse() : terms;
+}

@@ -17,7 +17,7 @@ import {
   splitCoefficient,
 } from './expr.js';
 import { magnitude } from './integers.js';
-import { inFactorOrder, inTermOrder, looksNegative } from './order.js';
+import { inFactorOrder, looksNegative, writtenTermsOf } from './order.js';
 
 const ROOTS = { '1/2': 'sqrt', '1/3': 'cbrt' };
 
@@ -50,13 +50,6 @@ function joinFactors(factors) {
   return others.reduce(appendFactor, first);
 }
 
-// 1 − x² reads better than −x² + 1, but a longer polynomial, or a complex number, keeps its order.
-function orderedTerms(e) {
-  const terms = inTermOrder(e.args);
-  const swaps = terms.length === 2 && looksNegative(terms[0]) && !looksNegative(terms[1]);
-  return swaps && !terms[1].key.includes('#i') ? terms.reverse() : terms;
-}
-
 function powerTree([base, exponent]) {
   if (isOne(exponent)) return treeOf(base);
   if (isNumber(base) && exponent.key === '2/3') return tree.call('cbrt', treeOf(pow(base, 2)));
@@ -66,34 +59,39 @@ function powerTree([base, exponent]) {
 
 const isBelow = ([base, exponent]) =>
   isNumber(exponent) ? exponent.n < 0n : base !== E && exponent.kind === 'product' && looksNegative(exponent);
-const isLogarithm = ([base, exponent]) => isCall(base, 'ln') && isOne(exponent);
 
-/** Writes ln(u)/ln(b) as a logarithm to the base b, and √2·√x as √(2x). Both lists hold `[base, exponent]`. */
-function factorTrees(above, below) {
-  const base = below.find((power) => isLogarithm(power) && isInteger(power[0].args[0]));
-  const logarithm =
-    base &&
-    above.find((power) => isLogarithm(power) && (!isConstant(power[0]) || base[0].args[0].key === '10'));
-  const roots = above.filter(
-    ([radicand, exponent]) => same(exponent, HALF) && radicand !== E && !radicand.args.length,
-  );
-  const sharesRoot = roots.length === 2 && isNumber(roots[0][0]);
-  const top = above
-    .filter((power) => !sharesRoot || power !== roots[0])
-    .map((power) => {
-      if (power === logarithm) return tree.call('log', treeOf(power[0].args[0]), treeOf(base[0].args[0]));
-      return powerTree(sharesRoot && power === roots[1] ? [mul(roots[0][0], power[0]), HALF] : power);
-    });
-  return [top, below.filter((power) => !logarithm || power !== base).map(powerTree)];
+// The two lists of factors below hold `[base, exponent]`.
+
+/** Writes ln(u)/ln(b) as a logarithm to the base b. */
+function withBaseLogarithm(above, below) {
+  const divisor = below.find(([base]) => isCall(base, 'ln') && isInteger(base.args[0]));
+  const b = divisor?.[0].args[0];
+  const isDividend = ([base, exponent]) =>
+    isCall(base, 'ln') && same(exponent, divisor[1]) && (!isConstant(base) || b.key === '10');
+  const dividend = divisor && above.find(isDividend);
+  if (!dividend) return [above, below];
+  const logarithm = [tree.call('log', dividend[0].args[0], b), dividend[1]];
+  return [
+    above.map((power) => (power === dividend ? logarithm : power)),
+    below.filter((power) => power !== divisor),
+  ];
+}
+
+/** Writes √2·√x as √(2x). */
+function withSharedRoot(powers) {
+  const roots = powers.filter(([base, exponent]) => same(exponent, HALF) && base !== E && !base.args.length);
+  if (roots.length !== 2 || !isNumber(roots[0][0])) return powers;
+  const shared = [mul(roots[0][0], roots[1][0]), HALF];
+  return powers.filter((power) => power !== roots[0]).map((power) => (power === roots[1] ? shared : power));
 }
 
 function termTree(e) {
   const [{ n, d }, rest] = splitCoefficient(e);
   const powers = isOne(rest) ? [] : inFactorOrder(factorsOf(rest)).map(asPower);
-  const [above, below] = factorTrees(
+  const [above, below] = withBaseLogarithm(
     powers.filter((power) => !isBelow(power)),
     powers.filter(isBelow).map(([base, exponent]) => [base, neg(exponent)]),
-  );
+  ).map((side) => withSharedRoot(side).map(powerTree));
   const top = joinFactors([tree.number(magnitude(n)), ...above]);
   const size = d === 1n && !below.length ? top : tree.div(top, joinFactors([tree.number(d), ...below]));
   return n < 0n ? tree.neg(size) : size;
@@ -106,14 +104,21 @@ function writtenTree(node) {
   return node.type === 'factors' ? joinFactors(args) : { ...node, args };
 }
 
+function exprTree(e) {
+  if (e.kind === 'symbol') return tree.variable(e.name);
+  if (e.kind === 'constant') return tree.constant(e.name);
+  if (e.kind === 'call') return tree.call(e.name, treeOf(e.args[0]));
+  return e.kind === 'sum' ? joinTerms(writtenTermsOf(e).map(treeOf)) : termTree(e);
+}
+
+const printed = new WeakMap();
+
 /** The tree that a textbook would write for an Expr, a whole number, or notation that holds them. */
 export function treeOf(shown) {
   if (shown.type) return writtenTree(shown);
   const e = exprOf(shown);
-  if (e.kind === 'symbol') return tree.variable(e.name);
-  if (e.kind === 'constant') return tree.constant(e.name);
-  if (e.kind === 'call') return tree.call(e.name, treeOf(e.args[0]));
-  return e.kind === 'sum' ? joinTerms(orderedTerms(e).map(treeOf)) : termTree(e);
+  if (!printed.has(e)) printed.set(e, exprTree(e));
+  return printed.get(e);
 }
 
 export const textOf = (shown) => toText(treeOf(shown));

@@ -9,7 +9,6 @@ import {
   factorsOf,
   has,
   inFactorOrder,
-  inTermOrder,
   isCall,
   isInteger,
   isOne,
@@ -25,6 +24,7 @@ import {
   same,
   splitConstant,
   sub,
+  writtenTermsOf,
 } from '../core/index.js';
 import { written } from '../notation.js';
 
@@ -32,7 +32,7 @@ const direct = (name, value, parts) => ({ name, parts, inner: [], write: () => v
 
 function sumRule(f) {
   if (!isSum(f)) return null;
-  const terms = inTermOrder(f.args);
+  const terms = writtenTermsOf(f);
   const signed = (negate) => (e, place) => (looksNegative(terms[place]) ? negate(e) : e);
   return {
     name: 'sum-rule',
@@ -49,6 +49,18 @@ function monomialRule(f, x) {
   return isOne(n)
     ? direct('linear-rule', c, { x, c })
     : direct('power-rule', mul(c, n, pow(x, sub(n, 1))), { n });
+}
+
+// Inside a larger problem, a polynomial is not worth a step for each term.
+function termByTermRule(f, x, isInner) {
+  const isShort = isInner && isSum(f) && f.args.every((term) => !has(term, x) || monomialRule(term, x));
+  return (
+    isShort &&
+    direct(
+      'term-by-term',
+      add(...f.args.map((term) => (has(term, x) ? monomialRule(term, x).build() : ZERO))),
+    )
+  );
 }
 
 function constantMultipleRule(f, x) {
@@ -138,6 +150,7 @@ const constantRule = (f, x) => !has(f, x) && direct('constant-rule', ZERO, { x }
 export const DERIVATIVE_RULES = [
   constantRule,
   monomialRule,
+  termByTermRule,
   sumRule,
   baseLogarithmRule,
   constantMultipleRule,

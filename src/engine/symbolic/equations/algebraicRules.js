@@ -25,7 +25,7 @@ import {
   valueAt,
 } from '../core/index.js';
 import { written } from '../notation.js';
-import { factorList, fractionOf, linearIn, together } from '../polynomials/index.js';
+import { factorList, linearIn, overLeastDenominator } from '../polynomials/index.js';
 import { isRoot, unrollFactorials } from '../simplify/index.js';
 import { rewritten, varyingParts } from './shapes.js';
 
@@ -50,16 +50,9 @@ export function factoringRule({ e, x }) {
   };
 }
 
-// Denominators are factored first, so that their common multiple is the least one.
 export function denominatorRule({ e, x }) {
   if (!varyingParts(e, x, (part) => isPower(part) && part.args[1].n < 0n).length) return null;
-  const terms = termsOf(e)
-    .map(fractionOf)
-    .map(([top, bottom]) => {
-      const { coefficient, factors } = factorList(bottom);
-      return mul(top, pow(coefficient, -1), ...factors.map(([base, count]) => pow(base, -count)));
-    });
-  const [top, bottom] = together(add(...terms));
+  const [top, bottom] = overLeastDenominator(e);
   return has(bottom, x) && { name: 'clear-denominators', branches: [[top, ZERO]], parts: { by: bottom } };
 }
 

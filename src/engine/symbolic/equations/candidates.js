@@ -14,6 +14,7 @@ import { inspectionRule, neverZeroRule } from './inspectionRules.js';
 import { inverseRule } from './inverseRules.js';
 import { JOINING_RULES, SPLITTING_RULES } from './logarithmicRules.js';
 import { polynomialRule } from './polynomialRules.js';
+import { writtenRoot } from './shapes.js';
 import { substitutionRule } from './substitutionRules.js';
 import { TRIGONOMETRIC_RULES } from './trigonometricRules.js';
 
@@ -48,7 +49,8 @@ const merged = (a, b) => ({
   divisors: [...a.divisors, ...(b.divisors ?? [])],
   isIdentity: a.isIdentity || Boolean(b.isIdentity),
 });
-const writtenAll = (branches) => branches.map((sides) => written.equation(...sides));
+const writtenSides = ([left, right], { k }) =>
+  written.equation(left, has(right, k) ? writtenRoot(right, k) : right);
 
 function solveAll(found, branches, context) {
   for (const sides of branches) {
@@ -64,14 +66,18 @@ function solveThrough({ t, kernel }, found, branches, context) {
   if (!inT?.roots.length) return inT;
   const back = distinct(inT.roots).map((root) => [kernel, root]);
   if (back.some(([, root]) => has(root, context.k))) return null;
-  const steps = [...inT.steps, step('equations.substitute-back', null, writtenAll(back), { t, kernel })];
+  const lines = back.map((sides) => writtenSides(sides, context));
+  const steps = [...inT.steps, step('equations.substitute-back', null, lines, { t, kernel })];
   return solveAll({ ...inT, roots: [], steps }, back, context);
 }
 
 function follow(result, shown, context) {
   const { name, roots = [], before = shown, parts, work, change } = result;
   const branches = (result.branches ?? []).filter((sides) => !sides.includes(UNDEFINED));
-  const after = result.after ?? writtenAll([...branches, ...roots.map((root) => [context.x, root])]);
+  const after = result.after ?? [
+    ...branches.map((sides) => writtenSides(sides, context)),
+    ...roots.map((root) => written.equation(context.x, writtenRoot(root, context.k))),
+  ];
   const found = merged(merged(NOTHING, result), {
     steps: name && [step(`equations.${name}`, before, after, parts, work)],
   });
@@ -81,7 +87,13 @@ function follow(result, shown, context) {
 function search([left, right], context) {
   const id = `${left.key}=${right.key}`;
   if (context.path.length > DEEPEST || context.path.includes(id) || context.failed.has(id)) return null;
-  const equation = { ...context, left, right, e: sub(left, right), shown: written.equation(left, right) };
+  const equation = {
+    ...context,
+    left,
+    right,
+    e: sub(left, right),
+    shown: writtenSides([left, right], context),
+  };
   // The other rules reason about real numbers, and would lose complex roots.
   for (const rule of context.isComplex ? [polynomialRule] : RULES) {
     const result = rule(equation);

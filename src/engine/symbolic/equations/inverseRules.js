@@ -28,6 +28,7 @@ import {
   signOf,
   sub,
 } from '../core/index.js';
+import { written } from '../notation.js';
 import { linearIn } from '../polynomials/index.js';
 import { simplify } from '../simplify/index.js';
 import { loneTerm } from './shapes.js';
@@ -76,15 +77,13 @@ function undoPower([, exponent], value) {
   return { name, values: isEven ? bothSigns(root) : [root], parts: { n: div(1, exponent) } };
 }
 
-function undoExponential([base], value) {
+function undoExponential([base, u], value) {
   if (signOf(base) === -1 || isZero(base)) return null;
   if (isNonPositive(value)) return OUT_OF_RANGE;
   const exponent = simplify(div(ln(value), ln(base)));
-  return {
-    name: isNumber(exponent) ? 'equal-exponents' : 'take-logarithms',
-    values: [exponent],
-    parts: { base },
-  };
+  if (!isNumber(exponent)) return { name: 'take-logarithms', values: [exponent] };
+  const before = written.equation(pow(base, u), written.pow(base, exponent));
+  return { name: 'equal-exponents', values: [exponent], parts: { base }, before };
 }
 
 /** `{ name, inner, values, parts? }`: term = value holds only where `inner` is one of the `values`. */
@@ -98,11 +97,11 @@ function undo(term, value, equation) {
     : { inner: second, ...undoExponential(term.args, value) };
 }
 
-function isolatedOrUndone({ left, right, x }, term, value, { name, inner, values, parts }) {
+function isolatedOrUndone({ left, right, x }, term, value, { name, inner, values, parts, before }) {
   if (!name) return null;
   if (!same(left, term) || has(right, x))
     return { name: 'isolate', branches: [[term, value]], parts: { term } };
-  return { name, branches: values.map((each) => [inner, each]), parts: { term, value, ...parts } };
+  return { name, before, branches: values.map((each) => [inner, each]), parts: { term, value, ...parts } };
 }
 
 export function inverseRule(equation) {

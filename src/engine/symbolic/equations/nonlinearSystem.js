@@ -10,9 +10,11 @@ import {
   lengthOf,
   mul,
   pow,
+  same,
   signOf,
   sub,
   substitute,
+  termsOf,
 } from '../core/index.js';
 import { written } from '../notation.js';
 import { coefficientsOf, factorList, isPolynomial, linearIn, together } from '../polynomials/index.js';
@@ -81,6 +83,8 @@ function* movesFor(system, unknowns) {
   const pairs = system.flatMap((e) =>
     unknowns.filter((x) => has(e, x)).map((x, _, held) => ({ e, x, held })),
   );
+  const isBare = ({ e, x }) => termsOf(e).some((term) => same(term, x));
+  pairs.sort((a, b) => isBare(b) - isBare(a));
   const solving = function* (test) {
     for (const { e, x } of pairs.filter(test)) yield solveFor(e, x, system, unknowns);
   };

@@ -38,7 +38,7 @@ function linear([b, a], { left, right, x, shown }) {
   const steps = isCollected ? [] : [step('equations.move-terms', shown, collected, { x })];
   const scaling =
     a.n === 1n ? { name: 'multiply', parts: { by: div(1, a) } } : { name: 'divide', parts: { by: a } };
-  return { ...found, ...scaling, steps, before: collected };
+  return { ...found, ...scaling, steps, before: isCollected ? shown : collected };
 }
 
 // (x − 1)² = 5 needs no multiplying out.
@@ -84,12 +84,14 @@ function byFactors(p, equation) {
   return solution && { steps, ...solution };
 }
 
+const upright = (p) => (looksNegative(leading(p)) ? p.map(neg) : p);
+
 export function polynomialRule(equation) {
   const p = coefficientsOf(equation.e, equation.x);
   if (!p) return null;
-  if (p.length <= 2) return p.length === 2 ? linear(p, equation) : withoutUnknown(p);
-  return (
-    !equation.isLinearOnly &&
-    (squareOfLinear(equation) ?? byFactors(looksNegative(leading(p)) ? p.map(neg) : p, equation))
-  );
+  if (p.length <= 2)
+    return p.length === 2
+      ? linear(has(equation.right, equation.x) ? upright(p) : p, equation)
+      : withoutUnknown(p);
+  return !equation.isLinearOnly && (squareOfLinear(equation) ?? byFactors(upright(p), equation));
 }

@@ -1,10 +1,12 @@
 import {
   ZERO,
   add,
+  coefficientOf,
   div,
   freshSymbol,
   has,
   ln,
+  mul,
   neg,
   partsOf,
   positiveSymbol,
@@ -12,6 +14,9 @@ import {
   splitConstant,
   termsOf,
 } from '../core/index.js';
+import { lcm } from '../core/integers.js';
+import { written } from '../notation.js';
+import { isReal } from '../polynomials/index.js';
 
 export const newUnknown = (...taken) => freshSymbol('tu', ...taken);
 
@@ -37,3 +42,13 @@ export const rewritten = (name, e, result) => !same(e, result) && { name, branch
 
 /** x, as a positive symbol if a logarithm in `e` demands that. */
 export const knownSignOf = (x, e) => (has(e, ln(x)) ? positiveSymbol(x.name) : x);
+
+/** A root as a textbook writes it: (1 + √5)/2, or π/6 + 2πk. */
+export function writtenRoot(root, k) {
+  const { varying, constant } = splitTerms(root, k);
+  if (varying.length) return written.sum(constant, ...varying);
+  const denominators = termsOf(root).map((term) => coefficientOf(term).d);
+  if (denominators.length < 2 || denominators.includes(1n) || !isReal(root)) return root;
+  const common = denominators.reduce(lcm);
+  return written.div(mul(common, root), common);
+}

@@ -1,25 +1,15 @@
 // One equation in one unknown.
 import { foldTree } from '../../expression/tree.js';
 import { concluded } from '../answers.js';
-import {
-  agree,
-  coefficientOf,
-  distinct,
-  fromTree,
-  isConstant,
-  isInteger,
-  mul,
-  termsOf,
-} from '../core/index.js';
-import { lcm } from '../core/integers.js';
+import { agree, distinct, fromTree, isConstant, isInteger } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
 import { written } from '../notation.js';
-import { isReal } from '../polynomials/index.js';
 import { denested } from '../simplify/index.js';
 import { remark, step } from '../steps.js';
 import { findCandidates } from './candidates.js';
 import { satisfies } from './check.js';
 import { solutionIntervals } from './intervals.js';
+import { writtenRoot } from './shapes.js';
 import { memberOf, sieve } from './sieve.js';
 import { assumptionsOf, openingSteps, solutionSet } from './solutionSet.js';
 
@@ -40,14 +30,6 @@ function isTypedPolynomial(tree, x) {
     return isBarred ? OTHER : Math.max(first, second);
   };
   return foldTree(tree, kindOf) !== OTHER;
-}
-
-// A textbook writes (1 + √5)/2.
-function overOneDenominator(root) {
-  const denominators = termsOf(root).map((term) => coefficientOf(term).d);
-  if (denominators.length < 2 || denominators.includes(1n) || !isReal(root)) return root;
-  const common = denominators.reduce(lcm);
-  return written.div(mul(common, root), common);
 }
 
 function identityAnswer(typedSides, x, { roots, steps }, holds) {
@@ -78,8 +60,7 @@ export function solveSingle({ equations: [typedSides], x, letters }) {
   const { kept, rejected } =
     sieve({ k, roots: distinct(found.roots.map(denested)) }, (root) => isComplex || holds(root)) ?? {};
   if (!kept) return null;
-  const shownOf = ({ start, period }) =>
-    period ? written.sum(start, memberOf({ start: 0, period }, k)) : overOneDenominator(start);
+  const shownOf = (family) => writtenRoot(memberOf(family, k), k);
   const lines = (families) => families.map((family) => written.equation(x, shownOf(family)));
   const needsCheck =
     conditionsOf(...typedSides).length > 0 || steps.some(({ rule }) => MAY_GAIN_ROOTS.test(rule));

@@ -6,6 +6,7 @@ import {
   expand,
   has,
   isCall,
+  isConstant,
   isNumber,
   isPower,
   ln,
@@ -14,6 +15,7 @@ import {
   mul,
   neg,
   num,
+  partsOf,
   pow,
   same,
   substitute,
@@ -64,12 +66,20 @@ function inRoot(e, x, t) {
   );
 }
 
+// Where ln(u) comes divided by ln(b), the new unknown is the logarithm to the base b.
+function inCall(e, call, t) {
+  const isBase = (part) =>
+    isPower(part) && part.args[1].n < 0n && isCall(part.args[0], 'ln') && isConstant(part);
+  const scale = (isCall(call, 'ln') && partsOf(e, isBase)[0]?.args[0]) || 1;
+  return { kernel: div(call, scale), reduced: substitute(e, call, mul(scale, t)) };
+}
+
 /** `{ t, kernel, reduced }` when `e` depends on x only through one kernel, and is `reduced` with t in its place. */
 export function inOneKernel(e, x) {
   const t = newUnknown(e);
   const inCalls = varyingParts(e, x, isCall)
     .reverse()
-    .map((kernel) => ({ kernel, reduced: substitute(e, kernel, t) }));
+    .map((call) => inCall(e, call, t));
   const found = [...inCalls, inExponential(e, x, t), inRoot(e, x, t)].find(
     (each) => each && !has(each.reduced, x),
   );

@@ -68,7 +68,7 @@ const dividedTerms = (terms, [number, factor]) => add(...terms.map((term) => div
 function commonFactor(sum, terms) {
   const isDifference = terms.length === 2 && looksNegative(terms[0]) && !looksNegative(terms[1]);
   const shared = sharedFactor(isDifference ? [terms[1], terms[0]] : terms);
-  if (shared.every(isOne)) return null;
+  if (isOne(shared[1]) && (isOne(shared[0]) || multiplyOutFirst(sum))) return null;
   return {
     name: 'common-factor',
     pieces: [...shared, dividedTerms(terms, shared)],

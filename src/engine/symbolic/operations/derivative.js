@@ -15,7 +15,7 @@ import { firstResult } from '../firstResult.js';
 import { written } from '../notation.js';
 import { simplifyWithSteps } from '../simplify/index.js';
 import { workOut } from '../simplify/workOut.js';
-import { remark, step } from '../steps.js';
+import { remark, step, stepThrough } from '../steps.js';
 
 // Beyond these, a further derivative is one step: its rules have all been shown by then.
 const DETAILED = { orders: 3, length: 40 };
@@ -27,16 +27,17 @@ function differentiateByRules(f, x) {
   const known = new Map();
   function slopeOf(g) {
     if (!known.has(g.key)) {
-      const { name, parts, inner, write, build } = firstResult(DERIVATIVE_RULES, g, x);
+      const { name, parts, inner, write, build } = firstResult(DERIVATIVE_RULES, g, x, g !== f);
       const pending = inner.map((part) => written.derivative(part, x));
       steps.push(step(`algebra.${name}`, written.derivative(g, x), write(...pending), parts));
-      known.set(g.key, build(...inner.map(slopeOf)));
+      const slopes = inner.map(slopeOf);
+      known.set(g.key, build(...slopes));
+      const forms = [written.derivative(g, x), write(...slopes), known.get(g.key)];
+      if (g === f && inner.length) steps.push(stepThrough('algebra.assemble', forms));
     }
     return known.get(g.key);
   }
-  const value = slopeOf(f);
-  if (steps.length > 1) steps.push(step('algebra.assemble', written.derivative(f, x), value));
-  const tidy = simplifyWithSteps(value);
+  const tidy = simplifyWithSteps(slopeOf(f));
   return { value: tidy.value, steps: [...steps, ...tidy.steps] };
 }
 

@@ -1,15 +1,17 @@
 import { solved } from '../answers.js';
 import {
   expand,
-  inTermOrder,
   isCall,
   isInteger,
   isPower,
   isSum,
+  mul,
   multiplyOut,
+  pow,
   rewrite,
   same,
   termsOf,
+  writtenTermsOf,
 } from '../core/index.js';
 import { positiveLettersOf } from '../domain.js';
 import { written } from '../notation.js';
@@ -24,8 +26,9 @@ const BINOMIAL_RULES = { 2: 'square-of-binomial', 3: 'cube-of-binomial' };
 function describePower({ args: [base, exponent] }) {
   const n = Number(exponent.n);
   if (base.args.length > 2) return { name: n === 2 ? 'square-of-sum' : 'power-of-sum', parts: { n } };
-  const [a, b] = inTermOrder(base.args);
-  const raised = (term, count) => (count > 1 ? written.pow(term, count) : count ? term : 1);
+  const [a, b] = writtenTermsOf(base);
+  const raised = (term, count) =>
+    count > 1 || (count && term.args.length) ? written.pow(term, count) : pow(term, count);
   const ways = (k) => (k ? (ways(k - 1) * (n - k + 1)) / k : 1);
   const termAt = (_, k) => written.product(ways(k), raised(a, n - k), raised(b, k));
   const through = n < MOST_WRITTEN_PRODUCTS && written.sum(...Array.from({ length: n + 1 }, termAt));
@@ -33,7 +36,7 @@ function describePower({ args: [base, exponent] }) {
 }
 
 function describeProduct({ args }, result) {
-  const [first, second] = args.filter(isSum).map((sum) => inTermOrder(sum.args));
+  const [first, second] = args.filter(isSum).map(writtenTermsOf);
   if (!second) return { name: 'distribute' };
   if (args.length > 2 || first.length * second.length > MOST_WRITTEN_PRODUCTS)
     return { name: 'multiply-brackets' };
@@ -46,7 +49,7 @@ function describeProduct({ args }, result) {
     return { name: 'sum-times-difference' };
   return {
     name: 'multiply-brackets',
-    through: written.sum(...first.flatMap((u) => second.map((v) => written.mul(u, v)))),
+    through: written.sum(...first.flatMap((u) => second.map((v) => mul(u, v)))),
   };
 }
 

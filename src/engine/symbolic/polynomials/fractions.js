@@ -11,7 +11,6 @@ import {
   factorsOf,
   isInteger,
   isNumber,
-  isOne,
   isProduct,
   isSum,
   isZero,
@@ -144,14 +143,22 @@ function splitSum(sum) {
   ];
 }
 
+const powersOf = ({ coefficient, factors }, sign) =>
+  [[coefficient, 1], ...factors].map(([base, count]) => pow(base, sign * count));
+
 /** `e` as one fraction with both sides factored, and so in lowest terms. */
 export function factored(e) {
-  const [above, below] = factorsAboveAndBelow(e).map((side) =>
-    side.filter((part) => !isOne(part)).map(factorList),
+  const [above, below] = factorsAboveAndBelow(e);
+  return mul(
+    ...above.flatMap((part) => powersOf(factorList(part), 1)),
+    ...below.flatMap((part) => powersOf(factorList(part), -1)),
   );
-  const powers = (lists, sign) =>
-    lists.flatMap(({ coefficient, factors }) =>
-      [[coefficient, 1], ...factors].map(([base, count]) => pow(base, sign * count)),
-    );
-  return mul(...powers(above, 1), ...powers(below, -1));
+}
+
+/** Like `together`, but the denominators are factored first, so that their common multiple is the least one. */
+export function overLeastDenominator(e) {
+  if (!isSum(e)) return together(e);
+  return together(
+    add(...e.args.map(fractionOf).map(([top, bottom]) => mul(top, ...powersOf(factorList(bottom), -1)))),
+  );
 }

@@ -1,5 +1,5 @@
 // Complete factoring of polynomials with whole coefficients.
-import { TooLarge, spend } from '../core/index.js';
+import { TooLarge, isInteger, spend, sqrt } from '../core/index.js';
 import { magnitude } from '../core/integers.js';
 import { factorModulo, polynomialsModulo, primeAbove } from './modular.js';
 import { fromMonomials, monomialsOf, ringOf } from './monomials.js';
@@ -41,6 +41,14 @@ const slopeOf = (p, count) =>
     })),
     count,
   );
+
+function splitQuadratic(p) {
+  const [c, b, a] = p;
+  const root = sqrt(b * b - 4n * a * c);
+  return isInteger(root)
+    ? [b - root.n, b + root.n].map((shift) => ringOf(1).primitive([shift, 2n * a]))
+    : [p];
+}
 
 // One prime beyond Mignotte's bound on the coefficients of any factor makes lifting needless.
 function splitUnivariate(p, bound = (leading(p) * total(p.map(magnitude))) << BigInt(p.length), tries = 3) {
@@ -101,6 +109,7 @@ function splitPrimitive(p, count) {
   const { zero, one, isZero } = ring.coefficients;
   if (p.length <= 2) return p.length === 2 ? [p] : [];
   if (isZero(p[0])) return [[zero, one], ...splitPrimitive(p.slice(1), count)];
+  if (count === 1 && p.length === 3) return splitQuadratic(p);
   if (count > 1 && isPlainlyIrreducible(p)) return [p];
   const repeated = ring.primitive(ring.gcd(p, slopeOf(p, count)));
   if (repeated.length > 1)

@@ -1,6 +1,19 @@
-import { div, expand, factorsOf, isNumber, isSum, lengthOf, mul, same } from '../core/index.js';
+import {
+  asPower,
+  coefficientOf,
+  div,
+  expand,
+  factorsOf,
+  inFactorOrder,
+  isNumber,
+  isSum,
+  lengthOf,
+  mul,
+  same,
+  splitCoefficient,
+} from '../core/index.js';
 import { written } from '../notation.js';
-import { factored, fractionOf, together, withoutCommonFactor } from '../polynomials/index.js';
+import { factored, fractionOf, overLeastDenominator, withoutCommonFactor } from '../polynomials/index.js';
 
 export const shortest = (...forms) => forms.reduce((a, b) => (lengthOf(b) < lengthOf(a) ? b : a));
 
@@ -8,13 +21,13 @@ export const shortest = (...forms) => forms.reduce((a, b) => (lengthOf(b) < leng
 export const eachSide = (e, change) => div(...fractionOf(e).map((side) => change(side)));
 
 function commonDenominator(e) {
-  const [top, bottom] = together(e);
+  const [top, bottom] = overLeastDenominator(e);
   if (isNumber(bottom) ? isNumber(fractionOf(e)[1]) : same(bottom, fractionOf(e)[1])) return null;
   const result = div(
     mul(...factorsOf(top).map((factor) => (isSum(factor) ? expand(factor) : factor))),
     bottom,
   );
-  return { result, through: written.div(top, bottom) };
+  return { result, through: [written.div(top, bottom)] };
 }
 
 function cancelFactors(e) {
@@ -23,7 +36,15 @@ function cancelFactors(e) {
   const [top, bottom, common] = withoutCommonFactor(...sides);
   if (isNumber(common)) return null;
   const [above, below, shared] = [top, bottom, common].map((part) => shortest(part, factored(part)));
-  const through = written.div(written.product(above, shared), written.product(below, shared));
+  const withShared = (rest) =>
+    written.product(
+      coefficientOf(rest),
+      ...inFactorOrder([shared, splitCoefficient(rest)[1]].flatMap(factorsOf)),
+    );
+  const through = [
+    isSum(sides[0]) && written.div(expand(sides[0]), sides[1]),
+    written.div(withShared(above), withShared(below)),
+  ];
   return { result: div(above, below), through, parts: { common: shared } };
 }
 
@@ -35,7 +56,11 @@ function expandNumerator(e) {
 export const FRACTION_RULES = [
   { name: 'cancel', apply: cancelFactors },
   { name: 'multiply-out', apply: expandNumerator },
-  { name: 'common-denominator', apply: commonDenominator },
+  {
+    name: 'common-denominator',
+    needs: (part) => asPower(part)[1].n < 0n || part.d > 1n,
+    apply: commonDenominator,
+  },
   { name: 'multiply-out', apply: expand },
   { name: 'multiply-out', apply: (e) => eachSide(e, expand) },
   { name: 'write-factored', apply: factored, cost: 2.5 },

@@ -36,10 +36,10 @@ function formOf(value, steps, cost) {
 function advance(form, { name, apply, needs, cost = USUAL_COST }, seen) {
   if (needs && !form.parts.some(needs)) return [];
   const outcome = withinEffort(EFFORT.rule, () => apply(form.value));
-  const { result, through, parts, work } = outcome?.kind ? { result: outcome } : outcome || {};
+  const { result, through = [], parts, work } = outcome?.kind ? { result: outcome } : outcome || {};
   if (!result || result === UNDEFINED || seen.get(result.key) <= form.cost + cost) return [];
   seen.set(result.key, form.cost + cost);
-  const taken = [`algebra.${name}`, [form.value, through, result], parts, work];
+  const taken = [`algebra.${name}`, [form.value, ...through, result], parts, work];
   return [formOf(result, [...form.steps, taken], form.cost + cost)];
 }
 

@@ -16,6 +16,7 @@ import {
 } from '../core/index.js';
 import { written } from '../notation.js';
 import { step } from '../steps.js';
+import { isRoot } from './powerRules.js';
 
 const isTerms = ({ type }) => type === 'add' || type === 'sub';
 
@@ -26,22 +27,26 @@ function chainOf(tree, goesOn) {
   return [[tree, false], ...operands];
 }
 
+const SPELLED_OUT = { exp: 'e', sqrt: ['1', '2'], cbrt: ['1', '3'] };
+
 // Two forms with the same numbers, letters and functions differ only in order, which is not worth a step.
 function inventoryOf(shown) {
-  const itemsOf = ({ text, name }, inner) => [text ?? name ?? [], ...inner].flat();
-  return String(
-    foldTree(treeOf(shown), itemsOf)
-      .map((item) => (item === 'exp' ? 'e' : item))
-      .sort(),
-  );
+  const itemsOf = ({ text, name }, inner) => [text ?? SPELLED_OUT[name] ?? name ?? [], ...inner].flat();
+  return String(foldTree(treeOf(shown), itemsOf).sort());
 }
 
 export const differsInWriting = (a, b) => inventoryOf(a) !== inventoryOf(b);
 
+function isChanged(before, value) {
+  if (before.type === 'neg') return isSum(value);
+  return before.type === 'call' ? texOf(before) !== texOf(value) : differsInWriting(before, value);
+}
+
 function ruleFor({ type, name }, args) {
-  const isRoot = name === 'sqrt' || name === 'cbrt' || (type === 'pow' && args[1].d > 1n);
-  if (isRoot) return 'simplify-root';
+  if (name === 'sqrt' || name === 'cbrt' || (type === 'pow' && args[1].d > 1n)) return 'simplify-root';
   if (type !== 'call' && args.every(isNumber)) return 'arithmetic';
+  if (type === 'div' && isConstant(args[1]) && somePart(args[1], isRoot) && !somePart(args[0], isRoot))
+    return 'rationalize-root';
   if (type === 'add' || type === 'sub') return 'like-terms';
   if (name === 'ln' || name === 'log') return 'logarithm-value';
   const isExponential = name === 'exp' || (type === 'pow' && (args[0] === E || isNumber(args[0])));
@@ -84,8 +89,7 @@ export function workOut(typed, { bound, further = (value) => value } = {}) {
   function read(tree) {
     if (!tree.args) return fromTree(tree, bound);
     const { args, before, value } = combine(tree, read);
-    const isChanged = tree.type === 'call' ? texOf(before) !== texOf(value) : differsInWriting(before, value);
-    if (isChanged) steps.push(step(`algebra.${ruleFor(tree, args)}`, before, value));
+    if (isChanged(before, value)) steps.push(step(`algebra.${ruleFor(tree, args)}`, before, value));
     return further(value, steps);
   }
   return { value: read(typed), steps };
