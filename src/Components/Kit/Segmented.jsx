@@ -10,8 +10,8 @@ import Text from './Text';
  */
 export default function Segmented({ label, options, value, onChange, tabs = false, style }) {
   const styles = useStyles(makeStyles);
-  // Segments are equally wide, and go onto further rows as the text grows.
-  const flexBasis = 56 * useWindowDimensions().fontScale;
+  // Segments are equally wide. With larger text each follows its label, onto further rows if need be.
+  const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : 0;
 
   return (
     <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>

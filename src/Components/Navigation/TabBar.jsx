@@ -71,7 +71,7 @@ const makeStyles = ({ colors, radius, size, space }) =>
     tabs: { flexDirection: 'row', paddingHorizontal: space.xs },
     tab: { flex: 1 },
     stacked: { flexDirection: 'column', gap: 2, paddingTop: 6, paddingBottom: space.xs },
-    beside: { gap: space.sm },
+    beside: { gap: space.xs + 2 },
     pill: { width: 54, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm },
     selected: { backgroundColor: colors.accent },
   });

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Card, Text } from '@/Components/Kit';
 import { CellText, RichText } from '@/Components/Math';
 import { SAMPLE_TEX, sampleFigure } from '@/presentation/sampleNumber';
 import { useSettingsStore } from '@/stores/useSettingsStore';
+import { space } from '@/theme/tokens';
 
 // The number shrinks as it grows, inside a fixed height, so the slider below never moves under the finger.
 const HEIGHT = 44;
@@ -15,6 +16,7 @@ const typeFor = (characters) => {
 export default function SampleNumber() {
   const { t } = useTranslation();
   const settings = useSettingsStore((state) => state.settings);
+  const { fontScale } = useWindowDimensions();
   const figure = sampleFigure(settings);
 
   return (
@@ -26,7 +28,7 @@ export default function SampleNumber() {
         <RichText color="softInk">{`$${SAMPLE_TEX}$`}</RichText>
       </View>
       <View style={styles.number}>
-        <Text variant="display" color="accent" style={typeFor(figure.mantissa.length)}>
+        <Text variant="display" color="accent" style={typeFor(figure.mantissa.length * fontScale)}>
           <CellText cell={figure} />
           {settings.angleUnit === 'deg' && '°'}
         </Text>
@@ -36,7 +38,7 @@ export default function SampleNumber() {
 }
 
 const styles = StyleSheet.create({
-  sample: { gap: 0, paddingBottom: 8 },
+  sample: { gap: 0, paddingBottom: space.sm },
   caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   number: { minHeight: HEIGHT, justifyContent: 'center' },
 });
