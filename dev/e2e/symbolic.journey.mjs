@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { field, fill, seeMath } from './forms.mjs';
+import { assertAccessible, journey, openTab, see, tap } from './journey.mjs';
+
+async function solve(page, operation, texts) {
+  await openTab(page, 'Symbolic');
+  await tap(page, operation, 'radio');
+  await fill(page, texts);
+  await tap(page, 'Solve');
+}
+
+/** Makes the waiting worker spin for ever on its problem, since the calculator gives up on hard ones by itself. */
+async function jamWorker(page) {
+  await page.waitForTimeout(1000);
+  const worker = page.workers().at(-1) ?? (await page.waitForEvent('worker'));
+  await worker.evaluate('self.onmessage = () => { for (;;); }; null');
+}
+
+journey(
+  'acceptance 8: a derivative shows its product rule',
+  { permissions: ['clipboard-read', 'clipboard-write'] },
+  async (page) => {
+    assert.equal(page.frames().length, 1, 'the solver does not load before its tab is opened');
+    await solve(page, 'Derivative', { expression: 'x^3·sin(x)' });
+    await seeMath(page, '3x2⋅sin(x)+x3⋅cos(x)');
+    await seeMath(page, 'Product rule');
+    await assertAccessible(page);
+    await tap(page, 'Copy');
+    await see(page, 'Answer copied');
+    assert.match(
+      await page.evaluate(() => navigator.clipboard.readText()),
+      /^3\*x\^2\*sin\(x\) ?\+ ?x\^3\*cos\(x\)$/,
+    );
+  },
+);
+
+journey('acceptance 9: a limit and a Taylor series', async (page) => {
+  await solve(page, 'Limit', { expression: 'sin(x)/x', point: '0' });
+  await see(page, '1.000000');
+  await solve(page, 'Series', { expression: 'e^x', center: '0', order: '4' });
+  // KaTeX writes a fraction's denominator before its numerator.
+  await seeMath(page, '1 + x + 2 x2 + 6 x3 + 24 x4');
+});
+
+journey('a stuck problem is cancelled or timed out, and the next one works', async (page) => {
+  await openTab(page, 'Symbolic');
+  await jamWorker(page);
+  await solve(page, 'Derivative', { expression: 'x^13' });
+  await tap(page, 'Cancel');
+  await solve(page, 'Derivative', { expression: 'x^7' });
+  await seeMath(page, '7x6');
+  await jamWorker(page);
+  await solve(page, 'Derivative', { expression: 'x^13' });
+  await see(page, 'Took too long');
+  await solve(page, 'Derivative', { expression: 'x^5' });
+  await seeMath(page, '5x4');
+});
+
+journey('an integral with no closed form opens Romberg', async (page) => {
+  await solve(page, 'Integral', { expression: 'e^(t^2)', 'bounds.0': '0', 'bounds.1': '1' });
+  await see(page, 'No closed form');
+  await tap(page, 'Approximate it by Romberg');
+  await field(page, 'f').waitFor();
+  await tap(page, 'Solve');
+  await see(page, '1.462652');
+});
+
+journey('a symbolic answer is saved, reopened and edited', async (page) => {
+  await solve(page, 'Factor', { expression: 'x^2-9' });
+  await tap(page, 'Save');
+  await see(page, 'Saved');
+  await solve(page, 'Expand', { expression: '(x+1)^2' });
+  await openTab(page, 'History');
+  await page.getByText('Factoring', { exact: true }).click();
+  await tap(page, 'Edit');
+  await page.getByRole('radio', { name: 'Factor', checked: true }).waitFor();
+  assert.equal(await field(page, 'expression').inputValue(), 'x^2-9');
+  await solve(page, 'Factor', { expression: 'x^2-16' });
+  await openTab(page, 'History');
+  await openTab(page, 'Symbolic');
+  assert.equal(await field(page, 'expression').inputValue(), 'x^2-16');
+});
