@@ -45,6 +45,7 @@ function factorRank(factor) {
     ...inTermOrder(base.args)
       .slice(1)
       .map((term) => valueAt(coefficientOf(term))),
+    valueAt(coefficientOf(inTermOrder(base.args)[0])),
     base.key,
   ];
 }

@@ -57,6 +57,7 @@ const scaled = (a, b) => (a === 0 || b === 0 ? 0 : a * b || Math.sign(a) * Math.
 
 function powerBounds(base, exponent) {
   const [low, high] = boundsOf(base);
+  if (low > 0 && isConstant(base)) return spanOf(boundsOf(exponent).map((end) => low ** end || TINY));
   if (!isNumber(exponent)) return low < 0 ? ANY : [low > 0 ? TINY : 0, Infinity];
   const raise = (size) => size ** valueAt(exponent) || (size === 0 ? 0 : TINY);
   const sizes = spanOf([Math.max(low, -high, 0), Math.max(-low, high)].map(raise));
