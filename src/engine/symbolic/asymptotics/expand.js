@@ -11,6 +11,7 @@ import {
   div,
   exp,
   expand,
+  exprOf,
   has,
   hyperbolicByDefinition,
   isCall,
@@ -104,10 +105,9 @@ export function expanderOf(approach, count) {
   }
 
   function ofSigned(name, u) {
-    const sign = signNear(u);
-    if (sign !== null) return product(single(num(sign)), name === 'abs' ? u : single(ONE));
-    const [{ c, scale }, next] = u.terms;
-    if (!has(c, x)) return product(single(div(abs(c), c)), name === 'abs' ? u : single(ONE));
+    const [{ c, scale } = {}, next] = u.terms;
+    const sign = signNear(u) ?? (has(c, x) ? null : call('sign', c));
+    if (sign !== null) return product(single(exprOf(sign)), name === 'abs' ? u : single(ONE));
     return name === 'abs' ? { ...single(abs(c), scale), error: next?.scale ?? u.error } : stuck(UNDECIDED);
   }
 

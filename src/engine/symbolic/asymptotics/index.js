@@ -56,4 +56,11 @@ export function tendencyOf(e, approach) {
 export const knownGrowth = (scale) => (logOf(scale).length ? signOf(logOf(scale)[0].c) : 0);
 
 export const vanishes = (e, approach) => tendencyOf(e, approach)?.n === 0n;
-export const blowsUp = (e, approach) => isInfinite(tendencyOf(e, approach) ?? ZERO);
+
+/** Whether |e| tends to ∞, even when its sign depends on a letter. */
+export function blowsUp(e, approach) {
+  const lead = has(e, approach.x) && leadingTerm(e, approach);
+  return Boolean(
+    lead && knownGrowth(lead.scale) === 1 && (!has(lead.c, approach.x) || signAlong(e, approach)),
+  );
+}

@@ -48,7 +48,7 @@ export function cancelling(f, at) {
 }
 
 /** Whether the leading terms of a sum's terms cancel. */
-const cancelsOut = (sum, at) => sum.args.some((term) => vanishes(div(sum, term), at));
+export const cancelsOut = (sum, at) => sum.args.some((term) => vanishes(div(sum, term), at));
 
 function conjugateOf(sum, at) {
   const root = isSum(sum) && inTermOrder(sum.args).find((term) => hasSquareRoot(term, at.x));

@@ -29,6 +29,7 @@ import { FORMS, after, formOf, lim, quotientForm, settled } from './forms.js';
 const MOST_ROUNDS = 3;
 // A quotient that grows by more than this on differentiating is better served by series.
 const MOST_GROWTH = 14;
+const RECIPROCALS = { tan: 'cot', cot: 'tan', sec: 'cos', csc: 'sin', sin: 'csc' };
 
 function differentiated(top, bottom, at) {
   const form = quotientForm(top, bottom, at);
@@ -43,19 +44,23 @@ function differentiated(top, bottom, at) {
 
 export const lhopital = (f, at) => isProduct(f) && differentiated(...fractionOf(f), at);
 
-/** 0·∞ as a quotient. A logarithm or an inverse function stays above, where differentiating removes it. */
-export function productAsQuotient(f, at) {
-  if (formOf(f, at) !== FORMS.zeroTimesInfinity) return null;
-  const large = mul(...f.args.filter((factor) => blowsUp(factor, at)));
-  const top = somePart(large, (e) => isCall(e, 'ln')) ? large : div(f, large);
+function overReciprocal(f, top, at) {
   const moved = div(f, top);
-  const bottom =
-    isCall(moved) && RECIPROCALS[moved.name] ? call(RECIPROCALS[moved.name], moved.args[0]) : div(1, moved);
+  const bottom = isCall(moved, ...Object.keys(RECIPROCALS))
+    ? call(RECIPROCALS[moved.name], moved.args[0])
+    : div(1, moved);
   const shown = step('limits.as-quotient', lim(f, at), lim(written.div(top, bottom), at), { moved });
   return after([shown], differentiated(top, bottom, at));
 }
 
-const RECIPROCALS = { tan: 'cot', cot: 'tan', sec: 'cos', csc: 'sin', sin: 'csc' };
+/** 0·∞ as a quotient. A logarithm or an inverse function stays above, where differentiating removes it. */
+export function productAsQuotient(f, at) {
+  if (formOf(f, at) !== FORMS.zeroTimesInfinity) return null;
+  const large = mul(...f.args.filter((factor) => blowsUp(factor, at)));
+  const tops = [div(f, large), large];
+  if (somePart(large, (e) => isCall(e, 'ln'))) tops.reverse();
+  return overReciprocal(f, tops[0], at) ?? overReciprocal(f, tops[1], at);
+}
 
 /** 1^∞, 0⁰ and ∞⁰, through the limit of the logarithm. */
 export function throughLogarithm(f, at) {

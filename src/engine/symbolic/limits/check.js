@@ -1,27 +1,30 @@
 // The numerical check of a limit: values taken ever nearer to the point must close in on it.
+import { double } from '../../arithmetic/double.js';
 import { arithmeticOf } from '../../arithmetic/index.js';
-import { distinct, isInfinite, same, symbolsOf, valueAt, valueIn } from '../core/index.js';
+import { stirling } from '../asymptotics/expand.js';
+import {
+  INF,
+  abs,
+  add,
+  isCall,
+  isInfinite,
+  isPower,
+  isProduct,
+  ln,
+  mul,
+  treeOf,
+  valueAt,
+  valueIn,
+} from '../core/index.js';
+import { written } from '../notation.js';
+import { letterSamples, pointIn } from './samples.js';
 
 const DISTANCES = [3, 7, 20, 50, 140, 601, 1e4, 1e5, 1e6, 1e8, 1e11, 1e15, 1e30, 1e100, 1e300];
-const LETTER_VALUES = [
-  [1.3, 0.7, 2.1],
-  [0.4, 1.9, 0.8],
-  [-0.6, -1.7, 0.3],
-];
 const CLOSE = 1e-5;
 const SHRINKING = 0.95;
 
-/** Sets of values for the letters of `exprs` other than x. */
-export function letterSamples(x, ...exprs) {
-  const letters = distinct(exprs.flatMap(symbolsOf)).filter((letter) => !same(letter, x));
-  const samples = LETTER_VALUES.map((values) =>
-    Object.fromEntries(letters.map(({ name }, place) => [name, values[place % 3] + Math.floor(place / 3)])),
-  );
-  return letters.length ? samples : [{}];
-}
-
-function* gapsOf(ar, f, { x, point, direction }, value, letters) {
-  const at = Object.fromEntries(Object.entries(letters).map(([name, size]) => [name, ar.from(size)]));
+function* gapsOf(ar, f, value, { x, point, direction }, letters) {
+  const at = pointIn(ar, letters);
   const target = valueAt(value, letters);
   for (const distance of DISTANCES) {
     const t = ar.from(direction * distance);
@@ -29,7 +32,7 @@ function* gapsOf(ar, f, { x, point, direction }, value, letters) {
     const found = ar.toNumber(valueIn(ar, f, { ...at, [x.name]: near }));
     if (isInfinite(value) && found)
       yield Math.sign(found) === Math.sign(target) ? 1 / Math.abs(found) : Infinity;
-    else if (Number.isFinite(found)) yield Math.abs(found - target) / (Math.abs(target) || 1);
+    else if (Number.isFinite(found - target)) yield Math.abs(found - target) / (Math.abs(target) || 1);
   }
 }
 
@@ -43,14 +46,30 @@ function closesIn(gaps) {
   return seen[0] < SHRINKING * seen[1] && seen[1] < SHRINKING * seen[2];
 }
 
+/** ln|e|, in a form that does not overflow where powers and factorials do. */
+function logarithmOfSize(e) {
+  if (isProduct(e)) return add(...e.args.map(logarithmOfSize));
+  if (isPower(e)) return mul(e.args[1], logarithmOfSize(e.args[0]));
+  return isCall(e, 'factorial') ? logarithmOfSize(stirling(e.args[0])) : ln(abs(e));
+}
+
 /** Whether the values of f along an approach bear out the limit `value`. */
-export function approaches(f, approach, value) {
-  const samples = letterSamples(approach.x, f, approach.point).filter(
-    (letters) => !Number.isNaN(valueAt(value, letters)),
+export function approaches(f, approach, value, fits = () => true) {
+  const isReal = (letters) => fits(letters) && !gapsOf(double, f, value, approach, letters).next().done;
+  const samples = letterSamples(
+    approach.x,
+    [f, approach.point],
+    (letters) => isReal(letters) || !Object.keys(letters).length,
   );
-  return samples
-    .slice(0, 2)
-    .some((letters) =>
-      ['double', 'hp64'].some((name) => closesIn(gapsOf(arithmeticOf(name), f, approach, value, letters))),
+  const bySize = () => [
+    treeOf(written.call('exp', logarithmOfSize(f))),
+    isInfinite(value) ? INF : abs(value),
+  ];
+  const bearsOut = (letters) =>
+    ['double', 'hp64'].some((name) =>
+      [() => [f, value], bySize].some((pair) =>
+        closesIn(gapsOf(arithmeticOf(name), ...pair(), approach, letters)),
+      ),
     );
+  return samples.length > 0 && samples.every(bearsOut);
 }

@@ -1,9 +1,10 @@
 // Indeterminate forms settled by putting something simpler, of the same size, in place of a factor.
 import { stirling, termExpr } from '../asymptotics/expand.js';
-import { blowsUp, expansionOf, signAlong, tendencyOf, vanishes } from '../asymptotics/index.js';
+import { blowsUp, expansionOf, leadingTerm, tendencyOf, vanishes } from '../asymptotics/index.js';
 import {
   INF,
   ZERO,
+  abs,
   add,
   asPower,
   call,
@@ -30,7 +31,8 @@ import {
 import { written } from '../notation.js';
 import { cancel, fractionOf, isPolynomial } from '../polynomials/index.js';
 import { shortest } from '../simplify/index.js';
-import { continued, formOf, lim, settled } from './forms.js';
+import { cancelsOut } from './algebraicRules.js';
+import { DOTS, continued, formOf, lim, settled } from './forms.js';
 
 const LIKE_THEIR_ARGUMENT = ['sin', 'tan', 'asin', 'atan', 'sinh', 'tanh', 'asinh', 'atanh'];
 
@@ -70,14 +72,19 @@ export function standardLimits(f, at) {
   return continued(ratios.length ? 'equivalent-factors' : 'standard-limit', f, at, g, { work });
 }
 
+/** The term that outgrows the others, or the total of several of one order when they do not cancel. */
+function dominantPart(sum, at) {
+  const lead = leadingTerm(sum, at);
+  if (!lead || has(lead.c, at.x) || cancelsOut(sum, at)) return null;
+  return sum.args.find((term) => vanishes(div(sub(sum, term), term), at)) ?? termExpr(lead, at);
+}
+
 export function dominantTerms(f, at) {
   if (!formOf(f, at) && f.args.every((part) => tendencyOf(part, at))) return null;
-  const dominates = (term, sum) =>
-    signAlong(splitConstant(term, at.x)[1], at) && vanishes(div(sub(sum, term), term), at);
   const [g, pairs] = tradeFactors(
     f,
     at.x,
-    (e) => isSum(e) && (isInfinite(at.point) || blowsUp(e, at)) && e.args.find((term) => dominates(term, e)),
+    (e) => isSum(e) && (isInfinite(at.point) || blowsUp(e, at)) && dominantPart(e, at),
   );
   return continued('dominant-terms', f, at, g, { work: equivalences(pairs) });
 }
@@ -87,7 +94,7 @@ function rankOf(factor, x) {
   const [base, exponent] = asPower(factor);
   if (!has(exponent, x))
     return [ln(x), x, null, call('factorial', x)].findIndex((e) => e && same(e, base)) + 1;
-  if (same(base, x)) return same(exponent, x) ? 5 : 0;
+  if (same(base, x)) return same(abs(exponent), abs(x)) ? 5 : 0;
   return !has(base, x) && isPolynomial(exponent, x) ? 3 : 0;
 }
 
@@ -120,7 +127,7 @@ export function leadingTerms(f, at) {
   const lists = expansions.map(({ terms }) => terms.slice(0, 2).map((term) => termExpr(term, at)));
   const work = sides.flatMap((side, index) => {
     const { terms, error } = expansions[index];
-    const dots = error || terms.length > 2 ? [written.tex('\\cdots')] : [];
+    const dots = error || terms.length > 2 ? [DOTS] : [];
     return same(side, add(...lists[index]))
       ? []
       : [written.equation(side, written.sum(...lists[index], ...dots))];

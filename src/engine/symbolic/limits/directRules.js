@@ -5,7 +5,6 @@ import {
   TRIGONOMETRIC,
   UNDEFINED,
   ZERO,
-  abs,
   asPower,
   has,
   isCall,
@@ -20,6 +19,7 @@ import {
   mul,
   rewrite,
   same,
+  signOf,
   somePart,
   substitute,
   writtenAt,
@@ -30,10 +30,12 @@ import { collect } from '../series/powerSeries.js';
 import { toSinesAndCosines } from '../simplify/index.js';
 import { after, continued, formOf, settled, tendsTo } from './forms.js';
 
-const breaksAt = (e, { x, point }) =>
-  (isCall(e, 'sign') || (isPower(e) && !isNumber(e.args[1]))) &&
-  has(e, x) &&
-  isNonPositive(isCall(e) ? abs(substitute(e.args[0], x, point)) : substitute(e.args[0], x, point));
+// sgn jumps where its argument is 0, and 0⁰ is no value to substitute.
+function breaksAt(e, { x, point }) {
+  if (!has(e, x) || !(isCall(e, 'sign') || (isPower(e) && !isNumber(e.args[1])))) return false;
+  const inner = substitute(e.args[0], x, point);
+  return isCall(e) ? signOf(inner) === 0 : isNonPositive(inner);
+}
 
 export function substitution(f, at) {
   const { x, point } = at;

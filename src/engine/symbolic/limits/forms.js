@@ -36,6 +36,7 @@ export function formOf(f, at) {
   return quotientForm(...fractionOf(f), at) ?? FORMS.zeroTimesInfinity;
 }
 
+export const DOTS = written.tex('\\cdots');
 export const lim = (f, { x, point, side }) => written.limit(f, x, point, side);
 export const tendsTo = (f, value) => written.relation(f, '\\to', value);
 

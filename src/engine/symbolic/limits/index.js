@@ -1,4 +1,4 @@
-import { approachOf, isRealAlong } from '../asymptotics/index.js';
+import { approachOf, isRealAlong, signAlong } from '../asymptotics/index.js';
 import { agree, has, isInfinite, same, withinEffort } from '../core/index.js';
 import { firstResult } from '../firstResult.js';
 import { written } from '../notation.js';
@@ -21,7 +21,7 @@ import {
 } from './comparisonRules.js';
 import { limitLaws, pole, substitution, withoutAbsoluteValues } from './directRules.js';
 import { after, lim, settled } from './forms.js';
-import { oscillation, squeeze } from './waveRules.js';
+import { oscillation, squeeze, withoutWaves } from './waveRules.js';
 
 const MOST_DEPTH = 10;
 const RULE_EFFORT = 3_000_000;
@@ -47,6 +47,7 @@ const RULES = [
   stirlingsFormula,
   lhopital,
   productAsQuotient,
+  withoutWaves,
 ];
 
 function solve(f, at) {
@@ -81,18 +82,22 @@ function fromBothSides(f, sides) {
   };
 }
 
-/** The approaches to a point, of those that `side` asks for, along which f is real. */
-export const realApproaches = (f, x, point, side) =>
+/** The approaches to a point, of those that `side` asks for, along which f is real and no condition fails. */
+export const realApproaches = (f, x, point, side, conditions = []) =>
   (side === 'both' && !isInfinite(point) ? ['left', 'right'] : [side])
     .map((one) => approachOf(x, point, one))
-    .filter((approach) => isRealAlong(f, approach));
+    .filter(
+      (at) =>
+        isRealAlong(f, at) && conditions.every(({ e, sign }) => sign === '\\ne' || signAlong(e, at) !== -1),
+    );
 
 /**
  * The limit of f as x tends to a point from the "left", the "right" or "both" sides, as `{ value, steps }`.
  * The value is an Expr, INF or MINUS_INF, or null when there is no limit. Gives null when it cannot tell.
+ * `conditions` are those of the typed form, which may be real on fewer sides than f.
  */
-export function limitOf(f, x, point, side = 'both') {
-  const sides = realApproaches(f, x, point, side);
+export function limitOf(f, x, point, side = 'both', conditions = []) {
+  const sides = realApproaches(f, x, point, side, conditions);
   if (sides.length !== 1) return sides.length ? fromBothSides(f, sides) : null;
   const [only] = sides;
   const narrowing = step(`limits.domain-${only.side}`, written.limit(f, x, point), lim(f, only), { point });

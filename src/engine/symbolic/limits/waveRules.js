@@ -8,16 +8,16 @@ import {
   boundsOf,
   cos,
   distinct,
-  div,
   factorsOf,
   has,
   isCall,
   isInfinite,
-  isOne,
   isPower,
   isZero,
   mul,
+  neg,
   partsOf,
+  pow,
   rewrite,
   same,
   signOf,
@@ -29,8 +29,9 @@ import {
 import { written } from '../notation.js';
 import { linearIn } from '../polynomials/index.js';
 import { range } from '../series/powerSeries.js';
+import { simplify } from '../simplify/index.js';
 import { step } from '../steps.js';
-import { after, formOf, lim, settled, tendsTo } from './forms.js';
+import { after, continued, formOf, lim, settled, tendsTo } from './forms.js';
 
 const SWING = 1e-3;
 
@@ -39,23 +40,39 @@ const isAlternation = (e, x) => isPower(e) && has(e.args[1], x) && signOf(e.args
 export const isSequence = (f, x) =>
   somePart(f, (e) => isAlternation(e, x) || (isCall(e, 'factorial') && has(e, x)));
 
-const wavesOf = (f, at) =>
+export const wavesOf = (f, at) =>
   partsOf(f, (e) => isAlternation(e, at.x) || (isCall(e, ...TRIGONOMETRIC) && blowsUp(e.args[0], at)));
 
-/** A bounded factor times one that vanishes. */
+/** f as `[the factors that have no limit, the others]`, with (−2)ⁿ parted into (−1)ⁿ and 2ⁿ. */
+function splitSwinging(f, at) {
+  const factors = factorsOf(f).flatMap((e) =>
+    isAlternation(e, at.x) ? [MINUS_ONE, neg(e.args[0])].map((base) => pow(base, e.args[1])) : e,
+  );
+  return [false, true].map((settles) =>
+    mul(...factors.filter((e) => Boolean(tendencyOf(e, at)) === settles)),
+  );
+}
+
+/** A bounded factor times one that vanishes, or a factor clear of 0 times one that blows up. */
 export function squeeze(f, at) {
-  const bounded = mul(...factorsOf(f).filter((factor) => !tendencyOf(factor, at)));
-  const rest = div(f, bounded);
+  const [bounded, rest] = splitSwinging(f, at);
   const asWave = rewrite(
     bounded,
     (e) => isAlternation(e, at.x) && same(e.args[0], MINUS_ONE) && cos(e.args[1]),
   );
   const most = Math.ceil(Math.max(...boundsOf(asWave).map(Math.abs)));
-  if (isOne(bounded) || !Number.isFinite(most) || !vanishes(rest, at)) return null;
-  const work = [written.relation(written.call('abs', bounded), '\\le', most), tendsTo(rest, 0)];
-  const earlier = formOf(rest, at) ? at.solve(rest, at)?.steps : [];
-  return earlier && after(earlier, settled('squeeze', f, at, ZERO, { parts: { bounded, rest }, work }));
+  if (!has(bounded, at.x) || !Number.isSafeInteger(most)) return null;
+  const value = vanishes(rest, at) ? ZERO : blowsUp(f, at) && tendencyOf(f, at);
+  const earlier = value && (formOf(rest, at) ? at.solve(rest, at)?.steps : []);
+  if (!earlier) return null;
+  const bound = isZero(value) ? [written.relation(written.call('abs', bounded), '\\le', most)] : [];
+  const shown = { parts: { bounded, rest }, work: [...bound, tendsTo(rest, tendencyOf(rest, at))] };
+  return after(earlier, settled(isZero(value) ? 'squeeze' : 'clear-of-zero', f, at, value, shown));
 }
+
+/** Waves that an identity removes, as in sin²x + cos²x. */
+export const withoutWaves = (f, at) =>
+  wavesOf(f, at).length > 1 && !tendencyOf(f, at) && continued('rewrite-first', f, at, simplify(f));
 
 /** The least and greatest of many values of `e`, over several orders of magnitude or at whole numbers. */
 function spreadOf(e, { x, point, direction }, isWhole) {

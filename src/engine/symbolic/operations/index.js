@@ -2,8 +2,10 @@ import { derivativeOperation } from './derivative.js';
 import { expandOperation } from './expand.js';
 import { factorOperation } from './factor.js';
 import { limitOperation } from './limit.js';
+import { seriesOperation } from './series.js';
 import { simplifyOperation } from './simplify.js';
 import { solveOperation } from './solve.js';
+import { sumOperation } from './sum.js';
 
 /**
  * An operation is `{ solve(problem), verify(problem, answer), fallback?(problem) }`. `solve` gives one of the
@@ -14,6 +16,8 @@ export const operations = {
   expand: expandOperation,
   factor: factorOperation,
   limit: limitOperation,
+  series: seriesOperation,
   simplify: simplifyOperation,
   solve: solveOperation,
+  sum: sumOperation,
 };

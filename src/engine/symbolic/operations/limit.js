@@ -1,33 +1,34 @@
-import { concluded, declined, refused, solved } from '../answers.js';
+import { concluded, declined, refused } from '../answers.js';
 import { tendencyOf } from '../asymptotics/index.js';
-import { isInfinite, same, symbolsOf } from '../core/index.js';
+import { isInfinite } from '../core/index.js';
+import { conditionsOf } from '../domain.js';
 import { approaches } from '../limits/check.js';
+import { finalAnswer, lettersRemark } from '../limits/finalAnswer.js';
+import { after } from '../limits/forms.js';
 import { isSameLimit, limitOf, realApproaches } from '../limits/index.js';
 import { simplify } from '../simplify/index.js';
+import { workOut } from '../simplify/workOut.js';
 import { remark, step } from '../steps.js';
 
-function solve({ f, x, point, side }) {
-  const found = limitOf(f, x, point, side);
-  if (!found) {
-    if (!realApproaches(f, x, point, side).length)
-      return refused(remark('limits.outsideDomain', { x, point }));
-    const letters = symbolsOf(f).filter((letter) => !same(letter, x));
-    return letters.length ? declined({ reason: remark('limits.dependsOnLetters', { letters }) }) : null;
-  }
-  if (!found.value) return concluded('does_not_exist', found.steps);
-  const value = isInfinite(found.value) ? found.value : simplify(found.value);
-  return solved(
-    value,
-    same(value, found.value) ? found.steps : [...found.steps, step('limits.tidy', found.value, value)],
-  );
+const sidesOf = ({ f, typed, x, point, side }) => realApproaches(f, x, point, side, conditionsOf(typed));
+
+function solve(problem) {
+  const { f, typed, x, point, side } = problem;
+  const found = limitOf(f, x, point, side, conditionsOf(typed));
+  if (!found)
+    return sidesOf(problem).length
+      ? declined({ reason: lettersRemark(f, x) })
+      : refused(remark('limits.outsideDomain', { x, point }));
+  const answer = after(workOut(typed).steps.length ? [step('limits.rewrite-first', typed, f)] : [], found);
+  if (!found.value) return concluded('does_not_exist', answer.steps);
+  return finalAnswer(answer, isInfinite(found.value) ? found.value : simplify(found.value));
 }
 
-function verify({ f, x, point, side }, { value }) {
-  const sides = realApproaches(f, x, point, side).map((approach) => [approach, tendencyOf(f, approach)]);
-  if (!value) return sides.every(([approach, limit]) => !limit || approaches(f, approach, limit));
-  return sides.every(
-    ([approach, limit]) => isSameLimit(value, limit ?? value) && approaches(f, approach, value),
-  );
-}
+// The rules' answer must match both the expansion and the numbers. Where the sides differ, each is checked.
+const verify = (problem, { value }) =>
+  sidesOf(problem).every((approach) => {
+    const limit = tendencyOf(problem.f, approach) ?? value;
+    return !limit || (isSameLimit(limit, value ?? limit) && approaches(problem.f, approach, limit));
+  });
 
 export const limitOperation = { solve, verify };

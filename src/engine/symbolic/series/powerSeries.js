@@ -14,6 +14,7 @@ import {
   isCall,
   isConstant,
   isInteger,
+  isNumber,
   isPower,
   isProduct,
   isSum,
@@ -29,6 +30,7 @@ import {
   symbolsOf,
   valueAt,
 } from '../core/index.js';
+import { isTrigonometric, toSinesAndCosines } from '../simplify/index.js';
 
 const MOST_LEADING_ZEROS = 64;
 
@@ -80,7 +82,7 @@ function valueOf(u) {
 function power(u, p) {
   const first = firstPower(u);
   const shift = mul(first, p);
-  const hasCorner = isInteger(shift) && p.d % 2n === 0n && shift.n % 2n !== 0n;
+  const hasCorner = isInteger(shift) && isNumber(p) && p.d % 2n === 0n && shift.n % 2n !== 0n;
   if (!isInteger(shift) || hasCorner) throw new NotAnalytic();
   const [start, lead] = [valueAt(shift), u.at(first)];
   if (start < -MOST_LEADING_ZEROS) throw new TooLarge();
@@ -110,6 +112,7 @@ function expansion(e, seriesOf) {
   }
   const inner = seriesOf(u);
   if (isCall(e, 'abs', 'sign')) return seriesOf(mul(signNear(inner), e.name === 'abs' ? u : 1));
+  if (isTrigonometric(e) && call(e.name, valueOf(inner)) === UNDEFINED) return seriesOf(toSinesAndCosines(e));
   if (isCall(e))
     return composed(call(e.name, valueOf(inner)), inner, () => regular(seriesOf(outerDerivative(e))));
   const exponent = seriesOf(mul(v, ln(u)));

@@ -1,0 +1,102 @@
+// The numerical check of a sum: its terms are added up.
+import { double } from '../../arithmetic/double.js';
+import { arithmeticOf } from '../../arithmetic/index.js';
+import { INF, ZERO, add, isConstant, signOf, sub, valueAt, valueIn } from '../core/index.js';
+import { approaches } from '../limits/check.js';
+import { letterSamples, pointIn } from '../limits/samples.js';
+import { range } from '../series/powerSeries.js';
+import { termCount } from './finiteRules.js';
+import { alongIndex, isEndless } from './terms.js';
+
+const TERMS_BEFORE_TAIL = 24;
+const FIRST_CHECKPOINT = 12;
+const DOUBLINGS = { double: 11, hp32: 5 };
+const MOST_FINE_TERMS = 2000;
+const TOLERANCE = { estimated: 1e-7, added: 1e-25 };
+const BELL_REACH = 1000;
+const NEGLIGIBLE = 1e-17;
+
+/** The limit of a sequence whose error is a sum of geometric ones, by repeating Aitken's process. */
+function extrapolations(values) {
+  const last = values[values.length - 1];
+  if (values.length < 3) return [last];
+  const next = values
+    .slice(2)
+    .map((c, k) => c - (c - values[k + 1]) ** 2 / (c - 2 * values[k + 1] + values[k]));
+  return [last, ...extrapolations(next)];
+}
+
+/** A function that gives the sum of the first `count` terms, for rising counts. */
+export function partialSumsOf(ar, f, { n, from }, letters = {}) {
+  const at = pointIn(ar, letters);
+  const first = valueIn(ar, from, at);
+  let [total, done] = [ar.zero, 0];
+  return (count) => {
+    for (; done < count; done++)
+      total = ar.add(total, valueIn(ar, f, { ...at, [n.name]: ar.add(first, ar.from(done)) }));
+    return total;
+  };
+}
+
+function seriesEstimates(ar, f, over, letters) {
+  const upTo = partialSumsOf(ar, f, over, letters);
+  const sums = [];
+  for (let round = 0; round <= DOUBLINGS[ar.name]; round++) {
+    const sum = ar.toNumber(upTo(FIRST_CHECKPOINT * 2 ** round));
+    if (!Number.isFinite(sum) || Math.abs(sum - sums[round - 1]) <= NEGLIGIBLE * Math.abs(sum)) break;
+    sums.push(sum);
+  }
+  return extrapolations(sums);
+}
+
+/** A bell-shaped average of partial sums, which settles those that swing about their limit. */
+function fadedSum(f, over, letters) {
+  const upTo = partialSumsOf(double, f, over, letters);
+  const weights = range(-BELL_REACH, BELL_REACH).map((k) => Math.exp(-(((5 * k) / BELL_REACH) ** 2)));
+  return weights.reduce((total, weight, k) => total + weight * upTo(k), 0) / weights.reduce((a, b) => a + b);
+}
+
+/** The first terms one by one, and the rest of a long sum by its tail. */
+function finiteEstimate(ar, f, over, tail, letters) {
+  const count = valueAt(isEndless(over) ? INF : add(sub(over.to, over.from), 1), letters);
+  const added = tail ? Math.min(count, TERMS_BEFORE_TAIL) : count;
+  const at = pointIn(ar, letters);
+  const tailAt = (index) => valueIn(ar, tail, { ...at, [over.n.name]: valueIn(ar, index, at) });
+  const head = partialSumsOf(ar, f, over, letters)(added);
+  if (added === count) return head;
+  return ar.sub(
+    ar.add(head, tailAt(add(over.from, added))),
+    isEndless(over) ? ar.zero : tailAt(add(over.to, 1)),
+  );
+}
+
+/** Whether the terms of f add up to the answer's value, for values of the letters that meet its conditions. */
+export function addsUp(f, over, { value, tail, conditions = [] }) {
+  const { n, from, to } = over;
+  const fine = arithmeticOf('hp64');
+  const fits = (letters) =>
+    !Number.isNaN(fine.toNumber(valueIn(fine, value, pointIn(fine, letters)))) &&
+    ((isConstant(from) && isConstant(to)) || valueAt(from, letters) <= valueAt(to, letters)) &&
+    conditions.every(({ sign, args }) => sign !== '<' || valueAt(args[0], letters) < 0.9);
+  function matches(letters) {
+    const exact = valueIn(fine, value, pointIn(fine, letters));
+    const scale = signOf(value) ? fine.abs(exact) : fine.max(fine.abs(exact), fine.from(TOLERANCE.estimated));
+    const isNear = (found, tolerance) =>
+      fine.le(fine.abs(fine.sub(found, exact)), fine.mul(fine.from(tolerance), scale));
+    const isEstimate = (found) => isNear(fine.from(found ?? NaN), TOLERANCE.estimated);
+    if (tail || !(termCount(over) > MOST_FINE_TERMS))
+      return isNear(finiteEstimate(fine, f, over, tail, letters), TOLERANCE.added);
+    if (!isEndless(over)) return isEstimate(finiteEstimate(double, f, over, tail, letters));
+    return (
+      seriesEstimates(double, f, over, letters).some(isEstimate) ||
+      isEstimate(fadedSum(f, over, letters)) ||
+      seriesEstimates(arithmeticOf('hp32'), f, over, letters).some(isEstimate)
+    );
+  }
+  const samples = letterSamples(n, [f, from, to], fits, [from, to]);
+  const tailVanishes =
+    !tail ||
+    !isEndless(over) ||
+    approaches(tail, alongIndex(n), ZERO, (letters) => fits({ ...samples[0], ...letters }));
+  return samples.length > 0 && tailVanishes && samples.every(matches);
+}
