@@ -1,13 +1,16 @@
-import { variable } from '../../engine/expression/tree.js';
+import { add, isNumber, number, variable } from '../../engine/expression/tree.js';
 import { notationTex, written } from '../../engine/symbolic/notation.js';
 import { localTex } from './wording.js';
 
 const BLANK = written.tex('\\square ');
 const asTyped = ({ typed }) => typed;
 
-function taylorPolynomial({ typed, center = BLANK, order = BLANK.name }, x) {
-  const about = notationTex(written.equation(x, center));
-  return written.tex(`T_{${order}}\\Bigl[${notationTex(typed)}\\Bigr]_{${about}}`);
+function taylorPolynomial({ typed, letters, center = BLANK, order }, x) {
+  const k = variable(letters.includes('k') ? 'j' : 'k');
+  const offset = center.type === 'neg' ? add(x, center.args[0]) : written.sub(x, center);
+  const term = written.mul(written.tex(`c_{${k.name}}`), written.pow(isNumber(center, '0') ? x : offset, k));
+  const bounds = [number(0), order === undefined ? BLANK : number(order)];
+  return written.relation(typed, '\\approx', written.sigma(term, k, bounds));
 }
 
 const NOTATIONS = {

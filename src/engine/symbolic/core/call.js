@@ -74,14 +74,16 @@ function specialValue(name, u) {
   return (isZero(u) || isCall(splitCoefficient(u)[1], 'ln')) && hyperbolicByDefinition(name, u);
 }
 
+const isNegated = (u) => (isConstant(u) ? signOf(u) === -1 : looksNegative(u));
+
 /** A function of the shared table at an argument. sqrt, cbrt and exp become powers; log is ln/ln. */
 export function call(name, argument) {
   const u = exprOf(argument);
   if (u === UNDEFINED) return u;
   const value = specialValue(name, u);
   if (value) return value;
-  if (EVEN.includes(name) && looksNegative(u)) return call(name, neg(u));
-  if (ODD.includes(name) && looksNegative(u)) return neg(call(name, neg(u)));
+  if (EVEN.includes(name) && isNegated(u)) return call(name, neg(u));
+  if (ODD.includes(name) && isNegated(u)) return neg(call(name, neg(u)));
   return compound('call', [u], name);
 }
 

@@ -1,6 +1,7 @@
 // Equations with several logarithms or exponentials.
 import {
   HYPERBOLIC,
+  add,
   asPower,
   div,
   exp,
@@ -21,13 +22,14 @@ import {
   signOf,
   splitCoefficient,
   splitConstant,
+  sub,
   substitute,
   termsOf,
 } from '../core/index.js';
 import { commonMeasure } from '../core/rational.js';
 import { written } from '../notation.js';
 import { splitLogarithm, toExponentials, withPrimeBases } from '../simplify/index.js';
-import { knownSignOf, rewritten, splitTerms, varyingParts } from './shapes.js';
+import { knownSignOf, rewritten, varyingParts } from './shapes.js';
 
 function inDomain(e, x, change) {
   const known = knownSignOf(x, e);
@@ -37,18 +39,29 @@ function inDomain(e, x, change) {
 const hasExponential = (e, x) =>
   varyingParts(e, x, (part) => isPower(part) && has(part.args[1], x)).length > 0;
 
+// e^(x·ln 2) is 2ˣ.
+function exponentialOf(exponent) {
+  const powerOf = (term) => {
+    const logarithm = factorsOf(term).find((factor) => isCall(factor, 'ln'));
+    return logarithm ? pow(logarithm.args[0], div(term, logarithm)) : exp(term);
+  };
+  return mul(...termsOf(exponent).map(powerOf));
+}
+
 function joinLogarithmsRule({ e, x }) {
-  const { varying, constant } = splitTerms(e, x);
-  const terms = varying
+  const logarithms = termsOf(e).filter((term) => isCall(splitConstant(term, x)[1], 'ln'));
+  const rest = sub(e, add(...logarithms));
+  // With x outside the logarithms, undoing them helps only if exponentials are inside.
+  if (has(rest, x) ? !hasExponential(add(...logarithms), x) : logarithms.length < 2) return null;
+  const terms = logarithms
     .map((term) => splitConstant(term, x))
     .sort(([a], [b]) => looksNegative(a) - looksNegative(b));
-  if (terms.length < 2 || !terms.every(([, term]) => isCall(term, 'ln'))) return null;
   const ratios = terms.map(([factor]) => div(factor, terms[0][0]));
   if (!ratios.every(isNumber)) return null;
   const unit = mul(commonMeasure(ratios), terms[0][0]);
   const product = mul(...terms.map(([factor, { args }]) => pow(args[0], div(factor, unit))));
-  const sides = [product, exp(expand(div(neg(constant), unit)))];
-  const after = [written.equation(mul(unit, ln(product)), neg(constant)), written.equation(...sides)];
+  const sides = [product, exponentialOf(expand(div(neg(rest), unit)))];
+  const after = [written.equation(mul(unit, ln(product)), neg(rest)), written.equation(...sides)];
   return { name: 'join-logarithms', branches: [sides], after };
 }
 
