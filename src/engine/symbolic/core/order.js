@@ -33,7 +33,7 @@ function degreeOf(e) {
 
 function factorRank(factor) {
   const [base, exponent] = asPower(factor);
-  if (isCall(base)) return [7, FUNCTION_NAMES.indexOf(base.name), base.key];
+  if (isCall(base)) return [7, FUNCTION_NAMES.indexOf(base.name), base.key, -valueAt(exponent) || 0];
   if (base.kind === 'symbol') return [2, Number(!isNumber(exponent)), base.name];
   if (!isNumber(exponent)) return [5, 0, base.key];
   if (!base.args.length) return base === I ? [3] : [1, Number(!isNumber(base)), base.key];

@@ -5,7 +5,7 @@ import { coefficientsOf, polynomialOf, polynomials } from './univariate.js';
 
 const { add, neg, divide } = polynomials;
 
-function inverseModulo(p, modulus) {
+export function inverseModulo(p, modulus) {
   let [rest, next, factor, nextFactor] = [modulus, divide(p, modulus)[1], [], [ONE]];
   while (next.length) {
     const [quotient, remainder] = divide(rest, next);
