@@ -1,6 +1,7 @@
 import { derivativeOperation } from './derivative.js';
 import { expandOperation } from './expand.js';
 import { factorOperation } from './factor.js';
+import { integralOperation } from './integral.js';
 import { limitOperation } from './limit.js';
 import { seriesOperation } from './series.js';
 import { simplifyOperation } from './simplify.js';
@@ -15,6 +16,7 @@ export const operations = {
   derivative: derivativeOperation,
   expand: expandOperation,
   factor: factorOperation,
+  integral: integralOperation,
   limit: limitOperation,
   series: seriesOperation,
   simplify: simplifyOperation,

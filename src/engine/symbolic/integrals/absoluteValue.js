@@ -1,0 +1,71 @@
+import {
+  UNDEFINED,
+  abs,
+  add,
+  call,
+  div,
+  has,
+  isCall,
+  mul,
+  partsOf,
+  rewrite,
+  same,
+  sub,
+  substitute,
+  valueAt,
+} from '../core/index.js';
+import { zerosBetween } from '../equations/zeros.js';
+import { factored, linearIn } from '../polynomials/index.js';
+import { shortest } from '../simplify/index.js';
+import { step } from '../steps.js';
+import { isRational } from './shapes.js';
+
+/** The expressions whose sign f depends on. */
+export const signedParts = (f, x) =>
+  partsOf(f, (part) => isCall(part, 'abs', 'sign') && has(part, x)).map(({ args }) => args[0]);
+
+/** f where each u inside |u| or sign(u) has the sign `signOf(u)`; those for which that gives nothing stay. */
+export const withSigns = (f, signOf) =>
+  rewrite(f, (part) => {
+    const sign = isCall(part, 'abs', 'sign') && signOf(part.args[0]);
+    return sign && mul(sign, part.name === 'abs' ? part.args[0] : 1);
+  });
+
+const NEARBY = 1e-6;
+
+/** sign(u)·half, less the jump that it has at each zero of u. */
+function withoutJumps(half, u, x) {
+  const signed = (e) => shortest(mul(abs(u), factored(div(e, u))), mul(call('sign', u), e));
+  const zeros = (zerosBetween(u, x) ?? []).filter((zero) => substitute(half, x, zero) !== UNDEFINED);
+  const signAt = (zero, side) => Math.sign(valueAt(u, { [x.name]: valueAt(zero) + side * NEARBY }));
+  const turns = zeros.map((zero) => Math.trunc((signAt(zero, 1) - signAt(zero, -1)) / 2) || 0);
+  if (zeros.length === 1 && turns[0]) return signed(sub(half, substitute(half, x, zeros[0])));
+  const jumps = zeros.map((zero, index) =>
+    mul(turns[index], substitute(half, x, zero), call('sign', sub(x, zero))),
+  );
+  return sub(signed(half), add(...jumps));
+}
+
+// Writing a linear u as ±|u| keeps the antiderivative of one case, such as √u, real in the other case too.
+function onOwnSide(integral, u, sign, x) {
+  const [a, b] = linearIn(u, x) ?? [];
+  const isFine = isRational(integral, x) || signedParts(integral, x).length > 0;
+  return a && !isFine ? substitute(integral, x, div(sub(mul(sign, abs(u)), b), a)) : integral;
+}
+
+/** Integrates where u is positive and where it is negative, and joins the two in one formula. */
+export function absoluteValue(f, x, { integrate }) {
+  const [u] = signedParts(f, x);
+  const cases = u ? [1, -1].map((sign) => withSigns(f, (v) => same(u, v) && sign)) : [];
+  const [above, below] = cases.map((g) => integrate(g, x));
+  if (!above || !below) return null;
+  const sides = [onOwnSide(above.value, u, 1, x), onOwnSide(below.value, u, -1, x)];
+  const [mean, half] = [add, sub].map((join) => div(join(...sides), 2));
+  const opening = step('integrals.two-cases', f, null, { u, above: cases[0], below: cases[1] });
+  return {
+    name: 'join-cases',
+    known: add(mean, withoutJumps(half, u, x)),
+    earlier: [opening, ...above.steps, ...below.steps],
+    parts: { u, above: above.value, below: below.value },
+  };
+}

@@ -1,0 +1,146 @@
+import {
+  UNDEFINED,
+  add,
+  asPower,
+  call,
+  coefficientOf,
+  derivative,
+  distinct,
+  div,
+  factorsOf,
+  has,
+  isCall,
+  isNonNegative,
+  isNumber,
+  isPower,
+  isSum,
+  lengthOf,
+  mul,
+  multiplyOut,
+  num,
+  partsOf,
+  positiveSymbol,
+  pow,
+  same,
+  splitCoefficient,
+  splitConstant,
+  substitute,
+  termsOf,
+  valueAt,
+} from '../core/index.js';
+import { commonMeasure } from '../core/rational.js';
+import { written } from '../notation.js';
+import { factored, isPolynomial } from '../polynomials/index.js';
+import { shortest, toSinesAndCosines } from '../simplify/index.js';
+import { withSigns } from './absoluteValue.js';
+import { inTermsOf, replacePowers } from './inTermsOf.js';
+import { differential } from './plans.js';
+import { exponentOf, isExponential, isRadical, isRational, isSumOfPowers } from './shapes.js';
+import { fromTable } from './table.js';
+
+const MOST_TRIES = 3;
+
+/** The plan of the substitution u = inner, which leaves the integrand `rest`. */
+export const substitution = (name, { x, u, inner, rest }) => ({
+  name,
+  u,
+  rest,
+  back(integral) {
+    // arctan(tan x) is x but for its jumps, which an antiderivative is better without.
+    const share = isCall(inner, 'tan')
+      ? termsOf(integral)
+          .map((term) => div(term, call('atan', u)))
+          .find((c) => !has(c, u))
+      : null;
+    return substitute(
+      share ? add(integral, mul(-1, share, call('atan', u)), mul(share, inner.args[0])) : integral,
+      u,
+      inner,
+    );
+  },
+  parts: { u, inner, x },
+  work: [
+    written.equation(u, inner),
+    written.equation(differential(u), differential(x, derivative(inner, x))),
+  ],
+});
+
+const exponentsOf = (e, x) =>
+  same(asPower(e)[0], x) ? [asPower(e)[1]] : e.args.flatMap((arg) => exponentsOf(arg, x));
+
+// f dx is a function of xᵏ times d(xᵏ) when x·f is a function of xᵏ.
+function commonPower(f, x) {
+  const exponents = exponentsOf(mul(x, f), x);
+  return exponents.length && exponents.every(isNumber) ? [pow(x, commonMeasure(exponents))] : [];
+}
+
+/** For each radicand, the root of which all its roots are powers. */
+function commonRoots(f, x) {
+  const radicals = partsOf(f, (part) => isRadical(part, x)).map(asPower);
+  return radicals.map(([base]) => {
+    const exponents = radicals.filter(([other]) => same(other, base)).map(([, exponent]) => exponent);
+    return pow(base, num(1, commonMeasure(exponents).d));
+  });
+}
+
+function commonExponential(f, x) {
+  const powers = partsOf(f, (part) => isExponential(part, x));
+  const exponents = powers.flatMap(({ args }) => termsOf(args[1])).filter((term) => has(term, x));
+  if (!powers.length) return [];
+  const unit = mul(commonMeasure(exponents.map(coefficientOf)), splitCoefficient(exponents[0])[1]);
+  return [pow(powers[0].args[0], unit), ...powers];
+}
+
+function innerFunctions(f, x) {
+  const nested = partsOf(f, (part) => isCall(part) || isPower(part)).flatMap((part) =>
+    isCall(part) ? [part, ...part.args] : part.args,
+  );
+  const common = [commonPower, commonExponential, commonRoots].flatMap((find) => find(f, x));
+  return distinct([...nested, ...common]).filter((inner) => has(inner, x) && !same(inner, x));
+}
+
+/** What u = inner makes of f. It is direct when du is at hand, so that x need not be solved for. */
+function changeOfVariable(f, x, inner, letter) {
+  const u = isNonNegative(inner) ? positiveSymbol(letter.name) : letter;
+  const slope = derivative(inner, x);
+  const quotient = div(f, slope);
+  if (quotient === UNDEFINED) return [];
+  const hasSum = factorsOf(slope).some((factor) => isSum(asPower(factor)[0]));
+  const forms = distinct([quotient, toSinesAndCosines(quotient), hasSum ? factored(quotient) : quotient]);
+  const direct = forms.map((form) => replacePowers(form, inner, u, x)).find((form) => !has(form, x));
+  const found = direct ?? inTermsOf(quotient, inner, u, x);
+  if (!found) return [];
+  const plain = withSigns(found, (v) => isNonNegative(substitute(v, u, inner)) && 1);
+  const rest = isRational(plain, u) ? shortest(plain, factored(plain)) : plain;
+  return [{ x, u, inner, rest, isDirect: Boolean(direct) && !isRadical(inner, x) }];
+}
+
+/** The possible changes of variable, the one that leaves the simplest integrand first. */
+function changesOfVariable(f, x, { fresh }) {
+  const cost = ({ rest, u, inner }) =>
+    lengthOf(splitConstant(rest, u)[1]) * (isRational(rest, u) || isSumOfPowers(rest, u) ? 1 : 3) +
+    (isRadical(inner, x) ? 6 : Number(isCall(inner, 'sec', 'csc')));
+  return innerFunctions(f, x)
+    .flatMap((inner) => changeOfVariable(f, x, inner, fresh('uwtz')))
+    .sort((a, b) => cost(a) - cost(b));
+}
+
+function isEvident(f, { x, u, inner, rest, isDirect }) {
+  if (isDirect && same(asPower(inner)[0], x) && isNumber(inner.args[1])) {
+    // A power of x is always direct, but only worth it when f holds a power of x to match.
+    const [k, raised] = [valueAt(inner.args[1]), valueAt(exponentOf(f, x)) + 1];
+    return k * raised > 0 || k > 2;
+  }
+  if (isDirect) return true;
+  if (!isPolynomial(f, x)) return isSumOfPowers(rest, u) || Boolean(fromTable(splitConstant(rest, u)[1], u));
+  return 2 * termsOf(multiplyOut(rest)).length < termsOf(multiplyOut(f)).length;
+}
+
+const substitutions = (wanted) => (f, x, search) =>
+  changesOfVariable(f, x, search)
+    .filter((change) => isEvident(f, change) === wanted)
+    .slice(0, MOST_TRIES)
+    .map((change) => substitution(isRadical(change.inner, x) ? 'rationalize' : 'substitution', change));
+
+/** Those that one sees at a glance, and those that one tries when nothing else works. */
+export const [evidentSubstitutions, otherSubstitutions] = [true, false].map(substitutions);
