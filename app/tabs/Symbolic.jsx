@@ -17,7 +17,7 @@ export default function Symbolic({ route: { params } }) {
   const hasDraft = useDraftStore(({ drafts }) => 'symbolic' in drafts);
   const [opened, setOpened] = useState({ count: 0 });
 
-  // A tab stays mounted, so its form opens afresh for an entry, for another separator and once all data is deleted.
+  // A tab stays mounted, so its form is opened afresh: for an entry, a new separator, or deleted data.
   if (opened.params !== params || opened.decimalSep !== decimalSep || (opened.hasDraft && !hasDraft)) {
     const values = openingValues(opened.params !== params && params?.entry, decimalSep);
     setOpened({ count: opened.count + 1, params, decimalSep, hasDraft, values });

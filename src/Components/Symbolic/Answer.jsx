@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, use, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsTyping } from '@/Components/Forms/keypad/keypadStore';
 import { RevealContext } from '@/Components/Forms/useReveal';
 import SaveButton from '@/Components/History/SaveButton';
-import { Button, Chip } from '@/Components/Kit';
+import { Button, Chip, Text } from '@/Components/Kit';
 import Pager from '@/Components/Result/Pager';
 import StepList from '@/Components/Result/steps/StepList';
 import { useStepSelection } from '@/Components/Result/steps/useStepSelection';
@@ -21,11 +22,12 @@ function Answer({ record }) {
   const navigation = useNavigation();
   const wording = useWording();
   const reveal = use(RevealContext);
+  const isTyping = useIsTyping();
   const card = useRef(null);
   const worksheet = useMemo(() => worksheetOf(record, wording), [record, wording]);
   const selection = useStepSelection();
   const copy = useCopyAnswer(record, worksheet);
-  const { fallback, status } = record;
+  const { fallback, status, reason } = record;
   const { count } = worksheet.steps;
 
   const openFallback = () =>
@@ -37,8 +39,9 @@ function Answer({ record }) {
 
   return (
     <>
-      <View ref={card} aria-live="polite" onLayout={() => reveal(card)}>
+      <View ref={card} aria-live="polite" onLayout={() => isTyping || reveal(card)}>
         <SummaryCard worksheet={worksheet}>
+          {reason?.key === 'symbolic.reasons.tookTooLong' && <Text>{t('calculator.afterTimeOut')}</Text>}
           {fallback && (
             <Button label={t(`calculator.fallback.${fallback.methodId}`)} onPress={openFallback} />
           )}

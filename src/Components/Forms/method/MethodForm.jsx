@@ -83,7 +83,7 @@ export default function MethodForm({ method, guide, initial, onBack }) {
                   problem={problem}
                   errors={errors}
                 />
-                {method.plannedSteps && params.includes(lastNumber) && (
+                {method.plannedSteps && params.includes(lastNumber) && messages.length === 0 && (
                   <PlannedSteps method={method} problem={problem} precision={precision} />
                 )}
               </>
