@@ -1,6 +1,6 @@
 // Indeterminate forms that algebra removes.
 import { termExpr } from '../asymptotics/expand.js';
-import { leadingTerm, vanishes } from '../asymptotics/index.js';
+import { blowsUp, leadingTerm, vanishes } from '../asymptotics/index.js';
 import {
   ONE,
   abs,
@@ -20,10 +20,12 @@ import {
   ln,
   looksNegative,
   mul,
+  neg,
   partsOf,
   pow,
   same,
   somePart,
+  splitCoefficient,
   splitConstant,
   sub,
   termsOf,
@@ -32,7 +34,8 @@ import {
 import { written } from '../notation.js';
 import { factored, fractionOf, isPolynomial, together, withoutCommonFactor } from '../polynomials/index.js';
 import { shortest, toSinesAndCosines, unrollFactorials } from '../simplify/index.js';
-import { FORMS, continued, formOf } from './forms.js';
+import { FORMS, formOf } from './forms.js';
+import { continued } from './writing.js';
 
 const isSquareRoot = (e, x) => isPower(e) && e.args[1].d === 2n && has(e, x);
 const hasSquareRoot = (term, x) => factorsOf(term).some((factor) => isSquareRoot(factor, x));
@@ -41,10 +44,18 @@ const HIGHEST_FACTORED_DEGREE = 12;
 export function cancelling(f, at) {
   if (formOf(f, at) !== FORMS.zeroOverZero || isInfinite(at.point)) return null;
   if (somePart(f, (e) => isPower(e) && Math.abs(valueAt(e.args[1])) > HIGHEST_FACTORED_DEGREE)) return null;
-  const [top, bottom, common] = withoutCommonFactor(...fractionOf(f));
+  const steady = mul(...f.args.filter((factor) => !vanishes(factor, at) && !blowsUp(factor, at)));
+  const parts = withoutCommonFactor(...fractionOf(div(f, steady)));
+  const [top, bottom, common] = looksNegative(parts[2]) ? parts.map(neg) : parts;
   if (!vanishes(common, at)) return null;
-  const form = written.div(written.product(common, top), written.product(common, bottom));
-  return continued('cancel', f, at, div(top, bottom), { forms: [form], parts: { common } });
+  const sides = fractionOf(steady).map((side, index) => {
+    const [c, rest] = splitCoefficient(mul(side, [top, bottom][index]));
+    return written.product(c, common, rest);
+  });
+  return continued('cancel', f, at, mul(steady, top, pow(bottom, -1)), {
+    forms: [written.div(...sides)],
+    parts: { common },
+  });
 }
 
 /** Whether the leading terms of a sum's terms cancel. */

@@ -24,7 +24,8 @@ import { written } from '../notation.js';
 import { fractionOf, together } from '../polynomials/index.js';
 import { shortest } from '../simplify/index.js';
 import { step, stepThrough } from '../steps.js';
-import { FORMS, after, formOf, lim, quotientForm, settled } from './forms.js';
+import { FORMS, formOf, quotientForm } from './forms.js';
+import { after, lim, settled } from './writing.js';
 
 const MOST_ROUNDS = 3;
 // A quotient that grows by more than this on differentiating is better served by series.

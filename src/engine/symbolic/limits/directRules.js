@@ -17,6 +17,7 @@ import {
   isZero,
   mapArgs,
   mul,
+  neg,
   rewrite,
   same,
   signOf,
@@ -28,7 +29,8 @@ import { written } from '../notation.js';
 import { fractionOf } from '../polynomials/index.js';
 import { collect } from '../series/powerSeries.js';
 import { toSinesAndCosines } from '../simplify/index.js';
-import { after, continued, formOf, settled, tendsTo } from './forms.js';
+import { formOf } from './forms.js';
+import { after, continued, settled, tendsTo } from './writing.js';
 
 // sgn jumps where its argument is 0, and 0⁰ is no value to substitute.
 function breaksAt(e, { x, point }) {
@@ -44,7 +46,7 @@ export function substitution(f, at) {
   const value = valueAtPoint(f, at);
   if (value === UNDEFINED) return null;
   return settled('direct-substitution', f, at, value, {
-    forms: [writtenAt(f, x, point)],
+    forms: [!same(f, neg(x)) && writtenAt(f, x, point)],
     parts: { x, point },
   });
 }

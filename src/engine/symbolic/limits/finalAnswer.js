@@ -15,6 +15,7 @@ import {
 import { written } from '../notation.js';
 import { together } from '../polynomials/index.js';
 import { remark, step } from '../steps.js';
+import { stepText, withoutRepeats } from './writing.js';
 
 /** e⁻² rather than 1/e², and (a − b)/2 rather than a/2 − b/2. */
 function textbookForm(value) {
@@ -30,7 +31,7 @@ function textbookForm(value) {
 export function finalAnswer(found, value, more) {
   const shown = textbookForm(value);
   const tidying = same(value, found.value) ? [] : [step('limits.tidy', found.value, shown)];
-  return solved(value, [...found.steps, ...tidying], { shown, ...more });
+  return solved(value, withoutRepeats([...found.steps, ...tidying], stepText), { shown, ...more });
 }
 
 /** The likely reason for finding no answer when f holds letters other than those of `bound`, else null. */

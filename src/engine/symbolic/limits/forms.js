@@ -1,8 +1,7 @@
 import { blowsUp, signAlong, vanishes } from '../asymptotics/index.js';
-import { UNDEFINED, has, isPower, isSum, same, sub } from '../core/index.js';
+import { isPower, isSum, sub } from '../core/index.js';
 import { written } from '../notation.js';
 import { fractionOf } from '../polynomials/index.js';
-import { stepThrough } from '../steps.js';
 
 export const FORMS = {
   zeroOverZero: written.tex('\\frac{0}{0}'),
@@ -35,27 +34,3 @@ export function formOf(f, at) {
   if (!infinite.length || !f.args.some((part) => vanishes(part, at))) return null;
   return quotientForm(...fractionOf(f), at) ?? FORMS.zeroTimesInfinity;
 }
-
-export const DOTS = written.tex('\\cdots');
-export const lim = (f, { x, point, side }) => written.limit(f, x, point, side);
-export const tendsTo = (f, value) => written.relation(f, '\\to', value);
-
-/** The answer of a rule that ends the work in one step: lim f = …forms = value. */
-export const settled = (name, f, at, value, { forms = [], parts, work } = {}) => ({
-  value,
-  steps: [stepThrough(`limits.${name}`, [lim(f, at), ...forms, value], parts, work)],
-});
-
-/** The answer of a rule that trades the limit of f for that of g, by way of other `forms` of it. */
-export function continued(name, f, at, g, { forms = [], parts, work } = {}) {
-  if (same(f, g) || g === UNDEFINED) return null;
-  const between = forms.map((form) => lim(form, at));
-  if (!has(g, at.x)) return settled(name, f, at, g, { forms: between, parts, work });
-  const rest = at.solve(g, at);
-  return (
-    rest && after([stepThrough(`limits.${name}`, [lim(f, at), ...between, lim(g, at)], parts, work)], rest)
-  );
-}
-
-/** An answer with earlier steps put before its own. */
-export const after = (steps, answer) => answer && { ...answer, steps: [...steps, ...answer.steps] };

@@ -2,7 +2,7 @@ import { approachOf, isRealAlong, signAlong } from '../asymptotics/index.js';
 import { agree, has, isInfinite, same, withinEffort } from '../core/index.js';
 import { firstResult } from '../firstResult.js';
 import { written } from '../notation.js';
-import { step, storedStep } from '../steps.js';
+import { step } from '../steps.js';
 import {
   cancelling,
   cancellingFactorials,
@@ -12,16 +12,11 @@ import {
   singleLogarithm,
 } from './algebraicRules.js';
 import { lhopital, productAsQuotient, throughLogarithm } from './calculusRules.js';
-import {
-  dominantTerms,
-  growthOrders,
-  leadingTerms,
-  standardLimits,
-  stirlingsFormula,
-} from './comparisonRules.js';
 import { limitLaws, pole, substitution, withoutAbsoluteValues } from './directRules.js';
-import { after, lim, settled } from './forms.js';
+import { dominantTerms, standardLimits, stirlingsFormula } from './equivalenceRules.js';
+import { growthOrders, leadingTerms } from './growthRules.js';
 import { oscillation, squeeze, withoutWaves } from './waveRules.js';
+import { after, lim, settled, stepText } from './writing.js';
 
 const MOST_DEPTH = 10;
 const RULE_EFFORT = 3_000_000;
@@ -64,7 +59,7 @@ const along = (f, approach, side = approach.side) =>
   solve(f, { ...approach, side, solve, path: [], rounds: 0 });
 
 export const isSameLimit = (a, b) => same(a, b) || (!isInfinite(a) && !isInfinite(b) && agree(a, b));
-const wordingOf = ({ steps }) => JSON.stringify(steps.map(storedStep));
+const wordingOf = ({ steps }) => steps.map(stepText).join();
 
 function fromBothSides(f, sides) {
   const joint = sides.map((approach) => along(f, approach, 'both'));

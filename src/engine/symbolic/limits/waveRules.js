@@ -1,6 +1,6 @@
 // Limits of functions with a part that swings for ever, as sin x and (−1)ⁿ do at ∞.
+import { single } from '../asymptotics/expansions.js';
 import { blowsUp, expansionOf, knownGrowth, tendencyOf, vanishes } from '../asymptotics/index.js';
-import { UNIT } from '../asymptotics/scales.js';
 import {
   MINUS_ONE,
   TRIGONOMETRIC,
@@ -31,9 +31,10 @@ import { linearIn } from '../polynomials/index.js';
 import { range } from '../series/powerSeries.js';
 import { simplify } from '../simplify/index.js';
 import { step } from '../steps.js';
-import { after, continued, formOf, lim, settled, tendsTo } from './forms.js';
+import { formOf } from './forms.js';
+import { after, continued, lim, settled, tendsTo } from './writing.js';
 
-const SWING = 1e-3;
+const SWING = 1e-6;
 
 const isAlternation = (e, x) => isPower(e) && has(e.args[1], x) && signOf(e.args[0]) === -1;
 /** Whether f has values only at whole x. */
@@ -84,24 +85,26 @@ function spreadOf(e, { x, point, direction }, isWhole) {
 }
 
 /** The part of f that swings and decides its behaviour, with the scale by which it is multiplied. */
-function swingOf(f, waves, at) {
-  const isPeriodic =
-    distinct(waves.map(({ args }) => args[0])).length === 1 &&
-    !has(
-      waves.reduce((e, wave) => substitute(e, wave, symbol(`_${wave.name}`)), f),
-      at.x,
-    );
-  if (isPeriodic && isCall(waves[0])) return { terms: [{ c: f, scale: UNIT }] };
-  return expansionOf(f, at);
+function swingOf(f, waves, at, isWhole) {
+  if (!waves.every((wave) => isCall(wave))) return expansionOf(f, at);
+  const letters = waves.map((_, index) => symbol(`_${index}`));
+  const masked = waves.reduce((e, wave, index) => substitute(e, wave, letters[index]), f);
+  const isPeriodic = distinct(waves.map(({ args }) => args[0])).length === 1 && !has(masked, at.x);
+  // Nothing damps the poles of a tangent, which a real variable passes again and again.
+  const hasPoles =
+    !isWhole && waves.length === 1 && !isCall(waves[0], 'sin', 'cos') && linearIn(masked, letters[0]);
+  return isPeriodic || hasPoles ? single(isPeriodic ? f : waves[0]) : expansionOf(f, at);
 }
 
 /** No limit, because the leading term keeps swinging. `at.isWhole` keeps x to whole numbers. */
 export function oscillation(f, at) {
   const waves = wavesOf(f, at);
-  const { terms, error } = waves.length ? swingOf(f, waves, at) : {};
+  // sin πn swings for real n, but whoever writes n may mean the sequence, which does not.
+  const isWhole = at.isWhole || at.x.name === 'n' || isSequence(f, at.x);
+  const { terms, error } = waves.length ? swingOf(f, waves, at, isWhole) : {};
   if (!terms?.length || !has(terms[0].c, at.x)) return null;
   const [{ c, scale }] = terms;
-  const isWhole = at.isWhole || isSequence(f, at.x);
+
   // At whole numbers only a steadily turning angle is sure to keep swinging.
   if (isWhole && wavesOf(c, at).some(({ args }) => !linearIn(args[0], at.x))) return null;
   const [low, high] = spreadOf(c, at, isWhole);
@@ -109,6 +112,6 @@ export function oscillation(f, at) {
     !error && terms.length === 1 && !isWhole && isZero(rewrite(c, (e) => same(e, waves[0]) && ZERO));
   const growth = knownGrowth(scale);
   const swings = growth === 1 ? (low < -SWING && high > SWING) || returnsToZero : growth === 0;
-  if (!swings || !(high - low > SWING)) return null;
+  if (!swings || !(high - low > SWING * (1 + Math.abs(high)))) return null;
   return { value: null, steps: [step('limits.oscillation', null, lim(f, at), { wave: waves[0] })] };
 }

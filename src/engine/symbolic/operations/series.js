@@ -1,6 +1,6 @@
 import { arithmeticOf } from '../../arithmetic/index.js';
 import { refused, solved } from '../answers.js';
-import { TooLarge, isSum, sub, valueAt, valueIn, withinEffort } from '../core/index.js';
+import { TooLarge, isConstant, isSum, sub, valueAt, valueIn, withinEffort } from '../core/index.js';
 import { letterSamples, pointIn } from '../limits/samples.js';
 import { isSequence } from '../limits/waveRules.js';
 import { factored, polynomialOf } from '../polynomials/index.js';
@@ -11,10 +11,14 @@ import { shortest } from '../simplify/index.js';
 import { remark } from '../steps.js';
 
 const EFFORT = { coefficients: 4_000_000, tidying: 30_000 };
+const MOST_FACTORED_TERMS = 5;
 // Of the 96 digits of the check, these are trusted after the cancellation at a removable point.
 const TRUSTED_DIGITS = 64;
 
-const tidy = (c) => (isSum(c) ? shortest(withinEffort(EFFORT.tidying, () => factored(c)) ?? c, c) : c);
+const tidy = (c) =>
+  isSum(c) && (!isConstant(c) || c.args.length <= MOST_FACTORED_TERMS)
+    ? shortest(withinEffort(EFFORT.tidying, () => factored(c)) ?? c, c)
+    : c;
 
 function solve(problem) {
   const { f, x, center, order } = problem;

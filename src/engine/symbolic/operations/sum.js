@@ -10,19 +10,19 @@ import {
   num,
   same,
   symbolsOf,
-  texOf,
   valueAt,
   withinEffort,
 } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
 import { zerosBetween } from '../equations/zeros.js';
 import { finalAnswer, lettersRemark } from '../limits/finalAnswer.js';
+import { withoutRepeats } from '../limits/writing.js';
 import { written } from '../notation.js';
 import { range } from '../series/powerSeries.js';
 import { remark } from '../steps.js';
 import { addsUp, partialSumsOf } from '../sums/check.js';
-import { termCount } from '../sums/finiteRules.js';
 import { forwardParts, sumOf } from '../sums/index.js';
+import { termCount } from '../sums/terms.js';
 import { tidySum } from '../sums/tidy.js';
 
 const FIRST_TERMS = 6;
@@ -64,7 +64,7 @@ function solve({ f, typed, x: n, bounds: [from, to] }) {
   const found = sumOf(f, over);
   if (!found) return declined({ reason: reasonFor(f, over) });
   const { steps, converges } = found;
-  const conditions = [...new Map(found.conditions?.map((c) => [texOf(c), c])).values()];
+  const conditions = withoutRepeats(found.conditions ?? []);
   const remarks = conditions.length ? [remark('sums.holdsFor', { conditions })] : [];
   if (converges)
     return declined({

@@ -1,6 +1,7 @@
 import {
   UNDEFINED,
   ZERO,
+  coefficientOf,
   derivative,
   expand,
   isOne,
@@ -12,14 +13,13 @@ import {
   somePart,
   sub,
   substitute,
-  texOf,
   withinEffort,
   writtenAt,
 } from '../core/index.js';
 import { factorial } from '../core/integers.js';
-import { DOTS } from '../limits/forms.js';
+import { DOTS, applied } from '../limits/writing.js';
 import { written } from '../notation.js';
-import { factored, isPolynomial, together } from '../polynomials/index.js';
+import { factored, fractionOf, isPolynomial, together } from '../polynomials/index.js';
 import { isTrigonometric, shortest, simplify } from '../simplify/index.js';
 import { step } from '../steps.js';
 import { taylorCoefficients } from './powerSeries.js';
@@ -30,7 +30,14 @@ const DERIVATIVE_EFFORT = 200_000;
 
 /** The terms c·(x − a)ᵏ as they are written, with x − a kept in its brackets. */
 const writtenTerms = (coefficients, problem) =>
-  coefficients.map((c, k) => aboutCenter(mul(c, pow(problem.x, k)), problem));
+  coefficients.map((c, k) => {
+    if (!k || isZero(c)) return c;
+    const isNegative = coefficientOf(c).n < 0n;
+    const [top, bottom] = fractionOf(isNegative ? neg(c) : c);
+    const above = written.product(top, aboutCenter(pow(problem.x, k), problem));
+    const size = isOne(bottom) ? above : written.div(above, bottom);
+    return isNegative ? written.neg(size) : size;
+  });
 const aboutCenter = (e, { x, center }) => writtenAt(e, x, written.sum(x, neg(center)));
 
 /** The polynomial in rising powers. */
@@ -43,10 +50,7 @@ export function writtenPolynomial(coefficients, problem) {
   );
 }
 
-function derivativeAt(order, point) {
-  const mark = order > 3 ? `^{(${order})}` : "'".repeat(order);
-  return written.tex(`f${mark}\\left(${texOf(point)}\\right)`);
-}
+const derivativeAt = (order, point) => applied(order > 3 ? `f^{(${order})}` : `f${"'".repeat(order)}`, point);
 
 function nextDerivative(f, x) {
   const slope = withinEffort(DERIVATIVE_EFFORT, () => {

@@ -1,13 +1,14 @@
 // The numerical check of a sum: its terms are added up.
 import { double } from '../../arithmetic/double.js';
 import { arithmeticOf } from '../../arithmetic/index.js';
-import { INF, ZERO, add, isConstant, signOf, sub, valueAt, valueIn } from '../core/index.js';
+import { ZERO, add, signOf, valueAt, valueIn } from '../core/index.js';
 import { approaches } from '../limits/check.js';
 import { letterSamples, pointIn } from '../limits/samples.js';
 import { range } from '../series/powerSeries.js';
-import { termCount } from './finiteRules.js';
-import { alongIndex, isEndless } from './terms.js';
+import { alongIndex, isEndless, termCount } from './terms.js';
 
+const FINE = arithmeticOf('hp64');
+const LARGEST_RATIO = 0.9;
 const TERMS_BEFORE_TAIL = 24;
 const FIRST_CHECKPOINT = 12;
 const DOUBLINGS = { double: 11, hp32: 5 };
@@ -58,7 +59,7 @@ function fadedSum(f, over, letters) {
 
 /** The first terms one by one, and the rest of a long sum by its tail. */
 function finiteEstimate(ar, f, over, tail, letters) {
-  const count = valueAt(isEndless(over) ? INF : add(sub(over.to, over.from), 1), letters);
+  const count = termCount(over, letters);
   const added = tail ? Math.min(count, TERMS_BEFORE_TAIL) : count;
   const at = pointIn(ar, letters);
   const tailAt = (index) => valueIn(ar, tail, { ...at, [over.n.name]: valueIn(ar, index, at) });
@@ -70,33 +71,36 @@ function finiteEstimate(ar, f, over, tail, letters) {
   );
 }
 
+const fineValue = (e, letters) => valueIn(FINE, e, pointIn(FINE, letters));
+
+function matches(f, over, { value, tail }, letters) {
+  const exact = fineValue(value, letters);
+  const scale = FINE.max(FINE.abs(exact), FINE.from(signOf(value) ? 0 : TOLERANCE.estimated));
+  const isNear = (found, tolerance) =>
+    FINE.le(FINE.abs(FINE.sub(found, exact)), FINE.mul(FINE.from(tolerance), scale));
+  const isEstimate = (found) => isNear(FINE.from(found ?? NaN), TOLERANCE.estimated);
+  if (tail || termCount(over, letters) <= MOST_FINE_TERMS)
+    return isNear(finiteEstimate(FINE, f, over, tail, letters), TOLERANCE.added);
+  if (!isEndless(over)) return isEstimate(finiteEstimate(double, f, over, tail, letters));
+  return (
+    seriesEstimates(double, f, over, letters).some(isEstimate) ||
+    isEstimate(fadedSum(f, over, letters)) ||
+    seriesEstimates(arithmeticOf('hp32'), f, over, letters).some(isEstimate)
+  );
+}
+
 /** Whether the terms of f add up to the answer's value, for values of the letters that meet its conditions. */
-export function addsUp(f, over, { value, tail, conditions = [] }) {
+export function addsUp(f, over, answer) {
   const { n, from, to } = over;
-  const fine = arithmeticOf('hp64');
+  const { value, tail, conditions = [] } = answer;
   const fits = (letters) =>
-    !Number.isNaN(fine.toNumber(valueIn(fine, value, pointIn(fine, letters)))) &&
-    ((isConstant(from) && isConstant(to)) || valueAt(from, letters) <= valueAt(to, letters)) &&
-    conditions.every(({ sign, args }) => sign !== '<' || valueAt(args[0], letters) < 0.9);
-  function matches(letters) {
-    const exact = valueIn(fine, value, pointIn(fine, letters));
-    const scale = signOf(value) ? fine.abs(exact) : fine.max(fine.abs(exact), fine.from(TOLERANCE.estimated));
-    const isNear = (found, tolerance) =>
-      fine.le(fine.abs(fine.sub(found, exact)), fine.mul(fine.from(tolerance), scale));
-    const isEstimate = (found) => isNear(fine.from(found ?? NaN), TOLERANCE.estimated);
-    if (tail || !(termCount(over) > MOST_FINE_TERMS))
-      return isNear(finiteEstimate(fine, f, over, tail, letters), TOLERANCE.added);
-    if (!isEndless(over)) return isEstimate(finiteEstimate(double, f, over, tail, letters));
-    return (
-      seriesEstimates(double, f, over, letters).some(isEstimate) ||
-      isEstimate(fadedSum(f, over, letters)) ||
-      seriesEstimates(arithmeticOf('hp32'), f, over, letters).some(isEstimate)
-    );
-  }
+    FINE.isFinite(fineValue(value, letters)) &&
+    (termCount(over, letters) > 0 || termCount(over) <= 0) &&
+    conditions.every(({ sign, args }) => sign !== '<' || valueAt(args[0], letters) < LARGEST_RATIO);
   const samples = letterSamples(n, [f, from, to], fits, [from, to]);
   const tailVanishes =
     !tail ||
     !isEndless(over) ||
     approaches(tail, alongIndex(n), ZERO, (letters) => fits({ ...samples[0], ...letters }));
-  return samples.length > 0 && tailVanishes && samples.every(matches);
+  return samples.length > 0 && tailVanishes && samples.every((letters) => matches(f, over, answer, letters));
 }

@@ -30,8 +30,8 @@ import {
   splitConstant,
   sub,
 } from '../core/index.js';
-import { after, lim } from '../limits/forms.js';
 import { oscillation, wavesOf } from '../limits/waveRules.js';
+import { after, lim } from '../limits/writing.js';
 import { written } from '../notation.js';
 import { linearIn } from '../polynomials/index.js';
 import { unrollFactorials } from '../simplify/index.js';
@@ -49,11 +49,14 @@ const convergesWhen = (condition, name, lines) => ({
   ...verdict(true, name, [...lines, condition]),
   conditions: [condition],
 });
+const hasFactorial = (f) => somePart(f, (e) => isCall(e, 'factorial'));
 const exceedsOne = (e) => same(e, INF) || signOf(sub(e, 1)) === 1;
 
 export function termTest(f, { n }) {
   const at = alongIndex(n);
   const limit = tendencyOf(f, at);
+  const byRatio = !vanishes(f, at) && hasFactorial(f) && ratioOrRootTest(f, { n });
+  if (byRatio?.converges === false) return byRatio;
   if (limit) return !isZero(limit) && verdict(false, 'term-test', written.equation(lim(f, at), limit));
   const size = tendencyOf(sizeOfTerm(f, n), at);
   if (size)
@@ -87,9 +90,9 @@ export function pSeries(f, { n }) {
 
 export function ratioOrRootTest(f, { n }) {
   const [size, at] = [sizeOfTerm(f, n), alongIndex(n)];
-  const hasFactorial = somePart(size, (e) => isCall(e, 'factorial'));
+
   const byRoot =
-    !hasFactorial && factorsOf(size).some((e) => isPower(e) && e.args.every((arg) => has(arg, n)));
+    !hasFactorial(f) && factorsOf(size).some((e) => isPower(e) && e.args.every((arg) => has(arg, n)));
   const next = shifted(size, n, 1);
   const limit = tendencyOf(byRoot ? pow(size, div(1, n)) : unrollFactorials(div(next, size)), at);
   if (!limit || (!isInfinite(limit) && signOf(sub(limit, 1)) === 0)) return null;

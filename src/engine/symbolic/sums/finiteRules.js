@@ -1,6 +1,5 @@
 // Sums that only make sense with a last term.
 import {
-  INF,
   MINUS_ONE,
   ZERO,
   add,
@@ -14,21 +13,18 @@ import {
   spend,
   sub,
   substitute,
-  valueAt,
   withinEffort,
 } from '../core/index.js';
-import { DOTS } from '../limits/forms.js';
+import { DOTS } from '../limits/writing.js';
 import { written } from '../notation.js';
 import { range } from '../series/powerSeries.js';
-import { splitRatio, summed } from './terms.js';
+import { splitRatio, summed, termCount } from './terms.js';
 
 const FEW_TERMS = 5;
 const MOST_WRITTEN = 10;
 const MOST_ADDED = 100_001;
 const LONGEST_RESULT = 600;
 const ADDING_EFFORT = 2_000_000;
-
-export const termCount = ({ from, to }) => (same(to, INF) ? Infinity : valueAt(sub(to, from)) + 1);
 
 export function addedUp(f, over) {
   const { n, from, to } = over;

@@ -1,6 +1,5 @@
 // Sums with a formula for any bounds.
 import {
-  INF,
   ONE,
   ZERO,
   add,
@@ -8,39 +7,30 @@ import {
   freshSymbol,
   has,
   isConstant,
-  isInfinite,
   isNumber,
   isOne,
-  isSum,
   isZero,
-  looksNegative,
   mul,
-  neg,
   pow,
   same,
   sub,
   substitute,
   writtenAt,
 } from '../core/index.js';
-import { after } from '../limits/forms.js';
-import { limitOf } from '../limits/index.js';
 import { written } from '../notation.js';
 import { coefficientsOf, factored, isPolynomial } from '../polynomials/index.js';
-import { step } from '../steps.js';
 import { verdict } from './convergence.js';
-import { MOST_PIECES } from './linearity.js';
-import { hypergeometricTail, logarithmTail, shiftedCopiesTail, simpleTerms, waveTail } from './tails.js';
-import { belowOne, isEndless, shifted, sigma, splitRatio, summed } from './terms.js';
+import { hypergeometricTail } from './tails.js';
+import { belowOne, isEndless, sigma, splitRatio, summed } from './terms.js';
 
 /** T(from) − T(to + 1), where T is taken to vanish at ∞. */
-function between(tail, over) {
+export function between(tail, over) {
   const { n, from, to } = over;
-  const [first, last] = [substitute(tail, n, from), isEndless(over) ? ZERO : substitute(tail, n, add(to, 1))];
-  return { value: sub(first, last), form: written.sum(first, neg(last)) };
+  return sub(substitute(tail, n, from), isEndless(over) ? ZERO : substitute(tail, n, add(to, 1)));
 }
 
 const unlessOne = (r) => (isConstant(r) ? [] : [written.relation(r, '\\ne', ONE)]);
-const conditionsOn = (ratio, over) => (isEndless(over) ? belowOne(ratio) : unlessOne(ratio));
+export const conditionsOn = (ratio, over) => (isEndless(over) ? belowOne(ratio) : unlessOne(ratio));
 
 export function constantTerm(f, over) {
   if (has(f, over.n) || (isEndless(over) && !isZero(f))) return null;
@@ -62,7 +52,7 @@ export function powerSums(f, over) {
     .filter(({ c }) => !isZero(c))
     .reverse();
   const whole = { n, from: ONE, to: m };
-  const formulas = used.map(({ power }) => factored(between(hypergeometricTail(power, n), whole).value));
+  const formulas = used.map(({ power }) => factored(between(hypergeometricTail(power, n), whole)));
   const work = used.map(({ power }, index) => written.equation(sigma(power, whole), formulas[index]));
   const upTo = (end) =>
     written.sum(
@@ -73,12 +63,13 @@ export function powerSums(f, over) {
         ),
       ),
     );
-  const skipped = between(tail, { ...whole, to: sub(from, 1) }).value;
+  const skipped = between(tail, { ...whole, to: sub(from, 1) });
   const form = isZero(skipped) ? upTo(to) : written.sub(upTo(to), skipped);
+  const isListed = isOne(from) && same(m, to) && same(f, used[0].power);
   const name = isOne(from) || isZero(skipped) ? 'power-sums' : 'power-sums-moved';
-  return summed(name, f, over, factored(between(tail, over).value), {
+  return summed(name, f, over, factored(between(tail, over)), {
     forms: [form],
-    work,
+    work: isListed ? [] : work,
     tail,
     parts: { from, before: sub(from, 1) },
   });
@@ -108,59 +99,4 @@ export function geometric(f, over) {
     conditions,
     tail: div(f, sub(1, ratio)),
   });
-}
-
-const difference = (f, tail, n) =>
-  written.equation(
-    f,
-    written.sum(
-      ...(looksNegative(tail) ? [neg(shifted(tail, n, 1)), tail] : [tail, neg(shifted(tail, n, 1))]),
-    ),
-  );
-
-/** rⁿ times a polynomial, a sine or a cosine. */
-export function weightedGeometric(f, over) {
-  const { ratio, rest } = splitRatio(f, over.n);
-  const isArithmetic = isPolynomial(rest, over.n);
-  const conditions = conditionsOn(ratio, over);
-  const tail = conditions && (isArithmetic ? hypergeometricTail : waveTail)(f, over.n);
-  if (!tail) return null;
-  const { value, form } = between(tail, over);
-  const split = step(
-    `sums.${isArithmetic ? 'arithmetico-geometric' : 'as-difference'}`,
-    null,
-    difference(f, tail, over.n),
-    { ratio },
-  );
-  const name = isEndless(over) ? 'first-remains' : 'telescoping';
-  return after([split], summed(name, f, over, value, { forms: [form], conditions, tail }));
-}
-
-function asDifference(f, n) {
-  const terms = simpleTerms(f, n);
-  const copies = terms.length <= MOST_PIECES && shiftedCopiesTail(terms, n);
-  const ordered = [false, true].flatMap((sign) => terms.filter((term) => looksNegative(term) === sign));
-  if (copies)
-    return [copies, isSum(f) && same(add(...terms), f) ? null : written.equation(f, written.sum(...ordered))];
-  const tail = hypergeometricTail(f, n) ?? logarithmTail(f, n);
-  return [tail, tail && difference(f, tail, n)];
-}
-
-export function telescoping(f, over) {
-  const [tail, split] = asDifference(f, over.n);
-  if (!tail) return null;
-  const finite = isEndless(over) ? { ...over, to: freshSymbol('NM', f, over.n, over.from) } : over;
-  const { value, form } = between(tail, finite);
-  const partial = after(
-    split ? [step('sums.as-difference', null, split)] : [],
-    summed('telescoping', f, finite, value, { forms: [form], tail }),
-  );
-  if (finite === over) return partial;
-  const total = limitOf(value, finite.to, INF)?.value;
-  if (!total) return null;
-  const limit = written.limit(form, finite.to, INF);
-  if (isInfinite(total))
-    return after(partial.steps, verdict(false, 'partial-sums-diverge', written.equation(limit, total)));
-  const vanishing = add(tail, sub(total, substitute(tail, over.n, over.from)));
-  return after(partial.steps, summed('partial-sums', f, over, total, { forms: [limit], tail: vanishing }));
 }

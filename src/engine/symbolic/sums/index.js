@@ -13,7 +13,7 @@ import {
   withinEffort,
 } from '../core/index.js';
 import { firstResult } from '../firstResult.js';
-import { after } from '../limits/forms.js';
+import { after } from '../limits/writing.js';
 import { written } from '../notation.js';
 import { step } from '../steps.js';
 import {
@@ -25,9 +25,10 @@ import {
   termTest,
 } from './convergence.js';
 import { addedUp, binomialTheorem, fewTerms } from './finiteRules.js';
-import { constantTerm, geometric, powerSums, telescoping, weightedGeometric } from './formulaRules.js';
+import { constantTerm, geometric, powerSums } from './formulaRules.js';
 import { byPartialFractions, harmonicFractions, knownSeries, loweredFactorials } from './knownRules.js';
-import { addedTogether, inPairs, linearity } from './linearity.js';
+import { addedTogether, inPairs, linearity, rationalInPairs } from './linearity.js';
+import { telescoping, weightedGeometric } from './telescopingRules.js';
 import { isEndless, sigma, withPlainSigns } from './terms.js';
 
 const RULE_EFFORT = 2_500_000;
@@ -54,7 +55,7 @@ const CLOSED_FORMS = [
   byPartialFractions,
   harmonicFractions,
   linearity,
-  inPairs,
+  rationalInPairs,
 ];
 const TESTS = [pSeries, ratioOrRootTest, alternatingTest, comparisonTest, integralTest, inPairs];
 
@@ -68,7 +69,7 @@ function solve(f, over) {
   });
 }
 
-const test = (f, over) => firstResult(limited(TESTS), f, { ...over, solve: test });
+const testConvergence = (f, over) => firstResult(limited(TESTS), f, { ...over, solve: testConvergence });
 
 /** Even a divergent series has the sum 0 where its letters make a factor vanish. */
 const unlessZero = (f, n) =>
@@ -103,7 +104,7 @@ export function sumOf(f, bounds) {
   if (same(bounds.from, MINUS_INF)) return fromMinusInfinity(f, bounds);
   const over = { ...bounds, solve, path: [] };
   const g = withPlainSigns(f, over.n);
-  const answer = solve(g, over) ?? (isEndless(over) ? test(g, over) : null);
+  const answer = solve(g, over) ?? (isEndless(over) ? testConvergence(g, over) : null);
   if (answer?.converges === false) answer.conditions = unlessZero(g, over.n);
   return after(same(f, g) ? [] : [step('sums.plain-signs', f, g, { n: over.n })], answer);
 }

@@ -25,11 +25,10 @@ import {
   splitConstant,
   sub,
   substitute,
-  texOf,
   valueAt,
 } from '../core/index.js';
 import { floor } from '../core/rational.js';
-import { after } from '../limits/forms.js';
+import { after, applied } from '../limits/writing.js';
 import { written } from '../notation.js';
 import {
   cancel,
@@ -181,7 +180,7 @@ export function harmonicFractions(f, over) {
   );
   const isExact = ([, q]) => EXACT_PARTS.includes(q.d) && Math.abs(valueAt(q)) < LONGEST_HEAD;
   if (!pairs.every(isExact) || !isZero(add(...pairs.map(([c]) => c)))) return null;
-  const psi = (q) => written.tex(`\\psi\\left(${texOf(q)}\\right)`);
+  const psi = (q) => applied('\\psi', q);
   return summed('digamma', f, over, expand(add(...pairs.map(([c, q]) => mul(-1, c, digamma(q))))), {
     forms: [
       sigma(written.sum(...fractions.map(({ value }) => value)), over),

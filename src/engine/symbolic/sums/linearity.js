@@ -2,6 +2,7 @@ import { vanishes } from '../asymptotics/index.js';
 import {
   ZERO,
   add,
+  div,
   inTermOrder,
   isCall,
   isInteger,
@@ -10,12 +11,12 @@ import {
   substitute,
   termsOf,
 } from '../core/index.js';
-import { after } from '../limits/forms.js';
 import { wavesOf } from '../limits/waveRules.js';
+import { after } from '../limits/writing.js';
 import { written } from '../notation.js';
 import { linearIn } from '../polynomials/index.js';
 import { step } from '../steps.js';
-import { alongIndex, sigma, summed, withPlainSigns } from './terms.js';
+import { alongIndex, isRationalFunction, sigma, summed, withPlainSigns } from './terms.js';
 
 export const MOST_PIECES = 12;
 
@@ -62,3 +63,7 @@ export function inPairs(f, over) {
     over.solve(g, paired),
   );
 }
+
+/** Pairs lead to a closed form only when the term is a rational function apart from its sign. */
+export const rationalInPairs = (f, over) =>
+  isRationalFunction(div(f, mul(...wavesOf(f, alongIndex(over.n))))) && inPairs(f, over);

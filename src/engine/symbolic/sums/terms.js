@@ -24,8 +24,10 @@ import {
   rewrite,
   same,
   signOf,
+  somePart,
   sub,
   substitute,
+  valueAt,
 } from '../core/index.js';
 import { written } from '../notation.js';
 import { linearIn } from '../polynomials/index.js';
@@ -34,6 +36,9 @@ import { stepThrough } from '../steps.js';
 export const sigma = (f, { n, from, to }) => written.sigma(f, n, [from, to]);
 export const shifted = (f, n, count) => substitute(f, n, add(n, count));
 export const isEndless = ({ to }) => same(to, INF);
+/** The number of terms, for given values of the letters; NaN when it depends on others. */
+export const termCount = (over, letters) =>
+  isEndless(over) ? Infinity : valueAt(sub(over.to, over.from), letters) + 1;
 export const alongIndex = (n) => ({ ...approachOf(n, INF, 'both'), isWhole: true });
 
 export const summed = (name, f, over, value, { forms = [], parts, work, ...more } = {}) => ({
@@ -69,3 +74,6 @@ export const withPlainSigns = (f, n) =>
     if (!turns || !isInteger(turns) || (isSign && turns.n % 2n !== 0n)) return null;
     return mul(pow(turns.n % 2n ? -1 : 1, n), isSign ? pow(-1, start) : call(e.name, start));
   });
+
+export const isRationalFunction = (f) =>
+  !somePart(f, (e) => isCall(e) || (isPower(e) && !isInteger(e.args[1])));

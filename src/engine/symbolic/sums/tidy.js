@@ -4,7 +4,6 @@ import {
   coefficientOf,
   div,
   factorsOf,
-  isCall,
   isConstant,
   isInteger,
   isPower,
@@ -21,12 +20,13 @@ import {
 import { commonMeasure } from '../core/rational.js';
 import { cancel, factored, together } from '../polynomials/index.js';
 import { simplify } from '../simplify/index.js';
-import { termCount } from './finiteRules.js';
-import { isEndless } from './terms.js';
+import { isEndless, isRationalFunction, termCount } from './terms.js';
+
+const isPowerOfNumber = (e) => isPower(e) && e.args[0].n > 0n && !isConstant(e);
 
 /** 2·2ⁿ is 2ⁿ⁺¹, and (1/2)ⁿ is 1/2ⁿ. */
 function withWholePowers(term) {
-  const power = factorsOf(term).find((e) => isPower(e) && e.args[0].n > 0n && !isConstant(e));
+  const power = factorsOf(term).find(isPowerOfNumber);
   if (!power) return term;
   const [base, exponent] = power.args[0].n === 1n ? [div(1, power.args[0]), neg(power.args[1])] : power.args;
   const rest = factored(div(term, power));
@@ -58,10 +58,10 @@ function tidyConstant(value) {
 /** The value of a sum as a textbook writes it. */
 export function tidySum(value, over) {
   if (isConstant(value)) return tidyConstant(value);
-  const isRational = !somePart(value, (e) => isCall(e) || (isPower(e) && !isInteger(e.args[1])));
-  const hasPowers = somePart(value, (e) => isPower(e) && e.args[0].n > 0n && !isConstant(e));
-  if (hasPowers) return add(...termsOf(value).map(withWholePowers));
-  const tidy = isRational && !(termCount(over) < Infinity) ? factored(cancel(value)) : simplify(value);
+
+  if (somePart(value, isPowerOfNumber)) return add(...termsOf(value).map(withWholePowers));
+  const tidy =
+    isRationalFunction(value) && !(termCount(over) < Infinity) ? factored(cancel(value)) : simplify(value);
   const turned = fromTheConstant(tidy);
   return !looksNegative(turned) && (isEndless(over) || looksNegative(tidy)) ? turned : tidy;
 }
