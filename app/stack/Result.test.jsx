@@ -10,6 +10,7 @@ import { webViews } from '../../dev/testing/webView';
 import Result from './Result';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.useFakeTimers();
 
 const rootOfTwo = (settings) => solve('newton', { f: 'x^2-2', x0: '1', tol: '1e-8' }, settings).run;
 // Newton's method goes from 0 to 1 and back for ever on this cubic.
@@ -50,6 +51,13 @@ describe('the summary', () => {
     expect(screen.getByText('Derivative near zero')).toBeVisible();
     expect(screen.queryByTestId('answer')).toBeNull();
     expect(screen.queryByRole('button', { name: 'Copy the answer' })).toBeNull();
+  });
+
+  test('sets a polynomial without a WebView of its own', async () => {
+    const points = [0, 1, 2].map((x) => [`${x}`, `${x * x - 1}`]);
+    await open(solve('lagrange', { points }).run);
+    expect(screen.getByRole('img', { name: /x squared minus 1$/ })).toBeVisible();
+    expect(webViews).toHaveLength(1);
   });
 
   test("solves again with a warning's offer", async () => {
@@ -103,6 +111,22 @@ describe('the table', () => {
     expect(rows).toHaveLength(6);
     expect(rows[1]).toHaveAccessibleName(/^n: 1; x sub n: 1\.500000;/);
     expect(rows[5]).toHaveAccessibleName(/^The answer; n: 5; x sub n: 1\.414214;/);
+  });
+
+  test('is one of several, by choice', async () => {
+    await open(
+      solve('lu-doolittle', {
+        A: [
+          ['2', '1'],
+          ['6', '8'],
+        ],
+        b: ['3', '14'],
+      }).run,
+    );
+    await press('Table', 'tab');
+    expect(screen.getAllByRole('row')[1]).toHaveTextContent('3.0000001.000000');
+    await press(/Matrix U/, 'radio');
+    expect(screen.getAllByRole('row')[1]).toHaveTextContent('0.0000005.000000');
   });
 
   test('holds only the rows near the screen', async () => {

@@ -42,7 +42,7 @@ export default function WorksheetView({ worksheet, summary }) {
   return (
     <ResultScroll summary={summary} tabs={tabs} bar={bar}>
       {steps.count > 0 && <StepsPane worksheet={worksheet} selection={selection} hidden={tab !== 'steps'} />}
-      {table && <TablePane table={table} />}
+      {table && <TablePane key={table.choice} table={table} />}
       {tab === 'graph' && (
         <GraphPane
           worksheet={worksheet}

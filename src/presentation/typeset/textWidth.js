@@ -1,8 +1,8 @@
 import { runsOf } from './runs.js';
 
 // Advances in ems. Mathematics has narrower digits and wider signs than the text font.
-const TEXT = { narrow: 0.29, wide: 0.9, other: 0.6 };
-const MATH = { narrow: 0.33, wide: 0.8, other: 0.53 };
+const TEXT = { narrow: 0.29, wide: 0.9, zero: 0.74, other: 0.6 };
+const MATH = { narrow: 0.33, wide: 0.8, zero: 0.5, other: 0.53 };
 
 const NARROW = new Set(" \u00a0\u2009.,:;!|∣′'()[]ijlI");
 const WIDE = new Set('mwMW%—');
@@ -10,6 +10,7 @@ const WIDE_IN_MATH = /[A-Z+−×=<>≤≥≈←→↔ΔΣ]/;
 
 function advanceOf(character, face) {
   const advances = face === 'text' ? TEXT : MATH;
+  if (character === '0') return advances.zero;
   if (NARROW.has(character)) return advances.narrow;
   return WIDE.has(character) || (face !== 'text' && WIDE_IN_MATH.test(character))
     ? advances.wide

@@ -13,7 +13,7 @@ export default function TablePane({ table }) {
 
   return (
     <View style={styles.pane}>
-      <TableBody key={table.choice} table={table} />
+      <TableBody table={table} />
       <TablePager table={table} />
     </View>
   );
