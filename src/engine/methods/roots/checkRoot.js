@@ -1,35 +1,42 @@
 import { convert } from '../../arithmetic/index.js';
 import { morePrecision } from '../../run/outcomes.js';
 import { noiseOf } from '../../run/roundingNoise.js';
-import { lastPlaceOf, shownNumber } from '../../run/shownNumber.js';
-import { bracketOf, crossingIn } from './crossing.js';
-import { finerSite, isComplex, showsRootWithin, siteOf, tangentStep } from './rootSite.js';
+import { lastPlaceOf, roundedUp, shownNumber } from '../../run/shownNumber.js';
+import { holdsRoot } from './crossing.js';
+import {
+  crossesWithin,
+  finerSite,
+  isComplex,
+  scaleAt,
+  showsRootFinely,
+  siteOf,
+  suggestedDistance,
+  tangentStep,
+} from './rootSite.js';
 import { distancesAt } from './stallGuard.js';
 
 const PLACES_TRIED = 6;
+const TANGENT_STEPS_SEARCHED = 20;
 const NOISE_ULPS = 1000;
-
-function holdsRoot({ f, ar }, low, high) {
-  const bracket = bracketOf(f, low, high, ar);
-  return bracket !== null && crossingIn(f, bracket, ar).kind === 'root';
-}
+// Any other order only says that the steps have not settled yet.
+const SETTLED_ORDERS = { min: 0.8, max: 3.3 };
 
 /** The numbers that round to `middle` at a decimal place, if a root is among them. */
-function roundingToRoot(site, middle, place) {
+function* roundingToRoot(site, middle, place) {
   const { ar } = site;
   const half = ar.from(`5e${-place - 1}`);
   const [low, high] = [ar.sub(middle, half), ar.add(middle, half)];
-  return holdsRoot(site, low, high) ? { low, high, middle } : null;
+  return (yield* holdsRoot(site, low, high)) ? { low, high, middle } : null;
 }
 
 /** The numbers that are shown as `shown`, if a root is among them. */
-function shownAsRoot(site, shown, { rounding }) {
+function* shownAsRoot(site, shown, { rounding }) {
   const { f, ar } = site;
   const [value, place] = [ar.from(shown), lastPlaceOf(shown)];
-  if (rounding === 'round' || ar.isZero(f.at(value))) return roundingToRoot(site, value, place);
+  if (rounding === 'round' || ar.isZero(f.at(value))) return yield* roundingToRoot(site, value, place);
   const beyond = (ar.sign(value) < 0 ? ar.sub : ar.add)(value, ar.from(`1e${-place}`));
   const [low, high] = [ar.min(value, beyond), ar.max(value, beyond)];
-  return holdsRoot(site, low, high) ? { low, high } : null;
+  return (yield* holdsRoot(site, low, high)) ? { low, high } : null;
 }
 
 const textsOf = (numbers, ar) =>
@@ -37,7 +44,7 @@ const textsOf = (numbers, ar) =>
 
 function* confirmedDecimals(site, shown, precision) {
   const { x, ar } = site;
-  const whole = shownAsRoot(site, shown, precision);
+  const whole = yield* shownAsRoot(site, shown, precision);
   if (whole) {
     const key = shown.includes('e') ? 'roots.check.allDigits' : 'roots.check.allDecimals';
     return { key, numerals: textsOf(whole, ar), facts: { count: lastPlaceOf(shown) } };
@@ -47,8 +54,22 @@ function* confirmedDecimals(site, shown, precision) {
   for (let count = first; count >= Math.max(0, first - PLACES_TRIED); count--) {
     yield;
     const unit = ar.from(`1e${-count}`);
-    const found = roundingToRoot(site, ar.mul(ar.round(ar.div(x, unit)), unit), count);
+    const found = yield* roundingToRoot(site, ar.mul(ar.round(ar.div(x, unit)), unit), count);
     if (found) return { key: 'roots.check.someDecimals', numerals: textsOf(found, ar), facts: { count } };
+  }
+  return null;
+}
+
+// A loose tolerance can stop a slow method so far from its root that not one decimal holds.
+function* distantRoot(site, fine, problem) {
+  const { ar } = site;
+  const { tolerance, reach } = distancesAt(site, problem);
+  const furthest = ar.mul(ar.min(reach, suggestedDistance(fine, ar)), ar.from(TANGENT_STEPS_SEARCHED));
+  for (let span = tolerance; ar.lt(span, furthest); span = ar.mul(span, ar.two)) {
+    yield;
+    const distance = roundedUp(span, ar);
+    if (yield* crossesWithin(fine, convert(distance, ar, fine.ar)))
+      return { key: 'roots.check.distant', values: { distance }, facts: { count: 0 }, isDoubt: true };
   }
   return null;
 }
@@ -56,7 +77,7 @@ function* confirmedDecimals(site, shown, precision) {
 // Near a root of multiplicity m, f/f′ has the slope 1/m. It is measured a little way off, where f is not noise.
 function apparentMultiplicity(site) {
   const { x, numbers } = site;
-  const offset = numbers.mul(numbers.add(numbers.abs(x), numbers.one), numbers.from('1e-3'));
+  const offset = numbers.mul(scaleAt(site), numbers.from('1e-5'));
   const rise = numbers.sub(
     tangentStep(site, numbers.add(x, offset)),
     tangentStep(site, numbers.sub(x, offset)),
@@ -80,17 +101,16 @@ function observedOrder({ steps, result }, ar) {
   const noise = noiseOf(result.root, ar, NOISE_ULPS);
   const moves = steps.map(({ values }) => values.move).filter((move) => move && ar.gt(move, noise));
   const [first, second, third] = moves.slice(-3).map((move) => ar.toNumber(ar.ln(move)));
-  if (!(first > second && second > third)) return [];
-  return [
-    { key: 'roots.check.order', numerals: { order: ((third - second) / (second - first)).toFixed(2) } },
-  ];
+  const order = (third - second) / (second - first);
+  const isSettled = first > second && order > SETTLED_ORDERS.min && order < SETTLED_ORDERS.max;
+  return isSettled ? [{ key: 'roots.check.order', numerals: { order: order.toFixed(2) } }] : [];
 }
 
-function warnIfBlurred(site, fine, problem, { ar, warn }) {
+function* warnIfBlurred(site, fine, problem, { ar, warn }) {
   const { reach, tolerance } = distancesAt(site, problem);
   const residual = fine.f.at(fine.x);
   if (!fine.numbers.isFinite(residual) || !site.numbers.isZero(site.f.at(site.x))) return;
-  if (showsRootWithin(fine, convert(reach, ar, fine.ar), convert(tolerance, ar, fine.ar))) return;
+  if (yield* showsRootFinely(site, reach, tolerance)) return;
   warn({ key: 'roots.blurred', offer: morePrecision(ar) });
 }
 
@@ -101,18 +121,20 @@ export function* checkRoot(problem, run, work) {
   const isConverged = run.status === 'converged';
   const site = siteOf(problem.f, rootIm === undefined ? root : { re: root, im: rootIm }, ar);
   const fine = finerSite(site);
-  if (isConverged) warnIfBlurred(site, fine, problem, work);
+  if (isConverged) yield* warnIfBlurred(site, fine, problem, work);
   yield;
-  const decimals = isComplex(fine.x)
-    ? null
-    : yield* confirmedDecimals(fine, shownNumber(root, run.precision), run.precision);
-  const trust = decimals ? [decimals] : withoutSignChange(fine, isConverged, ar);
+  const isReal = !isComplex(fine.x);
+  const decimals = isReal
+    ? yield* confirmedDecimals(fine, shownNumber(root, run.precision), run.precision)
+    : null;
+  const signChange = decimals ?? (isReal && isConverged ? yield* distantRoot(site, fine, problem) : null);
+  const trust = signChange ? [signChange] : withoutSignChange(fine, isConverged, ar);
   const name = problem.g ? 'g(x)-x' : 'f';
   return {
     check: [
       ...trust.map((notice) => ({ ...notice, facts: { ...notice.facts, name } })),
       ...(isConverged || decimals ? observedOrder(run, ar) : []),
     ],
-    facts: { decimals: decimals?.facts.count ?? null },
+    facts: { decimals: signChange?.facts.count ?? null },
   };
 }

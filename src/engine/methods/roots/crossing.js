@@ -11,7 +11,7 @@ const riseOf = ({ fa, fb }, ar) => ar.abs(ar.sub(fb, fa));
 const between = (from, to, share, ar) => ar.add(from, ar.mul(share, ar.sub(to, from)));
 
 /** The bracket from a to b, if f has opposite signs at its ends. */
-export function bracketOf(f, a, b, ar) {
+function bracketOf(f, a, b, ar) {
   const [fa, fb] = [f.at(a), f.at(b)];
   return ar.sign(fa) * ar.sign(fb) < 0 ? { a, b, fa, fb } : null;
 }
@@ -47,7 +47,7 @@ function judge(f, brackets, ar) {
  * Closes in on a sign change, to tell what makes it. Gives `{ kind, x }`, where the kind is "root", "pole",
  * "jump", or "gap" when f is undefined there.
  */
-export function crossingIn(f, start, ar) {
+export function* crossingIn(f, start, ar) {
   const share = ar.from(CUT);
   const brackets = [widened(f, start, ar)];
   for (let straightCuts = 0; ;) {
@@ -56,6 +56,7 @@ export function crossingIn(f, start, ar) {
     const x = between(a, b, share, ar);
     const isResolved = ar.le(ar.sub(b, a), noiseOf(sizeOf(bracket, ar), ar));
     if (isResolved || brackets.length > MOST_CUTS) return { kind: judge(f, brackets, ar), x };
+    yield;
     const fx = f.at(x);
     if (!ar.isFinite(fx))
       return { kind: brackets.length > CUTS_COMPARED ? judge(f, brackets, ar) : 'gap', x };
@@ -64,4 +65,10 @@ export function crossingIn(f, start, ar) {
     if (straightCuts === 2 || ar.isZero(fx)) return { kind: 'root', x };
     brackets.push(ar.sign(fx) === ar.sign(fa) ? { a: x, b, fa: fx, fb } : { a, b: x, fa, fb: fx });
   }
+}
+
+/** Whether f changes sign from a to b by passing through 0. */
+export function* holdsRoot({ f, ar }, a, b) {
+  const bracket = bracketOf(f, a, b, ar);
+  return bracket !== null && (yield* crossingIn(f, bracket, ar)).kind === 'root';
 }

@@ -2,18 +2,25 @@ import { converged, diverged, failed, morePrecision, outOfIterations } from '../
 import { zeroIfNoise } from '../../run/roundingNoise.js';
 import { warnIfTooFine } from '../../run/stopTest.js';
 import { crossingIn } from './crossing.js';
-import { isComplex, showsRootWithin, siteOf } from './rootSite.js';
+import { finerSite, isComplex, showsRootFinely, siteOf, suggestedDistance } from './rootSite.js';
 import { distancesAt } from './stallGuard.js';
 
 const NOISE_ULPS = 100;
+const HIGHEST_MULTIPLICITY = 10;
 
 // A real root that was reached through complex estimates keeps a speck of an imaginary part.
-function resultOf(x, { problem, ar, size }) {
-  if (!isComplex(x)) return { root: x };
+function* withoutSpeck(x, { problem, ar }) {
+  if (!isComplex(x) || ar.isZero(x.im)) return x;
   const realSite = siteOf(problem.f, x.re, ar);
-  const { tolerance } = distancesAt(realSite, problem);
-  const isSpeck = ar.lt(ar.abs(x.im), tolerance) && showsRootWithin(realSite, tolerance, tolerance);
-  if (ar.isZero(x.im) || isSpeck) return { root: x.re };
+  const fine = finerSite(siteOf(problem.f, x, ar));
+  const unsettled = ar.mul(suggestedDistance(fine, ar), ar.from(HIGHEST_MULTIPLICITY));
+  const doubt = ar.max(distancesAt(realSite, problem).tolerance, unsettled);
+  const isSpeck = ar.lt(ar.abs(x.im), doubt) && (yield* showsRootFinely(realSite, doubt, doubt));
+  return isSpeck ? x.re : x;
+}
+
+function resultOf(x, { ar, size }) {
+  if (!isComplex(x) || ar.isZero(x.im)) return { root: x.re ?? x };
   return { root: zeroIfNoise(x.re, size(x), ar, NOISE_ULPS), rootIm: x.im };
 }
 
@@ -23,22 +30,20 @@ function undefinedAt(x, name, { problem, ar }) {
   return { key: 'roots.undefinedAt', values: { x }, facts: { name }, hint };
 }
 
-/** The verdicts that end a run, and how. */
-export const ENDINGS = {
-  below: ({ x, error }, search) => converged(resultOf(x, search), { finalError: error }),
-  zero: ({ x }, search) => converged(resultOf(x, search), { finalError: search.ar.zero }),
+const SUCCESSES = ['below', 'zero', 'resolved'];
+const FAILURES = {
   runaway: () => diverged({ key: 'run.runaway', hint: { key: 'roots.startCloser' } }),
   undefined: ({ x }, search) => diverged(undefinedAt(x, search.finder.typed.key, search)),
   vanished: ({ x }, { ar }) => failed({ key: 'roots.vanished', values: { x }, offer: morePrecision(ar) }),
-  falseCrossing,
   stuck: ({ x }) => failed({ key: 'roots.stuck', values: { x }, hint: { key: 'roots.startCloser' } }),
 };
 
-const atLimit = ({ x, error }, search) => outOfIterations(resultOf(x, search), { finalError: error });
+export const endsRun = (verdict) =>
+  SUCCESSES.includes(verdict) || verdict in FAILURES || verdict === 'falseCrossing';
 
 /** The failure of a bracket that closes on a pole or a jump; null for any other. */
-function falseCrossing(bracket, { problem, ar }) {
-  const { kind, x } = crossingIn(problem.f, bracket, ar);
+export function* falseCrossing(bracket, { problem, ar }) {
+  const { kind, x } = yield* crossingIn(problem.f, bracket, ar);
   if (kind !== 'pole' && kind !== 'jump') return null;
   const isAtZero = ar.lt(ar.abs(x), ar.mul(ar.sub(bracket.b, bracket.a), ar.from('1e-15')));
   return failed({
@@ -48,10 +53,21 @@ function falseCrossing(bracket, { problem, ar }) {
   });
 }
 
-export function endOf(verdict, values, iterations, search, work) {
-  const outcome = (ENDINGS[verdict] ?? atLimit)(values, search);
-  if (outcome.result) warnIfTooFine(search.problem, search.size(values.x), work);
-  return { ...outcome, iterations };
+// A residual is only as fine as the change in f over the last digit of x.
+function warnIfUnresolved(place, { problem, ar }, work) {
+  const { f, x, size } = siteOf(problem.f, place, ar);
+  const slope = problem.stop === 'residual' ? size(f.derivative().at(x)) : ar.one;
+  if (ar.isFinite(slope)) warnIfTooFine(problem, ar.mul(size(x), slope), work);
+}
+
+export function* endOf(verdict, values, iterations, search, work) {
+  if (verdict in FAILURES) return { ...FAILURES[verdict](values, search), iterations };
+  if (verdict === 'falseCrossing') return { ...(yield* falseCrossing(values, search)), iterations };
+  warnIfUnresolved(values.x, search, work);
+  const finalError = verdict === 'zero' ? search.ar.zero : values.error;
+  if (!SUCCESSES.includes(verdict))
+    return outOfIterations(resultOf(values.x, search), { iterations, finalError });
+  return converged(resultOf(yield* withoutSpeck(values.x, search), search), { iterations, finalError });
 }
 
 export function endAtStart(x, index, { ar, record }) {
@@ -59,10 +75,10 @@ export function endAtStart(x, index, { ar, record }) {
   return converged({ root: x }, { iterations: 0, finalError: ar.zero });
 }
 
-export function endAtObstacle({ obstacle, values }, iterations, { problem, size }, work) {
+export function endAtObstacle({ obstacle, values }, iterations, search, work) {
   const { from } = values;
   work.record('obstacle', values, { obstacle });
-  warnIfTooFine(problem, size(from), work);
+  warnIfUnresolved(from, search, work);
   const reason = {
     key: `roots.obstacle.${obstacle}.title`,
     hint: { key: `roots.obstacle.${obstacle}.why`, values: { from } },

@@ -1,11 +1,21 @@
 import { complexOver } from '../../arithmetic/complex.js';
 import { rootFinder } from './rootFinder.js';
 
+const EXTREME_EXPONENT = 100;
+
 /** The parabola a(x − x₂)² + b(x − x₂) + c through three points, by divided differences. */
 function parabolaThrough([x0, x1, x2], [f0, f1, f2], { add, sub, mul, div }) {
   const slopes = [div(sub(f1, f0), sub(x1, x0)), div(sub(f2, f1), sub(x2, x1))];
   const a = div(sub(slopes[1], slopes[0]), sub(x2, x0));
   return { slopes, a, b: add(slopes[1], mul(a, sub(x2, x1))), c: f2 };
+}
+
+// Extreme coefficients are scaled first, because their squares would leave the arithmetic's range.
+function radicalOf({ a, b, c }, { sub, mul, div, sqrt, modulus, from, of, one }, ar) {
+  const size = ar.max(modulus(b), modulus(c));
+  const unit = Math.abs(Math.log10(ar.toNumber(size))) < EXTREME_EXPONENT ? one : of(size);
+  const [p, q, r] = [a, b, c].map((part) => div(part, unit));
+  return mul(unit, sqrt(sub(mul(q, q), mul(from(4), mul(p, r)))));
 }
 
 // On the real line f keeps its real meaning, odd roots included, for as long as it has one.
@@ -20,13 +30,13 @@ export const muller = rootFinder({
   numbersOver: complexOver,
   *estimates({ f, x0, x1, x2 }, ar) {
     const complex = complexOver(ar);
-    const { add, sub, mul, div, sqrt, modulus, two } = complex;
+    const { add, sub, mul, div, modulus, two } = complex;
     let nodes = [x0, x1, x2].map((x) => complex.of(x));
     let heights = nodes.map((z) => heightAt(z, f, complex, ar));
     for (;;) {
       const from = nodes[2];
       const { slopes, a, b, c } = parabolaThrough(nodes, heights, complex);
-      const radical = sqrt(sub(mul(b, b), mul(complex.from(4), mul(a, c))));
+      const radical = radicalOf({ a, b, c }, complex, ar);
       const [sum, difference] = [add(b, radical), sub(b, radical)];
       const takesSum = ar.ge(modulus(sum), modulus(difference));
       const denominator = takesSum ? sum : difference;

@@ -2,9 +2,10 @@
 import { complexOver } from '../../arithmetic/complex.js';
 import { convert, finerThan } from '../../arithmetic/index.js';
 import { someNode } from '../../expression/tree.js';
-import { bracketOf, crossingIn } from './crossing.js';
+import { holdsRoot } from './crossing.js';
 
 const MOST_TANGENTS = 100;
+const NOISE_WIDTHS = 1000;
 const FLATNESS_PROBES = ['0.001', '0.1', '1'];
 
 /** Tangent steps that have shrunk by this factor are closing on a root. */
@@ -29,13 +30,19 @@ export function finerSite({ f, x, ar }) {
 export const tangentStep = ({ f, numbers }, x, fx = f.at(x)) =>
   numbers.isZero(fx) ? fx : numbers.div(fx, f.derivative().at(x));
 
+/** |f/f′| at a site, as a number of the arithmetic `ar`. */
+export const suggestedDistance = (site, ar) => convert(site.size(tangentStep(site, site.x)), site.ar, ar);
+
+/** The length by which distances from a site are measured. */
+export const scaleAt = ({ x, numbers }) => numbers.add(numbers.abs(x), numbers.one);
+
 const canFade = (node) =>
   node.type === 'pow' || (node.type === 'call' && !['abs', 'sign'].includes(node.name));
 
 /** Whether f = 0 marks a root, and not a tail such as that of e⁻ˣ, which only became too small to hold. */
 export function isTrueZero(site) {
   const { f, x, numbers } = site;
-  const scale = numbers.add(numbers.abs(x), numbers.one);
+  const scale = scaleAt(site);
   const risesTowards = (side) =>
     FLATNESS_PROBES.some((share) => !numbers.isZero(f.at(side(x, numbers.mul(scale, numbers.from(share))))));
   if (risesTowards(numbers.add) && risesTowards(numbers.sub)) return true;
@@ -43,7 +50,7 @@ export function isTrueZero(site) {
   return !someNode(f.tree, canFade) && fine.numbers.isZero(fine.f.at(fine.x));
 }
 
-function tangentsLeadToRoot(site, reach) {
+function* tangentsLeadToRoot(site, reach) {
   const { ar, numbers, size } = site;
   let { x } = site;
   let step = tangentStep(site, x);
@@ -53,6 +60,7 @@ function tangentsLeadToRoot(site, reach) {
     if (count > 0 && ar.le(size(step), goal)) return true;
     x = numbers.sub(x, step);
     if (!ar.le(size(numbers.sub(x, site.x)), reach)) return false;
+    yield;
     const next = tangentStep(site, x);
     if (!ar.lt(size(next), size(step))) return false;
     step = next;
@@ -60,16 +68,29 @@ function tangentsLeadToRoot(site, reach) {
   return false;
 }
 
-// Tangents are no guide where f is vertical at its root, or where they only follow rounding noise.
-function crossesAxis(site, reach, tolerance) {
-  const { f, x, ar } = site;
-  if (isComplex(x)) return false;
-  const suggested = ar.mul(ar.two, ar.abs(tangentStep(site, x)));
-  const span = ar.lt(suggested, reach) ? ar.max(suggested, tolerance) : reach;
-  const bracket = bracketOf(f, ar.sub(x, span), x, ar) ?? bracketOf(f, x, ar.add(x, span), ar);
-  return bracket !== null && crossingIn(f, bracket, ar).kind === 'root';
+/** Whether f crosses 0 between a real site and a place `span` away from it. */
+export function* crossesWithin(site, span) {
+  const { x, ar } = site;
+  return (yield* holdsRoot(site, ar.sub(x, span), x)) || (yield* holdsRoot(site, x, ar.add(x, span)));
 }
 
 /** Whether a root shows within `reach` of the site. */
-export const showsRootWithin = (site, reach, tolerance) =>
-  tangentsLeadToRoot(site, reach) || crossesAxis(site, reach, tolerance);
+export function* showsRootWithin(site, reach, tolerance) {
+  const { x, ar } = site;
+  if (yield* tangentsLeadToRoot(site, reach)) return true;
+  if (isComplex(x)) return false;
+  // Tangents are no guide where f is vertical at its root, or where they only follow rounding noise.
+  const suggested = ar.mul(ar.two, ar.abs(tangentStep(site, x)));
+  return yield* crossesWithin(site, ar.lt(suggested, reach) ? ar.max(suggested, tolerance) : reach);
+}
+
+/** The same question with more digits. Right on a double root even those hold only noise, so it also steps off. */
+export function* showsRootFinely(site, reach, tolerance) {
+  const fine = finerSite(site);
+  const { x, ar, numbers } = fine;
+  const distances = [reach, tolerance].map((distance) => convert(distance, site.ar, ar));
+  if (yield* showsRootWithin(fine, ...distances)) return true;
+  const offset = ar.mul(ar.sqrt(ar.epsilon), ar.from(NOISE_WIDTHS));
+  const beside = numbers.add(x, numbers.mul(scaleAt(fine), numbers.from(ar.toText(offset))));
+  return ar.lt(offset, distances[1]) && (yield* showsRootWithin({ ...fine, x: beside }, ...distances));
+}

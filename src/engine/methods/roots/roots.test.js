@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { solve } from '../../../../dev/testing/solve.js';
 import { ARITHMETICS } from '../../arithmetic/index.js';
 import { rootFinders } from './index.js';
@@ -94,4 +94,52 @@ test('every root is near a true one, and holds the decimals that the check claim
     }),
     { seed: 7, numRuns: 150 },
   );
+});
+
+test('a root beside the edge of the domain is not held back', () => {
+  const { run } = solve('bisection', { f: 'sqrt(x)-0.001', a: '0', b: '1', tol: '1e-4' });
+  expect(run).toMatchObject({ status: 'converged', iterations: Math.ceil(Math.log2(1e4)) });
+});
+
+test('a run that a loose tolerance stops far from its root says how far', () => {
+  const { result, check } = solve('false-position', { f: 'e^x-2', a: '-0.1', b: '2.9', tol: '0.1' }).run;
+  expect(check[0]).toMatchObject({ key: 'roots.check.distant', isDoubt: true });
+  expect(check[0].values.distance).toBeGreaterThan(Math.LN2 - result.root);
+});
+
+test.each([
+  ['1e20(x^2-2)', '1e-6', ['run.tooFine']],
+  ['1e-10(x^2-2)', '1e-20', []],
+])('for %s, a residual of %s is judged on the scale of f', (f, tol, keys) => {
+  const { warnings } = solve('newton', { f, x0: '1', tol, stop: 'residual' }).run;
+  expect(warnings.map(({ key }) => key)).toEqual(keys);
+});
+
+test.each(['1e-200', '1e200'])('Müller is not thrown by a factor of %s', (factor) => {
+  const { run } = solve('muller', { f: `${factor}(x^2-2)`, x0: '1', x1: '2', x2: '3' });
+  expect(run.result.root).toBeCloseTo(Math.SQRT2, 12);
+});
+
+test('steps that have not settled are given no order', () => {
+  const { run } = solve('secant', { f: 'x^2-9', x0: '1', x1: '0.5', tol: '0.1', stop: 'relative' });
+  expect(run.check.map(({ key }) => key)).toEqual(['roots.check.someDecimals']);
+});
+
+test('landing within rounding of a double root gets no warning', () => {
+  expect(solve('modified-newton', { f: 'x^2-2x+1', x0: '0.64' }).run.warnings).toEqual([]);
+});
+
+test('a double root that Müller reaches through complex numbers is real', () => {
+  const { run } = solve('muller', { f: 'exp(x)-x-1', x0: '-1.61', x1: '-2.11', x2: '0.39', tol: '1e-12' });
+  expect(run.result).toEqual({ root: expect.closeTo(0, 12) });
+});
+
+test.each([
+  ['muller', { f: 'x^2-2', x0: '0.9', x1: '2', x2: '2.5', tol: '1e-25' }, Math.SQRT2],
+  ['secant', { f: 'x^2-6*x+9', x0: '2.9', x1: '3.05', tol: '1e-8' }, 3],
+])('%s does not fail where only rounding at the root stops it', (id, inputs, root) => {
+  expect(solve(id, inputs).run).toMatchObject({
+    status: 'converged',
+    result: { root: expect.closeTo(root, 6) },
+  });
 });

@@ -1,8 +1,8 @@
 import { errorUnder, RUNAWAY } from '../../run/stopTest.js';
 import { strideIn } from '../../run/tasks.js';
-import { ENDINGS, endAtObstacle, endAtStart, endOf } from './endings.js';
+import { endAtObstacle, endAtStart, endOf, endsRun, falseCrossing } from './endings.js';
 import { isTrueZero, siteOf } from './rootSite.js';
-import { stallAt } from './stallGuard.js';
+import { isResolved, stallAt } from './stallGuard.js';
 
 /** A generator's values, with a look at the next one before it is taken. */
 function peekable(generator) {
@@ -17,7 +17,9 @@ function peekable(generator) {
   };
 }
 
-function verdictOn(values, { lastHeight, isLast }, search) {
+const dividesByZero = ({ done, value }) => done && !['flat', 'noDerivative'].includes(value.obstacle);
+
+function* verdictOn(values, { lastHeight, isLast }, search) {
   const { finder, problem, ar, numbers, size, estimates, runaway } = search;
   const { x, fx, move, error } = values;
   if (!ar.le(size(x), runaway)) return 'runaway';
@@ -25,15 +27,23 @@ function verdictOn(values, { lastHeight, isLast }, search) {
   if (numbers.isZero(fx) && !isTrueZero(siteOf(problem.f, x, ar))) return 'vanished';
   if (numbers.isZero(fx)) return isBelow ? 'below' : 'zero';
   const mayEnd = isBelow || isLast || !numbers.isFinite(fx);
-  if (mayEnd && finder.keepsBracket && ENDINGS.falseCrossing(values, search)) return 'falseCrossing';
+  if (mayEnd && finder.keepsBracket && (yield* falseCrossing(values, search))) return 'falseCrossing';
   if (!numbers.isFinite(fx)) return 'undefined';
+  if (!isBelow && dividesByZero(estimates.peek()) && (yield* isResolved(siteOf(problem.f, x, ar), problem)))
+    return 'resolved';
   if (!isBelow) return error === null ? 'first' : 'above';
 
   function nextMove() {
     const { done, value } = estimates.peek();
     return done ? null : size(numbers.sub(value.x, x));
   }
-  const stall = stallAt(siteOf(problem.f, x, ar), problem, { values, lastHeight, nextMove });
+  const bracketWidth = finder.keepsBracket && ar.sub(values.b, values.a);
+  const stall = yield* stallAt(siteOf(problem.f, x, ar), problem, {
+    values,
+    lastHeight,
+    nextMove,
+    bracketWidth,
+  });
   if (!stall) return 'below';
   return !finder.keepsBracket && ar.isZero(move) ? 'stuck' : stall;
 }
@@ -63,9 +73,9 @@ export function* seekRoot(finder, problem, work) {
       ar,
     );
     const isLast = iteration === maxIter;
-    const verdict = verdictOn(values, { lastHeight: last && size(last.fx), isLast }, search);
+    const verdict = yield* verdictOn(values, { lastHeight: last && size(last.fx), isLast }, search);
     work.record('estimate', values, { verdict });
-    if (verdict in ENDINGS || isLast) return endOf(verdict, values, iteration, search, work);
+    if (endsRun(verdict) || isLast) return yield* endOf(verdict, values, iteration, search, work);
     last = values;
     if (iteration % stride === 0 || verdict !== 'above') yield { done: iteration, total: maxIter };
   }

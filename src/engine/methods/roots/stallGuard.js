@@ -1,6 +1,16 @@
+import { convert } from '../../arithmetic/index.js';
 import { noiseOf } from '../../run/roundingNoise.js';
 import { toleratedDistance, TRUSTED_TOLERANCES } from '../../run/stopTest.js';
-import { CLEAR_SHRINKING, finerSite, isComplex, showsRootWithin, tangentStep } from './rootSite.js';
+import {
+  CLEAR_SHRINKING,
+  finerSite,
+  isComplex,
+  showsRootFinely,
+  showsRootWithin,
+  tangentStep,
+} from './rootSite.js';
+
+const NOISY_SHARE = '0.01';
 
 /** The tolerance as a distance that the arithmetic can resolve, and the reach within which a root is trusted. */
 export function distancesAt({ x, size, ar }, problem) {
@@ -24,15 +34,23 @@ function isPlainlyClosing(site, { fx, move }, lastHeight, tolerance) {
  * A small error alone is no answer. Says why an estimate that passed the stop test is held back: its steps are
  * "growing", or it is "far" from any root. Gives null when it stands.
  */
-export function stallAt(site, problem, { values, lastHeight, nextMove }) {
+export function* stallAt(site, problem, { values, lastHeight, nextMove, bracketWidth }) {
   const { tolerance, reach } = distancesAt(site, problem);
   if (isPlainlyClosing(site, values, lastHeight, tolerance)) return null;
   const next = values.move === null ? null : nextMove();
   const isGrowing = next !== null && site.ar.gt(next, values.move);
   const within = isGrowing ? tolerance : reach;
-  if (showsRootWithin(site, within, tolerance)) return null;
-  const fine = finerSite(site);
-  const carry = (distance) => fine.ar.from(site.ar.toText(distance));
-  if (showsRootWithin(fine, carry(within), carry(tolerance))) return null;
+  if (bracketWidth && site.ar.le(bracketWidth, within)) return null;
+  if (yield* showsRootWithin(site, within, tolerance)) return null;
+  if (yield* showsRootFinely(site, within, tolerance)) return null;
   return isGrowing ? 'growing' : 'far';
+}
+
+/** Whether a root is so near that the value of f is rounding noise, which no further step can improve on. */
+export function* isResolved(site, problem) {
+  const { ar } = site;
+  const [height, truth] = [site, finerSite(site)].map((at) => convert(at.size(at.f.at(at.x)), at.ar, ar));
+  const { tolerance, reach } = distancesAt(site, problem);
+  const isNoise = ar.gt(ar.abs(ar.sub(height, truth)), ar.mul(height, ar.from(NOISY_SHARE)));
+  return isNoise && (yield* showsRootFinely(site, reach, tolerance));
 }

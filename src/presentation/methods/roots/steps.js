@@ -47,9 +47,9 @@ function estimateLines(finder, { values, facts }, sheet, index) {
 }
 
 function estimateSentence(finder, step, sheet, index) {
-  const { method, say, t } = sheet;
+  const { method, ar, say, t } = sheet;
   const { x, from, earlier } = step.values;
-
+  if (!ar.isFinite(x.re ?? x)) return t('roots.lostStep');
   return t('run.stepSentence', {
     event:
       finder.event?.(step, sheet) ?? say(`roots.${method.id}.step`, { x, from, earlier: earlier ?? null }),
