@@ -1,26 +1,51 @@
-import { convert } from '../../arithmetic/index.js';
+import { convert, finerThan } from '../../arithmetic/index.js';
 import { morePrecision } from '../../run/outcomes.js';
 import { noiseOf, zeroIfNoise } from '../../run/roundingNoise.js';
 import { limitAt } from '../limitAt.js';
 import { quotientOf } from './quotient.js';
 
 const HARMLESS_ULPS = 1e4;
+const CLOSE_BY = '1e-9';
+
+// A function that turns quickly only shows its limit from close by.
+function* limitOf(f, x, ar) {
+  const { value } = yield* limitAt(f, x, ar);
+  return value ?? (yield* limitAt(f, x, ar, { room: ar.from(CLOSE_BY) })).value;
+}
 
 // The limit of f′ from both sides, since its formula alone gives |x| the slope 0 at its corner.
-function exactDerivative({ ar, problem: { f, x0 } }) {
-  const [height, slope] = [f, f.derivative()].map((part) => limitAt(part, x0, ar).value);
-  if (height === undefined || slope === undefined) return null;
+function* exactDerivative({ ar, problem: { f, x0 } }) {
+  if ((yield* limitOf(f, x0, ar)) === undefined) return null;
+  const slope = yield* limitOf(f.derivative(), x0, ar);
+  if (slope === undefined) return null;
   const direct = f.derivative().at(x0);
+  yield;
   const bend = f.derivative().derivative().at(x0);
   return ar.isFinite(direct)
     ? zeroIfNoise(direct, ar.isFinite(bend) ? ar.mul(bend, x0) : ar.zero, ar)
     : slope;
 }
 
-function roundingTakesOver(problem, offsets, { exact, error }, { digits }, ar) {
-  const { heights } = quotientOf(problem, offsets, ar);
+/** Gives the larger `height` in the quotient, and how much `noise` rounding can have put into the quotient. */
+function roundingIn(problem, offsets, slope, ar) {
+  const { f, x0, h } = problem;
+  const { heights, quotient } = quotientOf(problem, offsets, ar);
   const height = ar.max(ar.abs(heights[0]), ar.abs(heights[1]));
-  const noise = noiseOf(ar.div(ar.add(height, ar.abs(ar.mul(problem.x0, exact))), problem.h), ar, 2);
+  const foreseen = noiseOf(ar.div(ar.add(height, ar.abs(ar.mul(x0, slope))), h), ar, 1);
+  // What cancels inside f shows only with more digits.
+  const fine = finerThan(ar);
+  const again = quotientOf(
+    { f: f.over(fine), x0: convert(x0, ar, fine), h: convert(h, ar, fine) },
+    offsets,
+    fine,
+  );
+  const seen = ar.abs(ar.sub(quotient, convert(again.quotient, fine, ar)));
+  return { height, noise: ar.mul(ar.two, ar.gt(seen, foreseen) ? seen : foreseen) };
+}
+
+function roundingTakesOver(problem, offsets, { exact, error }, { digits }, ar) {
+  if (ar.isZero(error)) return false;
+  const { height, noise } = roundingIn(problem, offsets, exact, ar);
   const scale = ar.isZero(exact) ? height : ar.abs(exact);
   const visible = ar.max(ar.mul(scale, ar.from(`1e-${digits}`)), noiseOf(scale, ar, HARMLESS_ULPS));
   return ar.gt(noise, visible) && ar.le(error, noise);
@@ -29,7 +54,7 @@ function roundingTakesOver(problem, offsets, { exact, error }, { digits }, ar) {
 export function* checkDerivative(problem, offsets, { result, precision }, { ar, warn, finer }) {
   yield;
   const fine = finer();
-  const truth = exactDerivative(fine);
+  const truth = yield* exactDerivative(fine);
   if (truth === null) {
     warn({ key: 'differentiation.noDerivative', values: { x: problem.x0 } });
     return { check: [{ key: 'differentiation.check.none', isDoubt: true }] };

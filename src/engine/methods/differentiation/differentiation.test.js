@@ -42,3 +42,16 @@ test.each([
     'differentiation.tinyStep',
   ]);
 });
+
+test.each(['sin(1e7x)', 'sqrt(x-0.9999)', '1/(x-1.0000001)'])(
+  '%s turns quickly, but has a derivative at 1',
+  (f) => {
+    expect(warningsOf('central-difference', { f, x0: '1', h: '1e-9' }, { arithmetic: 'hp32' })).toEqual([]);
+  },
+);
+
+test('rounding inside f counts too', () => {
+  expect(warningsOf('central-difference', { f: '(1-cos x)/x^2', x0: '0.001', h: '1e-8' })).toEqual([
+    'differentiation.tinyStep',
+  ]);
+});

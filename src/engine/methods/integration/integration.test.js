@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { solve } from '../../../../dev/testing/solve.js';
 import { ARITHMETICS } from '../../arithmetic/index.js';
 
@@ -104,4 +104,39 @@ test.each([
   ['simpson-38', '10000', { first: 9999 }],
 ])('%s refuses n = %s with the nearest that it takes', (id, n, facts) => {
   expect(solve(id, { f: 'x', a: '0', b: '1', n }).errors.n.hint.facts).toEqual(facts);
+});
+
+test.each([
+  ['1/sqrt(x)', '1e-10', '1'],
+  ['ln x', '1e-15', '1'],
+  ['1/x', '1', '1e15'],
+  ['1/(1-x)^2', '0', '0.99999999'],
+])('%s on [%s, %s] stops short of its pole', (f, a, b) => {
+  expect(solve('trapezoid', { f, a, b, n: '4' }).run).toMatchObject({ status: 'exact', warnings: [] });
+});
+
+test('a pole is found under a large constant', () => {
+  const { run } = solve('trapezoid', { f: '1e9+1/(x-1.3)', a: '0', b: '3', n: '4' });
+  expect(run.warnings).toMatchObject([{ key: 'integration.poleBetween' }]);
+});
+
+test.each(['x^0.2 ln x', '1/ln(x)^2'])('%s, which vanishes slowly, is 0 at 0', (f) => {
+  expect(solve('trapezoid', { f, a: '0', b: '0.5', n: '2' }).run.steps[1].values.fx).toBeCloseTo(0, 15);
+});
+
+test('the check is not misled by cancellation beside a hole', () => {
+  const sineIntegralAtOne = 0.946083070367183;
+  const { check } = solve(
+    'gauss-legendre',
+    { f: '(1-cos x)/x^2', a: '0', b: '1', n: '5' },
+    { displayDigits: 12 },
+  ).run;
+  expect(check[0].values.refined).toBeCloseTo(sineIntegralAtOne + Math.cos(1) - 1, 12);
+});
+
+test('the check shows only those digits of the refined integral that hold', () => {
+  const settings = { arithmetic: 'hp32', displayDigits: 30 };
+  const { refined } = solve('trapezoid', { f: 'sqrt x', a: '0', b: '1', n: '4' }, settings).run.check[0]
+    .values;
+  expect(Math.abs(refined - 2 / 3)).toBeLessThan(10 ** -refined.decimalPlaces());
 });

@@ -3,7 +3,7 @@ import { integer } from '../../run/params.js';
 import { zeroIfNoise } from '../../run/roundingNoise.js';
 import { strideIn } from '../../run/tasks.js';
 import { evenGrid } from '../evenGrid.js';
-import { samplerOf } from './integrand.js';
+import { samplerOf, sampleWithCare } from './integrand.js';
 import { quadrature, summed } from './quadrature.js';
 
 // The largest partial sum tells noise from a true total, and need not be taken at every node.
@@ -33,7 +33,7 @@ function* applyRule({ factor, pattern }, problem, { ar, record }) {
   const h = ar.div(ar.sub(b, a), from(n));
   const [nodeAt, sample, stride] = [
     evenGrid({ start: a, h, count: n, end: b }, ar),
-    samplerOf(problem, ar),
+    yield* samplerOf(problem, ar),
     strideIn(ar),
   ];
   record('width', { h });
@@ -42,7 +42,7 @@ function* applyRule({ factor, pattern }, problem, { ar, record }) {
   const sums = Array(Math.max(...weights) + 1).fill(ar.zero);
   let bulk = ar.zero;
   for (let i = 0; i <= n; i++) {
-    const node = sample(nodeAt(i));
+    const node = sample(nodeAt(i)) ?? (yield* sampleWithCare(problem, nodeAt(i), ar));
     if (node.reason) return diverged(node.reason);
     record('node', node);
     const weight = weightAt(i, n, pattern);

@@ -1,53 +1,68 @@
+import { convert, finerThan } from '../../arithmetic/index.js';
 import { changeOfInterval, gaussPoints } from './gaussRules.js';
+import { singularWithin } from './singularPoints.js';
 
 // Uneven, so that no period of f can line up with the panels.
 const FIRST_CUTS = [0, 0.113, 0.241, 0.359, 0.487, 0.619, 0.743, 0.877, 1];
+const CANCELLING_SHARE = 0.05;
+
+// Beside a hole, as in (1 − cos x)/x², f loses its digits, and splitting panels there would only chase the noise.
+function* carefulHeights(problem, ar) {
+  const { f, a, b } = problem;
+  const fine = finerThan(ar);
+  const mayCancel = yield* singularWithin(
+    CANCELLING_SHARE * Math.abs(ar.toNumber(ar.sub(b, a))),
+    problem,
+    ar,
+  );
+  return (x) => (mayCancel(x) ? convert(f.over(fine).at(convert(x, ar, fine)), fine, ar) : f.at(x));
+}
 
 /**
  * The integral by adaptive 5-point Gauss, whose nodes lie off every rule's grid. It splits its worst panel until
  * `isEnough({ value, doubt, bulk })`, where bulk is about ∫|f|, or `mostSplits` times. Gives those three, or
  * `{ gapAt }` on meeting a place where f has no value.
  */
-export function* refinedIntegral({ f, a, b }, ar, { isEnough, mostSplits }) {
+export function* refinedIntegral(problem, ar, { isEnough, mostSplits }) {
+  const { a, b } = problem;
   const { add, sub, mul, abs } = ar;
   const points = gaussPoints(5, ar);
+  const heightAt = yield* carefulHeights(problem, ar);
   let gapAt;
 
-  function gauss(from, to) {
+  function* gauss(from, to) {
     const { middle, half } = changeOfInterval(from, to, ar);
     let sum = ar.zero;
     for (const { t, weight } of points) {
       const x = add(middle, mul(half, t));
-      sum = add(sum, mul(weight, f.at(x)));
+      sum = add(sum, mul(weight, heightAt(x)));
       if (!ar.isFinite(sum)) gapAt ??= x;
     }
+    yield;
     return { from, middle, to, value: mul(half, sum) };
   }
 
-  function halved({ from, middle, to, value: whole }) {
-    const halves = [gauss(from, middle), gauss(middle, to)];
+  function* halved({ from, middle, to, value: whole }) {
+    const halves = [yield* gauss(from, middle), yield* gauss(middle, to)];
     const value = add(halves[0].value, halves[1].value);
     return { halves, value, doubt: abs(sub(value, whole)), bulk: abs(value) };
   }
 
   const panels = [];
   const totals = { value: ar.zero, doubt: ar.zero, bulk: ar.zero };
-  function* take(pieces) {
-    for (const piece of pieces) {
-      const panel = halved(piece);
-      const worse = panels.findIndex(({ doubt }) => ar.gt(doubt, panel.doubt));
-      panels.splice(worse < 0 ? panels.length : worse, 0, panel);
-      for (const key in totals) totals[key] = add(totals[key], panel[key]);
-      yield;
-    }
+  function* take(piece) {
+    const panel = yield* halved(piece);
+    const worse = panels.findIndex(({ doubt }) => ar.gt(doubt, panel.doubt));
+    panels.splice(worse < 0 ? panels.length : worse, 0, panel);
+    for (const key in totals) totals[key] = add(totals[key], panel[key]);
   }
 
   const cuts = FIRST_CUTS.map((share) => add(a, mul(sub(b, a), ar.from(share))));
-  yield* take(cuts.slice(1).map((to, index) => gauss(cuts[index], to)));
+  for (let index = 1; index < cuts.length; index++) yield* take(yield* gauss(cuts[index - 1], cuts[index]));
   for (let splits = 0; splits < mostSplits && gapAt === undefined && !isEnough(totals); splits++) {
     const worst = panels.pop();
     for (const key in totals) totals[key] = sub(totals[key], worst[key]);
-    yield* take(worst.halves);
+    for (const half of worst.halves) yield* take(half);
   }
   return gapAt === undefined ? { ...totals, doubt: abs(totals.doubt) } : { gapAt };
 }

@@ -5,7 +5,7 @@ import { TRUSTED_TOLERANCES, warnIfTooFine } from '../../run/stopTest.js';
 import { strideIn } from '../../run/tasks.js';
 import { evenGrid } from '../evenGrid.js';
 import { extrapolatedRow } from '../extrapolation.js';
-import { poleWithin, samplerOf, unboundedAt } from './integrand.js';
+import { poleWithin, samplerOf, sampleWithCare, unboundedAt } from './integrand.js';
 import { OVERFLOW, quadrature } from './quadrature.js';
 import { refinedIntegral } from './refinedIntegral.js';
 
@@ -15,14 +15,15 @@ const MOST_LISTED_NODES = 8;
 const CONFIRMING_SPLITS = 60;
 
 /** The sum of f over the nodes that are new in row k: both ends at first, then the midpoints. */
-function* newNodes(k, { a, b }, sample, ar) {
+function* newNodes(k, problem, sample, ar) {
+  const { a, b } = problem;
   const count = 2 ** (k - 1);
   const h = ar.div(ar.sub(b, a), ar.from(count));
   const [nodeAt, stride] = [evenGrid({ start: a, h, count, end: b }, ar), 2 * strideIn(ar)];
   const nodes = [];
   let [sum, bulk] = [ar.zero, ar.zero];
   for (let i = k === 1 ? 0 : 1; i <= count; i += Math.min(k, 2)) {
-    const node = sample(nodeAt(i));
+    const node = sample(nodeAt(i)) ?? (yield* sampleWithCare(problem, nodeAt(i), ar));
     if (node.reason) return node;
     if (count <= 2 * MOST_LISTED_NODES) nodes.push(node);
     sum = ar.add(sum, node.fx);
@@ -53,7 +54,7 @@ export const romberg = quadrature({
   further: [TOLERANCE, MAX_ITERATIONS],
   *solve(problem, work) {
     const { ar, record } = work;
-    const sample = samplerOf(problem, ar);
+    const sample = yield* samplerOf(problem, ar);
     const pole = yield* poleWithin(problem, ar);
     const lastRow = Math.min(problem.maxIter, pole === null ? MOST_ROWS : ROWS_BESIDE_A_POLE);
     for (let k = 1, above = []; ; k++) {

@@ -38,31 +38,53 @@ function criticalParts(tree) {
   return parts.filter(Boolean);
 }
 
-/** The bottom of a dip in |part|. The sign of part·part′ finds it whether the part crosses 0 or touches it. */
-function bottomOf(part, from, to) {
+/** The bottom of a dip in the part, taken with the sign that `signAt` gives it. */
+function bottomOf(part, signAt, from, to) {
   let [low, high] = [from, to];
   for (let count = 0; count < HALVINGS; count++) {
     const middle = (low + high) / 2;
-    if (Math.sign(part.at(middle)) * part.derivative().at(middle) < 0) low = middle;
+    if (signAt(middle) * part.derivative().at(middle) < 0) low = middle;
     else high = middle;
   }
   return Math.abs(part.at(high)) <= Math.abs(part.at(low)) ? high : low;
 }
 
-function zerosOf(part, from, to) {
+/** Where the part crosses 0 and where it turns, since rounding blurs its sign around a zero that it only touches. */
+function bottomsOf(part, from, to) {
+  const signAt = (x) => Math.sign(part.at(x));
+  const outerSign = signAt(from);
+  return [signAt, () => outerSign].map((sign) => bottomOf(part, sign, from, to));
+}
+
+function* zerosOf(part, from, to) {
   const placeOf = (index) => from + ((to - from) * Math.min(Math.max(index, 0), CELLS)) / CELLS;
   const sizes = Array.from({ length: CELLS + 1 }, (_, index) => Math.abs(part.at(placeOf(index))));
-  return sizes.flatMap((size, index) => {
-    if (sizes[index - 1] < size || sizes[index + 1] <= size) return [];
+  const zeros = [];
+  for (const [index, size] of sizes.entries()) {
+    if (sizes[index - 1] < size || sizes[index + 1] <= size) continue;
     const rim = Math.max(...sizes.slice(Math.max(index - 2, 0), index + 3));
-    if (!(size < DIP * rim)) return [];
-    const x = bottomOf(part, placeOf(index - 1), placeOf(index + 1));
-    return Math.abs(part.at(x)) <= VANISHING * rim ? [x] : [];
-  });
+    if (!(size < DIP * rim)) continue;
+    yield;
+    const bottoms = bottomsOf(part, placeOf(index - 1), placeOf(index + 1));
+    zeros.push(...bottoms.filter((x) => Math.abs(part.at(x)) <= VANISHING * rim));
+  }
+  return zeros;
 }
 
 /** The places in [a, b], as doubles, where f may have a pole or a hole. */
-export function singularPoints({ f, a, b }, ar) {
+export function* singularPoints({ f, a, b }, ar) {
   const [from, to] = [ar.min(a, b), ar.max(a, b)].map(ar.toNumber);
-  return criticalParts(f.tree).flatMap((tree) => zerosOf(f.over(double).withTree(tree), from, to));
+  const places = new Set();
+  for (const tree of criticalParts(f.tree)) {
+    for (const zero of yield* zerosOf(f.over(double).withTree(tree), from, to)) places.add(zero);
+    yield;
+  }
+  return [...places];
+}
+
+/** Gives the test of whether x lies within `distance` of one of those places. */
+export function* singularWithin(distance, problem, ar) {
+  const places = yield* singularPoints(problem, ar);
+  const isNear = (x) => places.some((place) => Math.abs(place - x) <= distance);
+  return (x) => places.length > 0 && isNear(ar.toNumber(x));
 }
