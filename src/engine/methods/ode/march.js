@@ -18,9 +18,9 @@ export function stepPlan({ x0, xEnd, h }, ar) {
  * Steps from x0 to xEnd, showing each step's values to `visit`. Gives `{ count, y }`; or, if y leaves all
  * bounds, `{ count, lost }` with the place from which that step set out.
  */
-export function* march(stepper, problem, ar, visit) {
+export function* march(stepper, problem, ar, { visit, isCheck = false }) {
   const { x0, y0, h, xEnd } = problem;
-  const { le, abs } = ar;
+  const { le, abs, isFinite } = ar;
   const { count, lastH } = stepPlan(problem, ar);
   const nodeAt = evenGrid({ start: x0, h, count, end: xEnd }, ar);
   const stride = strideIn(ar);
@@ -33,10 +33,11 @@ export function* march(stepper, problem, ar, visit) {
     const xNext = nodeAt(i);
     const values = step(x, y, xNext);
     visit?.(values);
-    if (!le(abs(values.y), bound)) return { count: i, lost: { x, y, xNext, reached: values.y } };
+    if (!isFinite(values.y) || !le(abs(values.y), bound))
+      return { count: i, lost: { x, y, xNext, bound, reached: values.y } };
     x = xNext;
     y = values.y;
-    if (i % stride === 0) yield visit && { done: i, total: count };
+    if (i % stride === 0) yield isCheck ? undefined : { done: i, total: count };
   }
   return { count, y };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { solve } from '../../../../dev/testing/solve.js';
 import { ARITHMETICS } from '../../arithmetic/index.js';
 
@@ -64,4 +64,27 @@ test('a slope that has no value inside a step is named', () => {
     status: 'diverged',
     reason: { values: { x: 0.5, y: -2 }, hint: { facts: { name: 'ln' } } },
   });
+});
+
+test.each(['1/(x-0.55)', 'tan x', '-x/y'])('y′ = %s, whose solution ends before 2, gets a warning', (f) => {
+  const { run } = solve('rk4', { ...GROWTH, f, h: '0.25', xEnd: '2' });
+  expect(run.warnings).toMatchObject([{ key: 'ode.mayNotReach' }]);
+});
+
+test('a stiff equation is not said to blow up', () => {
+  const { run } = solve('euler', { ...GROWTH, f: '-1000y', h: '0.25', xEnd: '0.5' });
+  expect(run).toMatchObject({ warnings: [], finalError: 249 ** 2 });
+});
+
+test('a solution that ends at 0 is not doubted for that', () => {
+  const { run } = solve('rk4', { f: 'cos x', x0: '0', y0: '0', h: 'pi/10', xEnd: 'pi' });
+  expect(run.check.filter(({ isDoubt }) => isDoubt)).toEqual([]);
+});
+
+test('a value that overflows is no answer', () => {
+  expect(solve('euler', { ...GROWTH, y0: '1e308' }).run.status).toBe('diverged');
+});
+
+test('the least h that a refusal names is rounded up', () => {
+  expect(solve('euler', { ...GROWTH, h: '1e-6', xEnd: '1/3' }).errors.h.values.least).toBe(3.4e-5);
 });

@@ -1,5 +1,6 @@
 import { completed, diverged } from '../../run/outcomes.js';
 import { expression, real } from '../../run/params.js';
+import { roundedUp } from '../../run/shownNumber.js';
 import { checkOde } from './checkOde.js';
 import { march, stepPlan } from './march.js';
 
@@ -18,7 +19,7 @@ function validate(problem, ar) {
   const { f, x0, y0, xEnd } = problem;
   if (ar.le(xEnd, x0)) return { key: 'ode.endBeforeStart', fields: ['xEnd'], values: { x0, xEnd } };
   if (!(stepPlan(problem, ar).count <= MOST_STEPS)) {
-    const least = ar.div(ar.sub(xEnd, x0), ar.from(MOST_STEPS));
+    const least = roundedUp(ar.div(ar.sub(xEnd, x0), ar.from(MOST_STEPS)), ar);
     return { key: 'ode.tooManySteps', fields: ['h'], values: { least }, facts: { limit: MOST_STEPS } };
   }
   if (ar.isFinite(f.at(x0, y0))) return null;
@@ -31,7 +32,7 @@ function validate(problem, ar) {
 }
 
 /** Takes the lost step again, watching for the first slope that has no value. */
-function whyLost(stepper, { f }, { x, y, xNext, reached }, ar) {
+function whyLost(stepper, { f }, { x, y, xNext, bound, reached }, ar) {
   let reason = null;
   function at(u, v) {
     const slope = f.at(u, v);
@@ -41,7 +42,7 @@ function whyLost(stepper, { f }, { x, y, xNext, reached }, ar) {
   }
   stepper({ f: { ...f, at }, h: ar.sub(xNext, x) }, ar)(x, y, xNext);
   if (reason || ar.isFinite(reached)) {
-    return reason ?? { key: 'ode.runaway', values: { x: xNext }, hint: { key: 'ode.runawayHint' } };
+    return reason ?? { key: 'ode.runaway', values: { x: xNext, bound }, hint: { key: 'ode.runawayHint' } };
   }
   return { key: 'ode.noStep', values: { x, y } };
 }
@@ -56,7 +57,8 @@ export const odeMethod = ({ id, order, stepper }) => ({
   validate,
   plannedSteps: (problem, ar) => stepPlan(problem, ar).count,
   *solve(problem, { ar, record }) {
-    const { count, y, lost } = yield* march(stepper, problem, ar, (values) => record('estimate', values));
+    const visit = (values) => record('estimate', values);
+    const { count, y, lost } = yield* march(stepper, problem, ar, { visit });
     const details = { iterations: count };
     return lost ? diverged(whyLost(stepper, problem, lost, ar), details) : completed({ y }, details);
   },
