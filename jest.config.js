@@ -7,6 +7,7 @@ const untranspiled = [
   'react-error-boundary',
   'd3-',
   'internmap',
+  'katex/dist/fonts',
 ];
 
 const shared = {

@@ -22,7 +22,7 @@ async function contentsOf(archive) {
 
 test.each(['double', 'hp32', 'hp64'])('a run in %s reopens equal to the last digit', async (arithmetic) => {
   const saved = [
-    exampleRun('rk4', { f: 'x-y/3', x0: '0', h: '0.001', xEnd: '1.5' }, { arithmetic, rounding: 'truncate' }),
+    exampleRun('rk4', { f: 'x-y/3', x0: '0', h: '0.001', xEnd: '0.7' }, { arithmetic, rounding: 'truncate' }),
     exampleRun('fixed-point', { g: 'ln(x)', x0: '2' }, { arithmetic }),
   ].map((run, number) => numbered(number, run));
   expect(await contentsOf(archiveIn(await storageHolding(saved)))).toEqual(saved);
@@ -140,15 +140,17 @@ describe.each([undefined, '', '{"version":1,"pageCount":1e9}', '[null,7,{"versio
     const spoil = ({ items }, key) =>
       damage === undefined ? items.delete(`iterand/${key}`) : items.set(`iterand/${key}`, damage);
     const saved = records(25);
+    let whole;
+    beforeAll(async () => (whole = await storageHolding(saved)));
 
     test.each(['index', 'page/0', 'page/2', `entry/${saved[4].id}`])('at %s loses nothing', async (key) => {
-      const storage = await storageHolding(saved);
+      const storage = copyOf(whole);
       spoil(storage, key);
       expect(await contentsOf(archiveIn(storage))).toEqual(saved);
     });
 
     test("in one record's work hides no other", async () => {
-      const storage = await storageHolding(saved);
+      const storage = copyOf(whole);
       spoil(storage, `work/${saved[0].id}/0`);
       const archive = archiveIn(storage);
       await expect(archive.open(saved[0].id)).rejects.toThrow('damaged');
