@@ -23,7 +23,7 @@ function lines({ values }, sheet, index) {
 
 function plots(sheet) {
   const { run, t } = sheet;
-  const levels = run.steps.map((step) => step.values);
+  const levels = run.steps.map(({ values }) => ({ ...values, quotient: values.row[0] }));
   const marksFrom = (errorPoints) => [
     {
       kind: 'path',
