@@ -1,5 +1,7 @@
 import { tap } from './journey.mjs';
 
+export const openMethod = (page, name) => page.getByText(name, { exact: true }).click();
+
 export const field = (page, name) => page.getByTestId(name).filter({ visible: true });
 
 /** Types into fields, by their names in the form. */

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { field, fill, seeMath, tapKeys } from './forms.mjs';
+import { field, fill, openMethod, seeMath, tapKeys } from './forms.mjs';
 import { assertAccessible, journey, see, tap } from './journey.mjs';
 
-const openMethod = (page, name) => page.getByText(name, { exact: true }).click();
 const typed = (page, name) => field(page, name).inputValue();
 const copy = (page, text) => page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
 

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { locales } from '../../content/locales/index.js';
 import { methods } from '../../src/engine/methods/catalog.js';
-import { field, fill } from './forms.mjs';
+import { field, fill, openMethod } from './forms.mjs';
 import { assertAccessible, journey, openTab, see, tap } from './journey.mjs';
 import { openCard, plotOf, stepsFrame, touch } from './result.mjs';
 
-const openMethod = (page, name) => page.getByText(name, { exact: true }).click();
 const squeezed = async (locator) => (await locator.innerText()).replace(/[\s\u200b]/g, '');
 const numberOf = (shown) => Number(shown.replace('−', '-'));
 
