@@ -42,6 +42,12 @@ const RULES = [
 const DEEPEST = 16;
 const MOST_EFFORT = 3_000_000;
 
+// Most rules reason about real numbers, and take other letters to have no special values.
+function rulesFor({ isComplex, isInSystem }) {
+  if (isComplex) return [polynomialRule];
+  return isInSystem ? [polynomialRule, inverseRule, denominatorRule] : RULES;
+}
+
 const NOTHING = { roots: [], steps: [], divisors: [], isIdentity: false };
 const merged = (a, b) => ({
   roots: [...a.roots, ...(b.roots ?? [])],
@@ -94,8 +100,7 @@ function search([left, right], context) {
     e: sub(left, right),
     shown: writtenSides([left, right], context),
   };
-  // The other rules reason about real numbers, and would lose complex roots.
-  for (const rule of context.isComplex ? [polynomialRule] : RULES) {
+  for (const rule of rulesFor(context)) {
     const result = rule(equation);
     const found = result && follow(result, equation.shown, { ...context, path: [...context.path, id] });
     if (found) return found;
@@ -106,7 +111,7 @@ function search([left, right], context) {
 
 /**
  * `{ roots, steps, divisors, isIdentity, k }`, or null when the rules do not get through. Options: `isComplex` keeps
- * complex roots, and `isLinearOnly` forbids the formulas for higher degrees.
+ * complex roots, and `isInSystem` allows only rules that assume nothing but their `divisors`.
  */
 export function findCandidates(sides, x, options) {
   const k = freshSymbol('knm', x, ...sides);

@@ -47,7 +47,8 @@ export function scanForRoots(typedSides, x) {
     if (!(value * values[index + 1] < 0)) return;
     const point = bisect(f, SCAN[index], SCAN[index + 1]);
     // The sign also changes at a pole or a jump.
-    if (Math.abs(f(point)) < 1e-6 * Math.abs(value - values[index + 1])) crossings.push(point);
+    if (Math.abs(f(point)) < 1e-4 * Math.min(Math.abs(value), Math.abs(values[index + 1])))
+      crossings.push(point);
   });
   return { crossings, nearest: SCAN[nearest] };
 }

@@ -15,6 +15,7 @@ import {
   factorsOf,
   has,
   isCall,
+  isConstant,
   isInteger,
   isNonPositive,
   isNumber,
@@ -106,16 +107,19 @@ function isolatedOrUndone({ left, right, x }, term, value, { name, inner, values
 
 export function inverseRule(equation) {
   const { term, factor, value } = loneTerm(equation.e, equation.x) ?? {};
-  if (!term) return null;
+  if (!term || (equation.isInSystem && isPower(term) && !term.args.some(isConstant))) return null;
+  const undone = undo(term, value, equation);
   const [below] =
-    factorsOf(factor)
-      .map(asPower)
-      .find(([e, count]) => isCall(e, 'ln') && count.key === '-1') ?? [];
-  if (below && isCall(term, 'ln')) {
-    const [base] = below.args;
-    const undone = { ...undo(term, value, equation), parts: { base } };
-    return isolatedOrUndone(equation, div(term, below), expand(div(value, below)), undone);
-  }
-  const result = isolatedOrUndone(equation, term, value, undo(term, value, equation));
+    (isCall(term, 'ln') &&
+      factorsOf(factor)
+        .map(asPower)
+        .find(([e, count]) => isCall(e, 'ln') && count.key === '-1')) ||
+    [];
+  const result = below
+    ? isolatedOrUndone(equation, div(term, below), expand(div(value, below)), {
+        ...undone,
+        parts: { base: below.args[0] },
+      })
+    : isolatedOrUndone(equation, term, value, undone);
   return result && { ...result, divisors: signOf(factor) ? [] : [factor] };
 }

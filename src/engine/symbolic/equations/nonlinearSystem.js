@@ -32,7 +32,7 @@ const without = (list, item) => list.filter((other) => other !== item);
 // A move is `{ steps, cases }`. A case is `{ system }`, with `x` and its `value` when it has found one.
 function solveFor(e, x, system, unknowns) {
   const isAlone = without(unknowns, x).every((other) => !has(e, other));
-  const found = findCandidates([e, ZERO], x, { isLinearOnly: !isAlone });
+  const found = findCandidates([e, ZERO], x, { isInSystem: !isAlone });
   if (!found || found.isIdentity || found.roots.some((root) => has(root, found.k))) return null;
   const cases = distinct(found.roots).map((value) => ({
     x,

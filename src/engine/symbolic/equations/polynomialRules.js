@@ -93,5 +93,5 @@ export function polynomialRule(equation) {
     return p.length === 2
       ? linear(has(equation.right, equation.x) ? upright(p) : p, equation)
       : withoutUnknown(p);
-  return !equation.isLinearOnly && (squareOfLinear(equation) ?? byFactors(upright(p), equation));
+  return !equation.isInSystem && (squareOfLinear(equation) ?? byFactors(upright(p), equation));
 }

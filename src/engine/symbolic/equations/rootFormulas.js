@@ -68,9 +68,10 @@ function formulaFor(p, x) {
 
 export function irreducible(p, { x, isComplex }) {
   if (p.length > MOST_ROOTS + 1) return null;
-  if (!isComplex && p.every(isConstant) && countRealRoots(p) === 0) return { name: 'no-real-roots' };
+  const realCount = p.every(isConstant) ? countRealRoots(p) : null;
+  if (!isComplex && realCount === 0) return { name: 'no-real-roots' };
   const roots = rootsOfCoefficients(p);
-  if (!roots) return null;
+  if (!roots || roots.filter(isReal).length < realCount) return null;
   const formula = formulaFor(p, x);
   if (!isComplex && formula.name === 'roots-on-circle') formula.name = 'take-root';
   return {

@@ -81,5 +81,5 @@ export function solveSingle({ equations: [typedSides], x, letters }) {
   ]);
   return hasOtherLetters && rejected.length && !kept.length
     ? null
-    : solutionSet(solutions, steps, { remarks, families: kept, isComplex });
+    : solutionSet(solutions, steps, { remarks, families: [...kept, ...rejected], isComplex });
 }

@@ -60,7 +60,7 @@ function isListed(point, families) {
   });
 }
 
-// Each solution must hold, and a search along the line must meet no other.
+// Each solution must hold, and a scan of the line must meet no root that the rules did not consider.
 function verify(problem, { solutions, families, isComplex }) {
   const { equations, x, letters } = problem;
   if (isComplex) return families.every(({ start }) => isComplexRoot(equations[0], x, start, letters));

@@ -27,6 +27,7 @@ test.each([
   ['sin(x) + cos(x) = 1', ['2*pi*k', 'pi/2 + 2*pi*k']],
   ['tan(3x) = tan(x)', ['pi*k']],
   ['0.1cos(x) + 0.2cos(2x) = 0.3', ['2*pi*k']],
+  ['(x^2 - 2x + 1)/(x - 1) = 0', []],
   ['atan(x) = 2', []],
   ['2^x = x + 1', ['0', '1']],
   ['2x + 3y = 1, x - y = 3', ['2, -1']],
@@ -58,6 +59,10 @@ test('an equation with only some exact roots is declined, and Newton starts besi
     fallback: { methodId: 'newton', inputs: { f: '2^x - x^2', x0: '-0.767' } },
   });
   expect(solve('x^6 + x^2 + x + 5 = 0').status).toBe('no_closed_form');
+});
+
+test('a system with a whole line of solutions is not said to have none', () => {
+  expect(solve('x = 0; y/(y - 2x) = 1').status).toBe('no_closed_form');
 });
 
 test('a root that was planted is never lost', () => {

@@ -13,6 +13,7 @@ import {
   has,
   isConstant,
   isNonPositive,
+  isNumber,
   isZero,
   mul,
   neg,
@@ -50,7 +51,8 @@ export function eitherRoot(e) {
     const [size] = polarForm(e);
     return add(sqrt(div(add(size, a), 2)), mul(call('sign', b), sqrt(div(sub(size, a), 2)), I));
   }
-  if (!isZero(e) && isNonPositive(e)) return mul(I, eitherRoot(neg(e)));
+  if (signOf(e) === 0) return ZERO;
+  if (isNonPositive(e)) return mul(I, eitherRoot(neg(e)));
   if (isConstant(e)) return sqrt(e);
   const { coefficient, factors } = factorList(e);
   const inside = mul(...factors.map(([base, count]) => pow(base, count % 2)));
@@ -109,6 +111,7 @@ function quarticRoots([r, q, p]) {
     .sort((a, b) => a.length - b.length)
     .flatMap(rootsOfCoefficients)
     .find((root) => signOf(root) === 1);
+  if (!square) return null;
   return bothSigns(sqrt(square)).flatMap((s) =>
     quadraticRoots([div(sub(add(p, square), div(q, s)), 2), s, num(1)]),
   );
@@ -130,7 +133,8 @@ export function rootsOfCoefficients(p) {
     );
     return roots?.every(Boolean) ? roots.flat() : null;
   }
-  if (p.length > 5 || !p.every(isConstant)) return null;
+  // With irrational coefficients the general formulas fill pages.
+  if (p.length > 5 || !p.every(isNumber)) return null;
   const { shift, depressed } = depress(p);
   const general = p.length === 4 ? cubicRoots : quarticRoots;
   const roots = strideOf(depressed) > 1 ? rootsOfCoefficients(depressed) : general(depressed);
