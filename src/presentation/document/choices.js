@@ -5,7 +5,7 @@ import { translatorFor } from '../i18n.js';
 export const STEP_CHOICES = ['all', 'ends', 'summary'];
 export const LONG_RUN_STEPS = 200;
 const ALWAYS_WHOLE_STEPS = 1000;
-export const PAGE_LIMIT = 500;
+export const PAGE_LIMIT = 300;
 
 // How much a page holds, for an estimate that needs no typesetting.
 const PAGE = { lines: 30, charactersInLine: 170, rows: 42, charactersInRow: 110 };

@@ -43,8 +43,10 @@ body {
 .sheet {
   box-sizing: border-box;
   width: calc(var(--paperWidth) - 1pt);
+  height: calc(var(--paperHeight) - 30pt);
   padding: var(--topMargin) 0 0 var(--sideMargin);
   break-inside: avoid;
+  contain: strict;
 }
 
 .sheet + .sheet {
@@ -57,7 +59,6 @@ body {
 
 .content {
   height: var(--textHeight);
-  contain: size layout;
 }
 
 .block {

@@ -9,8 +9,8 @@ import { runningTitleOf } from './titles.js';
 
 const RELOADED = 'The page was loaded afresh, and has lost the document';
 const BLOCKS_IN_A_MESSAGE = 100;
-// About what 200 steps of RK4 hold. Beyond it, KaTeX's markup makes printing slow.
-const MOST_TEX_FOR_KATEX = 150_000;
+// About what 120 steps of RK4 hold. Beyond it, KaTeX's markup makes printing slow.
+const MOST_TEX_FOR_KATEX = 100_000;
 
 const texLengthOf = ({ lines }) => lines.reduce((sum, { sides = [] }) => sum + sides.join('').length, 0);
 
