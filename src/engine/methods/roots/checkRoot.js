@@ -64,8 +64,9 @@ function* confirmedDecimals(site, shown, precision) {
 function* distantRoot(site, fine, problem) {
   const { ar } = site;
   const { tolerance, reach } = distancesAt(site, problem);
-  const furthest = ar.mul(ar.min(reach, suggestedDistance(fine, ar)), ar.from(TANGENT_STEPS_SEARCHED));
-  for (let span = tolerance; ar.lt(span, furthest); span = ar.mul(span, ar.two)) {
+  const suggested = suggestedDistance(fine, ar);
+  const furthest = ar.mul(ar.min(reach, suggested), ar.from(TANGENT_STEPS_SEARCHED));
+  for (let span = ar.min(tolerance, suggested); ar.lt(span, furthest); span = ar.mul(span, ar.two)) {
     yield;
     const distance = roundedUp(span, ar);
     if (yield* crossesWithin(fine, convert(distance, ar, fine.ar)))

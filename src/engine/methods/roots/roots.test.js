@@ -101,10 +101,13 @@ test('a root beside the edge of the domain is not held back', () => {
   expect(run).toMatchObject({ status: 'converged', iterations: Math.ceil(Math.log2(1e4)) });
 });
 
-test('a run that a loose tolerance stops far from its root says how far', () => {
-  const { result, check } = solve('false-position', { f: 'e^x-2', a: '-0.1', b: '2.9', tol: '0.1' }).run;
+test.each([
+  ['false-position', { f: 'e^x-2', a: '-0.1', b: '2.9' }, Math.LN2],
+  ['newton', { f: 'x^2-1e12', x0: '3.2', stop: 'relative' }, 1e6],
+])('%s, stopped far from its root by a loose tolerance, says how far', (id, inputs, root) => {
+  const { result, check } = solve(id, { ...inputs, tol: '0.1' }).run;
   expect(check[0]).toMatchObject({ key: 'roots.check.distant', isDoubt: true });
-  expect(check[0].values.distance).toBeGreaterThan(Math.LN2 - result.root);
+  expect(check[0].values.distance).toBeGreaterThan(Math.abs(root - result.root));
 });
 
 test.each([
