@@ -12,7 +12,7 @@ const FILES = {
 };
 
 // Latin letters, punctuation, arrows and operators. The system's fonts draw other scripts and emoji.
-const CHARACTERS = charactersIn([0x20, 0x17f], [0x2000, 0x22ff]);
+const CHARACTERS = charactersIn([0x20, 0x17f], [0x218, 0x233], [0x2000, 0x22ff]);
 // Without ligatures, text copied from a PDF is the text that was typed.
 const OPTIONS = { targetFormat: 'woff', noHinting: true, keepFeatures: ['kern', 'tnum'] };
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -15,7 +16,7 @@ export async function renderPdf({ html, title, paper }) {
   const { uri } = await printToFileAsync({ html, ...PAPERS[paper], ...AS_LAID_OUT });
   const file = new File(uri);
   // A folder for each export, since another app may still be reading an earlier file of the same name.
-  const folder = new Directory(temporaryFolder(), Paths.basename(uri, '.pdf'));
+  const folder = new Directory(temporaryFolder(), randomUUID());
   const name = fileNameOf(title);
   folder.create({ intermediates: true });
   await file.move(new File(folder, name));

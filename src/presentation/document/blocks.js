@@ -78,7 +78,14 @@ function summaryBlock({ answer, status, stats, problem }, include, t) {
     { label: t('pdf.status'), value: status.label },
     ...stats.filter((stat) => !isListedBelow(stat)),
   ];
-  return { kind: 'summary', answer, tone: status.tone, facts: facts.filter(({ value }) => value !== null) };
+  const footnote = answer?.items.some(({ value }) => value?.doubtful > 0) ? t('pdf.doubtfulDigits') : '';
+  return {
+    kind: 'summary',
+    answer,
+    footnote,
+    tone: status.tone,
+    facts: facts.filter(({ value }) => value !== null),
+  };
 }
 
 const noteBlocks = (notes) =>

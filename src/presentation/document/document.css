@@ -65,6 +65,11 @@ body {
   display: flow-root;
 }
 
+/* KaTeX is positioned, so it is drawn last. Unless the words around it are too, copied text is out of order. */
+.sheet:has(.katex) :is(.block, .fact, .answer, .brackets, .words, p, figure, footer) {
+  position: relative;
+}
+
 .sheet footer {
   display: flex;
   justify-content: space-between;

@@ -32,7 +32,7 @@
   line-height: 0;
 }
 
-.radical {
+.whole {
   font-family: var(--font-regular);
 }
 

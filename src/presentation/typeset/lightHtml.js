@@ -25,7 +25,7 @@ function holdsFraction(nodes, index) {
 function symbolHtml(nodes, index, size) {
   const { role, text } = nodes[index];
   if (role === 'letter') return tagged('i', text);
-  if (role === 'radical') return classed('radical', text);
+  if (role === 'radical' || role === 'accented') return classed('whole', text);
   const isTall = size === 'display' && /^[()[\]]$/.test(text) && holdsFraction(nodes, index);
   return isTall ? classed('tall', text) : escapeHtml(text);
 }
@@ -50,7 +50,7 @@ function nodeHtml(nodes, index, size) {
       classed('numerator', listHtml(node.top, 'text')) + listHtml(node.bottom, 'text'),
     );
   const degree = node.degree ? tagged('sup', listHtml(node.degree, 'script')) : '';
-  return degree + classed('radical', '√') + classed('radicand', listHtml(node.body, 'text'));
+  return degree + classed('whole', '√') + classed('radicand', listHtml(node.body, 'text'));
 }
 
 function listHtml(nodes, size) {

@@ -30,7 +30,7 @@ function worded(command, words) {
 
 const accented = (letters, accent) =>
   symbol(
-    'letter',
+    'accented',
     letters
       .map(({ text = '' }) => text + accent)
       .join('')

@@ -30,8 +30,8 @@ function appendScript(runs, { type, body }, at) {
 }
 
 function appendSymbol(runs, { role, text }, at) {
-  // KaTeX's radical hangs below the baseline, to be lifted into place. The text font's stands on it.
-  if (role === 'radical') append(runs, text, 'text', at === BASE ? WORDS : at);
+  // KaTeX builds these from parts that it lifts into place. The text font has them whole.
+  if (role === 'radical' || role === 'accented') append(runs, text, 'text', at === BASE ? WORDS : at);
   else append(runs, text, role === 'letter' ? 'italic' : 'roman', at);
 }
 

@@ -12,6 +12,8 @@ const LONGEST_ALIGNED_SIDE = 10;
 const LONGEST_UNBROKEN_TEX = 32;
 const PUNCTUATION = /^[.,;:)]*/;
 
+const words = (text) => (text ? `<span class="words">${escapeHtml(text)}</span>` : '');
+
 const withFullFractions = (value) => (value?.startsWith?.('$') ? `$\\displaystyle ${value.slice(1)}` : value);
 
 function figureHtml({ mantissa, exponent, doubtful }) {
@@ -34,8 +36,8 @@ export function createTypesetter({ language, math = texHtml } = {}) {
   function rich(richText) {
     const pieces = piecesOf(richText);
     const written = pieces.map(({ text, tex }, index) => {
-      if (!tex) return escapeHtml(index > 0 ? text.replace(PUNCTUATION, '') : text);
-      const html = inline(tex) + (pieces[index + 1]?.text?.match(PUNCTUATION)[0] ?? '');
+      if (!tex) return index === 0 ? escapeHtml(text) : words(text.replace(PUNCTUATION, ''));
+      const html = inline(tex) + words(pieces[index + 1]?.text?.match(PUNCTUATION)[0]);
       return pieces.length > 1 && tex.length <= LONGEST_UNBROKEN_TEX
         ? `<span class="unbroken">${html}</span>`
         : html;

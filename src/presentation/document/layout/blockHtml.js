@@ -2,6 +2,7 @@ import { escapeHtml } from '../../typeset/escapeHtml.js';
 
 const LONGEST_LARGE_TITLE = 120;
 const LONGEST_HEADLINE = 16;
+const MOST_FACTS_BY_HEADLINE = 4;
 
 const paragraph = (name, html) => (html ? `<p class="${name}">${html}</p>` : '');
 const inRow = (facts) => `<div class="facts">${facts.join('')}</div>`;
@@ -18,11 +19,13 @@ function outcome({ heading, items, lines }, set) {
 }
 
 // One short number stands in a row with the other facts. Anything more gets the width of the box above them.
-function summary({ answer, facts, tone }, set) {
+function summary({ answer, facts, tone, footnote }, set) {
   const [first, second] = answer?.items ?? [];
-  const isHeadline = !second && first?.value?.plain?.length <= LONGEST_HEADLINE;
+  const isHeadline =
+    !second && first?.value?.plain?.length <= LONGEST_HEADLINE && facts.length <= MOST_FACTS_BY_HEADLINE;
   const row = facts.map((each) => fact(each, set));
-  const boxed = (html) => `<div class="summary ${tone}">${html}</div>`;
+  const boxed = (html) =>
+    `<div class="summary ${tone}">${html}</div>${paragraph('footnote', set.rich(footnote))}`;
   if (!isHeadline) return boxed((answer ? outcome(answer, set) : '') + inRow(row));
 
   const label = [answer.heading, first.label].filter(Boolean).join(' · ');

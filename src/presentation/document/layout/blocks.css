@@ -44,7 +44,7 @@ p.byline {
 .facts {
   display: flex;
   flex-wrap: wrap;
-  gap: 6pt 22pt;
+  gap: 6pt 18pt;
   padding: 5pt 0 2pt;
 }
 
@@ -100,6 +100,12 @@ p.byline {
   font: 19pt/1.15 var(--font-display);
 }
 
+p.footnote {
+  padding: 4pt 15pt 0;
+  color: var(--softInk);
+  font-size: 8pt;
+}
+
 h2.heading {
   margin: 14pt 0 6pt;
   padding-bottom: 3pt;
@@ -137,7 +143,7 @@ h2.heading {
 }
 
 .paper .line {
-  padding: 0.5pt 2px 0.5pt 0;
+  padding: 1pt 2px 1pt 0;
 }
 
 .paper .matrix {
@@ -146,6 +152,17 @@ h2.heading {
 
 .compact .matrix table {
   font-size: 9pt;
+}
+
+/* Bold digits are wider, and would cost a split matrix a column in every block. */
+.columns .matrix table {
+  font-size: 8.3pt;
+}
+
+.columns .matrix .marked {
+  background: var(--accentTint);
+  color: var(--ink);
+  font-weight: normal;
 }
 
 .matrix table .light {
