@@ -46,7 +46,7 @@ const DEMANDS = {
 };
 
 /** Whether a condition is sure to hold, whatever its letters are. */
-export const holds = ({ e, sign }) =>
+const holds = ({ e, sign }) =>
   sign === '\\ge' ? isNonNegative(e) : signOf(e) === 1 || (sign === '\\ne' && signOf(e) === -1);
 
 /** The conditions `{ e, sign }`, each meaning "e sign 0", under which the trees are real. */

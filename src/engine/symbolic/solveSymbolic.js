@@ -39,10 +39,10 @@ function exactProblem({ var: names, bounds, point, center, ...rest }) {
 function verifiedAnswer(problem) {
   if (problem.f === UNDEFINED) return refused(remark('symbolic.reasons.undefined'));
   const operation = operations[problem.operation];
-  const answer = operation?.solve(problem) ?? declined();
+  const answer = operation.solve(problem) ?? declined();
   const stands = answer.status !== 'ok' || (answer.value !== UNDEFINED && operation.verify(problem, answer));
   const given = stands ? answer : declined({ reason: remark('symbolic.reasons.unverified') });
-  return given.status === 'no_closed_form' ? { fallback: operation?.fallback?.(problem), ...given } : given;
+  return given.status === 'no_closed_form' ? { fallback: operation.fallback?.(problem), ...given } : given;
 }
 
 /** `decimal` of a finite constant, with `imaginary` beside it when it is complex. */

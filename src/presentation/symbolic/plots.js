@@ -19,11 +19,21 @@ function around(places) {
   return [low - room, high + room];
 }
 
+// A Taylor polynomial soon runs away, so the view is fitted to the function near the centre.
+function heightsNear(f, center) {
+  const heights = Array.from({ length: 20 }, (_, index) => f(center + ((index - 9.5) * REACH) / 20));
+  const sorted = heights.filter(Number.isFinite).sort((a, b) => a - b);
+  return around(around(sorted.slice(1, -1)));
+}
+
 // Each picture gives the places worth seeing, and the marks to draw.
 const withAnswer = ({ f, answer }, places = []) => ({ places, marks: [f, answer] });
 const PICTURES = {
   derivative: (problem, curves) => withAnswer(curves),
-  series: ({ center }, curves) => withAnswer(curves, [valueOf(center)]),
+  series({ center }, curves) {
+    const places = [valueOf(center)];
+    return { ...withAnswer(curves, places), heights: heightsNear(curves.f.at, places[0]) };
+  },
   integral({ bounds }, curves) {
     if (!bounds) return withAnswer(curves);
     const places = bounds.map(valueOf);
@@ -82,9 +92,18 @@ export function plotsOf(entry, problem, { t }) {
     f: curve(problem.typed, 'function', 'blue'),
     answer: isInOneLetter && curve(answer, 'answer', 'accent'),
   };
-  const { places, marks, caption = entry.operation } = PICTURES[entry.operation](problem, curves, entry);
+  const {
+    places,
+    marks,
+    heights,
+    caption = entry.operation,
+  } = PICTURES[entry.operation](problem, curves, entry);
   if (places.some(Number.isNaN) || !marks.every(Boolean)) return [];
-  const scene = { x: { domain: around(places), label: `$${variables[0]}$` }, y: { label: '' }, marks };
+  const scene = {
+    x: { domain: around(places), label: `$${variables[0]}$` },
+    y: { domain: heights, label: '' },
+    marks,
+  };
   return [
     {
       id: 'graph',

@@ -5,7 +5,7 @@ const LARGEST_TRIAL_DIVISOR = 20_000n;
 export const LARGEST_SURE_PRIME = LARGEST_TRIAL_DIVISOR * LARGEST_TRIAL_DIVISOR;
 
 export const magnitude = (n) => (n < 0n ? -n : n);
-export const bitLength = (n) => magnitude(n).toString(2).length;
+const bitLength = (n) => magnitude(n).toString(2).length;
 
 export function gcd(a, b) {
   for (let round = 0; b !== 0n; round++) {

@@ -10,6 +10,7 @@ import {
   isPositiveSymbol,
   num,
   same,
+  somePart,
   splitCoefficient,
   termsOf,
 } from './expr.js';
@@ -37,6 +38,7 @@ const RANGES = {
   abs: NOT_NEGATIVE,
   acosh: NOT_NEGATIVE,
 };
+const LONGEST_SAFE_NUMBER = 28;
 const KEEP_SIGN = ['sinh', 'tanh', 'asin', 'atan', 'asinh', 'atanh'];
 
 // A value that changes with the precision is rounding error around an exact zero.
@@ -49,7 +51,9 @@ function signOfConstant(e) {
   const fine = valueIn(ar, e);
   if (!ar.isFinite(fine)) return ar.sign(fine) || null;
   const drift = ar.div(ar.from(coarse.toText(valueIn(coarse, e))), fine);
-  return Math.abs(ar.toNumber(drift) - 1) < 1e-3 ? ar.sign(fine) : 0;
+  if (Math.abs(ar.toNumber(drift) - 1) < 1e-3) return ar.sign(fine);
+  // Long numbers can cancel away every digit of a value that is not zero.
+  return somePart(e, (part) => isNumber(part) && part.key.length > LONGEST_SAFE_NUMBER) ? null : 0;
 }
 
 const spanOf = (values) => [Math.min(...values), Math.max(...values)];
@@ -117,7 +121,7 @@ export function boundsOf(e) {
   }
 }
 
-/** 1, −1 or 0 when `e` has that sign wherever it is defined, else null. A real constant always has one. */
+/** 1, −1 or 0 when `e` has that sign wherever it is defined, else null. */
 export function signOf(e) {
   if (isNumber(e)) return e.n < 0n ? -1 : Number(e.n > 0n);
   if (isConstant(e)) return signOfConstant(e);

@@ -141,10 +141,11 @@ export function rootsOfCoefficients(p) {
   return roots?.map((root) => add(root, shift)) ?? null;
 }
 
-/** How many distinct real roots a polynomial with constant coefficients has, by Sturm's theorem. */
+/** How many distinct real roots there are, by Sturm's theorem; null when a sign cannot be told. */
 export function countRealRoots(p) {
   const chain = [p, p.slice(1).map((c, power) => mul(c, power + 1))];
   while (leading(chain).length) chain.push(polynomials.neg(polynomials.divide(...chain.slice(-2))[1]));
+  if (!chain.slice(0, -1).every((q) => signOf(leading(q)))) return null;
   const changesAt = (end) =>
     chain
       .slice(0, -1)

@@ -1,5 +1,5 @@
 export { shortest } from './fractionRules.js';
-export { joinLogarithms, splitLogarithm } from './logarithmRules.js';
+export { splitLogarithm } from './logarithmRules.js';
 export { denested, isRoot, unrollFactorials, withPrimeBases } from './powerRules.js';
 export { simplify, simplifyWithSteps } from './search.js';
 export {

@@ -41,7 +41,7 @@ export function splitLogarithm(u) {
 }
 
 /** Joins the logarithms of a sum that have the same factor: 2·ln a − ln b is ln(a²/b). */
-export function joinLogarithms(e) {
+function joinLogarithms(e) {
   if (!isSum(e)) return e;
   const groups = new Map();
   for (const term of e.args) {
