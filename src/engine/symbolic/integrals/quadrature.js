@@ -1,8 +1,8 @@
 // Definite integrals by numbers: to check an exact value, and to offer Romberg's method when there is none.
 import { double } from '../../arithmetic/double.js';
 import { arithmeticOf } from '../../arithmetic/index.js';
-import { compile } from '../../expression/compile.js';
 import { refinedIntegral } from '../../methods/integration/refinedIntegral.js';
+import { functionOf } from '../../run/functionOf.js';
 import { finish } from '../../run/tasks.js';
 import {
   ONE,
@@ -31,11 +31,13 @@ const MOST_SPLITS = 1500;
 
 /** `{ value, bulk }` between two doubles, where bulk is about ∫|f|; null when it does not settle. */
 export function estimate(f, x, [a, b]) {
-  const heightAt = compile(treeOf(f), { ar: double, variables: [x.name] });
+  const integrand = functionOf(treeOf(f), { ar: double, variables: [x.name] });
   // f is known to be real, so NaN is only ∞/∞ far out in a tail.
-  const at = (point) => heightAt(point) || 0;
+  const at = (point) => integrand.at(point) || 0;
   const isEnough = ({ doubt, bulk }) => doubt <= AIM * bulk;
-  const found = finish(refinedIntegral({ f: { at }, a, b }, double, { isEnough, mostSplits: MOST_SPLITS }));
+  const found = finish(
+    refinedIntegral({ f: { ...integrand, at }, a, b }, double, { isEnough, mostSplits: MOST_SPLITS }),
+  );
   return found.doubt <= TOLERANCE * found.bulk ? found : null;
 }
 
