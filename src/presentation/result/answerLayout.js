@@ -19,10 +19,10 @@ function displayed(count, ems, width) {
  * How to set an answer's numbers in `width` points. A few are displayed, as many to a row as stay large, and one of
  * many digits takes two lines. Otherwise they are in the text font, each shrunk to stay on one line.
  */
-export function answerLayout(items, width) {
+export function answerLayout(items, width, isQuiet = false) {
   const ems = Math.max(...items.map(({ value }) => cellEms(value)));
   const isList = items.length > MOST_DISPLAYED;
-  const large = !isList && displayed(items.length, ems, width);
+  const large = !isList && !isQuiet && displayed(items.length, ems, width);
   if (large) return { isList, fontFamily: fonts.display, ...large };
 
   const label = isList ? LABEL : 0;

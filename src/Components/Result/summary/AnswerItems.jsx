@@ -4,9 +4,9 @@ import { answerLayout } from '@/presentation/result/answerLayout';
 import { space } from '@/theme/tokens';
 
 /** The numbers of an answer: one in large type, a few under their labels, or many as a list. */
-export default function AnswerItems({ items, width }) {
+export default function AnswerItems({ items, width, isQuiet }) {
   const { fontScale } = useWindowDimensions();
-  const { columns, isList, fontFamily, fontSize } = answerLayout(items, width / fontScale);
+  const { columns, isList, fontFamily, fontSize } = answerLayout(items, width / fontScale, isQuiet);
 
   return (
     <View testID="answer" style={styles.items}>

@@ -14,8 +14,11 @@ import Stats from './Stats';
 const HEADING_ROOM = 112;
 const CAPITAL_WIDTH = 9;
 
-function Answer({ answer: { items, lines }, width }) {
-  const numbers = items.length > 0 && <AnswerItems key="numbers" items={items} width={width} />;
+/** Beside an exact form, its decimal value keeps quiet. */
+function Answer({ answer: { items, lines }, width, isExact }) {
+  const numbers = items.length > 0 && (
+    <AnswerItems key="numbers" items={items} width={width} isQuiet={isExact} />
+  );
   const formulas = lines.length > 0 && <AnswerLines key="formulas" lines={lines} width={width} />;
   // A number without a label is what the heading names.
   return items[0]?.label ? [formulas, numbers] : [numbers, formulas];
@@ -46,7 +49,7 @@ function Check({ check: { tone, text } }) {
 
 /** A worksheet's answer, or the reason why it has none. An `action` stands by the heading, `children` under the stats. */
 export default function SummaryCard({
-  worksheet: { status, answer, reason, stats, check },
+  worksheet: { category, status, answer, reason, stats, check },
   action,
   children,
 }) {
@@ -68,7 +71,7 @@ export default function SummaryCard({
         </View>
         <StatusPill tone={status.tone} label={status.label} />
       </View>
-      {answer && <Answer answer={answer} width={width} />}
+      {answer && <Answer answer={answer} width={width} isExact={category === 'symbolic'} />}
       {reason && <Reason reason={reason} tone={status.tone} />}
       {stats.length > 0 && <Stats stats={stats} width={width} />}
       {children}
