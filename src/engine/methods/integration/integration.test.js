@@ -34,6 +34,11 @@ describe.each(ARITHMETICS)('in %s', (arithmetic) => {
     expect(steps.slice(0, 3).map(({ values }) => Number(values.row.at(-1)))).toEqual([192, 72, 64]);
   });
 
+  test('Romberg is not fooled at a loose tolerance either', () => {
+    const { result } = run('romberg', { f: 'cos(8x)^2', a: '0', b: 'pi/2', tol: '0.01' });
+    expect(Number(result.value)).toBeCloseTo(Math.PI / 4, 2);
+  });
+
   test('Romberg is not fooled by nodes that all miss a peak', () => {
     expect(Number(run('romberg', { f: 'e^(-x^2)', a: '-30', b: '50' }).result.value)).toBeCloseTo(
       Math.sqrt(Math.PI),
