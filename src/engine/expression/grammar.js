@@ -69,12 +69,26 @@ export class Grammar {
     for (;;) {
       if (this.accept('*')) tree = mul(tree, this.signed());
       else if (this.accept('/')) tree = this.markLoose('quotient', div(tree, this.signed()));
-      else if (STARTS_A_FACTOR[this.next.kind] || (this.next.kind === '|' && !this.insideBars)) {
+      else if (
+        STARTS_A_FACTOR[this.next.kind] ||
+        (this.next.kind === '|' && !this.insideBars) ||
+        this.startsPowerOfNumber()
+      ) {
         if (this.looseEnd?.token === this.previous)
           this.hint ??= { key: `input.reading.${this.looseEnd.kind}` };
         tree = mul(tree, this.power());
       } else return tree;
     }
+  }
+
+  /** "n 2^n", "(n+1)3^n" and "n^2 2^n" are products, although "x2" and "2 3^n" are slips. */
+  startsPowerOfNumber() {
+    const { tokens, index, next, previous } = this;
+    return (
+      next.kind === 'number' &&
+      tokens[index + 1].kind === '^' &&
+      (previous.kind !== 'number' || (tokens[index - 2]?.kind === '^' && next.position > previous.end))
+    );
   }
 
   /** Notes that a factor right after this place might have been meant as part of `tree`, as in 1/2x. */
