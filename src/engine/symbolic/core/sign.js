@@ -35,7 +35,6 @@ const RANGES = {
   cosh: [1, Infinity],
   sech: [TINY, 1],
   factorial: [1, Infinity],
-  abs: NOT_NEGATIVE,
   acosh: NOT_NEGATIVE,
 };
 const LONGEST_SAFE_NUMBER = 28;
@@ -72,6 +71,7 @@ function powerBounds(base, exponent) {
 function callBounds({ name, args }) {
   const [low, high] = boundsOf(args[0]);
   if (name === 'ln') return [low > TINY ? Math.log(low) : -Infinity, high > 0 ? Math.log(high) : Infinity];
+  if (name === 'abs') return [Math.max(low, -high, 0), Math.max(-low, high)];
   const [least, most] = RANGES[name] ?? ANY;
   if (!KEEP_SIGN.includes(name)) return [least, most];
   return [low >= 0 ? Math.min(low, TINY) : least, high <= 0 ? Math.max(high, -TINY) : most];
