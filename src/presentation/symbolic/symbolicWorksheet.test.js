@@ -1,6 +1,7 @@
 import { renderToString } from 'katex';
 import { formulas } from '../../../content/formulas/index.js';
 import { locales } from '../../../content/locales/index.js';
+import { analysisEntries } from '../../../dev/testing/analysisProblems.js';
 import { entryOf } from '../../../dev/testing/symbolic.js';
 import { stoppedEntry } from '../../engine/symbolic/entry.js';
 import { OPERATIONS } from '../../engine/symbolic/problem.js';
@@ -32,7 +33,7 @@ const FURTHER_PROBLEMS = {
 const entries = OPERATIONS.flatMap(({ id }) => [
   ...examplesOf(id, ENGLISH).map(({ expression, options }) => entryOf(id, expression, options)),
   ...(FURTHER_PROBLEMS[id]?.split('|') ?? []).map((text) => entryOf(id, text.trim())),
-]);
+]).concat(analysisEntries());
 
 const typeset = (tex) =>
   renderToString(tex, { strict: true, output: 'mathml', macros: { '\\answer': '#1' } });
@@ -62,7 +63,7 @@ test.each([ENGLISH, SPANISH])(
   },
 );
 
-test.each(['algebra', 'equations'])('those problems use every rule of %s', (area) => {
+test.each(['algebra', 'equations', 'limits', 'sums'])('those problems use every rule of %s', (area) => {
   const used = new Set(entries.flatMap(({ steps }) => steps.map(({ rule }) => rule)));
   const unused = Object.keys(locales.en[area].rules).filter((name) => !used.has(`${area}.${name}`));
   expect(unused.filter((name) => name !== 'library')).toEqual([]);

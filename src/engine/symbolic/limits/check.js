@@ -3,15 +3,17 @@ import { double } from '../../arithmetic/double.js';
 import { arithmeticOf } from '../../arithmetic/index.js';
 import { stirling } from '../asymptotics/expand.js';
 import {
-  INF,
   abs,
   add,
+  call,
   isCall,
   isInfinite,
   isPower,
   isProduct,
+  isZero,
   ln,
   mul,
+  pow,
   treeOf,
   valueAt,
   valueIn,
@@ -27,6 +29,8 @@ function* gapsOf(ar, f, value, { x, point, direction }, letters) {
   const at = pointIn(ar, letters);
   const target = valueAt(value, letters);
   for (const distance of DISTANCES) {
+    // Any nearer, and x could not be told from the point.
+    if (!isInfinite(point) && !isZero(point) && distance > 10 ** (ar.digits - 3)) return;
     const t = ar.from(direction * distance);
     const near = isInfinite(point) ? t : ar.add(valueIn(ar, point, at), ar.div(ar.one, t));
     const found = ar.toNumber(valueIn(ar, f, { ...at, [x.name]: near }));
@@ -53,23 +57,21 @@ function logarithmOfSize(e) {
   return isCall(e, 'factorial') ? logarithmOfSize(stirling(e.args[0])) : ln(abs(e));
 }
 
-/** Whether the values of f along an approach bear out the limit `value`. */
-export function approaches(f, approach, value, fits = () => true) {
-  const isReal = (letters) => fits(letters) && !gapsOf(double, f, value, approach, letters).next().done;
-  const samples = letterSamples(
-    approach.x,
-    [f, approach.point],
-    (letters) => isReal(letters) || !Object.keys(letters).length,
-  );
-  const bySize = () => [
-    treeOf(written.call('exp', logarithmOfSize(f))),
-    isInfinite(value) ? INF : abs(value),
-  ];
+function signPart(e) {
+  if (isProduct(e)) return mul(...e.args.map(signPart));
+  if (isPower(e)) return pow(signPart(e.args[0]), e.args[1]);
+  return call('sign', e);
+}
+
+/** Whether the values of f along an approach bear out the limit `value`. Values for its letters may be `given`. */
+export function approaches(f, approach, value, given) {
+  const isReal = (letters) =>
+    !Object.keys(letters).length || !gapsOf(double, f, value, approach, letters).next().done;
+  const samples = given ?? letterSamples(approach.x, [f, approach.point], isReal);
+  const forms = [f, treeOf(written.mul(signPart(f), written.call('exp', logarithmOfSize(f))))];
   const bearsOut = (letters) =>
-    ['double', 'hp64'].some((name) =>
-      [() => [f, value], bySize].some((pair) =>
-        closesIn(gapsOf(arithmeticOf(name), ...pair(), approach, letters)),
-      ),
+    [double, arithmeticOf('hp64')].some((ar) =>
+      forms.some((form) => closesIn(gapsOf(ar, form, value, approach, letters))),
     );
   return samples.length > 0 && samples.every(bearsOut);
 }

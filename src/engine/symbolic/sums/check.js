@@ -1,9 +1,10 @@
 // The numerical check of a sum: its terms are added up.
 import { double } from '../../arithmetic/double.js';
 import { arithmeticOf } from '../../arithmetic/index.js';
-import { ZERO, add, signOf, valueAt, valueIn } from '../core/index.js';
+import { ZERO, add, has, isCall, isConstant, rewrite, signOf, valueAt, valueIn } from '../core/index.js';
 import { approaches } from '../limits/check.js';
 import { letterSamples, pointIn } from '../limits/samples.js';
+import { isPolynomial, realRoots } from '../polynomials/index.js';
 import { range } from '../series/powerSeries.js';
 import { alongIndex, isEndless, termCount } from './terms.js';
 
@@ -39,15 +40,17 @@ export function partialSumsOf(ar, f, { n, from }, letters = {}) {
   };
 }
 
-function seriesEstimates(ar, f, over, letters) {
+/** Whether the partial sums at doubling counts extrapolate to a value that passes `isRight`. */
+function extrapolates(ar, f, over, letters, isRight) {
   const upTo = partialSumsOf(ar, f, over, letters);
   const sums = [];
   for (let round = 0; round <= DOUBLINGS[ar.name]; round++) {
     const sum = ar.toNumber(upTo(FIRST_CHECKPOINT * 2 ** round));
     if (!Number.isFinite(sum) || Math.abs(sum - sums[round - 1]) <= NEGLIGIBLE * Math.abs(sum)) break;
     sums.push(sum);
+    if (extrapolations(sums).some(isRight)) return true;
   }
-  return extrapolations(sums);
+  return false;
 }
 
 /** A bell-shaped average of partial sums, which settles those that swing about their limit. */
@@ -78,14 +81,14 @@ function matches(f, over, { value, tail }, letters) {
   const scale = FINE.max(FINE.abs(exact), FINE.from(signOf(value) ? 0 : TOLERANCE.estimated));
   const isNear = (found, tolerance) =>
     FINE.le(FINE.abs(FINE.sub(found, exact)), FINE.mul(FINE.from(tolerance), scale));
-  const isEstimate = (found) => isNear(FINE.from(found ?? NaN), TOLERANCE.estimated);
+  const isEstimate = (found) => isNear(FINE.from(found), TOLERANCE.estimated);
   if (tail || termCount(over, letters) <= MOST_FINE_TERMS)
     return isNear(finiteEstimate(FINE, f, over, tail, letters), TOLERANCE.added);
   if (!isEndless(over)) return isEstimate(finiteEstimate(double, f, over, tail, letters));
   return (
-    seriesEstimates(double, f, over, letters).some(isEstimate) ||
+    extrapolates(double, f, over, letters, isEstimate) ||
     isEstimate(fadedSum(f, over, letters)) ||
-    seriesEstimates(arithmeticOf('hp32'), f, over, letters).some(isEstimate)
+    extrapolates(arithmeticOf('hp32'), f, over, letters, isEstimate)
   );
 }
 
@@ -97,10 +100,17 @@ export function addsUp(f, over, answer) {
     FINE.isFinite(fineValue(value, letters)) &&
     (termCount(over, letters) > 0 || termCount(over) <= 0) &&
     conditions.every(({ sign, args }) => sign !== '<' || valueAt(args[0], letters) < LARGEST_RATIO);
-  const samples = letterSamples(n, [f, from, to], fits, [from, to]);
-  const tailVanishes =
-    !tail ||
-    !isEndless(over) ||
-    approaches(tail, alongIndex(n), ZERO, (letters) => fits({ ...samples[0], ...letters }));
+  // A power series in x − 7 is sampled around 7.
+  const ratio = conditions[0] && rewrite(conditions[0].args[0], (e) => isCall(e, 'abs') && e.args[0]);
+  const originOf = (letter) =>
+    valueAt(
+      (ratio &&
+        has(ratio, letter) &&
+        isPolynomial(ratio, letter) &&
+        realRoots(ratio, letter)?.find(isConstant)) ||
+        ZERO,
+    );
+  const samples = letterSamples(n, [f, from, to], fits, { wholes: [from, to], originOf });
+  const tailVanishes = !tail || !isEndless(over) || approaches(tail, alongIndex(n), ZERO, samples);
   return samples.length > 0 && tailVanishes && samples.every((letters) => matches(f, over, answer, letters));
 }

@@ -50,13 +50,15 @@ const convergesWhen = (condition, name, lines) => ({
   conditions: [condition],
 });
 const hasFactorial = (f) => somePart(f, (e) => isCall(e, 'factorial'));
+const hasNthPower = (f, n) => factorsOf(f).some((e) => isPower(e) && e.args.every((arg) => has(arg, n)));
 const exceedsOne = (e) => same(e, INF) || signOf(sub(e, 1)) === 1;
 
 export function termTest(f, { n }) {
   const at = alongIndex(n);
   const limit = tendencyOf(f, at);
-  const byRatio = !vanishes(f, at) && hasFactorial(f) && ratioOrRootTest(f, { n });
-  if (byRatio?.converges === false) return byRatio;
+  // The limit of a term with factorials or nth powers is harder to see than that of its ratio or root.
+  const easier = !vanishes(f, at) && (hasFactorial(f) || hasNthPower(f, n)) && ratioOrRootTest(f, { n });
+  if (easier?.converges === false) return easier;
   if (limit) return !isZero(limit) && verdict(false, 'term-test', written.equation(lim(f, at), limit));
   const size = tendencyOf(sizeOfTerm(f, n), at);
   if (size)
@@ -91,8 +93,7 @@ export function pSeries(f, { n }) {
 export function ratioOrRootTest(f, { n }) {
   const [size, at] = [sizeOfTerm(f, n), alongIndex(n)];
 
-  const byRoot =
-    !hasFactorial(f) && factorsOf(size).some((e) => isPower(e) && e.args.every((arg) => has(arg, n)));
+  const byRoot = !hasFactorial(f) && hasNthPower(f, n);
   const next = shifted(size, n, 1);
   const limit = tendencyOf(byRoot ? pow(size, div(1, n)) : unrollFactorials(div(next, size)), at);
   if (!limit || (!isInfinite(limit) && signOf(sub(limit, 1)) === 0)) return null;

@@ -67,8 +67,11 @@ function lookUp(f, n) {
   const isFactorial = isCall(base, 'factorial');
   const [b, a, square] = coefficientsOf(isFactorial ? base.args[0] : base, n) ?? [];
   if (!a || !isInteger(exponent) || p < 1 || p > HIGHEST_POWER) return [];
-  if (square)
-    return [p === 1 && same(base, add(b, mul(square, n, n))) && overSquaresPlus(ratio, div(b, square), n), 0];
+  if (square) {
+    const half = div(a, mul(2, square));
+    const gap = expand(sub(div(base, square), pow(add(n, half), 2)));
+    return [p === 1 && isInteger(half) && !has(gap, n) && overSquaresPlus(ratio, gap, n), half];
+  }
   const offset = div(b, a);
   if (!(offset.d <= 2n) || !isNumber(offset)) return [];
   const shift = num(floor(offset));

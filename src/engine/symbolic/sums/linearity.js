@@ -15,6 +15,7 @@ import { wavesOf } from '../limits/waveRules.js';
 import { after } from '../limits/writing.js';
 import { written } from '../notation.js';
 import { linearIn } from '../polynomials/index.js';
+import { toExponentials } from '../simplify/index.js';
 import { step } from '../steps.js';
 import { alongIndex, isRationalFunction, sigma, summed, withPlainSigns } from './terms.js';
 
@@ -48,7 +49,7 @@ export function pieceByPiece(name, f, pieces, over) {
 }
 
 export const linearity = (f, over) =>
-  pieceByPiece('linearity', f, inTermOrder(termsOf(multiplyOut(f))), over);
+  pieceByPiece('linearity', f, inTermOrder(termsOf(multiplyOut(toExponentials(f)))), over);
 
 /** Terms whose signs repeat, taken two at a time so that fewer signs are left. */
 export function inPairs(f, over) {

@@ -39,7 +39,8 @@ const byAntidifference = (name, f, tail, { n, from }, parts) => ({
 /** The same for a term that is a sum of shifted copies: its first and last terms are written out. */
 function byCopies(f, { n, from }) {
   const terms = simpleTerms(f, n);
-  const tail = terms.length <= MOST_PIECES && shiftedCopiesTail(terms, n);
+  const isReal = [0, 1].every((k) => substitute(add(...terms), n, add(from, k)) !== UNDEFINED);
+  const tail = isReal && terms.length <= MOST_PIECES && shiftedCopiesTail(terms, n);
   if (!tail) return null;
   const ordered = [false, true].flatMap((sign) => terms.filter((term) => looksNegative(term) === sign));
   const termAt = (k) => written.brackets(written.sum(...ordered.map((term) => substitute(term, n, k))));
@@ -79,8 +80,8 @@ export function telescoping(f, over) {
   const difference = asDifference(f, over);
   if (!difference || !isEndless(over)) return difference && collapsed(f, difference, over);
   const last = freshSymbol('NM', f, n, from);
-  const { value, steps, tail } = collapsed(f, difference, { ...over, to: last });
-  const total = value !== UNDEFINED && limitOf(value, last, INF)?.value;
+  const { value, steps, tail } = collapsed(f, difference, { ...over, to: last }) || {};
+  const total = value && limitOf(value, last, INF)?.value;
   if (!total) return null;
   const limit = written.limit(value, last, INF);
   if (isInfinite(total))

@@ -8,6 +8,7 @@ import {
   MINUS_ONE,
   ONE,
   PI,
+  UNDEFINED,
   abs,
   add,
   asPower,
@@ -41,11 +42,12 @@ export const termCount = (over, letters) =>
   isEndless(over) ? Infinity : valueAt(sub(over.to, over.from), letters) + 1;
 export const alongIndex = (n) => ({ ...approachOf(n, INF, 'both'), isWhole: true });
 
-export const summed = (name, f, over, value, { forms = [], parts, work, ...more } = {}) => ({
-  value,
-  steps: [stepThrough(`sums.${name}`, [sigma(f, over), ...forms, value], parts, work)],
-  ...more,
-});
+export const summed = (name, f, over, value, { forms = [], parts, work, ...more } = {}) =>
+  value !== UNDEFINED && {
+    value,
+    steps: [stepThrough(`sums.${name}`, [sigma(f, over), ...forms, value], parts, work)],
+    ...more,
+  };
 
 /** f as `rest`·`ratio`ⁿ. */
 export function splitRatio(f, n) {

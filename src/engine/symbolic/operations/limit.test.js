@@ -1,0 +1,72 @@
+import * as fc from 'fast-check';
+import { LIMITS, limitEntry } from '../../../../dev/testing/analysisProblems.js';
+import { expr } from '../../../../dev/testing/symbolic.js';
+import { approachOf } from '../asymptotics/index.js';
+import { add, call, div, mul, num, pow, sub, symbol, valueAt } from '../core/index.js';
+import { approaches } from '../limits/check.js';
+import { limitOf } from '../limits/index.js';
+import { polynomialOf } from '../polynomials/index.js';
+
+const SEEDED = { seed: 6, numRuns: 30 };
+const x = symbol('x');
+const small = fc.integer({ min: -5, max: 5 });
+const nonZero = small.filter(Boolean);
+
+test.each(LIMITS)('%s as x → %s is %s, by %s', (text, approach, expected, rule) => {
+  const { exact, outcome, steps } = limitEntry(text, approach);
+  expect(exact ?? outcome).toBe(expected);
+  expect(steps.map((taken) => taken.rule)).toContain(`limits.${rule}`);
+});
+
+test.each([
+  ['sqrt(x)', '0 left', 'error', 'outsideDomain'],
+  ['asin(x)', 'inf', 'error', 'outsideDomain'],
+  ['e^(-a x)', 'inf', 'no_closed_form', 'dependsOnLetters'],
+  ['x^a', '0 right', 'no_closed_form', 'dependsOnLetters'],
+  ['a/x^2', '0', 'no_closed_form', 'dependsOnLetters'],
+])('%s as x → %s is not guessed', (text, approach, status, reason) => {
+  expect(limitEntry(text, approach)).toMatchObject({ status, reason: { key: `limits.${reason}` } });
+});
+
+test('a quotient of powers of x − a has the limit that their orders give', () => {
+  const order = fc.integer({ min: 0, max: 3 });
+  fc.assert(
+    fc.property(small, nonZero, order, order, (a, c, above, below) => {
+      const gap = sub(x, a);
+      const [top, bottom] = [mul(add(c, gap), pow(gap, above)), add(pow(gap, below), pow(gap, below + 2))];
+      const pole = (below - above) % 2 ? null : expr(c > 0 ? 'inf' : '-inf');
+      const expected = above < below ? pole : num(above === below ? c : 0);
+      expect(limitOf(div(top, bottom), x, num(a)).value?.key).toBe(expected?.key);
+    }),
+    SEEDED,
+  );
+});
+
+test('a difference quotient tends to the slope', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom('sin', 'exp', 'atan', 'cosh'),
+      fc.array(small, { minLength: 2, maxLength: 3 }),
+      (name, coefficients) => {
+        const inner = (at) => coefficients.reduce((total, c, k) => total + c * at ** k, 0);
+        const slope = (Math[name](inner(1e-6)) - Math[name](inner(-1e-6))) / 2e-6;
+        const f = call(name, polynomialOf(coefficients, x));
+        const { value } = limitOf(div(sub(f, call(name, coefficients[0])), x), x, num(0));
+        expect(valueAt(value)).toBeCloseTo(slope, 4);
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test.each([
+  ['sin(x)/x', '0', '1', '1.001'],
+  ['1/ln(x)', 'inf', '0', '1/10'],
+  ['ln(x)', '0', '-inf', 'inf'],
+  ['1000^x/x!', 'inf', '0', '1'],
+])('the check of %s at %s passes %s and stops %s', (text, point, right, wrong) => {
+  const verdicts = [right, wrong].map((value) =>
+    approaches(expr(text), approachOf(x, expr(point), 'right'), expr(value)),
+  );
+  expect(verdicts).toEqual([true, false]);
+});
