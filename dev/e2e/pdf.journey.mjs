@@ -39,16 +39,16 @@ journey(
     await openTab(page, 'History');
     await page.getByRole('button', { name: /^Newton-Raphson/ }).click();
     await openTab(page, 'Table');
-    const cells = page.getByRole('table').getByRole('cell');
-    await cells.first().waitFor();
-    const onScreen = squeezed((await cells.allInnerTexts()).join('')).normalize('NFKC');
+    const rows = page.getByRole('table').getByRole('row');
+    await rows.nth(5).waitFor();
+    const onScreen = (await rows.allInnerTexts()).map((row, n) => `${n}${squeezed(row).normalize('NFKC')}`);
 
     await tap(page, 'Export PDF');
     const count = await pageCountOf(page);
     await assertAccessible(page);
     const pages = await share(page);
     assert.equal(pages.length, count);
-    for (const part of ['f(x)=x2−2=0', 'TOLERANCE10−8', onScreen, 'tangent', 'Figure1.'])
+    for (const part of ['f(x)=x2−2=0', 'TOLERANCE10−8', ...onScreen, 'tangent', 'Figure1.'])
       assert.ok(pages.join('').includes(part), `${part} is not in the PDF`);
   },
 );

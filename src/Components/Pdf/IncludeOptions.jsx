@@ -7,12 +7,25 @@ import { space } from '@/theme/tokens';
 /** Which parts go into the PDF. A part that the worksheet lacks is not offered. */
 export default function IncludeOptions({ worksheet, include, onChange }) {
   const { t } = useTranslation();
-  const parts = [
+  const offered = [
     'inputs',
     worksheet.tables.length > 0 && 'table',
     worksheet.plots.length > 0 && 'graph',
     'notes',
   ];
+  const chips = offered
+    .filter(Boolean)
+    .map((part) => (
+      <Chip
+        key={part}
+        label={t(`pdf.include.${part}`)}
+        icon={include[part] ? 'check' : 'plus'}
+        selected={include[part]}
+        onPress={() => onChange({ [part]: !include[part] })}
+        style={styles.chip}
+        faceStyle={styles.face}
+      />
+    ));
 
   return (
     <>
@@ -20,18 +33,10 @@ export default function IncludeOptions({ worksheet, include, onChange }) {
         <Text variant="label" color="softInk">
           {t('pdf.include.label')}
         </Text>
+        {/* In pairs, so that a narrow screen gets two rows of two. */}
         <View style={styles.chips}>
-          {parts.filter(Boolean).map((part) => (
-            <Chip
-              key={part}
-              label={t(`pdf.include.${part}`)}
-              icon={include[part] ? 'check' : 'plus'}
-              selected={include[part]}
-              onPress={() => onChange({ [part]: !include[part] })}
-              style={styles.chip}
-              faceStyle={styles.face}
-            />
-          ))}
+          <View style={styles.chips}>{chips.slice(0, 2)}</View>
+          {chips.length > 2 && <View style={styles.chips}>{chips.slice(2)}</View>}
         </View>
       </View>
       {worksheet.steps.count > 0 && (
@@ -48,7 +53,7 @@ export default function IncludeOptions({ worksheet, include, onChange }) {
 
 const styles = StyleSheet.create({
   group: { gap: space.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + 2 },
+  chips: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + 2 },
   chip: { flexGrow: 1 },
   face: { gap: 2, paddingHorizontal: space.xs },
 });
