@@ -93,7 +93,7 @@ function product(left, right, compact) {
   const isJuxtaposed =
     compact &&
     !left.endsInFunction &&
-    /^([a-zA-Z(]|\\(left|lvert|cdots|pi|sqrt|omega|lambda))/.test(right.tex);
+    /^([a-zA-Zθφ(]|\\(left|lvert|cdots|pi|sqrt|omega|lambda))/.test(right.tex);
   const isCoefficient = compact && /^-?[\d.{,}]+$/.test(left.tex) && /^\\(?!frac)/.test(right.tex);
   const tex = joined(left, isJuxtaposed || isCoefficient ? ' ' : '\\cdot ', right, PRODUCT);
   return { ...tex, endsInFunction: Boolean(right.raisedTo) };

@@ -23,6 +23,8 @@ export const written = {
   plusMinus: (left, right) => node('plusMinus', left ? [right, left] : [right]),
   derivative: (f, x, order = 1) => node('derivative', [f, x], { order }),
   integral: (f, x, bounds) => node('integral', [f, x, ...(bounds ?? [])]),
+  /** dx, or slope dx. */
+  differential: (x, slope) => node('differential', slope ? [x, slope] : [x]),
   /** [F] between two bounds. */
   between: (f, bounds) => node('between', [f, ...bounds]),
   limit: (f, x, point, side = 'both') => node('limit', [f, x, point], { side }),
@@ -65,6 +67,11 @@ const writers = {
     PRODUCT,
     ([f, x, from, to]) =>
       `\\int${from ? `_{${from.slashed ?? from.tex}}^{${to.slashed ?? to.tex}}` : ''} ${operand(f)}\\,d${x.tex}`,
+  ),
+  differential: writer(
+    PRODUCT,
+    ([x, slope]) => `${slope ? `${slope.level === SUM ? bracketed(slope) : slope.tex}\\,` : ''}d${x.tex}`,
+    false,
   ),
   between: writer(
     PRODUCT,

@@ -1,6 +1,17 @@
 // The order in which a textbook writes terms and factors.
 import { FUNCTIONS } from '../../expression/functions.js';
-import { I, asPower, coefficientOf, factorsOf, has, isCall, isConstant, isNumber, isSum } from './expr.js';
+import {
+  I,
+  asPower,
+  coefficientOf,
+  factorsOf,
+  has,
+  isCall,
+  isConstant,
+  isNumber,
+  isSum,
+  partsOf,
+} from './expr.js';
 import { valueAt } from './numeric.js';
 
 const FUNCTION_NAMES = [...new Set(['abs', 'sin', 'cos', 'sec', 'csc', ...Object.keys(FUNCTIONS)])];
@@ -77,9 +88,12 @@ export const inTermOrder = sortedBy(termRank);
 /** Whether `e` leads with a minus sign. Of e and −e, exactly one does. */
 export const looksNegative = (e) => coefficientOf(isSum(e) ? inTermOrder(e.args)[0] : e).n < 0n;
 
-/** 1 − x² reads better than −x² + 1, but a longer polynomial, or a complex number, keeps its order. */
+const functionsIn = (term) => String(partsOf(term, isCall).map(({ key }) => key));
+
+/** A sum leads with a positive term, as 1 − x² does, but a longer polynomial or a complex number keeps its order. */
 export function writtenTermsOf(sum) {
   const terms = inTermOrder(sum.args);
-  const swaps = terms.length === 2 && looksNegative(terms[0]) && !looksNegative(terms[1]);
-  return swaps && !has(sum, I) ? terms.reverse() : terms;
+  const lead = terms.findIndex((term) => !looksNegative(term));
+  const turns = lead > 0 && (terms.length === 2 || functionsIn(terms[lead]) !== functionsIn(terms[lead - 1]));
+  return turns && !has(sum, I) ? [...terms.slice(lead), ...terms.slice(0, lead)] : terms;
 }

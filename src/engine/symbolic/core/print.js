@@ -6,6 +6,7 @@ import {
   E,
   HALF,
   asPower,
+  coefficientOf,
   exprOf,
   factorsOf,
   isCall,
@@ -15,6 +16,7 @@ import {
   isOne,
   same,
   splitCoefficient,
+  termsOf,
 } from './expr.js';
 import { magnitude } from './integers.js';
 import { inFactorOrder, looksNegative, writtenTermsOf } from './order.js';
@@ -104,10 +106,17 @@ function writtenTree(node) {
   return node.type === 'factors' ? joinFactors(args) : { ...node, args };
 }
 
+// arctan((x + 2)/3) reads better than arctan(x/3 + 2/3).
+function argumentTree(u) {
+  const [{ d }, ...others] = termsOf(u).map(coefficientOf);
+  const isOneFraction = d > 1n && others.length > 0 && others.every((other) => other.d === d);
+  return isOneFraction ? tree.div(treeOf(mul(d, u)), tree.number(d)) : treeOf(u);
+}
+
 function exprTree(e) {
   if (e.kind === 'symbol') return tree.variable(e.name);
   if (e.kind === 'constant') return tree.constant(e.name);
-  if (e.kind === 'call') return tree.call(e.name, treeOf(e.args[0]));
+  if (e.kind === 'call') return tree.call(e.name, argumentTree(e.args[0]));
   return e.kind === 'sum' ? joinTerms(writtenTermsOf(e).map(treeOf)) : termTree(e);
 }
 

@@ -149,13 +149,12 @@ export function termToRatios(term) {
   if (!below) return term;
   const [base, count] = [below[0], neg(below[1])];
   const { plain, relative } = familyOf(base);
-  const raised = (name) => pow(relative(name)(base.args[0]), count);
+  const of = (name) => relative(name)(base.args[0]);
   const [reciprocal, partner, ratio] = RECIPROCALS[plain];
-  const isPaired =
-    partner && powers.some(([other, n]) => same(other, asPower(raised(partner))[0]) && n.n >= count.n);
-  return termToRatios(
-    mul(term, raised(plain), isPaired ? div(raised(ratio), raised(partner)) : raised(reciprocal)),
-  );
+  const above =
+    partner && powers.find(([other, n]) => same(other, of(partner)) && isInteger(n) && n.n > 0n)?.[1];
+  const one = mul(base, above ? div(of(ratio), of(partner)) : of(reciprocal));
+  return termToRatios(mul(term, pow(one, above?.n < count.n ? above : count)));
 }
 
 export const toExponentials = (e) =>
