@@ -12,13 +12,14 @@ import {
   same,
   sub,
   substitute,
+  treeOf,
   valueAt,
 } from '../core/index.js';
+import { conditionsOf } from '../domain.js';
 import { zerosBetween } from '../equations/zeros.js';
-import { factored, linearIn } from '../polynomials/index.js';
+import { factored, fractionOf, isPolynomial, linearIn } from '../polynomials/index.js';
 import { shortest } from '../simplify/index.js';
 import { step } from '../steps.js';
-import { isRational } from './shapes.js';
 
 /** The expressions whose sign f depends on. */
 export const signedParts = (f, x) =>
@@ -33,24 +34,34 @@ export const withSigns = (f, signOf) =>
 
 const NEARBY = 1e-6;
 
+/** sign(u)·e, written with |u| when u is a factor of e. */
+function signed(e, u, x) {
+  const quotient = factored(div(e, u));
+  return has(fractionOf(quotient)[1], x) ? mul(call('sign', u), e) : mul(abs(u), quotient);
+}
+
 /** sign(u)·half, less the jump that it has at each zero of u. */
 function withoutJumps(half, u, x) {
-  const signed = (e) => shortest(mul(abs(u), factored(div(e, u))), mul(call('sign', u), e));
   const zeros = (zerosBetween(u, x) ?? []).filter((zero) => substitute(half, x, zero) !== UNDEFINED);
   const signAt = (zero, side) => Math.sign(valueAt(u, { [x.name]: valueAt(zero) + side * NEARBY }));
   const turns = zeros.map((zero) => Math.trunc((signAt(zero, 1) - signAt(zero, -1)) / 2) || 0);
-  if (zeros.length === 1 && turns[0]) return signed(sub(half, substitute(half, x, zeros[0])));
+  if (zeros.length === 1 && turns[0]) return signed(sub(half, substitute(half, x, zeros[0])), u, x);
   const jumps = zeros.map((zero, index) =>
     mul(turns[index], substitute(half, x, zero), call('sign', sub(x, zero))),
   );
-  return sub(signed(half), add(...jumps));
+  return sub(signed(half, u, x), add(...jumps));
 }
 
-// Writing a linear u as ±|u| keeps the antiderivative of one case, such as √u, real in the other case too.
-function onOwnSide(integral, u, sign, x) {
+/** One formula that is `above` where u > 0 and `below` where u < 0, up to constants. */
+function joined(above, below, u, x) {
+  const join = (p, q) => add(div(add(p, q), 2), withoutJumps(div(sub(p, q), 2), u, x));
   const [a, b] = linearIn(u, x) ?? [];
-  const isFine = isRational(integral, x) || signedParts(integral, x).length > 0;
-  return a && !isFine ? substitute(integral, x, div(sub(mul(sign, abs(u)), b), a)) : integral;
+  if (!a || isPolynomial(above, x)) return join(above, below);
+  // Writing u as ±|u| keeps the antiderivative of one case, such as √u, real in the other case too.
+  const onItsSide = (integral, sign) => substitute(integral, x, div(sub(mul(sign, abs(u)), b), a));
+  const safe = join(onItsSide(above, 1), onItsSide(below, -1));
+  const isOneSided = conditionsOf(treeOf(above)).some(({ e, sign }) => sign !== '\\ne' && linearIn(e, x));
+  return isOneSided ? safe : shortest(join(above, below), safe);
 }
 
 /** Integrates where u is positive and where it is negative, and joins the two in one formula. */
@@ -59,12 +70,10 @@ export function absoluteValue(f, x, { integrate }) {
   const cases = u ? [1, -1].map((sign) => withSigns(f, (v) => same(u, v) && sign)) : [];
   const [above, below] = cases.map((g) => integrate(g, x));
   if (!above || !below) return null;
-  const sides = [onOwnSide(above.value, u, 1, x), onOwnSide(below.value, u, -1, x)];
-  const [mean, half] = [add, sub].map((join) => div(join(...sides), 2));
   const opening = step('integrals.two-cases', f, null, { u, above: cases[0], below: cases[1] });
   return {
     name: 'join-cases',
-    known: add(mean, withoutJumps(half, u, x)),
+    known: joined(above.value, below.value, u, x),
     earlier: [opening, ...above.steps, ...below.steps],
     parts: { u, above: above.value, below: below.value },
   };

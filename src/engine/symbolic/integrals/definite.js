@@ -6,7 +6,6 @@ import {
   div,
   expand,
   factorsOf,
-  inTermOrder,
   isInfinite,
   isSum,
   isZero,
@@ -16,6 +15,7 @@ import {
   same,
   sub,
   substitute,
+  writtenTermsOf,
 } from '../core/index.js';
 import { firstResult } from '../firstResult.js';
 import { written } from '../notation.js';
@@ -24,9 +24,9 @@ import { antiderivative } from './antiderivative.js';
 import { byComparison, byFundamentalTheorem, overPieces } from './fundamentalTheorem.js';
 import { isFalling, isOutOfReach, piecesOf, rising, withSignsOn } from './interval.js';
 import { pendingTerms } from './plans.js';
-import { perfectSquares } from './rewritings.js';
 import { everyResult } from './search.js';
 import { isExponential, quadraticIn } from './shapes.js';
+import { perfectSquares } from './squares.js';
 import { evenSymmetry, oddSymmetry, reflection } from './symmetry.js';
 import { tidyValue } from './tidy.js';
 import { wellKnown } from './wellKnown.js';
@@ -67,7 +67,7 @@ const withoutBars = (integral, search) =>
 function termByTerm(integral, { evaluate }) {
   const { f, x, bounds } = integral;
   const sum = multiplyOut(f);
-  const results = isSum(sum) && everyResult(inTermOrder(sum.args), (term) => evaluate(term, bounds));
+  const results = isSum(sum) && everyResult(writtenTermsOf(sum), (term) => evaluate(term, bounds));
   if (!results || results.some(({ diverges }) => diverges)) return null;
   const values = results.map(({ value }) => value);
   const value = tidyValue(add(...values));

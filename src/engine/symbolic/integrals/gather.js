@@ -5,6 +5,7 @@ import {
   div,
   expand,
   factorsOf,
+  has,
   isOne,
   isProduct,
   isSum,
@@ -32,12 +33,14 @@ export function distributed(e) {
 /** The terms as `common` times one fraction, with only their common factor taken out of its numerator. */
 function withCommonFactor(terms, common) {
   const [top, bottom] = lowestTerms(add(...terms.map((term) => div(term, common)))).map(factorList);
+  const staysInside = (base) =>
+    isSum(base) && !factorsOf(common).some((factor) => same(asPower(factor)[0], base));
   const powers = ({ factors }, test) => factors.filter(([base]) => test(base)).map((power) => pow(...power));
   return mul(
     common,
     div(top.coefficient, bottom.coefficient),
-    ...powers(top, (base) => !isSum(base)),
-    expand(mul(...powers(top, isSum))),
+    ...powers(top, (base) => !staysInside(base)),
+    expand(mul(...powers(top, staysInside))),
     ...bottom.factors.map(([base, count]) => pow(base, -count)),
   );
 }
@@ -47,26 +50,29 @@ function lowestPower(radicand, terms) {
   return powers.every(Boolean) ? powers.sort((a, b) => signOf(sub(asPower(a)[1], asPower(b)[1])))[0] : ONE;
 }
 
-/** Gathers the terms that share an exponential, a function or a root, wherever that is no longer. */
-export function gathered(sum, x) {
+/** What a term may have in common with others: exponentials or else functions, a radicand, a denominator. */
+function traitsOf(term, x) {
   const isRoot = (part) => isRadical(part, x) && part.args[0].args.length > 1;
+  const functions = factorsOf(term).filter((factor) => !isAlgebraic(factor, x));
+  const exponentials = functions.filter((factor) => isExponential(factor, x));
+  const shared = functions.some(isRoot) ? ONE : mul(...(exponentials.length ? exponentials : functions));
+  const radicand = partsOf(div(term, shared), isRoot).at(-1)?.args[0];
+  if (radicand || !isOne(shared)) return { shared, radicand };
+  return { shared: mul(...factorsOf(term).filter((factor) => has(factor, x) && asPower(factor)[1].n < 0n)) };
+}
+
+/** Gathers the terms that have their traits in common, wherever that is no longer. */
+export function gathered(sum, x) {
   const groups = new Map();
   for (const term of termsOf(sum)) {
-    const [root] = partsOf(term, isRoot).slice(-1);
-    const isLone = root && factorsOf(term).includes(root) && !isAlgebraic(root, x);
-    const outside = isLone ? [] : factorsOf(term).filter((factor) => !isAlgebraic(factor, x));
-    const exponentials = outside.filter((factor) => isExponential(factor, x));
-    const shared = mul(...(exponentials.length ? exponentials : outside));
-    const radicand = partsOf(div(term, shared), isRoot).at(-1)?.args[0];
-    const id = `${shared.key} ${radicand?.key}`;
-    groups.set(id, { shared, radicand, terms: [...(groups.get(id)?.terms ?? []), term] });
+    const traits = traitsOf(term, x);
+    const id = `${traits.shared.key} ${traits.radicand?.key}`;
+    groups.set(id, { ...traits, terms: [...(groups.get(id)?.terms ?? []), term] });
   }
   const parts = [...groups.values()].map(({ shared, radicand, terms }) => {
-    if (terms.length < 2 || (isOne(shared) && !radicand)) return add(...terms);
-    return shortest(
-      withCommonFactor(terms, mul(shared, radicand ? lowestPower(radicand, terms) : 1)),
-      add(...terms),
-    );
+    if (!radicand && (terms.length < 2 || isOne(shared))) return add(...terms);
+    const common = mul(shared, radicand ? lowestPower(radicand, terms) : 1);
+    return shortest(withCommonFactor(terms, common), add(...terms));
   });
   return add(...parts);
 }

@@ -15,6 +15,7 @@ import {
   lengthOf,
   mul,
   neg,
+  somePart,
   splitConstant,
   sub,
   termsOf,
@@ -22,9 +23,8 @@ import {
 import { written } from '../notation.js';
 import { coefficientsOf, factored, isPolynomial } from '../polynomials/index.js';
 import { isWave } from '../simplify/identities.js';
-import { shortest } from '../simplify/index.js';
 import { step } from '../steps.js';
-import { differential, pending } from './plans.js';
+import { differential, neat, pending } from './plans.js';
 import { isAlgebraic, isExponential } from './shapes.js';
 import { fromTable } from './table.js';
 
@@ -32,7 +32,6 @@ const SIMPLER_DERIVED = 'ln asin acos atan acot asec acsc asinh acosh atanh'.spl
 const LEAST_TABULAR_DEGREE = 3;
 
 const productOf = (f, test) => mul(...factorsOf(f).filter(test));
-const neat = (e) => shortest(e, factored(e));
 
 function tableIntegral(f, x) {
   const [constant, rest] = splitConstant(f, x);
@@ -69,12 +68,10 @@ function factorToDifferentiate(f, x) {
 export function byParts(f, x, { integrate }) {
   const u = factorToDifferentiate(f, x);
   const v = !isOne(u) && !isAlgebraic(f, x) && integrate(div(f, u), x);
-  return (
-    v && {
-      ...partsPlan(f, x, u, v.value),
-      earlier: isPolynomial(v.value, x) || v.steps.length < 2 ? [] : v.steps,
-    }
-  );
+  // A new logarithm in v only makes the next integral harder.
+  if (!v || somePart(v.value, (part) => isCall(part, 'ln') && has(part, x) && !has(f, part))) return null;
+  const isPlain = isPolynomial(v.value, x) || v.steps.length < 2;
+  return { ...partsPlan(f, x, u, v.value), earlier: isPlain ? [] : v.steps };
 }
 
 /** A polynomial of high degree times an exponential or a wave: all the rounds of parts in one table. */

@@ -33,6 +33,8 @@ const IN_TERMS_OF = {
   csc: (u, sign) => [div(1, u), div(W, u), sub(mul(u, u), sign)],
 };
 
+const PARTNERS = { sin: 'cos', cos: 'sin', tan: 'sec', cot: 'csc', sec: 'tan', csc: 'cot' };
+
 const withValues = (form, sine, cosine) => substitute(substitute(form, SINE, sine), COSINE, cosine);
 
 function changesToRatios(f, x, { fresh }) {
@@ -47,14 +49,15 @@ function changesToRatios(f, x, { fresh }) {
       const rest = [quotient, cancel(quotient)]
         .map((form) => replacePowers(form, pow(W, 2), square, W))
         .find((form) => !has(form, W));
-      return rest ? [{ x, u, inner, rest: shortest(rest, factored(rest), cancel(rest)) }] : [];
+      const identity = written.equation(...family.pythagoras(PARTNERS[name]));
+      return rest ? [{ x, u, inner, identity, rest: shortest(rest, factored(rest), cancel(rest)) }] : [];
     })
     .sort((a, b) => cost(a) - cost(b));
 }
 
 const firstChange = (test) => (f, x, search) => {
   const change = changesToRatios(f, x, search).find(test);
-  return change && substitution('save-factor', change);
+  return change && substitution('save-factor', change, change.identity);
 };
 
 export const ratioToPowers = firstChange(({ rest, u }) => isSumOfPowers(rest, u));

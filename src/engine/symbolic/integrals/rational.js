@@ -110,7 +110,7 @@ export function splitNumerator(f, x) {
   const [a, b] = linearIn(slope, x);
   const left = cancel(sub(n, div(mul(m, b), a)));
   const first = isZero(b) ? mul(m, x, power) : mul(div(m, a), slope, power);
-  return !isZero(left) && { name: 'split-numerator', rest: add(first, mul(left, power)), parts: { slope } };
+  return !isZero(left) && { name: 'split-numerator', terms: [first, mul(left, power)], parts: { slope } };
 }
 
 export function completeSquare(f, x, { fresh }) {

@@ -1,16 +1,10 @@
 // Rules that only write the integrand another way.
 import {
-  ONE,
-  abs,
-  add,
   asPower,
-  cos,
-  distinct,
   div,
   expand,
   factorsOf,
   has,
-  isCall,
   isNumber,
   isPower,
   isProduct,
@@ -22,14 +16,11 @@ import {
   pow,
   rewrite,
   same,
-  sin,
   somePart,
-  splitCoefficient,
   splitConstant,
   sub,
   termsOf,
 } from '../core/index.js';
-import { factored } from '../polynomials/index.js';
 import {
   isTrigonometric,
   productsToSums,
@@ -41,7 +32,6 @@ import {
   withoutSquaresOf,
 } from '../simplify/index.js';
 import { rewriting } from './plans.js';
-import { isRadical } from './shapes.js';
 import { fromTable } from './table.js';
 
 export function multipliedOut(f) {
@@ -49,11 +39,13 @@ export function multipliedOut(f) {
   return rewriting(isFraction ? 'split-fraction' : 'multiply-out', f, multiplyOut(f));
 }
 
+const isAllInTable = (sum, x) => termsOf(sum).every((term) => fromTable(splitConstant(term, x)[1], x));
+
 /** Multiplying out comes first when it leads straight to the table, unless a chain rule may be hiding. */
 export function multipliedIntoTable(f, x) {
   const mayBeChain = isProduct(f) && f.args.some((factor) => isPower(factor) && isSum(factor.args[0]));
   const plan = !mayBeChain && multipliedOut(f);
-  return plan && termsOf(plan.rest).every((term) => fromTable(splitConstant(term, x)[1], x)) && plan;
+  return plan && isAllInTable(plan.rest, x) && plan;
 }
 
 export const productToSum = (f) =>
@@ -85,38 +77,17 @@ export function conjugate(f, x) {
   };
 }
 
-// 1 ± cos u and 1 ± sin u are squares in the half angle.
-function asSquare(sum) {
-  const [one, term] = sum.args;
-  const [sign, wave] =
-    isSum(sum) && sum.args.length === 2 && isNumber(one) ? splitCoefficient(div(term, one)) : [];
-  if (!wave || !isCall(wave, 'sin', 'cos') || !same(abs(sign), ONE)) return null;
-  const [sine, cosine] = [sin, cos].map((ratio) => ratio(div(wave.args[0], 2)));
-  if (wave.name === 'sin') return mul(one, pow(add(cosine, mul(sign, sine)), 2));
-  return mul(2, one, pow(sign.n > 0n ? cosine : sine, 2));
-}
-
-/** Takes perfect squares out of roots, which is how most arc lengths come out. */
-export function perfectSquares(f, x) {
-  const rest = rewrite(f, (part) => {
-    if (!isRadical(part, x) || part.args[1].d !== 2n || !isSum(part.args[0])) return null;
-    const [base, exponent] = part.args;
-    const forms = ['sin', 'cos', 'tan', 'sec', 'cot', 'csc'].map((name) => withoutSquaresOf(name, base));
-    return [asSquare(base) ?? base, ...distinct(forms).map(factored)]
-      .map((form) => pow(form, exponent))
-      .find(
-        (root) =>
-          !somePart(root, (e) => isRadical(e, x) && !isCall(e.args[0], 'abs')) ||
-          factorsOf(root).some((e) => isCall(asPower(e)[0], 'abs')),
-      );
-  });
-  return rewriting('perfect-square', f, rest);
+/** 2ˣ·3ˣ is 6ˣ. */
+export function singleBase(f, x) {
+  const bases = factorsOf(f).map((factor) => pow(asPower(factor)[0], div(asPower(factor)[1], x)));
+  return isProduct(f) && bases.every(isNumber) && rewriting('simplify-integrand', f, pow(mul(...bases), x));
 }
 
 export const simplified = (f) => rewriting('simplify-integrand', f, simplify(f));
 
 /** An identity that makes the whole problem collapse is used before anything else. */
 export function collapsed(f, x, { depth }) {
-  const plan = depth() === 1 && partsOf(f, isTrigonometric).length > 1 && somePart(f, isSum) && simplified(f);
-  return plan && 1.5 * lengthOf(plan.rest) <= lengthOf(f) && plan;
+  const mayCollapse = depth() === 1 && partsOf(f, isTrigonometric).length > 1 && somePart(f, isSum);
+  const plan = mayCollapse && !isAllInTable(multiplyOut(f), x) && simplified(f);
+  return plan && lengthOf(plan.rest) < lengthOf(f) && partsOf(plan.rest, isTrigonometric).length < 2 && plan;
 }

@@ -6,7 +6,6 @@ import {
   add,
   freshSymbol,
   has,
-  inTermOrder,
   isOne,
   isSum,
   isZero,
@@ -16,6 +15,7 @@ import {
   symbol,
   termsOf,
   withinEffort,
+  writtenTermsOf,
 } from '../core/index.js';
 import { written } from '../notation.js';
 import { step } from '../steps.js';
@@ -38,13 +38,21 @@ import {
   conjugate,
   multipliedIntoTable,
   multipliedOut,
-  perfectSquares,
   productToSum,
   simplified,
+  singleBase,
 } from './rewritings.js';
+import { halfAngleBelow, perfectSquares } from './squares.js';
 import { evidentSubstitutions, otherSubstitutions } from './substitution.js';
 import { fromTable } from './table.js';
-import { asRatios, evenPowers, secantPower, splitQuotient, tangentPower } from './trigonometric.js';
+import {
+  asRatios,
+  evenPowers,
+  linearQuotient,
+  secantPower,
+  splitQuotient,
+  tangentPower,
+} from './trigonometric.js';
 import { trigonometricSubstitution } from './trigonometricSubstitution.js';
 
 const DEEPEST = 16;
@@ -52,17 +60,19 @@ const DEEPEST_GUESS = 3;
 const EFFORT = { rule: 700_000, search: 1_500_000 };
 const ANY_VARIABLE = symbol('@');
 
-const linearity = (f, x) => isSum(f) && { name: 'linearity', terms: inTermOrder(f.args) };
+const linearity = (f, x) => isSum(f) && { name: 'linearity', terms: writtenTermsOf(f) };
 
 // Guesses upon guesses seldom lead anywhere, and would make it slow to decline.
 const nearTheTop = (rule) => (f, x, search) => search.depth() <= DEEPEST_GUESS && rule(f, x, search);
 
 const RULES = [
+  singleBase,
   fromTable,
   collapsed,
   linearity,
   multipliedIntoTable,
   longDivision,
+  asRatios,
   evidentSubstitutions,
   byPartialFractions,
   splitNumerator,
@@ -71,12 +81,13 @@ const RULES = [
   completeSquare,
   lowerPower,
   realPartialFractions,
-  asRatios,
+  halfAngleBelow,
   tangentPower,
   evenPowers,
   ratioToPowers,
   secantPower,
   splitQuotient,
+  linearQuotient,
   repeatedParts,
   productToSum,
   cyclicParts,

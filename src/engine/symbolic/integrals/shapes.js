@@ -38,6 +38,7 @@ export const exponentOf = (f, x) =>
 
 /** Whether multiplying out leaves nothing but multiples of powers of x. */
 export const isSumOfPowers = (e, x) =>
+  isAlgebraic(e, x) &&
   termsOf(multiplyOut(e))
     .map((term) => asPower(splitConstant(term, x)[1]))
     .every(([base, exponent]) => isOne(base) || (same(base, x) && !has(exponent, x)));

@@ -22,6 +22,7 @@ import {
   positiveSymbol,
   pow,
   same,
+  somePart,
   splitCoefficient,
   splitConstant,
   substitute,
@@ -29,40 +30,33 @@ import {
   valueAt,
 } from '../core/index.js';
 import { commonMeasure } from '../core/rational.js';
-import { written } from '../notation.js';
 import { factored, isPolynomial } from '../polynomials/index.js';
-import { shortest, toSinesAndCosines } from '../simplify/index.js';
+import { toSinesAndCosines } from '../simplify/index.js';
 import { withSigns } from './absoluteValue.js';
 import { inTermsOf, replacePowers } from './inTermsOf.js';
-import { differential } from './plans.js';
+import { changeLines, neat } from './plans.js';
 import { exponentOf, isExponential, isRadical, isRational, isSumOfPowers } from './shapes.js';
 import { fromTable } from './table.js';
 
 const MOST_TRIES = 3;
 
-/** The plan of the substitution u = inner, which leaves the integrand `rest`. */
-export const substitution = (name, { x, u, inner, rest }) => ({
+// arctan(tan x) is x but for its jumps, which an antiderivative is better without.
+function withPlainAngle(integral, u, angle) {
+  const share = termsOf(integral)
+    .map((term) => div(term, call('atan', u)))
+    .find((c) => !has(c, u));
+  return share ? add(integral, mul(-1, share, call('atan', u)), mul(share, angle)) : integral;
+}
+
+/** The plan of the substitution u = inner, which leaves the integrand `rest`. `more` is further work to show. */
+export const substitution = (name, { x, u, inner, rest }, ...more) => ({
   name,
   u,
   rest,
-  back(integral) {
-    // arctan(tan x) is x but for its jumps, which an antiderivative is better without.
-    const share = isCall(inner, 'tan')
-      ? termsOf(integral)
-          .map((term) => div(term, call('atan', u)))
-          .find((c) => !has(c, u))
-      : null;
-    return substitute(
-      share ? add(integral, mul(-1, share, call('atan', u)), mul(share, inner.args[0])) : integral,
-      u,
-      inner,
-    );
-  },
+  back: (integral) =>
+    substitute(isCall(inner, 'tan') ? withPlainAngle(integral, u, inner.args[0]) : integral, u, inner),
   parts: { u, inner, x },
-  work: [
-    written.equation(u, inner),
-    written.equation(differential(u), differential(x, derivative(inner, x))),
-  ],
+  work: [...changeLines(u, inner, x), ...more],
 });
 
 const exponentsOf = (e, x) =>
@@ -111,18 +105,26 @@ function changeOfVariable(f, x, inner, letter) {
   const found = direct ?? inTermsOf(quotient, inner, u, x);
   if (!found) return [];
   const plain = withSigns(found, (v) => isNonNegative(substitute(v, u, inner)) && 1);
-  const rest = isRational(plain, u) ? shortest(plain, factored(plain)) : plain;
-  return [{ x, u, inner, rest, isDirect: Boolean(direct) && !isRadical(inner, x) }];
+  const rest = isRational(plain, u) ? neat(plain) : plain;
+  return [
+    { x, u, inner, rest, cost: costOf(rest, u, inner, x), isDirect: Boolean(direct) && !isRadical(inner, x) },
+  ];
+}
+
+// Of two that leave as much to do, the more usual one is taken.
+const LESS_USUAL = ['cos', 'sec', 'csc'];
+
+function costOf(rest, u, inner, x) {
+  const size = lengthOf(splitConstant(rest, u)[1]) * (isRational(rest, u) || isSumOfPowers(rest, u) ? 1 : 3);
+  if (somePart(inner, (part) => isRadical(part, x))) return size + (isRadical(inner, x) ? 6 : 7);
+  return size + Number(isCall(inner, ...LESS_USUAL));
 }
 
 /** The possible changes of variable, the one that leaves the simplest integrand first. */
 function changesOfVariable(f, x, { fresh }) {
-  const cost = ({ rest, u, inner }) =>
-    lengthOf(splitConstant(rest, u)[1]) * (isRational(rest, u) || isSumOfPowers(rest, u) ? 1 : 3) +
-    (isRadical(inner, x) ? 6 : Number(isCall(inner, 'sec', 'csc')));
   return innerFunctions(f, x)
     .flatMap((inner) => changeOfVariable(f, x, inner, fresh('uwtz')))
-    .sort((a, b) => cost(a) - cost(b));
+    .sort((a, b) => a.cost - b.cost);
 }
 
 function isEvident(f, { x, u, inner, rest, isDirect }) {
@@ -131,16 +133,23 @@ function isEvident(f, { x, u, inner, rest, isDirect }) {
     const [k, raised] = [valueAt(inner.args[1]), valueAt(exponentOf(f, x)) + 1];
     return k * raised > 0 || k > 2;
   }
-  if (isDirect) return true;
+  if (isDirect) return !same(splitConstant(inner, x)[1], x);
   if (!isPolynomial(f, x)) return isSumOfPowers(rest, u) || Boolean(fromTable(splitConstant(rest, u)[1], u));
   return 2 * termsOf(multiplyOut(rest)).length < termsOf(multiplyOut(f)).length;
+}
+
+function planOf(change) {
+  const { x, u, inner, isDirect } = change;
+  const solved = !isDirect && inTermsOf(x, inner, u, x);
+  const plan = substitution(isRadical(inner, x) ? 'rationalize' : 'substitution', change);
+  return solved ? { ...plan, work: [plan.work[0], ...changeLines(x, solved, u)] } : plan;
 }
 
 const substitutions = (wanted) => (f, x, search) =>
   changesOfVariable(f, x, search)
     .filter((change) => isEvident(f, change) === wanted)
     .slice(0, MOST_TRIES)
-    .map((change) => substitution(isRadical(change.inner, x) ? 'rationalize' : 'substitution', change));
+    .map(planOf);
 
 /** Those that one sees at a glance, and those that one tries when nothing else works. */
 export const [evidentSubstitutions, otherSubstitutions] = [true, false].map(substitutions);

@@ -13,6 +13,7 @@ import {
   has,
   isCall,
   isOne,
+  isSum,
   isZero,
   ln,
   mul,
@@ -75,7 +76,7 @@ const constant = (f, x) => !has(f, x) && { name: 'constant', known: mul(f, x), p
 
 function power(f, x) {
   const [base, exponent] = asPower(f);
-  if (has(exponent, x)) return null;
+  if (has(exponent, x) || isSum(f)) return null;
   const raised = add(exponent, 1);
   return isZero(raised)
     ? withLinearArgument('reciprocal', f, x, base, (u) => ln(abs(u)))

@@ -1,11 +1,14 @@
 // Results as a textbook leaves them.
 import {
+  E,
+  ONE,
   abs,
   add,
   asPower,
   call,
   div,
   expand,
+  factorsOf,
   has,
   isCall,
   isConstant,
@@ -28,7 +31,7 @@ import {
   withinEffort,
 } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
-import { coefficientsOf, countRealRoots, together } from '../polynomials/index.js';
+import { cancel, coefficientsOf, countRealRoots, together } from '../polynomials/index.js';
 import { termToRatios } from '../simplify/identities.js';
 import { shortest, simplify } from '../simplify/index.js';
 import { withSigns } from './absoluteValue.js';
@@ -60,14 +63,18 @@ function withoutNeedlessBars(integral, f, x) {
   return withSigns(integral, (u) => [1, -1].find((sign) => isPositive(mul(sign, u))));
 }
 
-// c·ln|u/3| is c·ln|u| and a constant, and ln(u²) is 2·ln|u|.
+// c·ln|u/3| is c·ln|u| and a constant, ln(u²) is 2·ln|u|, and ln(u/eˣ) is ln(u) − x.
 function plainLogarithm(term, f, x) {
   const [scale, logarithm] = splitConstant(term, x);
   if (!isCall(logarithm, 'ln') || has(f, isSum(logarithm.args[0]) ? logarithm.args[0] : logarithm))
     return term;
   const [base, count] = asPower(logarithm.args[0]);
-  const sides = together(isCall(base, 'abs') ? base.args[0] : base).map((side) => splitConstant(side, x)[1]);
-  return mul(scale, count, ln(abs(div(...sides))));
+  const whole = div(
+    ...together(isCall(base, 'abs') ? base.args[0] : base).map((side) => splitConstant(side, x)[1]),
+  );
+  const exponential = factorsOf(whole).find((factor) => asPower(factor)[0] === E) ?? ONE;
+  const rest = div(whole, exponential);
+  return distributed(mul(scale, count, add(ln(exponential), ln(abs(shortest(cancel(rest), rest))))));
 }
 
 const withShortArgument = ({ name, args: [u] }) =>
@@ -90,7 +97,7 @@ export function tidy(integral, f, x) {
 
 // An odd function of a/|a| is that sign times its value at 1.
 const withSignOutside = (part) =>
-  isCall(part, 'asin', 'atan') && isOne(pow(part.args[0], 2)) && mul(part.args[0], call(part.name, 1));
+  isCall(part, 'asin', 'atan') && isOne(pow(part.args[0], 2)) && div(call(part.name, 1), part.args[0]);
 
 /** The value of a definite integral in its shortest form. */
 export function tidyValue(value) {

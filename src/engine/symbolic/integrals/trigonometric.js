@@ -2,10 +2,13 @@
 import {
   add,
   call,
+  derivative,
   div,
   expand,
   has,
   isInteger,
+  isSum,
+  isZero,
   mul,
   partsOf,
   pow,
@@ -16,11 +19,13 @@ import {
   termsOf,
 } from '../core/index.js';
 import { written } from '../notation.js';
-import { linearIn } from '../polynomials/index.js';
+import { linearIn, lowestTerms } from '../polynomials/index.js';
 import { termToRatios } from '../simplify/identities.js';
-import { isTrigonometric, toSinesAndCosines } from '../simplify/index.js';
+import { isTrigonometric, toSinesAndCosines, withoutSquaresOf } from '../simplify/index.js';
 import { rewriting } from './plans.js';
 import { exponentOf } from './shapes.js';
+
+const HIGHEST_EVEN_POWER = 24;
 
 export const [SINE, COSINE] = ['@s', '@c'].map(symbol);
 
@@ -33,8 +38,9 @@ export function inSineAndCosine(f, x) {
   const suffix = calls[0].name.slice(3);
   const of = (name, multiple = 1) => call(name + suffix, mul(multiple, angle));
   const formOf = (e) => substitute(substitute(toSinesAndCosines(e), of('sin'), SINE), of('cos'), COSINE);
+  const pythagoras = (name) => [pow(of(name), 2), withoutSquaresOf(name, pow(of(name), 2))];
   const form = formOf(f);
-  return has(form, x) ? null : { form, formOf, of, rate, sign: suffix ? -1 : 1 };
+  return has(form, x) ? null : { form, formOf, of, pythagoras, rate, sign: suffix ? -1 : 1 };
 }
 
 /** The same, with the whole numbers m and n, when f is sinᵐ·cosⁿ. */
@@ -58,17 +64,18 @@ const byIdentity = (name, rest, ...identities) => ({
   work: identities.map((sides) => written.equation(...sides)),
 });
 
-export const asRatios = forMonomials(({ m, n }, f) => m + n <= 0 && rewriting('to-ratios', f, inRatios(f)));
+export const asRatios = forMonomials(
+  ({ m, n }, f) => m + n <= 0 && m * n <= 0 && rewriting('to-ratios', f, inRatios(f)),
+);
 
-export const tangentPower = forMonomials(({ m, n, of, sign }) => {
+export const tangentPower = forMonomials(({ m, n, pythagoras }, f) => {
   if (m + n !== 0 || Math.abs(m) < 2) return null;
-  const [ratio, square] =
-    m > 0 ? [of('tan'), mul(sign, sub(pow(of('sec'), 2), 1))] : [of('cot'), sub(pow(of('csc'), 2), sign)];
-  return byIdentity('pythagorean', mul(pow(ratio, Math.abs(m) - 2), square), [pow(ratio, 2), square]);
+  const [square, other] = pythagoras(m > 0 ? 'tan' : 'cot');
+  return byIdentity('pythagorean', mul(div(f, square), other), [square, other]);
 });
 
 export const evenPowers = forMonomials(({ m, n, of, sign }) => {
-  if (m < 0 || n < 0 || m % 2 || n % 2) return null;
+  if (m < 0 || n < 0 || m % 2 || n % 2 || m + n > HIGHEST_EVEN_POWER) return null;
   const squares = [
     [pow(of('sin'), 2), div(sub(1, of('cos', 2)), 2 * sign)],
     [pow(of('cos'), 2), div(add(1, of('cos', 2)), 2)],
@@ -91,15 +98,35 @@ export const secantPower = forMonomials(({ m, n, of, sign, rate }) => {
 });
 
 /** The quotients that no substitution makes a sum of powers. */
-export const splitQuotient = forMonomials(({ m, n, of, sign }, f) => {
-  const [sine, cosine] = [of('sin'), of('cos')];
-  const [sines, cosines] = [pow(sine, 2), pow(cosine, 2)];
-  const one = add(cosines, mul(sign, sines));
+export const splitQuotient = forMonomials(({ m, n, of, sign, pythagoras }, f) => {
+  const one = add(pow(of('cos'), 2), mul(sign, pow(of('sin'), 2)));
   if (m < 0 && n < 0) return byIdentity('pythagorean', mul(f, one), [1, one]);
   if (m * n >= 0 || Math.max(m, n) % 2) return null;
-  const [square, other, below] =
-    m > 0
-      ? [sines, mul(sign, sub(1, cosines)), pow(cosine, n)]
-      : [cosines, sub(1, mul(sign, sines)), pow(sine, m)];
-  return byIdentity('pythagorean', mul(pow(other, Math.max(m, n) / 2), below), [square, other]);
+  const above = m > 0 ? 'sin' : 'cos';
+  return byIdentity('pythagorean', withoutSquaresOf(above, toSinesAndCosines(f)), pythagoras(above));
 });
+
+/** (a·sin + b·cos)/(c·sin + d·cos): the numerator is a multiple of the denominator plus one of its derivative. */
+export function linearQuotient(f, x) {
+  const { form, of, sign } = inSineAndCosine(f, x) ?? {};
+  if (sign !== 1) return null;
+  const sides = lowestTerms(form);
+  const pairs = sides.map((side) => [SINE, COSINE].map((letter) => derivative(side, letter)));
+  const isLinear = ([p, q], index) =>
+    ![p, q].some((e) => has(e, SINE) || has(e, COSINE)) &&
+    same(sides[index], expand(add(mul(p, SINE), mul(q, COSINE))));
+  if (!pairs.every(isLinear) || !isSum(sides[1])) return null;
+  const [[a, b], [c, d]] = pairs;
+  const [below, turned] = [
+    add(mul(c, of('sin')), mul(d, of('cos'))),
+    sub(mul(c, of('cos')), mul(d, of('sin'))),
+  ];
+  const [whole, share] = [add(mul(a, c), mul(b, d)), sub(mul(b, c), mul(a, d))].map((e) =>
+    div(e, add(mul(c, c), mul(d, d))),
+  );
+  return {
+    name: 'linear-quotient',
+    terms: [whole, mul(share, turned, pow(below, -1))].filter((e) => !isZero(e)),
+    parts: { below },
+  };
+}

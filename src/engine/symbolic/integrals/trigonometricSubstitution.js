@@ -18,7 +18,7 @@ import { written } from '../notation.js';
 import { eitherRoot, together } from '../polynomials/index.js';
 import { splitMultipleAngle, toSinesAndCosines } from '../simplify/index.js';
 import { replacePowers } from './inTermsOf.js';
-import { differential } from './plans.js';
+import { changeLines } from './plans.js';
 import { leaning, quadraticIn } from './shapes.js';
 
 // By the signs of a and c in √(ax² + c). With `leg` for ratio(θ) and `root` for other(θ), `triangle` gives
@@ -65,10 +65,6 @@ export function trigonometricSubstitution(f, x, { fresh }) {
     back: (integral) => fromTriangle(integral, u, sides),
     backWork: [sin(u), cos(u), u].map((side, index) => written.equation(side, sides[index])),
     parts: { u, x },
-    work: [
-      written.equation(x, inner),
-      written.equation(differential(x), differential(u, slope)),
-      written.equation(root, rootValue),
-    ],
+    work: [...changeLines(x, inner, u), written.equation(root, rootValue)],
   };
 }
