@@ -42,6 +42,8 @@ export const tap = (page, name, role = 'button') => page.getByRole(role, { name,
 export const openTab = (page, name) => tap(page, name, 'tab');
 
 export async function assertAccessible(page) {
+  // A sheet becomes a dialog only once it has faded in.
+  await page.locator('[aria-modal]:not([role])').waitFor({ state: 'detached' });
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(async () => {
     await Promise.allSettled(document.getAnimations().map((animation) => animation.finished));
