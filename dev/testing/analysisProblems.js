@@ -54,6 +54,7 @@ export const LIMITS = rowsOf(`
   1/(1+e^(1/x)) | 0 left | 1 | quotient-law
   x ln(x)-x | 0 right | 0 | sum-law
   x e^x | inf | inf | product-law
+  0^x | inf | 0 | known-behaviour
   tanh(x) | -inf | -1 | known-behaviour
   ln(tan(x)) | pi/2 left | inf | composition-law
   abs(x^2-4)/(x-2) | 2 left | -4 | absolute-value

@@ -4,6 +4,7 @@ import {
   ONE,
   PI,
   TRIGONOMETRIC,
+  ZERO,
   abs,
   add,
   call,
@@ -20,6 +21,7 @@ import {
   isPower,
   isProduct,
   isSum,
+  isZero,
   ln,
   mul,
   neg,
@@ -81,6 +83,7 @@ export function expanderOf(approach, count) {
 
   function ofPower(base, exponent) {
     if (!has(exponent, x)) return power(expanded(base), exponent);
+    if (isZero(base) && signNear(expanded(exponent)) === 1) return single(ZERO);
     if (signNear(expanded(base)) !== -1)
       return exponential(product(expanded(exponent), logarithm(expanded(base))));
     // A negative base has only whole powers, so this is a sequence, and its sign is a wave.

@@ -31,7 +31,7 @@ export function expansionOf(e, { expanders }, least = 1) {
 
 export const isRealAlong = (e, approach) => expansionOf(e, approach).cause !== NOT_REAL;
 export const leadingTerm = (e, approach) => expansionOf(e, approach).terms?.[0] ?? null;
-export const infinityOf = (sign) => (sign > 0 ? INF : MINUS_INF);
+const infinityOf = (sign) => (sign > 0 ? INF : MINUS_INF);
 
 /** The sign that `e` keeps near the point, or null. */
 export function signAlong(e, approach) {

@@ -71,6 +71,9 @@ export function throughLogarithm(f, at) {
   if (!inner?.value) return null;
   const value = isInfinite(inner.value) ? (same(inner.value, INF) ? INF : ZERO) : exp(inner.value);
   const first = step('limits.take-logarithm', f, written.pow(E, logarithm), { form });
-  const last = settled('exponentiate', f, at, value, { parts: { exponent: inner.value } });
+  const last = settled('exponentiate', f, at, value, {
+    forms: [!isInfinite(inner.value) && written.pow(E, inner.value)],
+    parts: { exponent: inner.value },
+  });
   return after([first, ...inner.steps], last);
 }

@@ -35,4 +35,4 @@ export const withoutRepeats = (items, write = texOf) => [
 export const stepText = (taken) => JSON.stringify(storedStep(taken));
 
 /** A function that has only a name, in TeX, at an argument. */
-export const applied = (name, argument) => written.tex(`${name}\\left(${texOf(argument)}\\right)`);
+export const applied = (name, argument) => written.tex(`${name}\\!\\left(${texOf(argument)}\\right)`);

@@ -6,8 +6,10 @@ import {
   MINUS_INF,
   UNDEFINED,
   fromTree,
+  isCall,
   isConstant,
   num,
+  partsOf,
   same,
   symbolsOf,
   valueAt,
@@ -34,7 +36,10 @@ const SEARCH_EFFORT = 500_000;
 function undefinedIndex(typed, { n, from, to }) {
   const [low, high] = [valueAt(from), isConstant(to) ? valueAt(to) : Infinity];
   if (Number.isNaN(low)) return null;
-  const edges = conditionsOf(typed).flatMap(
+  const factorials = partsOf(fromTree(typed), (e) => isCall(e, 'factorial')).map(({ args }) => ({
+    e: args[0],
+  }));
+  const edges = [...conditionsOf(typed), ...factorials].flatMap(
     ({ e }) => withinEffort(SEARCH_EFFORT, () => zerosBetween(e, n, low, high)) ?? [],
   );
   const suspects = [

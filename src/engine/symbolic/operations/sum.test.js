@@ -23,6 +23,7 @@ test.each([
 test.each([
   ['1/n', '0 inf', '0'],
   ['1/(n-50)^2', '1 inf', '50'],
+  ['1/(9-n)!', '0 inf', '10'],
   ['sqrt(100-n)', '1 200', '101'],
 ])('%s over %s is refused for its term at %s', (text, bounds, index) => {
   expect(sumEntry(text, bounds)).toMatchObject({ status: 'error', reason: { parts: { index: [index] } } });

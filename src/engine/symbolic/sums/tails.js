@@ -42,7 +42,7 @@ import { isRoot, shortest, unrollFactorials } from '../simplify/index.js';
 import { shifted, splitRatio } from './terms.js';
 
 const LONGEST_SHIFT = 30;
-const HIGHEST_DEGREE = 30;
+const HIGHEST_DEGREE = 20;
 
 /** Gosper's method, for a polynomial times powers, factorials and a denominator. */
 export function hypergeometricTail(f, n) {
