@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Card, IconButton, ProgressBar, Text } from '@/Components/Kit';
 import { HtmlPage } from '@/Components/Math';
 import documentPage from '@/generated/documentPage';
+import { useStyles } from '@/hooks/useTheme';
 import { PAGE_LIMIT } from '@/presentation/document/choices';
 import { ZOOM, withinZoomRange } from '@/presentation/document/zoom';
-import { space } from '@/theme/tokens';
 
 /** The real pages of `layout` (from usePdfLayout) with their count, or why there are none. */
 export default function PagesPreview({ layout, isEnlarged, onToggleSize, onShorten }) {
   const { t } = useTranslation();
+  const styles = useStyles(makeStyles);
   const [zoom, setZoom] = useState(ZOOM.least);
   const content = useMemo(() => ({ zoom }), [zoom]);
   const { status, progress, document, retry, pageProps } = layout;
@@ -80,14 +81,15 @@ export default function PagesPreview({ layout, isEnlarged, onToggleSize, onShort
   );
 }
 
-const styles = StyleSheet.create({
-  well: { flexGrow: 1, gap: space.sm, padding: space.sm + 2 },
-  belowOptions: { minHeight: 340 },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
-  count: { flex: 1, paddingHorizontal: space.xs },
-  progress: { marginVertical: space.xs },
-  pages: { flex: 1 },
-  working: { opacity: 0.6 },
-  tooLong: { opacity: 0 },
-  failed: { opacity: 0 },
-});
+const makeStyles = ({ colors, space }) =>
+  StyleSheet.create({
+    well: { flexGrow: 1, gap: space.sm, padding: space.sm + 2 },
+    belowOptions: { minHeight: 340 },
+    bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+    count: { flex: 1, paddingHorizontal: space.xs },
+    progress: { marginVertical: space.xs, backgroundColor: colors.card },
+    pages: { flex: 1 },
+    working: { opacity: 0.6 },
+    tooLong: { opacity: 0 },
+    failed: { opacity: 0 },
+  });

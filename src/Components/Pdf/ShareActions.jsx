@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Banner, Button } from '@/Components/Kit';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Button, Chip, Text } from '@/Components/Kit';
 import { usePdfShare } from '@/hooks/usePdfShare';
 
 function Sharing({ document }) {
   const { t } = useTranslation();
   const { phase, isBusy, start, cancel } = usePdfShare(document);
-  const isRendering = phase === 'rendering';
 
   return (
     <>
@@ -15,17 +14,19 @@ function Sharing({ document }) {
           tone="bad"
           title={t('pdf.share.failed')}
           text={t('pdf.share.advice')}
-          style={styles.failure}
+          style={styles.wholeRow}
         />
       )}
-      <Button
-        grow
-        icon="share-variant-outline"
-        label={t(isRendering ? 'pdf.share.working' : 'pdf.share.label')}
-        busy={isBusy}
-        onPress={start}
-      />
-      {isRendering && <Button variant="secondary" label={t('common.cancel')} onPress={cancel} />}
+      {/* Cancel appears above Share, where the second tap of a double tap cannot land on it. */}
+      {phase === 'rendering' && (
+        <View aria-live="polite" style={[styles.wholeRow, styles.progress]}>
+          <Text variant="strong" style={styles.words}>
+            {t('pdf.share.working')}
+          </Text>
+          <Chip label={t('common.cancel')} onPress={cancel} />
+        </View>
+      )}
+      <Button grow icon="share-variant-outline" label={t('pdf.share.label')} busy={isBusy} onPress={start} />
     </>
   );
 }
@@ -38,5 +39,7 @@ export default function ShareActions({ layout: { status, document } }) {
 }
 
 const styles = StyleSheet.create({
-  failure: { width: '100%' },
+  wholeRow: { width: '100%' },
+  progress: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
 });

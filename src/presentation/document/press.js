@@ -15,7 +15,8 @@ const MOST_TEX_FOR_KATEX = 100_000;
 const texLengthOf = ({ lines }) => lines.reduce((sum, { sides = [] }) => sum + sides.join('').length, 0);
 
 function* sendDocument(post, worksheet, choices, wording) {
-  const total = worksheet.tables.reduce((sum, { rowCount }) => sum + rowCount, worksheet.steps.count + 1);
+  const stepCount = choices.include.steps === 'summary' ? 0 : worksheet.steps.count;
+  const total = worksheet.tables.reduce((sum, { rowCount }) => sum + rowCount, stepCount + 1);
   const sent = { blocks: 0, steps: 0, tex: 0 };
   const waiting = [];
   for (const block of blocksOf(worksheet, choices, wording)) {

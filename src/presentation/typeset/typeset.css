@@ -39,11 +39,19 @@ sub {
 }
 
 .hanging {
-  padding-left: 1.3rem;
+  padding-left: 1.25rem;
 }
 
 .hanging > :first-child {
-  margin-left: -1.3rem;
+  margin-left: -1.25rem;
+}
+
+.side > .katex:has(.katex-base + *) {
+  padding-left: 1.2em;
+}
+
+.side > .katex:has(.katex-base + *) .katex-base:first-child {
+  margin-left: -1.2em;
 }
 
 .sides {

@@ -52,7 +52,9 @@ export function createTypesetter({ language, math = texHtml } = {}) {
     const terms = termsOf(tex).map((term, i) =>
       math(`\\displaystyle ${index > 0 && i === 0 ? '{}' : ''}${term}`),
     );
-    return `<span class="side${terms.length > 1 ? ' hanging' : ''}">${terms.join('')}</span>`;
+    // A first term narrower than the indent, as in a + b, would leave a gap after the side.
+    const hangs = terms.length > (index > 0 ? 1 : 2);
+    return `<span class="side${hangs ? ' hanging' : ''}">${terms.join('')}</span>`;
   }
 
   function equation({ sides }) {
