@@ -2,6 +2,7 @@ import { renderToString } from 'katex';
 import { formulas } from '../../../content/formulas/index.js';
 import { locales } from '../../../content/locales/index.js';
 import { analysisEntries } from '../../../dev/testing/analysisProblems.js';
+import { integralEntries } from '../../../dev/testing/integralProblems.js';
 import { entryOf } from '../../../dev/testing/symbolic.js';
 import { stoppedEntry } from '../../engine/symbolic/entry.js';
 import { OPERATIONS } from '../../engine/symbolic/problem.js';
@@ -33,7 +34,7 @@ const FURTHER_PROBLEMS = {
 const entries = OPERATIONS.flatMap(({ id }) => [
   ...examplesOf(id, ENGLISH).map(({ expression, options }) => entryOf(id, expression, options)),
   ...(FURTHER_PROBLEMS[id]?.split('|') ?? []).map((text) => entryOf(id, text.trim())),
-]).concat(analysisEntries());
+]).concat(analysisEntries(), integralEntries());
 
 const typeset = (tex) =>
   renderToString(tex, { strict: true, output: 'mathml', macros: { '\\answer': '#1' } });
@@ -63,11 +64,14 @@ test.each([ENGLISH, SPANISH])(
   },
 );
 
-test.each(['algebra', 'equations', 'limits', 'sums'])('those problems use every rule of %s', (area) => {
-  const used = new Set(entries.flatMap(({ steps }) => steps.map(({ rule }) => rule)));
-  const unused = Object.keys(locales.en[area].rules).filter((name) => !used.has(`${area}.${name}`));
-  expect(unused.filter((name) => name !== 'library')).toEqual([]);
-});
+test.each(['algebra', 'equations', 'integrals', 'limits', 'sums'])(
+  'those problems use every rule of %s',
+  (area) => {
+    const used = new Set(entries.flatMap(({ steps }) => steps.map(({ rule }) => rule)));
+    const unused = Object.keys(locales.en[area].rules).filter((name) => !used.has(`${area}.${name}`));
+    expect(unused.filter((name) => name !== 'library')).toEqual([]);
+  },
+);
 
 test.each(Object.keys(formulas))('each formula of %s typesets, and belongs to a rule', (area) => {
   Object.values(formulas[area]).flat().forEach(typeset);

@@ -34,10 +34,13 @@ export const withSigns = (f, signOf) =>
 
 const NEARBY = 1e-6;
 
-/** sign(u)·e, written with |u| when u is a factor of e. */
+/** sign(u)·e, written without the sign when u or |u| is a factor of e. */
 function signed(e, u, x) {
-  const quotient = factored(div(e, u));
-  return has(fractionOf(quotient)[1], x) ? mul(call('sign', u), e) : mul(abs(u), quotient);
+  const forms = [
+    [u, abs(u)],
+    [abs(u), u],
+  ].map(([factor, other]) => [factored(div(e, factor)), other]);
+  return mul(...(forms.find(([quotient]) => !has(fractionOf(quotient)[1], x)) ?? [call('sign', u), e]));
 }
 
 /** sign(u)·half, less the jump that it has at each zero of u. */

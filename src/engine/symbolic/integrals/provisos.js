@@ -2,7 +2,7 @@ import { asPower, distinct, has, isCall, isPositiveSymbol, isPower, partsOf, sig
 import { written } from '../notation.js';
 import { factorList } from '../polynomials/index.js';
 import { remark } from '../steps.js';
-import { breaksPeriodically, lettersOf } from './interval.js';
+import { breaksPeriodically, lettersOf } from './definite/interval.js';
 
 const withoutBars = (e) => (isCall(e, 'abs') ? e.args[0] : e);
 

@@ -1,5 +1,5 @@
 // A result is `{ value, steps }`, or `{ diverges: true, value, steps }` where the value is ±∞ or null.
-import { approachOf } from '../asymptotics/index.js';
+import { approachOf } from '../../asymptotics/index.js';
 import {
   INF,
   MINUS_INF,
@@ -8,6 +8,7 @@ import {
   isCall,
   isConstant,
   isInfinite,
+  isPositiveSymbol,
   ln,
   mul,
   neg,
@@ -18,16 +19,17 @@ import {
   substitute,
   valueAt,
   writtenAt,
-} from '../core/index.js';
-import { ofDecimal } from '../core/rational.js';
-import { approaches } from '../limits/check.js';
-import { limitOf } from '../limits/index.js';
-import { written } from '../notation.js';
-import { step, stepThrough } from '../steps.js';
+} from '../../core/index.js';
+import { ofDecimal } from '../../core/rational.js';
+import { approaches } from '../../limits/check.js';
+import { limitOf } from '../../limits/index.js';
+import { letterSamples } from '../../limits/samples.js';
+import { written } from '../../notation.js';
+import { step, stepThrough } from '../../steps.js';
+import { isPeriodic } from '../shapes.js';
+import { tidyValue } from '../tidy.js';
 import { breaksPeriodically, isOutOfReach, lettersOf, piecesOf, withSignsOn } from './interval.js';
 import { bearsOut, estimate, preciseValue } from './quadrature.js';
-import { isPeriodic } from './shapes.js';
-import { tidyValue } from './tidy.js';
 
 const SIDES = ['right', 'left'];
 const CHECKED_REACH = 20;
@@ -36,9 +38,11 @@ const CHECKED_MARGIN = 1e-3;
 
 function limitAtEnd(e, x, bounds, index) {
   const found = limitOf(e, x, bounds[index], SIDES[index]);
-  return !found?.value || approaches(e, approachOf(x, bounds[index], SIDES[index]), found.value)
-    ? found
-    : null;
+  const positives = lettersOf(x, e, bounds[index]).filter(isPositiveSymbol);
+  const fits = (at) => positives.every(({ name }) => at[name] > 0);
+  const samples = letterSamples(x, [e, bounds[index]], fits);
+  const approach = approachOf(x, bounds[index], SIDES[index]);
+  return !found?.value || approaches(e, approach, found.value, samples) ? found : null;
 }
 
 /** The result for a sum of parts of which some are infinite, or null where they have no value. */

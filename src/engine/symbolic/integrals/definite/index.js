@@ -1,6 +1,7 @@
 import {
   INF,
   MINUS_INF,
+  PI,
   ZERO,
   add,
   div,
@@ -16,20 +17,22 @@ import {
   sub,
   substitute,
   writtenTermsOf,
-} from '../core/index.js';
-import { firstResult } from '../firstResult.js';
-import { written } from '../notation.js';
-import { step, stepThrough } from '../steps.js';
-import { antiderivative } from './antiderivative.js';
+} from '../../core/index.js';
+import { firstResult } from '../../firstResult.js';
+import { written } from '../../notation.js';
+import { step, stepThrough } from '../../steps.js';
+import { antiderivative } from '../antiderivative.js';
+import { pendingTerms } from '../plans.js';
+import { everyResult } from '../search.js';
+import { isExponential, quadraticIn } from '../shapes.js';
+import { perfectSquares } from '../squares.js';
+import { tidyValue } from '../tidy.js';
 import { byComparison, byFundamentalTheorem, overPieces } from './fundamentalTheorem.js';
 import { isFalling, isOutOfReach, piecesOf, rising, withSignsOn } from './interval.js';
-import { pendingTerms } from './plans.js';
-import { everyResult } from './search.js';
-import { isExponential, quadraticIn } from './shapes.js';
-import { perfectSquares } from './squares.js';
 import { evenSymmetry, oddSymmetry, reflection } from './symmetry.js';
-import { tidyValue } from './tidy.js';
 import { wellKnown } from './wellKnown.js';
+
+const TURN = mul(2, PI);
 
 /** `result`, led by the step that turned the integral into `shown`. */
 const ledBy = (name, { f, x, bounds }, shown, result) =>
@@ -99,6 +102,18 @@ function centred(integral, search) {
   );
 }
 
+/** Endlessly many poles cannot be listed, but one that diverges is enough. */
+function overOneTurn(integral, { evaluate }) {
+  const [a, b] = integral.bounds;
+  if (!integral.bounds.some(isInfinite)) return null;
+  const from = isInfinite(a) ? sub(isInfinite(b) ? 0 : b, TURN) : a;
+  const near = [from, add(from, TURN)];
+  const pieces = [[a, from], near, [near[1], b]].filter((piece) => !same(...piece));
+  return overPieces('split-off', integral, pieces, (piece) =>
+    piece === near ? evaluate(integral.f, near) : null,
+  );
+}
+
 const whenProper = (rule) => (integral) =>
   !integral.pieces.flat().some((point) => isOutOfReach(integral.f, integral.x, point)) && rule(integral);
 const whenUnbroken = (rule) => (integral, search) => integral.pieces.length === 1 && rule(integral, search);
@@ -127,7 +142,8 @@ export function definiteIntegral(integrand, x, interval) {
     if (same(...bounds)) return ledBy('empty-interval', { f, x, bounds }, ZERO, { value: ZERO, steps: [] });
     if (isFalling(bounds)) return swapBounds({ f, x, bounds }, { evaluate });
     const pieces = piecesOf(f, x, bounds);
-    return pieces && firstResult(RULES, { f, x, bounds, pieces }, { evaluate, antiderivativeOf });
+    if (!pieces) return overOneTurn({ f, x, bounds }, { evaluate });
+    return firstResult(RULES, { f, x, bounds, pieces }, { evaluate, antiderivativeOf });
   }
   const found = evaluate(integrand, interval);
   // Pieces that share an antiderivative show it once.

@@ -1,8 +1,8 @@
-import { romberg } from '../../methods/integration/romberg.js';
-import { solveProblem } from '../../run/runMethod.js';
-import { finish } from '../../run/tasks.js';
-import { fallbackText } from '../answers.js';
-import { ONE, ZERO, isInfinite, mul, textOf } from '../core/index.js';
+import { romberg } from '../../../methods/integration/romberg.js';
+import { solveProblem } from '../../../run/runMethod.js';
+import { finish } from '../../../run/tasks.js';
+import { fallbackText } from '../../answers.js';
+import { ONE, ZERO, isInfinite, mul, textOf } from '../../core/index.js';
 import { isFalling, rising } from './interval.js';
 import { bearsOut, improperEstimate, ontoUnitInterval, stretchesOf } from './quadrature.js';
 

@@ -7,8 +7,8 @@ import {
   positiveSymbol,
   substitute,
   treeOf,
-} from '../core/index.js';
-import { definiteIntegral } from './definite.js';
+} from '../../core/index.js';
+import { definiteIntegral } from './index.js';
 import { leavesTheReals, lettersOf, piecesOf, rising } from './interval.js';
 
 const TRIAL_VALUES = [

@@ -1,11 +1,13 @@
 // Bounds are two Exprs, rising unless they hold letters.
-import { arithmeticOf } from '../../arithmetic/index.js';
+import { arithmeticOf } from '../../../arithmetic/index.js';
 import {
   INF,
   MINUS_INF,
   UNDEFINED,
   ZERO,
+  asPower,
   distinct,
+  factorsOf,
   has,
   isCall,
   isConstant,
@@ -24,11 +26,11 @@ import {
   valueAt,
   valueIn,
   withinEffort,
-} from '../core/index.js';
-import { conditionsOf } from '../domain.js';
-import { zerosBetween } from '../equations/zeros.js';
-import { signedParts, withSigns } from './absoluteValue.js';
-import { isPeriodic } from './shapes.js';
+} from '../../core/index.js';
+import { conditionsOf } from '../../domain.js';
+import { zerosBetween } from '../../equations/zeros.js';
+import { signedParts, withSigns } from '../absoluteValue.js';
+import { isPeriodic } from '../shapes.js';
 
 const SHARES = Array.from({ length: 200 }, (_, index) => (index + Math.SQRT1_2) / 200);
 const SOME_TURNS = [num(-1), num(13)];
@@ -63,15 +65,23 @@ function zerosOn(e, x, bounds) {
   return signs.includes(1) && signs.includes(-1) ? null : [];
 }
 
-/** The interval cut wherever `e` may have a pole, a jump or a corner; null when those places are not all known. */
-export function piecesOf(e, x, bounds, tree = treeOf(e)) {
-  if (!bounds.every(isConstant)) return [bounds];
-  const critical = distinct([
+/** The expressions at whose zeros `e` may have a pole, a jump or a corner. */
+function criticalParts(e, x, tree) {
+  const parts = [
     ...conditionsOf(tree).map((condition) => condition.e),
     ...signedParts(e, x),
-    ...partsOf(e, (part) => isPower(part) && !isNumber(part.args[1])).map(({ args }) => args[0]),
-  ]).filter((part) => has(part, x) && !lettersOf(x, part).length);
-  const zeros = critical.map((part) => zerosOn(part, x, bounds));
+    ...partsOf(e, (part) => isPower(part) && !isNumber(part.args[1])),
+  ];
+  const bases = parts.flatMap(factorsOf).map((factor) => asPower(factor)[0]);
+  return distinct(bases).filter(
+    (base) => has(base, x) && !lettersOf(x, base).length && !isCall(base, 'sign'),
+  );
+}
+
+/** The interval cut wherever `e` may break; null when those places are not all known. */
+export function piecesOf(e, x, bounds, tree = treeOf(e)) {
+  if (!bounds.every(isConstant)) return [bounds];
+  const zeros = criticalParts(e, x, tree).map((part) => zerosOn(part, x, bounds));
   if (!zeros.every(Boolean)) return null;
   const differ = (a, b) => isInfinite(a) || isInfinite(b) || signOf(sub(a, b)) !== 0;
   const inner = zeros

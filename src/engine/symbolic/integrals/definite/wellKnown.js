@@ -32,14 +32,14 @@ import {
   splitConstant,
   sqrt,
   sub,
-} from '../core/index.js';
-import { firstResult } from '../firstResult.js';
-import { written } from '../notation.js';
-import { step } from '../steps.js';
+} from '../../core/index.js';
+import { firstResult } from '../../firstResult.js';
+import { written } from '../../notation.js';
+import { step } from '../../steps.js';
+import { exponentOf, quadraticIn } from '../shapes.js';
+import { tidyValue } from '../tidy.js';
 import { lettersOf } from './interval.js';
 import { bearsOut, improperEstimate, preciseValue } from './quadrature.js';
-import { exponentOf, quadraticIn } from './shapes.js';
-import { tidyValue } from './tidy.js';
 
 const FADING_REACH = 100;
 const FADING_TOLERANCE = 1e-5;

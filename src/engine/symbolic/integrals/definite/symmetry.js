@@ -15,14 +15,14 @@ import {
   sub,
   substitute,
   valueAt,
-} from '../core/index.js';
-import { written } from '../notation.js';
-import { simplify } from '../simplify/index.js';
-import { step, stepThrough } from '../steps.js';
+} from '../../core/index.js';
+import { written } from '../../notation.js';
+import { simplify } from '../../simplify/index.js';
+import { step, stepThrough } from '../../steps.js';
+import { pending } from '../plans.js';
+import { tidyValue } from '../tidy.js';
 import { lettersOf } from './interval.js';
-import { pending } from './plans.js';
 import { bearsOut, improperEstimate, preciseValue } from './quadrature.js';
-import { tidyValue } from './tidy.js';
 
 const hasParity = (sign, { f, x, bounds: [a, b] }) =>
   same(neg(a), b) && isZero(expand(sub(substitute(f, x, neg(x)), mul(sign, f))));

@@ -1,9 +1,9 @@
 // Definite integrals by numbers: to check an exact value, and to offer Romberg's method when there is none.
-import { double } from '../../arithmetic/double.js';
-import { arithmeticOf } from '../../arithmetic/index.js';
-import { refinedIntegral } from '../../methods/integration/refinedIntegral.js';
-import { functionOf } from '../../run/functionOf.js';
-import { finish } from '../../run/tasks.js';
+import { double } from '../../../arithmetic/double.js';
+import { arithmeticOf } from '../../../arithmetic/index.js';
+import { refinedIntegral } from '../../../methods/integration/refinedIntegral.js';
+import { functionOf } from '../../../run/functionOf.js';
+import { finish } from '../../../run/tasks.js';
 import {
   ONE,
   ZERO,
@@ -21,8 +21,8 @@ import {
   substitute,
   treeOf,
   valueIn,
-} from '../core/index.js';
-import { isPolynomial } from '../polynomials/index.js';
+} from '../../core/index.js';
+import { isPolynomial } from '../../polynomials/index.js';
 import { isOutOfReach, piecesOf, withSignsOn } from './interval.js';
 
 const AIM = 1e-11;
