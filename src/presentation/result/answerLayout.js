@@ -28,5 +28,5 @@ export function answerLayout(items, width, isQuiet = false) {
   const label = isList ? LABEL : 0;
   const fontSize = Math.max(11, Math.min(16, (width - label) / ems));
   const columns = Math.max(1, Math.floor(width / (label + ems * fontSize + GAP)));
-  return { isList, fontFamily: fonts.bold, columns, fontSize };
+  return { isList, fontFamily: fonts.bold, columns: Math.min(columns, items.length), fontSize };
 }
