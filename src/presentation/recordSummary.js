@@ -7,6 +7,10 @@ const LONGEST_TEX = 1000;
 const AND_SO_ON = { lead: '', value: '…' };
 const ONLY_MATHEMATICS = /^\$[^$]*\$$/;
 
+const WORDINGS = SETTING_CHOICES.language.flatMap((language) =>
+  SETTING_CHOICES.decimalSep.map((decimalSep) => ({ language, decimalSep })),
+);
+
 const keyOf = ({ language, decimalSep }) => `${language} ${decimalSep}`;
 
 const leadOf = (label) => (ONLY_MATHEMATICS.test(label) ? `${label}\u00a0=\u00a0` : `${label}: `);
@@ -32,19 +36,17 @@ function briefAnswer({ category, answer }) {
  */
 export function* summarise(record) {
   const summary = { methodId: record.methodId, summaries: {} };
-  for (const language of SETTING_CHOICES.language) {
-    for (const decimalSep of SETTING_CHOICES.decimalSep) {
-      const worksheet = worksheetOf(record, { language, decimalSep });
-      const { name, category, status, problem } = worksheet;
-      summary.category = category;
-      summary.summaries[keyOf({ language, decimalSep })] = {
-        name,
-        problem: problem.brief,
-        answer: briefAnswer(worksheet),
-        status,
-      };
-      yield;
-    }
+  for (const wording of WORDINGS) {
+    const worksheet = worksheetOf(record, wording);
+    const { name, category, status, problem } = worksheet;
+    summary.category = category;
+    summary.summaries[keyOf(wording)] = {
+      name,
+      problem: problem.brief,
+      answer: briefAnswer(worksheet),
+      status,
+    };
+    yield;
   }
   return summary;
 }
@@ -53,3 +55,5 @@ export function* summarise(record) {
 export const summaryOf = ({ summaries }, wording) => summaries[keyOf(wording)];
 
 export const titleOf = (entry, wording) => entry.title ?? summaryOf(entry, wording).name;
+
+export const isSummarised = (entry) => WORDINGS.every((wording) => entry.summaries?.[keyOf(wording)]?.status);

@@ -18,5 +18,5 @@ export { default as Sheet } from './Sheet';
 export { default as Slider } from './Slider';
 export { default as Snackbar } from './Snackbar';
 export { default as StatusPill } from './StatusPill';
-export { default as Text, useTextStyle } from './Text';
+export { default as Text } from './Text';
 export { default as TextField } from './TextField';

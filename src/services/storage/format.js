@@ -1,4 +1,5 @@
 // The stored format, as docs/storage.md describes it.
+import { isSummarised } from '../../presentation/recordSummary.js';
 
 export const VERSION = 1;
 
@@ -18,4 +19,4 @@ export const isEntry = (entry) =>
   typeof entry.id === 'string' &&
   Number.isInteger(entry.chunkCount) &&
   Number.isFinite(Date.parse(entry.createdAt)) &&
-  entry.summaries instanceof Object;
+  isSummarised(entry);
