@@ -3,12 +3,11 @@ import { arithmeticOf } from '../../src/engine/arithmetic/index.js';
 import { evaluate } from '../../src/engine/expression/compile.js';
 import { attempt } from '../../src/engine/expression/inputError.js';
 import { parseExpression } from '../../src/engine/expression/parse.js';
+import { listOf } from '../../src/engine/lists.js';
 import { piecesOf } from '../../src/presentation/richText.js';
 
-const each = (count, at) => Array.from({ length: count }, (_, index) => at(index));
-
-export const stepsIn = ({ steps }) => each(steps.count, steps.at);
-export const rowsIn = (table) => each(table.rowCount, table.rowAt);
+export const stepsIn = ({ steps }) => listOf(steps.count, steps.at);
+export const rowsIn = (table) => listOf(table.rowCount, table.rowAt);
 export const linesIn = (worksheet) =>
   [worksheet.answer, worksheet.problem, worksheet.method, ...stepsIn(worksheet)].flatMap(
     (part) => part?.lines ?? [],
@@ -19,7 +18,7 @@ export function textsIn(part) {
   if (typeof part === 'string') return [part];
   if (typeof part !== 'object' || part === null) return [];
   if (part.kind === 'equation') return part.sides.map((side) => `$${side}$`);
-  const lazy = part.rowAt ? rowsIn(part) : part.titleAt ? each(part.count, part.at) : part.sceneAt?.(null);
+  const lazy = part.rowAt ? rowsIn(part) : part.titleAt ? listOf(part.count, part.at) : part.sceneAt?.(null);
   return [...Object.values(part), lazy].flatMap(textsIn);
 }
 

@@ -1,10 +1,8 @@
 import { numberTex } from '../engine/expression/toTex.js';
+import { mapValues } from '../engine/lists.js';
 import { translatorFor } from './i18n.js';
 import { numberWriters } from './numbers.js';
 import { plain } from './richText.js';
-
-const mapValues = (object, change) =>
-  Object.fromEntries(Object.entries(object ?? {}).map(([name, part]) => [name, change(part)]));
 
 /**
  * Gives `say({ key, values, numerals, facts })`, which makes rich text. `values` are numbers of the run and

@@ -1,3 +1,4 @@
+import { isComplex } from '../engine/arithmetic/complex.js';
 import { arithmeticOf } from '../engine/arithmetic/index.js';
 import { numberTex } from '../engine/expression/toTex.js';
 import { noiseOf, zeroIfNoise } from '../engine/run/roundingNoise.js';
@@ -48,7 +49,7 @@ export function numberWriters({ precision, decimalSep }) {
   const ar = arithmeticOf(precision.arithmetic);
   const writer = (textOf) =>
     function write(value) {
-      if (value.im !== undefined) return complexTex(withoutSpecks(value, ar), write);
+      if (isComplex(value)) return complexTex(withoutSpecks(value, ar), write);
       if (ar.isFinite(value)) return numberTex(textOf(value, precision), decimalSep);
       return { 1: '\\infty ', '-1': '-\\infty ' }[ar.sign(value)] ?? '\\text{?}';
     };
@@ -61,7 +62,7 @@ export function numberWriters({ precision, decimalSep }) {
   const tex = writer(shownNumber);
   function cell(value, { decimals, isBrief } = {}) {
     if (value === null || value === undefined) return null;
-    if (value.im !== undefined) return ar.isZero(value.im) ? cell(value.re) : `$${tex(value)}$`;
+    if (isComplex(value)) return ar.isZero(value.im) ? cell(value.re) : `$${tex(value)}$`;
     if (ar.isFinite(value))
       return figureOf(value, { precision, decimalSep }, decimals, isBrief ? operandText : shownNumber);
     return ar.sign(value) ? `$${tex(value)}$` : null;

@@ -1,4 +1,4 @@
-import { complexOver } from '../engine/arithmetic/complex.js';
+import { complexOver, isComplex } from '../engine/arithmetic/complex.js';
 import { arithmeticOf, finerThan } from '../engine/arithmetic/index.js';
 import { evaluate } from '../engine/expression/compile.js';
 import { toTex } from '../engine/expression/toTex.js';
@@ -33,7 +33,6 @@ export function lineWriters({ precision, decimalSep }) {
   const ar = arithmeticOf(precision.arithmetic);
   const { tex, brief } = numberWriters({ precision, decimalSep });
   const formulaTex = (tree) => toTex(tree, { decimalSep, compact: true });
-  const isComplex = (value) => value?.im !== undefined;
   const isFinite = (value) => (isComplex(value) ? [value.re, value.im] : [value]).every(ar.isFinite);
 
   function numeral(value, extra) {
@@ -94,6 +93,10 @@ export function lineWriters({ precision, decimalSep }) {
     return equation(...opening, ...middle, addsUp ? closing : `\\approx ${closing}`);
   }
 
+  /** The closing line of a formula that only estimates `name`. */
+  const estimated = (name, tree, outcome, formula = formulaTex(tree)) =>
+    worked(name, tree, outcome, { formula: `\\approx ${formula}`, isAnswer: true });
+
   /** The line for a function's value, such as f(x₁) = 1.5² − 2 = 0.25. `operands` maps its variables. */
   function evaluated(name, { tree }, operands, outcome) {
     const listed = (write) =>
@@ -113,5 +116,5 @@ export function lineWriters({ precision, decimalSep }) {
     return evaluate(tree, { ar, at, angleUnit: precision.angleUnit });
   }
 
-  return { worked, evaluated, formulaTex, filledTex, valueOf };
+  return { worked, estimated, evaluated, formulaTex, filledTex, valueOf };
 }

@@ -1,5 +1,7 @@
 const LARGEST_REPEATED_POWER = 1024;
 
+export const isComplex = (value) => value?.im !== undefined;
+
 /** Complex numbers `{ re, im }` over a real arithmetic, with principal values. They have no order. */
 export function complexOver(ar) {
   const of = (re, im = ar.zero) => ({ re, im });

@@ -2,7 +2,7 @@ import { Grammar } from './grammar.js';
 import { refuse } from './inputError.js';
 import { tokenize } from './tokenize.js';
 
-export const LONGEST_EXPRESSION = 2000;
+const LONGEST_EXPRESSION = 2000;
 
 // A name given to what follows: "f(x) =", "y' =", "dy/dx =", "f(x, y) =".
 const DEFINITION = /^\s*(?:[fghpy]['′’]?\s*\(\s*[a-z]\s*(?:[,;]\s*y\s*)?\)|y\s*['′’]|dy\s*\/\s*dx)\s*=/i;

@@ -1,9 +1,11 @@
+import { mapValues } from '../lists.js';
+
 function mapTexts(inputs, change) {
   if (typeof inputs === 'string') return change(inputs);
   if (Array.isArray(inputs))
     return inputs.map(typeof inputs[0] === 'string' ? change : (part) => mapTexts(part, change));
   if (typeof inputs !== 'object' || inputs === null) return inputs;
-  return Object.fromEntries(Object.entries(inputs).map(([key, part]) => [key, mapTexts(part, change)]));
+  return mapValues(inputs, (part) => mapTexts(part, change));
 }
 
 /** Rewrites typed text, at any depth, with dots and semicolons, which read the same under either separator. */

@@ -1,3 +1,4 @@
+import { convert, finerThan } from '../arithmetic/index.js';
 import { compile } from '../expression/compile.js';
 import { differentiate } from '../expression/differentiate.js';
 import { undefinedCause } from './undefinedCause.js';
@@ -21,4 +22,10 @@ export function functionOf(tree, setting) {
       return undefinedCause(tree, { ...setting, at });
     },
   };
+}
+
+/** f(x) as a number of `ar`, but worked out with more digits, so that what cancels inside f costs none. */
+export function finelyAt(f, x, ar) {
+  const fine = finerThan(ar);
+  return convert(f.over(fine).at(convert(x, ar, fine)), fine, ar);
 }

@@ -14,7 +14,7 @@ export const expression = (key, rules) => param('expr')(key, { variables: ['x'],
 /** Its `min` and `max` are themselves excluded, unless `takesMax`. */
 export const real = param('number');
 export const integer = param('int');
-export const choice = (key, options) => param('choice')(key, { options, default: options[0] });
+const choice = (key, options) => param('choice')(key, { options, default: options[0] });
 export const matrix = (key) => param('matrix')(key, { min: 2, max: 10, default: [] });
 /** It is as long as the matrix `A`. When it is left out, each entry is `fill`. */
 export const vector = (key, rules) => param('vector')(key, { default: null, fill: '0', ...rules });

@@ -62,10 +62,3 @@ export function roundedUp(number, ar) {
   const settled = new Decimal(ar.toText(number)).toSignificantDigits(ar.digits - NOISY_DIGITS);
   return ar.from(settled.toSignificantDigits(2, Decimal.ROUND_UP).toString());
 }
-
-/** An estimate without the digits that its `doubt` leaves open. */
-export function knownPart(number, doubt, ar) {
-  if (ar.isZero(doubt) || !ar.isFinite(doubt)) return number;
-  const unit = `1e${new Decimal(ar.toText(doubt)).e + 1}`;
-  return ar.from(new Decimal(ar.toText(number)).toNearest(unit).toString());
-}

@@ -18,6 +18,12 @@ export function errorUnder(stop, { move, size, residual }, ar) {
 export const toleratedDistance = ({ tol, stop }, size, ar) =>
   stop === 'relative' && !ar.isZero(size) ? ar.mul(tol, size) : tol;
 
+/** How far from the truth an estimate of this size may be, and still end a run. */
+export function reachOf(problem, size, ar) {
+  const tolerance = ar.max(toleratedDistance(problem, size, ar), ar.mul(ar.epsilon, size));
+  return ar.mul(tolerance, ar.from(TRUSTED_TOLERANCES));
+}
+
 export function warnIfTooFine(problem, size, { ar, warn }) {
   if (ar.ge(toleratedDistance(problem, size, ar), ar.mul(ar.epsilon, size))) return;
   warn({

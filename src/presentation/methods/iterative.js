@@ -6,15 +6,22 @@ import { equation } from '../lines.js';
 export const againstTolerance = ({ sides }, error, { problem: { tol }, ar, brief }) =>
   equation(...sides, `${ar.lt(error, tol) ? '<' : '\\ge '}${brief(tol)}`);
 
-/** The close of a step's sentence: why the run goes on or stops. `scope` holds a category's own verdicts. */
-export function verdictOf({ values, facts }, { run, method, say }, index) {
+/** A step's sentence: its `event`, and why the run goes on or stops. A category may word a verdict itself. */
+export function withVerdict(event, { values, facts }, { run, method, say, t }, index) {
   const isAtLimit = run.status === 'max_iterations' && index === run.steps.length - 1;
   const keys = [`${method.category}.verdict.${facts.verdict}`, `run.verdict.${facts.verdict}`];
-  return say(isAtLimit ? 'run.verdict.limit' : keys, { error: values.error ?? null });
+  const verdict = say(isAtLimit ? 'run.verdict.limit' : keys, { error: values.error ?? null });
+  return t('run.stepSentence', { event, verdict });
 }
 
 export const percentCell = (move, size, { ar, cell }) =>
   move === null ? null : cell(ar.mul(relativeError(move, size, ar), ar.from(100)));
+
+export const iterationAxis = ({ iterations }, counter, first = 1) => ({
+  domain: [first - 0.5, Math.max(iterations, 2) + 0.5],
+  label: `$${counter}$`,
+  integer: true,
+});
 
 /** `errorAt(index)` gives a step's `[iteration, error]`, or null for a step that is no iteration. */
 export function errorPlot(errorAt, { run, problem, ar, t }, counter = 'n') {
@@ -28,7 +35,7 @@ export function errorPlot(errorAt, { run, problem, ar, t }, counter = 'n') {
     caption: t('run.errorPlot.caption'),
     followsStep: true,
     sceneAt: (selected) => ({
-      x: { domain: [0.5, Math.max(run.iterations, 2) + 0.5], label: `$${counter}$`, integer: true },
+      x: iterationAxis(run, counter),
       y: { label: t(`run.errorPlot.${problem.stop ?? 'absolute'}`), log: true },
       marks: [
         {

@@ -9,3 +9,9 @@ export function domainAround(places, margin = 0.15) {
   const room = high > low ? Math.max((high - low) * margin, size * NARROWEST_SHARE) : Math.max(1, size / 2);
   return [low - room, high + room];
 }
+
+/** Makes a part of a scene when it is first asked for, and keeps it for the scenes of the other steps. */
+export function once(make) {
+  let made;
+  return () => (made ??= make());
+}

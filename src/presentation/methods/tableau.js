@@ -1,5 +1,6 @@
 // Richardson's tableau, as differentiation and Romberg's method both write it. `letter` names its entries.
 import { add, div, number, sub } from '../../engine/expression/tree.js';
+import { listOf } from '../../engine/lists.js';
 import { operand } from '../worked.js';
 
 /** Rows and columns count from 1. */
@@ -9,7 +10,7 @@ export const entryName = (letter, row, column) => `${letter}_{${row},${column}}`
 export function extrapolationLines(letter, index, { run, worked }) {
   const entry = (at, column) =>
     operand(entryName(letter, at + 1, column + 1), run.steps[at].values.row[column]);
-  return Array.from({ length: index }, (_, column) => {
+  return listOf(index, (column) => {
     const [finer, coarser, better] = [
       entry(index, column),
       entry(index - 1, column),

@@ -1,3 +1,4 @@
+import { listOf } from '../../engine/lists.js';
 import { isDrawable } from './view.js';
 
 const SAMPLES = 160;
@@ -24,7 +25,7 @@ function climb(at, start, reach, [from, to]) {
 /** How high a picture must reach to show a curve: its maximum, or where it is well on its way to a pole. */
 function topOf(at, [from, to]) {
   const spacing = (to - from) / SAMPLES;
-  const samples = [from, to, ...Array.from({ length: SAMPLES }, (_, i) => from + (i + PHASE) * spacing)]
+  const samples = [from, to, ...listOf(SAMPLES, (i) => from + (i + PHASE) * spacing)]
     .map((x) => ({ x, y: at(x) }))
     .filter(({ y }) => Number.isFinite(y))
     .sort((a, b) => b.y - a.y);

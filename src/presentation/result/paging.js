@@ -1,3 +1,5 @@
+import { range } from '../../engine/lists.js';
+
 const PAGE_SIZE = 100;
 // 100 iterations come with a few rows or steps more, which do not deserve a page of their own.
 const OVERRUN = 5;
@@ -13,4 +15,4 @@ export function pageAt(number, count) {
 export const pageHolding = (index, count) =>
   pageAt(Math.min(Math.floor(index / PAGE_SIZE), pageCountOf(count) - 1), count);
 
-export const indicesOf = ({ start, end }) => Array.from({ length: end - start }, (_, i) => start + i);
+export const indicesOf = ({ start, end }) => range(start, end);

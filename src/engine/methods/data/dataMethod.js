@@ -1,17 +1,15 @@
 import { finerThan } from '../../arithmetic/index.js';
 import { completed, diverged, morePrecision } from '../../run/outcomes.js';
 import { points as pointTable, real } from '../../run/params.js';
-import { rangeOf } from './lists.js';
+import { extentOf } from '../vectors.js';
+import { coordinatesOf } from './points.js';
 import { shadowedRun } from './shadowedRun.js';
 
 const POINTS = pointTable('points');
 const AT = real('at', { required: false });
 
 function warnIfOutside({ points, at }, { ar, warn }) {
-  const { low, high } = rangeOf(
-    points.map(({ x }) => x),
-    ar,
-  );
+  const { low, high } = extentOf(coordinatesOf(points).xs, ar);
   if (at !== null && (ar.lt(at, low) || ar.gt(at, high)))
     warn({ key: 'data.outside', values: { at, low, high } });
 }

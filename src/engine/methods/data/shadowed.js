@@ -1,4 +1,5 @@
 import { convert } from '../../arithmetic/index.js';
+import { placeHeldBy } from '../../run/digits.js';
 
 const SPARE_DIGITS = 5;
 const SOUND_ULPS = 1000;
@@ -44,8 +45,7 @@ export function shadowed(ar, fine) {
     verbatim: { zero, add: binary('add'), mul: binary('mul'), div: binary('div') },
     /** Whether rounding has cost a value no more than its last few digits. */
     isSound: (a) => isWithin(errorOf(a), slight, a.shadow),
-    /** The last decimal place at which a value is off by no more than half a unit. */
-    decimalsOf: (a) => Math.floor(-fine.toNumber(fine.log10(fine.mul(errorOf(a), fine.two)))),
+    decimalsOf: (a) => placeHeldBy(errorOf(a), fine),
     corrected: (a) => convert(a.shadow, fine, ar),
   };
 }

@@ -1,3 +1,4 @@
+import { mapValues } from '../../lists.js';
 import { lastPlaceOf, shownNumber } from '../../run/shownNumber.js';
 import { shadowed } from './shadowed.js';
 
@@ -19,7 +20,7 @@ function mapShadowed(data, change) {
   if (data === null) return null;
   if (Array.isArray(data)) return data.map((part) => mapShadowed(part, change));
   if ('shadow' in data) return change(data);
-  return Object.fromEntries(Object.entries(data).map(([key, part]) => [key, mapShadowed(part, change)]));
+  return mapValues(data, (part) => mapShadowed(part, change));
 }
 
 /**

@@ -1,11 +1,11 @@
+import { listOf } from '../../lists.js';
 import { completed } from '../../run/outcomes.js';
 import { integer } from '../../run/params.js';
 import { extrapolatedRow } from '../extrapolation.js';
 import { differentiator } from './differentiator.js';
 import { OFFSETS, quotientOf } from './quotient.js';
 
-const halvings = ({ h, levels }, ar) =>
-  Array.from({ length: levels }, (_, level) => ar.div(h, ar.from(2 ** level)));
+const halvings = ({ h, levels }, ar) => listOf(levels, (level) => ar.div(h, ar.from(2 ** level)));
 
 export const richardson = differentiator({
   id: 'richardson',

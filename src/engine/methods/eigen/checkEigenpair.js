@@ -2,7 +2,8 @@ import { convert } from '../../arithmetic/index.js';
 import { shownNumber } from '../../run/shownNumber.js';
 import { accuracyOf } from '../linear/accuracy.js';
 import { finerSystem } from '../linear/finerSystem.js';
-import { normOf, placeOfLargest, residualOf } from '../linear/matrices.js';
+import { residualOf } from '../linear/matrices.js';
+import { normOf, placeOfLargest } from '../vectors.js';
 import { nearestPair, scaledAt } from './eigenpairs.js';
 import { standingOf } from './standing.js';
 

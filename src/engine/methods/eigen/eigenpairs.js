@@ -1,6 +1,6 @@
 // A pair is `{ eigenvalue, eigenvector }`, whose vector has 1 as its first entry of largest size.
-import { distanceOf, normOf, placeOfLargest } from '../linear/matrices.js';
 import { solveSystem } from '../linear/solveSystem.js';
+import { distanceOf, normOf, placeOfLargest } from '../vectors.js';
 
 const MOST_ROUNDS = 12;
 

@@ -1,9 +1,8 @@
 import { converged, failed, outOfIterations } from '../../run/outcomes.js';
 import { matrix, MAX_ITERATIONS, TOLERANCE, vector } from '../../run/params.js';
-import { warnIfTooFine } from '../../run/stopTest.js';
+import { reachOf, warnIfTooFine } from '../../run/stopTest.js';
 import { endInOverflow } from '../linear/endings.js';
-import { netOf, placeOfLargest, productsOf } from '../linear/matrices.js';
-import { reachOf } from '../linear/reach.js';
+import { netOf, placeOfLargest, productsOf } from '../vectors.js';
 import { checkEigenpair } from './checkEigenpair.js';
 import { gapBetween, nearestPair, scaledToOne } from './eigenpairs.js';
 

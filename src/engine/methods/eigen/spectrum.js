@@ -1,6 +1,7 @@
 import { complexOver } from '../../arithmetic/complex.js';
 import { double } from '../../arithmetic/double.js';
-import { columnOf, normOf } from '../linear/matrices.js';
+import { columnOf } from '../linear/matrices.js';
+import { normOf } from '../vectors.js';
 
 const BALANCING_SWEEPS = 8;
 const MOST_ROUNDS = 80;

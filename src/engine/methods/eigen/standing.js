@@ -1,4 +1,4 @@
-import { normOf } from '../linear/matrices.js';
+import { normOf } from '../vectors.js';
 import { spectrumOf } from './spectrum.js';
 
 // Shares of the spectral radius. Rounding scatters an eigenvalue that is repeated m times by about ᵐ√ε.

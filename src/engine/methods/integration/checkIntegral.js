@@ -1,5 +1,6 @@
+import { knownPart } from '../../run/digits.js';
 import { noiseOf, zeroIfNoise } from '../../run/roundingNoise.js';
-import { knownPart, roughly } from '../../run/shownNumber.js';
+import { roughly } from '../../run/shownNumber.js';
 import { poleWithin } from './integrand.js';
 import { refinedIntegral } from './refinedIntegral.js';
 

@@ -10,7 +10,7 @@ const nearness = ({ a, b }, ar) => SAME_PLACE * ar.toNumber(ar.max(ar.abs(a), ar
 
 function limitWithin(problem, x, ar) {
   const { f, a, b } = problem;
-  const hasRoomUpTo = (end) => Math.abs(ar.toNumber(ar.sub(end, x))) > nearness(problem, ar);
+  const hasRoomUpTo = (end) => ar.toNumber(ar.abs(ar.sub(end, x))) > nearness(problem, ar);
   const sides = [hasRoomUpTo(ar.min(a, b)) && -1, hasRoomUpTo(ar.max(a, b)) && 1].filter(Boolean);
   return limitAt(f, x, ar, sides.length ? { sides, room: ar.min(ar.abs(ar.sub(b, a)), ar.one) } : {});
 }

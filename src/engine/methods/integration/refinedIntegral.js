@@ -1,4 +1,4 @@
-import { convert, finerThan } from '../../arithmetic/index.js';
+import { finelyAt } from '../../run/functionOf.js';
 import { changeOfInterval, gaussPoints } from './gaussRules.js';
 import { singularWithin } from './singularPoints.js';
 
@@ -9,13 +9,8 @@ const CANCELLING_SHARE = 0.05;
 // Beside a hole, as in (1 − cos x)/x², f loses its digits, and splitting panels there would only chase the noise.
 function* carefulHeights(problem, ar) {
   const { f, a, b } = problem;
-  const fine = finerThan(ar);
-  const mayCancel = yield* singularWithin(
-    CANCELLING_SHARE * Math.abs(ar.toNumber(ar.sub(b, a))),
-    problem,
-    ar,
-  );
-  return (x) => (mayCancel(x) ? convert(f.over(fine).at(convert(x, ar, fine)), fine, ar) : f.at(x));
+  const mayCancel = yield* singularWithin(CANCELLING_SHARE * ar.toNumber(ar.abs(ar.sub(b, a))), problem, ar);
+  return (x) => (mayCancel(x) ? finelyAt(f, x, ar) : f.at(x));
 }
 
 /**

@@ -2,6 +2,7 @@
 import { double } from '../../arithmetic/double.js';
 import { smallFractionOf } from '../../expression/smallFraction.js';
 import { call, foldTree, number, sub } from '../../expression/tree.js';
+import { listOf } from '../../lists.js';
 
 const CELLS = 64;
 const HALVINGS = 60;
@@ -58,7 +59,7 @@ function bottomsOf(part, from, to) {
 
 function* zerosOf(part, from, to) {
   const placeOf = (index) => from + ((to - from) * Math.min(Math.max(index, 0), CELLS)) / CELLS;
-  const sizes = Array.from({ length: CELLS + 1 }, (_, index) => Math.abs(part.at(placeOf(index))));
+  const sizes = listOf(CELLS + 1, (index) => Math.abs(part.at(placeOf(index))));
   const zeros = [];
   for (const [index, size] of sizes.entries()) {
     if (sizes[index - 1] < size || sizes[index + 1] <= size) continue;

@@ -1,4 +1,4 @@
-import { recordInParts } from '../data/lists.js';
+import { recordInParts } from '../../run/recorded.js';
 import { chordsOf, spline } from './spline.js';
 
 const ROWS_IN_A_STEP = 4;

@@ -1,7 +1,6 @@
 import { dataMethod } from '../data/dataMethod.js';
-import { columnsOf, rangeOf } from '../data/lists.js';
-import { groupedByX } from '../data/repeats.js';
-import { normOf } from '../linear/matrices.js';
+import { coordinatesOf, groupedByX } from '../data/points.js';
+import { extentOf, normOf } from '../vectors.js';
 
 const STRAY_SHARE = '0.75';
 
@@ -20,13 +19,13 @@ function repeatedX({ points }, ar) {
 
 /** Whether a value lies beyond the heights of the points by most of their spread. */
 function strays(value, ys, ar) {
-  const { low, high } = rangeOf(ys, ar);
+  const { low, high } = extentOf(ys, ar);
   const leeway = ar.mul(ar.sub(high, low), ar.from(STRAY_SHARE));
   return ar.lt(low, high) && ar.gt(ar.max(ar.sub(low, value), ar.sub(value, high)), leeway);
 }
 
 function* checkInterpolant(heightAt, points, { result, precision }, ar) {
-  const { ys } = columnsOf(points);
+  const { ys } = coordinatesOf(points);
   const residuals = [];
   for (const [i, { x, y }] of points.entries()) {
     residuals.push(ar.sub(y, heightAt(x, i)));

@@ -1,12 +1,15 @@
-import { columnsOf, dot, product, recordedValues, without } from '../data/lists.js';
+import { without } from '../../lists.js';
+import { recordedValues } from '../../run/recorded.js';
+import { coordinatesOf } from '../data/points.js';
 import { withRoots } from '../data/polynomials.js';
+import { dot, productOf } from '../vectors.js';
 import { interpolator } from './interpolator.js';
 import { expand, isExpandedByHand, settleValue } from './polynomial.js';
 
 /** ∏ (x − xⱼ) over j ≠ i */
 function numeratorAt(x, xs, i, ar) {
   const factors = without(xs, i).map((node) => ar.sub(x, node));
-  return product(factors, ar);
+  return productOf(factors, ar);
 }
 
 export const lagrange = interpolator({
@@ -14,7 +17,7 @@ export const lagrange = interpolator({
   *solve(problem, work) {
     const { points, at } = problem;
     const { ar, record, tabulate } = work;
-    const { xs, ys } = columnsOf(points);
+    const { xs, ys } = coordinatesOf(points);
     const weights = [];
     for (let i = 0; i < points.length; i++) {
       const numerator = isExpandedByHand(points) ? withRoots(without(xs, i), ar) : null;
@@ -31,7 +34,7 @@ export const lagrange = interpolator({
     return { coefficients, value: at && (yield* settleValue(dot(ys, weights, ar), problem, work)) };
   },
   asWritten(points, { steps }, ar) {
-    const { xs, ys } = columnsOf(points);
+    const { xs, ys } = coordinatesOf(points);
     const basis = recordedValues('basis', steps);
     return (x, i) => ar.mul(ys[i], ar.div(numeratorAt(x, xs, i, ar), basis[i].denominator));
   },

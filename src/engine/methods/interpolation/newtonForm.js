@@ -1,8 +1,8 @@
-import { columnsOf } from '../data/lists.js';
+import { coordinatesOf } from '../data/points.js';
 
 /** The triangle by columns: entry i of column k is f[xᵢ, …, xᵢ₊ₖ]. */
 export function* dividedDifferences(points, ar) {
-  const { xs, ys } = columnsOf(points);
+  const { xs, ys } = coordinatesOf(points);
   const columns = [ys];
   for (let k = 1; k < points.length; k++) {
     const lower = columns[k - 1];

@@ -1,6 +1,7 @@
-import { columnsOf, recordInParts } from '../data/lists.js';
+import { recordInParts } from '../../run/recorded.js';
+import { coordinatesOf } from '../data/points.js';
 import { withRoots } from '../data/polynomials.js';
-import { sumOf } from '../linear/matrices.js';
+import { sumOf } from '../vectors.js';
 import { interpolator } from './interpolator.js';
 import { dividedDifferences, nestedValue } from './newtonForm.js';
 import { expand, isExpandedByHand, settleValue } from './polynomial.js';
@@ -9,7 +10,7 @@ const LINES_IN_A_STEP = 6;
 
 /** The triangle of a finished run, by columns. */
 export function triangleOf(points, steps) {
-  const columns = [columnsOf(points).ys];
+  const columns = [coordinatesOf(points).ys];
   for (const { kind, values, facts } of steps)
     if (kind === 'differences') (columns[facts.order] ??= []).push(...values.items);
   return columns;
@@ -32,7 +33,7 @@ export const newtonInterpolation = interpolator({
   *solve(problem, work) {
     const { points, at } = problem;
     const { ar, record, tabulate } = work;
-    const { xs } = columnsOf(points);
+    const { xs } = coordinatesOf(points);
     const columns = yield* dividedDifferences(points, ar);
     for (let order = 1; order < points.length; order++) {
       tabulate(columns[order]);
@@ -46,7 +47,7 @@ export const newtonInterpolation = interpolator({
     return { coefficients, value: at && (yield* valueOf({ xs, b }, problem, work)) };
   },
   asWritten(points, { steps }, ar) {
-    const form = { xs: columnsOf(points).xs, b: triangleOf(points, steps).map(([top]) => top) };
+    const form = { xs: coordinatesOf(points).xs, b: triangleOf(points, steps).map(([top]) => top) };
     return (x) => nestedValue(form, x, ar);
   },
 });

@@ -1,6 +1,8 @@
 // Lagrange and Newton build the same polynomial, so they share how it is multiplied out and evaluated.
-import { columnsOf, recordInParts, sortedBy } from '../data/lists.js';
+import { recordInParts } from '../../run/recorded.js';
+import { coordinatesOf } from '../data/points.js';
 import { plusMultiple, timesFactor } from '../data/polynomials.js';
+import { sortedBy } from '../vectors.js';
 import { dividedDifferences, nestedValue } from './newtonForm.js';
 
 const MOST_POINTS_BY_HAND = 8;
@@ -13,7 +15,7 @@ export const isExpandedByHand = (points) => points.length <= MOST_POINTS_BY_HAND
 function* formAround(centre, points, ar) {
   const nearestFirst = sortedBy(({ x }) => ar.abs(ar.sub(x, centre)), points, ar);
   const columns = yield* dividedDifferences(nearestFirst, ar);
-  return { xs: columnsOf(nearestFirst).xs, b: columns.map(([top]) => top) };
+  return { xs: coordinatesOf(nearestFirst).xs, b: columns.map(([top]) => top) };
 }
 
 /** Records and gives the coefficients of the powers of x. */

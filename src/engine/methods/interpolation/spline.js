@@ -1,5 +1,5 @@
-import { sortedBy } from '../data/lists.js';
 import { horner } from '../data/polynomials.js';
+import { sortedBy } from '../vectors.js';
 import { interpolator } from './interpolator.js';
 
 export const knotsOf = (points, ar) => sortedBy(({ x }) => x, points, ar);

@@ -1,11 +1,7 @@
 import { convert } from '../../arithmetic/index.js';
+import { exponentOf, placeHeldBy } from '../../run/digits.js';
 import { lastPlaceOf, shownNumber } from '../../run/shownNumber.js';
-import { normOf } from './matrices.js';
-
-const exponentOf = (value, ar) => Math.floor(ar.toNumber(ar.log10(ar.abs(value))));
-
-/** The last decimal place at which an error is under half a unit. It is negative left of the point. */
-const placeHeldBy = (error, ar) => -exponentOf(ar.mul(ar.two, error), ar) - 1;
+import { normOf } from '../vectors.js';
 
 const roundsAlike = ({ shown, truth }, place, ar) => {
   const rounded = (value) => ar.round(ar.mul(value, ar.from(`1e${place}`)));

@@ -1,9 +1,10 @@
 import { failed, morePrecision } from '../../run/outcomes.js';
+import { reachOf } from '../../run/stopTest.js';
+import { normOf } from '../vectors.js';
 import { accuracyOf } from './accuracy.js';
 import { endInOverflow, SINGULAR } from './endings.js';
 import { finerSystem } from './finerSystem.js';
-import { normOf, residualOf } from './matrices.js';
-import { reachOf } from './reach.js';
+import { residualOf } from './matrices.js';
 import { solveSystem } from './solveSystem.js';
 
 const doubtAbout = (digits, ar) => ({

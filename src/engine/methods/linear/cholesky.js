@@ -1,6 +1,8 @@
+import { range } from '../../lists.js';
+import { isNoise, TIGHT_ULPS } from '../../run/roundingNoise.js';
 import { finish } from '../../run/tasks.js';
 import { directMethod } from './directMethod.js';
-import { columnOf, identity, isNoise, range, transposed } from './matrices.js';
+import { columnOf, identity, transposed } from './matrices.js';
 import { noiseFilter } from './noiseFilter.js';
 import { substituteBack, substituteForward } from './substitution.js';
 
@@ -27,7 +29,7 @@ function* factorize(A, filter, { ar, record }) {
 
 function requireSymmetry({ A }, ar) {
   for (let i = 0; i < A.length; i++) {
-    const j = A[i].findIndex((entry, k) => !isNoise(ar.sub(entry, A[k][i]), entry, ar));
+    const j = A[i].findIndex((entry, k) => !isNoise(ar.sub(entry, A[k][i]), entry, ar, TIGHT_ULPS));
     if (j < 0) continue;
     return {
       key: 'linear.notSymmetric',

@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 import { gapOf, gridOf, inDoubles, matrixOf, productOf, typed } from '../../../../dev/testing/matrices.js';
 import { solve } from '../../../../dev/testing/solve.js';
 import { ARITHMETICS } from '../../arithmetic/index.js';
-import { range, transposed } from './matrices.js';
+import { range } from '../../lists.js';
+import { transposed } from './matrices.js';
 
 const GENERAL = ['gauss', 'gauss-jordan', 'lu-doolittle', 'lu-crout'];
 const SEEDED = { seed: 7, numRuns: 25 };

@@ -1,4 +1,6 @@
-import { inOrder, netOf, placeOfLargest, range, sumOf } from './matrices.js';
+import { range } from '../../lists.js';
+import { netOf, placeOfLargest, sumOf } from '../vectors.js';
+import { inOrder } from './matrices.js';
 
 const sumOfOthers = (row, i, ar) => sumOf(row.filter((_, j) => j !== i).map(ar.abs), ar);
 const dominates = (row, i, ar) => ar.sign(netOf([ar.abs(row[i]), ar.neg(sumOfOthers(row, i, ar))], ar)) > 0;

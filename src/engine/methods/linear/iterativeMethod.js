@@ -1,14 +1,14 @@
 import { convert } from '../../arithmetic/index.js';
 import { converged, diverged, outOfIterations } from '../../run/outcomes.js';
 import { matrix, MAX_ITERATIONS, STOP, TOLERANCE, vector } from '../../run/params.js';
-import { errorUnder, RUNAWAY, warnIfTooFine } from '../../run/stopTest.js';
+import { errorUnder, reachOf, RUNAWAY, warnIfTooFine } from '../../run/stopTest.js';
+import { distanceOf, netOf, normOf } from '../vectors.js';
 import { checkIterative } from './checkSolution.js';
 import { arrangeRows } from './dominance.js';
 import { eliminateAndSubstitute } from './elimination.js';
 import { endAsSingular } from './endings.js';
 import { finerSystem } from './finerSystem.js';
-import { distanceOf, inOrder, netOf, normOf, residualOf } from './matrices.js';
-import { reachOf } from './reach.js';
+import { inOrder, residualOf } from './matrices.js';
 import { solveSystem } from './solveSystem.js';
 
 /** Equation i solved for its own unknown, with the others taken from x. */

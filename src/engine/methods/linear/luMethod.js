@@ -1,5 +1,6 @@
+import { range } from '../../lists.js';
 import { directMethod } from './directMethod.js';
-import { identity, inOrder, range, swap } from './matrices.js';
+import { identity, inOrder, swap } from './matrices.js';
 import { noiseFilter } from './noiseFilter.js';
 import { pivotInOrder } from './pivoting.js';
 import { substituteBack, substituteForward } from './substitution.js';

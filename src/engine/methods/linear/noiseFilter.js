@@ -1,4 +1,7 @@
-import { augmented, isNoise, normOf, range, sumOf, swap, unitRow } from './matrices.js';
+import { range } from '../../lists.js';
+import { isNoise, TIGHT_ULPS, zeroIfNoise } from '../../run/roundingNoise.js';
+import { normOf, sumOf } from '../vectors.js';
+import { augmented, swap, unitRow } from './matrices.js';
 
 // A difference that keeps more than this share of its terms is taken as it is.
 const DEEP_CANCELLATION = '1e-3';
@@ -48,8 +51,8 @@ export function noiseFilter({ A, b }, ar) {
   /** `value`, or 0 if it is only noise. `term` is the largest of the terms that made it. */
   function clean(value, term, cleared, i, j) {
     if (!lt(abs(value), mul(abs(term), deep))) return value;
-    if (isNoise(value, term, ar)) return ar.zero;
-    return isNoise(value, sizeBehindLastPivot(blockBehind(cleared, i, j), ar), ar) ? ar.zero : value;
+    if (isNoise(value, term, ar, TIGHT_ULPS)) return ar.zero;
+    return zeroIfNoise(value, sizeBehindLastPivot(blockBehind(cleared, i, j), ar), ar, TIGHT_ULPS);
   }
 
   return {

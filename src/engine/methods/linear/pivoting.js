@@ -1,5 +1,6 @@
+import { placeOfLargest } from '../vectors.js';
+
 // The two rules for choosing the row of pivot k, from the entries of its column.
-import { placeOfLargest } from './matrices.js';
 
 const NEGLIGIBLE = '1e-4';
 

@@ -1,5 +1,5 @@
+import { netOf, normOf, productsOf } from '../vectors.js';
 import { eliminateAndSubstitute } from './elimination.js';
-import { netOf, normOf, productsOf } from './matrices.js';
 
 const MOST_ROUNDS = 4;
 

@@ -1,6 +1,6 @@
 import { real } from '../../run/params.js';
+import { netOf } from '../vectors.js';
 import { iterativeMethod, solvedFor } from './iterativeMethod.js';
-import { netOf } from './matrices.js';
 
 export const sor = iterativeMethod({
   id: 'sor',

@@ -1,7 +1,7 @@
+import { recordedItems, recordInParts } from '../../run/recorded.js';
 import { dataMethod } from '../data/dataMethod.js';
-import { columnsOf, dot, mean, recordedItems, recordInParts } from '../data/lists.js';
-import { groupedByX } from '../data/repeats.js';
-import { normOf, sumOf } from '../linear/matrices.js';
+import { coordinatesOf, groupedByX } from '../data/points.js';
+import { dot, meanOf, normOf, sumOf } from '../vectors.js';
 import { orthogonalFit } from './orthogonalFit.js';
 
 const SUMS_IN_A_STEP = 2;
@@ -21,7 +21,7 @@ function tooFewPlaces({ points, degree = 1 }, ar) {
 /** Records Σxᵏ up to twice the degree, Σxᵏy up to the degree, and the system that they make. */
 function* normalEquations({ points, degree }, work) {
   const { ar, record, tabulate } = work;
-  const { xs, ys } = columnsOf(points);
+  const { xs, ys } = coordinatesOf(points);
   const powerSums = [];
   const moments = [sumOf(ys, ar)];
   let powers = xs;
@@ -44,8 +44,8 @@ function* measureFit({ fits, residuals }, { points, degree }, work) {
   work.tabulate(fits);
   yield* recordInParts('residuals', rows, Math.floor(TERMS_IN_A_STEP / (degree + 1)), work);
 
-  const { ys } = columnsOf(points);
-  const meanY = mean(ys, ar);
+  const { ys } = coordinatesOf(points);
+  const meanY = meanOf(ys, ar);
   const deviations = ys.map((y) => ar.sub(y, meanY));
   const total = dot(deviations, deviations, ar);
   const unexplained = dot(residuals, residuals, ar);

@@ -1,4 +1,5 @@
-import { columnsOf, dot, mean } from '../data/lists.js';
+import { coordinatesOf } from '../data/points.js';
+import { dot, meanOf } from '../vectors.js';
 import { leastSquares } from './leastSquares.js';
 
 // Past this ratio nΣx² and (Σx)² agree in about as many digits as a pocket calculator has.
@@ -8,8 +9,8 @@ export const linearRegression = leastSquares({
   id: 'linear-regression',
   *solveEquations(_, { points }, { ar, record }) {
     yield;
-    const { xs, ys } = columnsOf(points);
-    const [meanX, meanY] = [mean(xs, ar), mean(ys, ar)];
+    const { xs, ys } = coordinatesOf(points);
+    const [meanX, meanY] = [meanOf(xs, ar), meanOf(ys, ar)];
     const across = xs.map((x) => ar.sub(x, meanX));
     const up = ys.map((y) => ar.sub(y, meanY));
     const [sxx, sxy] = [dot(across, across, ar), dot(across, up, ar)];

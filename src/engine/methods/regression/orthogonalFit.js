@@ -1,7 +1,8 @@
 // Solving the normal equations as they stand squares the problem's condition, which with years as x leaves no
 // digit right. In polynomials that are orthogonal over the points, the same equations are diagonal.
-import { columnsOf, dot, sortedBy } from '../data/lists.js';
+import { coordinatesOf } from '../data/points.js';
 import { plusMultiple, timesFactor } from '../data/polynomials.js';
+import { dot, sortedBy } from '../vectors.js';
 
 /** The multiple of a basis polynomial that comes closest to these heights. */
 const shareOf = (heights, { onPoints, norm }, ar) => ar.div(dot(onPoints, heights, ar), norm);
@@ -49,7 +50,7 @@ function* orthogonalBasis(xs, further, degree, ar) {
 
 /** The least-squares polynomial, as the sum of a `share` of each polynomial of its `basis`. */
 export function* orthogonalFit({ points, degree, at }, ar) {
-  const { xs, ys } = columnsOf(points);
+  const { xs, ys } = coordinatesOf(points);
   const basis = yield* orthogonalBasis(xs, at ? [at] : [], degree, ar);
   const shares = [];
   let coefficients = basis.map(() => ar.zero);

@@ -1,7 +1,7 @@
 // Gaussian elimination on the normal equations is Gram-Schmidt on the powers of x. So each number of the
 // elimination can be had from the orthogonal basis, without the subtractions that would cancel its digits.
 import { integer } from '../../run/params.js';
-import { recordInParts } from '../data/lists.js';
+import { recordInParts } from '../../run/recorded.js';
 import { plusMultiple } from '../data/polynomials.js';
 import { leastSquares } from './leastSquares.js';
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { heightOf, pointsOn, SEEDED, somePoints, typed } from '../../../../dev/testing/points.js';
 import { solve } from '../../../../dev/testing/solve.js';
-import { recordedValues } from '../data/lists.js';
+import { recordedValues } from '../../run/recorded.js';
 
 const fit = (points, degree) =>
   solve('polynomial-regression', { points: typed(points), degree: String(degree) });

@@ -1,4 +1,7 @@
+import { isComplex } from '../../arithmetic/complex.js';
 import { convert } from '../../arithmetic/index.js';
+import { mapValues } from '../../lists.js';
+import { exponentOf } from '../../run/digits.js';
 import { morePrecision } from '../../run/outcomes.js';
 import { noiseOf } from '../../run/roundingNoise.js';
 import { lastPlaceOf, roundedUp, shownNumber } from '../../run/shownNumber.js';
@@ -6,7 +9,6 @@ import { holdsRoot } from './crossing.js';
 import {
   crossesWithin,
   finerSite,
-  isComplex,
   scaleAt,
   showsRootFinely,
   siteOf,
@@ -39,23 +41,21 @@ function* shownAsRoot(site, shown, { rounding }) {
   return (yield* holdsRoot(site, low, high)) ? { low, high } : null;
 }
 
-const textsOf = (numbers, ar) =>
-  Object.fromEntries(Object.entries(numbers).map(([name, value]) => [name, ar.toText(value)]));
-
 function* confirmedDecimals(site, shown, precision) {
   const { x, ar } = site;
   const whole = yield* shownAsRoot(site, shown, precision);
   if (whole) {
     const key = shown.includes('e') ? 'roots.check.allDigits' : 'roots.check.allDecimals';
-    return { key, numerals: textsOf(whole, ar), facts: { count: lastPlaceOf(shown) } };
+    return { key, numerals: mapValues(whole, ar.toText), facts: { count: lastPlaceOf(shown) } };
   }
-  const suggested = Math.ceil(-ar.toNumber(ar.log10(ar.abs(tangentStep(site, x)))));
+  const suggested = -exponentOf(tangentStep(site, x), ar);
   const first = Math.min(lastPlaceOf(shown), Math.max(suggested || 0, 1));
   for (let count = first; count >= Math.max(0, first - PLACES_TRIED); count--) {
     yield;
     const unit = ar.from(`1e${-count}`);
     const found = yield* roundingToRoot(site, ar.mul(ar.round(ar.div(x, unit)), unit), count);
-    if (found) return { key: 'roots.check.someDecimals', numerals: textsOf(found, ar), facts: { count } };
+    if (found)
+      return { key: 'roots.check.someDecimals', numerals: mapValues(found, ar.toText), facts: { count } };
   }
   return null;
 }

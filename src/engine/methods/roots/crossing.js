@@ -1,4 +1,4 @@
-import { convert, finerThan } from '../../arithmetic/index.js';
+import { finelyAt } from '../../run/functionOf.js';
 import { noiseOf } from '../../run/roundingNoise.js';
 
 // Off the middle, so that a cut does not land on a pole at a round number.
@@ -27,11 +27,7 @@ function widened(f, bracket, ar) {
 
 // Around a multiple root rounding makes f leap about, but with more digits those leaps are gone.
 function isRoundingNoise(f, { a, fa, b, fb }, ar) {
-  const fine = finerThan(ar);
-  const isNoisy = (x, fx) => {
-    const truth = convert(f.over(fine).at(convert(x, ar, fine)), fine, ar);
-    return ar.gt(ar.abs(ar.sub(truth, fx)), ar.div(ar.abs(fx), ar.from(1000)));
-  };
+  const isNoisy = (x, fx) => ar.gt(ar.abs(ar.sub(finelyAt(f, x, ar), fx)), ar.div(ar.abs(fx), ar.from(1000)));
   return isNoisy(a, fa) && isNoisy(b, fb);
 }
 

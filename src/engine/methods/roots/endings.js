@@ -1,8 +1,9 @@
+import { isComplex } from '../../arithmetic/complex.js';
 import { converged, diverged, failed, morePrecision, outOfIterations } from '../../run/outcomes.js';
 import { zeroIfNoise } from '../../run/roundingNoise.js';
 import { warnIfTooFine } from '../../run/stopTest.js';
 import { crossingIn } from './crossing.js';
-import { finerSite, isComplex, showsRootFinely, siteOf, suggestedDistance } from './rootSite.js';
+import { finerSite, showsRootFinely, siteOf, suggestedDistance } from './rootSite.js';
 import { distancesAt } from './stallGuard.js';
 
 const NOISE_ULPS = 100;

@@ -1,4 +1,5 @@
 import { complexOver } from '../../arithmetic/complex.js';
+import { exponentOf } from '../../run/digits.js';
 import { rootFinder } from './rootFinder.js';
 
 const EXTREME_EXPONENT = 100;
@@ -13,7 +14,7 @@ function parabolaThrough([x0, x1, x2], [f0, f1, f2], { add, sub, mul, div }) {
 // Extreme coefficients are scaled first, because their squares would leave the arithmetic's range.
 function radicalOf({ a, b, c }, { sub, mul, div, sqrt, modulus, from, of, one }, ar) {
   const size = ar.max(modulus(b), modulus(c));
-  const unit = Math.abs(Math.log10(ar.toNumber(size))) < EXTREME_EXPONENT ? one : of(size);
+  const unit = Math.abs(exponentOf(size, ar)) < EXTREME_EXPONENT ? one : of(size);
   const [p, q, r] = [a, b, c].map((part) => div(part, unit));
   return mul(unit, sqrt(sub(mul(q, q), mul(from(4), mul(p, r)))));
 }

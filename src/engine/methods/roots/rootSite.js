@@ -1,5 +1,5 @@
 // A site is an estimate with the function around it, real or complex. These tests ask if a root is there.
-import { complexOver } from '../../arithmetic/complex.js';
+import { complexOver, isComplex } from '../../arithmetic/complex.js';
 import { convert, finerThan } from '../../arithmetic/index.js';
 import { someNode } from '../../expression/tree.js';
 import { holdsRoot } from './crossing.js';
@@ -10,8 +10,6 @@ const FLATNESS_PROBES = ['0.001', '0.1', '1'];
 
 /** Tangent steps that have shrunk by this factor are closing on a root. */
 export const CLEAR_SHRINKING = 100;
-
-export const isComplex = (x) => x.im !== undefined;
 
 export function siteOf(f, x, ar) {
   if (!isComplex(x)) return { f, x, ar, numbers: ar, size: ar.abs };

@@ -1,14 +1,8 @@
+import { isComplex } from '../../arithmetic/complex.js';
 import { convert } from '../../arithmetic/index.js';
 import { noiseOf } from '../../run/roundingNoise.js';
 import { toleratedDistance, TRUSTED_TOLERANCES } from '../../run/stopTest.js';
-import {
-  CLEAR_SHRINKING,
-  finerSite,
-  isComplex,
-  showsRootFinely,
-  showsRootWithin,
-  tangentStep,
-} from './rootSite.js';
+import { CLEAR_SHRINKING, finerSite, showsRootFinely, showsRootWithin, tangentStep } from './rootSite.js';
 
 const NOISY_SHARE = '0.01';
 

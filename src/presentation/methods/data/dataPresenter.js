@@ -1,8 +1,10 @@
-import { columnsOf, rangeOf } from '../../../engine/methods/data/lists.js';
+import { coordinatesOf } from '../../../engine/methods/data/points.js';
+import { extentOf } from '../../../engine/methods/vectors.js';
 import { tableOf } from '../tables.js';
+import { wordedStep } from '../wordedStep.js';
 import { judgedCell } from './doubts.js';
 import { dataScene } from './plots.js';
-import { atAsked, wordedStep } from './steps.js';
+import { atAsked } from './steps.js';
 import { ELLIPSIS } from './terms.js';
 
 const LONGEST_SUMMARY_TEX = 120;
@@ -37,7 +39,7 @@ export function withTotals(table, totals) {
 function problemOf(own, sheet) {
   const { method, problem, ar, t, brief, comma } = sheet;
   const { points, at, degree } = problem;
-  const { low, high } = rangeOf(columnsOf(points).xs, ar);
+  const { low, high } = extentOf(coordinatesOf(points).xs, ar);
   const details = { size: points.length, degree, range: `[${brief(low)}${comma}${brief(high)}]` };
   const task = t(`${method.category}.${method.id}.task`, details);
   return {

@@ -3,13 +3,6 @@ import { equation } from '../../lines.js';
 import { operandText } from '../../numbers.js';
 import { ELLIPSIS } from './terms.js';
 
-/** A kind of step whose title and sentence stand under `key`. `details` fills their placeholders. */
-export const wordedStep = (key, lines, details = () => ({})) => ({
-  title: (step, sheet) => sheet.t(`${key}.title`, details(step, sheet)),
-  lines,
-  sentence: (step, sheet) => sheet.t(`${key}.sentence`, details(step, sheet)),
-});
-
 /** A run of names in TeX, such as "a₀, a₁" or "c₄, …, c₁". */
 export function namesBetween(letter, first, last, { comma }) {
   const name = (index) => `${letter}_{${index}}`;

@@ -1,24 +1,17 @@
 // The trees of the sums, products and polynomials that the steps write out.
-import { add, mul, neg, number, pow, sub, variable } from '../../../engine/expression/tree.js';
-import { columnsOf } from '../../../engine/methods/data/lists.js';
-import { normOf } from '../../../engine/methods/linear/matrices.js';
+import { add, mul, neg, number, sub, variable } from '../../../engine/expression/tree.js';
+import { coordinatesOf } from '../../../engine/methods/data/points.js';
+import { normOf } from '../../../engine/methods/vectors.js';
 import { lastPlaceOf, shownNumber } from '../../../engine/run/shownNumber.js';
 import { operandText } from '../../numbers.js';
-import { operand } from '../../worked.js';
+import { added, raised, subscripted, times } from '../trees.js';
 import { decimalsOf } from './doubts.js';
 
 const MOST_TERMS = 12;
 const TYPED_EXTRA_DECIMALS = 6;
 
-export const X = variable('x');
+const X = variable('x');
 export const ELLIPSIS = variable('\\cdots ');
-
-export const indexed = (letter, index, value) => operand(`${letter}_{${index}}`, value);
-export const squared = (tree) => pow(tree, number(2));
-
-/** `base` to a whole power, or null for the power 0, which a product leaves out. */
-export const raised = (base, power) => (power === 0 ? null : power === 1 ? base : pow(base, number(power)));
-export const times = (...factors) => factors.filter(Boolean).reduce((left, right) => mul(left, right));
 
 /** A tree for each item. A long list keeps its first two and its last, around an ellipsis. */
 export function abridged(items, treeOf, most = MOST_TERMS) {
@@ -75,8 +68,7 @@ export function combination(coefficients, factorsOf, sheet, { descending, decima
     const term = times(size === '1' && factors.length > 0 ? null : number(size), ...factors);
     return ar.sign(coefficients[k]) < 0 ? neg(term) : term;
   });
-  if (terms.length === 0) return number(0);
-  return terms.reduce((left, term) => (term.type === 'neg' ? sub(left, term.args[0]) : add(left, term)));
+  return added(terms);
 }
 
 export const polynomial = (coefficients, sheet, { base = X, ...options } = {}) =>
@@ -85,7 +77,7 @@ export const polynomial = (coefficients, sheet, { base = X, ...options } = {}) =
 /** The run's polynomial, with the extra decimals that it needs, when x is large, to follow the points as printed. */
 export function resultPolynomial(sheet, options) {
   const { run, problem, ar } = sheet;
-  const { xs, ys } = columnsOf(problem.points);
+  const { xs, ys } = coordinatesOf(problem.points);
   const [reach, height] = [xs, ys].map((values) => ar.toNumber(ar.log10(normOf(values, ar))));
   const decimalsFor = (k) => Math.ceil(k * reach - height + run.precision.digits / 2);
   return polynomial(run.result.coefficients, sheet, { ...options, decimalsFor });
@@ -95,6 +87,6 @@ export function resultPolynomial(sheet, options) {
 export function polynomialAt(coefficients, base, sheet) {
   const kept = nonZeroIn(coefficients, sheet);
   return sumOver(kept.length > 0 ? kept : [0], sheet, (k) =>
-    times(indexed('a', k, coefficients[k]), raised(base, k)),
+    times(subscripted('a', k, coefficients[k]), raised(base, k)),
   );
 }

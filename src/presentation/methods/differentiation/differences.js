@@ -1,9 +1,11 @@
+import { listOf } from '../../../engine/lists.js';
 import { OFFSETS, quotientOf } from '../../../engine/methods/differentiation/quotient.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
 import { trueErrorColumn } from '../exactValue.js';
 import { tableOf } from '../tables.js';
-import { derivativePresenter, errorPlots, nodeLine, nodeName, quotientTree, secantPlot } from './common.js';
+import { derivativePresenter, nodeLine, nodeName, quotientTree } from './derivativePresenter.js';
+import { errorPlots, secantPlot } from './plots.js';
 
 const STEP_SIZES_PLOTTED = 28;
 
@@ -20,8 +22,7 @@ const steps = {
     title: ({ values }, { tex }) => `$f'(x_0)\\approx ${tex(values.quotient)}$`,
     lines({ values }, sheet) {
       const tree = quotientTree(values, operand('h', sheet.problem.h), sheet);
-      const [formula, ...rest] = sheet.worked(null, tree, values.quotient, { isAnswer: true }).sides;
-      return [equation("f'(x_0)", `\\approx ${formula}`, ...rest)];
+      return [sheet.estimated("f'(x_0)", tree, values.quotient)];
     },
     sentence: ({ values: { nodes, quotient } }, { say }) =>
       say('differentiation.quotient', { left: nodes[0], right: nodes[1], quotient }),
@@ -46,8 +47,7 @@ function plots(sheet) {
   const widest = Math.max(Math.log10(ar.toNumber(problem.h)), -0.5);
   const stepSizeAt = (index) => ar.from(10 ** (widest - (index * (ar.digits - 1)) / STEP_SIZES_PLOTTED));
   const estimateWith = (h) => [h, quotientOf({ ...problem, h }, OFFSETS[run.methodId], ar).quotient];
-  const sweep = () =>
-    Array.from({ length: STEP_SIZES_PLOTTED }, (_, index) => estimateWith(stepSizeAt(index)));
+  const sweep = () => listOf(STEP_SIZES_PLOTTED, (index) => estimateWith(stepSizeAt(index)));
   const marksFrom = (errorPoints) => [
     { kind: 'path', tone: 'accent', points: errorPoints(sweep()) },
     {

@@ -4,7 +4,8 @@ import { operand } from '../../worked.js';
 import { trueErrorColumn } from '../exactValue.js';
 import { diagonalTitle, entryName, extrapolationLines, tableauColumns } from '../tableau.js';
 import { tableOf } from '../tables.js';
-import { derivativePresenter, errorPlots, nodeLine, nodeName, quotientTree, secantPlot } from './common.js';
+import { derivativePresenter, nodeLine, nodeName, quotientTree } from './derivativePresenter.js';
+import { errorPlots, secantPlot } from './plots.js';
 
 function lines({ values }, sheet, index) {
   const { problem, worked } = sheet;

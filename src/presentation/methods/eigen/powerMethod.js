@@ -1,6 +1,6 @@
-import { placeOfLargest } from '../../../engine/methods/linear/matrices.js';
+import { placeOfLargest } from '../../../engine/methods/vectors.js';
 import { equation } from '../../lines.js';
-import { errorPlot } from '../iterative.js';
+import { errorPlot, iterationAxis } from '../iterative.js';
 import { indexed, tupleTex, typedLine } from '../linear/notation.js';
 import { componentItems } from '../linear/system.js';
 import { tableOf } from '../tables.js';
@@ -50,7 +50,7 @@ function eigenvaluePlot({ run, ar, t }) {
     caption: t('eigen.plot.caption'),
     followsStep: true,
     sceneAt: (selected) => ({
-      x: { domain: [0.5, Math.max(run.iterations, 2) + 0.5], label: '$k$', integer: true },
+      x: iterationAxis(run, 'k'),
       y: { label: '$\\lambda$' },
       marks: [
         { kind: 'path', tone: 'accent', shape: 'circle', points: run.steps.flatMap((_, k) => pointAt(k)) },

@@ -1,17 +1,18 @@
 import { add, call, div, sub } from '../../../engine/expression/tree.js';
-import { differenceOf, distanceOf, placeOfLargest } from '../../../engine/methods/linear/matrices.js';
+import { differenceOf, distanceOf, placeOfLargest } from '../../../engine/methods/vectors.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
-import { againstTolerance, verdictOf } from '../iterative.js';
+import { againstTolerance, withVerdict } from '../iterative.js';
 import {
-  combination,
   componentOf,
   indexed,
   iterateName,
   iterateOf,
   normTex,
+  rowTree,
   vectorLine,
 } from '../linear/notation.js';
+import { wordedStep } from '../wordedStep.js';
 
 const lambdaAt = (k) => `\\lambda^{(${k})}`;
 
@@ -23,7 +24,7 @@ function productLines({ values: { y } }, sheet, k) {
   return [
     equation('y', `Ax^{(${k - 1})}`),
     ...problem.A.map((row, i) =>
-      worked(indexed('y', i), combination(ar.zero, termsOf(row), sheet), y[i], { formula: null }),
+      worked(indexed('y', i), rowTree(ar.zero, termsOf(row), sheet), y[i], { formula: null }),
     ),
   ];
 }
@@ -70,23 +71,21 @@ const estimate = {
   },
   sentence(step, sheet, k) {
     const place = placeOfLargest(sheet.run.steps[k - 1].values.eigenvector, sheet.ar) + 1;
-    return sheet.t('run.stepSentence', {
-      event: sheet.say('eigen.step', { eigenvalue: step.values.eigenvalue }, { place }),
-      verdict: verdictOf(step, sheet, k),
-    });
+    return withVerdict(
+      sheet.say('eigen.step', { eigenvalue: step.values.eigenvalue }, { place }),
+      step,
+      sheet,
+      k,
+    );
   },
 };
 
-const start = {
-  title: (_, { t }) => t('eigen.start.title'),
-  lines({ values: { eigenvector } }, sheet) {
-    const { problem, ar } = sheet;
-    const isScaled = ar.isZero(distanceOf(problem.x0, eigenvector, ar));
-    const scaling = isScaled ? [] : scalingLines('x', problem.x0, eigenvector, 0, sheet);
-    return [...scaling, vectorLine('x^{(0)}', eigenvector, sheet)];
-  },
-  sentence: (_, { t }) => t('eigen.start.sentence'),
-};
+const start = wordedStep('eigen.start', ({ values: { eigenvector } }, sheet) => {
+  const { problem, ar } = sheet;
+  const isScaled = ar.isZero(distanceOf(problem.x0, eigenvector, ar));
+  const scaling = isScaled ? [] : scalingLines('x', problem.x0, eigenvector, 0, sheet);
+  return [...scaling, vectorLine('x^{(0)}', eigenvector, sheet)];
+});
 
 const vanished = {
   title: (_, { t }) => t('eigen.vanished.title'),

@@ -1,19 +1,14 @@
 import { add, div, mul, number, sub } from '../../../engine/expression/tree.js';
 import { gaussRule } from '../../../engine/methods/integration/gaussRules.js';
+import { recordedValues } from '../../../engine/run/recorded.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
-import {
-  heightLine,
-  INTEGRAL,
-  integralPresenter,
-  panelPlot,
-  pointOf,
-  sumOf,
-  withLimitNote,
-} from './common.js';
+import { added } from '../trees.js';
+import { heightLine, INTEGRAL, integralPresenter, withLimitNote } from './integralPresenter.js';
 import { nodeTable } from './nodeTable.js';
+import { panelPlot, pointOf } from './plots.js';
 
-const nodesOf = ({ run }) => run.steps.filter((step) => step.kind === 'node').map((step) => step.values);
+const nodesOf = ({ run }) => recordedValues('node', run.steps);
 const middleOf = ({ run }) => operand('m', run.steps[0].values.middle);
 const halfOf = ({ run }) => operand('r', run.steps[0].values.half);
 
@@ -30,8 +25,8 @@ function nodeLines({ values }, sheet, i) {
 
 function totalLine({ values }, sheet) {
   const terms = nodesOf(sheet).map(({ weight, fx }) => mul(operand('w', weight), operand('f', fx)));
-  const formula = `\\approx r\\sum_{i=1}^{${terms.length}}w_i\\,f(x_i)`;
-  return sheet.worked('I', mul(halfOf(sheet), sumOf(terms)), values.value, { formula, isAnswer: true });
+  const formula = `r\\sum_{i=1}^{${terms.length}}w_i\\,f(x_i)`;
+  return sheet.estimated('I', mul(halfOf(sheet), added(terms)), values.value, formula);
 }
 
 const steps = {

@@ -1,18 +1,12 @@
 import { add, div, mul, number, sub } from '../../../engine/expression/tree.js';
+import { listOf } from '../../../engine/lists.js';
 import { NEWTON_COTES, weightAt } from '../../../engine/methods/integration/newtonCotes.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
-import {
-  heightLine,
-  INTEGRAL,
-  integralPresenter,
-  panelPlot,
-  panelThrough,
-  pointOf,
-  sumOf,
-  withLimitNote,
-} from './common.js';
+import { added } from '../trees.js';
+import { heightLine, INTEGRAL, integralPresenter, withLimitNote } from './integralPresenter.js';
 import { nodeTable } from './nodeTable.js';
+import { panelPlot, panelThrough, pointOf } from './plots.js';
 
 const MOST_TERMS_WRITTEN = 12;
 
@@ -35,7 +29,7 @@ const indicesWeighing = (weight, sheet) =>
 function sumLine({ values, facts }, sheet) {
   const { worked, formulaTex, filledTex, brief } = sheet;
   const [name, indices] = [`S_${facts.weight}`, indicesWeighing(facts.weight, sheet)];
-  const termsAt = (some) => sumOf(some.map((i) => operand(`f(x_{${i}})`, nodesOf(sheet).at(i).fx)));
+  const termsAt = (some) => added(some.map((i) => operand(`f(x_{${i}})`, nodesOf(sheet).at(i).fx)));
   if (indices.length <= MOST_TERMS_WRITTEN) return worked(name, termsAt(indices), values.sum);
   const shortened = (write) =>
     `${write(termsAt(indices.slice(0, 2)))}+\\dots+${write(termsAt(indices.slice(-1)))}`.replace('+-', '-');
@@ -47,10 +41,7 @@ function totalLine({ values }, sheet) {
   const weighted = sums.map(({ values: { sum }, facts: { weight } }) =>
     scaled(weight, operand(`S_${weight}`, sum)),
   );
-  const [formula, ...rest] = sheet.worked(null, mul(factorOf(sheet), sumOf(weighted)), values.value, {
-    isAnswer: true,
-  }).sides;
-  return equation('I', `\\approx ${formula}`, ...rest);
+  return sheet.estimated('I', mul(factorOf(sheet), added(weighted)), values.value);
 }
 
 const steps = {
@@ -121,7 +112,7 @@ function tables(sheet) {
 
 function partsAt(selected, sheet) {
   const [nodes, span] = [nodesOf(sheet), ruleOf(sheet).pattern.length];
-  const points = Array.from({ length: nodes.length }, (_, i) => pointOf(nodes.at(i), sheet));
+  const points = listOf(nodes.length, (i) => pointOf(nodes.at(i), sheet));
   const { kind, facts } = sheet.run.steps[selected] ?? {};
   const isMarked = (_, i) =>
     kind === 'sum' ? weightOf(i, sheet) === facts.weight : kind === 'node' && i === selected - 1;

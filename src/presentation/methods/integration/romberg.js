@@ -1,19 +1,14 @@
 import { add, call, div, mul, number, sub } from '../../../engine/expression/tree.js';
+import { listOf } from '../../../engine/lists.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
 import { trueErrorColumn } from '../exactValue.js';
-import { againstTolerance, errorPlot, verdictOf } from '../iterative.js';
+import { againstTolerance, errorPlot, withVerdict } from '../iterative.js';
 import { diagonalTitle, entryName, extrapolationLines, tableauColumns } from '../tableau.js';
 import { tableOf } from '../tables.js';
-import {
-  heightLine,
-  integralPresenter,
-  panelPlot,
-  panelThrough,
-  pointOf,
-  sumOf,
-  withLimitNote,
-} from './common.js';
+import { added } from '../trees.js';
+import { heightLine, integralPresenter, withLimitNote } from './integralPresenter.js';
+import { panelPlot, panelThrough, pointOf } from './plots.js';
 
 // More trapezoids than this cannot be told from the curve.
 const MOST_DRAWN = 256;
@@ -26,7 +21,7 @@ function sumLines({ nodes, sum }, k, sheet) {
   const terms = nodes.map(({ x, fx }) => operand(`f(${brief(x)})`, fx));
   return [
     ...nodes.map((node) => heightLine(brief(node.x), node, sheet)),
-    worked(`S_{${k}}`, sumOf(terms), sum),
+    worked(`S_{${k}}`, added(terms), sum),
   ];
 }
 
@@ -59,11 +54,7 @@ function sentence(step, sheet, index) {
     { trapezoid: row[0], best: row.at(-1) },
     { panels: 2 ** index },
   );
-  return withLimitNote(
-    sheet.t('run.stepSentence', { event, verdict: verdictOf(step, sheet, index) }),
-    nodes,
-    sheet,
-  );
+  return withLimitNote(withVerdict(event, step, sheet, index), nodes, sheet);
 }
 
 function partsAt(selected, sheet) {
@@ -71,10 +62,7 @@ function partsAt(selected, sheet) {
   const [f, a, b] = [plotted(problem.f), ar.toNumber(problem.a), ar.toNumber(problem.b)];
   const count = Math.min(2 ** (selected ?? Math.min(Math.max(run.steps.length - 1, 0), 2)), MOST_DRAWN);
   const listed = new Map(run.steps.flatMap(({ values }) => values.nodes.map((node) => pointOf(node, sheet))));
-  const points = Array.from({ length: count + 1 }, (_, i) => a + ((b - a) * i) / count).map((x) => [
-    x,
-    listed.get(x) ?? f(x),
-  ]);
+  const points = listOf(count + 1, (i) => a + ((b - a) * i) / count).map((x) => [x, listed.get(x) ?? f(x)]);
   return {
     panels: points.slice(1).map((point, i) => panelThrough([points[i], point])),
     points,

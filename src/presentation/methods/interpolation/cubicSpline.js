@@ -1,23 +1,25 @@
 import { add, div, mul, number, sub, variable } from '../../../engine/expression/tree.js';
-import { recordedItems } from '../../../engine/methods/data/lists.js';
+import { recordedItems } from '../../../engine/run/recorded.js';
 import { equation, matrixLine } from '../../lines.js';
 import { operand } from '../../worked.js';
-import { eachItem, namesBetween, namesInPart, wordedStep } from '../data/steps.js';
-import { combination, indexed } from '../data/terms.js';
+import { eachItem, namesBetween, namesInPart } from '../data/steps.js';
+import { combination } from '../data/terms.js';
+import { subscripted } from '../trees.js';
+import { wordedStep } from '../wordedStep.js';
 import { changeIn, splinePresenter } from './splinePresenter.js';
 
 const [TWO, THREE] = [number(2), number(3)];
 
 const step = (name, lines, details) => wordedStep(`interpolation.cubic-spline.${name}`, lines, details);
 const lastKnot = ({ problem }) => problem.points.length - 1;
-const chord = (letter, i, { run }) => indexed(letter, i, recordedItems('chords', run.steps)[i][letter]);
+const chord = (letter, i, { run }) => subscripted(letter, i, recordedItems('chords', run.steps)[i][letter]);
 
 // The first equation is not changed by the sweep, so its entries take no prime.
 const swept = (letter, i, row) => operand(`${letter}${i > 1 ? "'" : ''}_{${i}}`, row[letter]);
 
 const chordLines = ({ h, m }, i, sheet) => [
   sheet.worked(`h_{${i}}`, changeIn('x', i, sheet), h),
-  sheet.worked(`m_{${i}}`, div(changeIn('y', i, sheet), indexed('h', i, h)), m),
+  sheet.worked(`m_{${i}}`, div(changeIn('y', i, sheet), subscripted('h', i, h)), m),
 ];
 
 function equationLines({ below, u, above, v }, before, sheet) {
@@ -25,7 +27,7 @@ function equationLines({ below, u, above, v }, before, sheet) {
   const i = before + 1;
   const left = combination([below, u, above], (k) => [variable(`c_{${before + k}}`)], sheet);
   return [
-    worked(`u_{${i}}`, mul(TWO, add(indexed('h', before, below), indexed('h', i, above))), u),
+    worked(`u_{${i}}`, mul(TWO, add(subscripted('h', before, below), subscripted('h', i, above))), u),
     worked(`v_{${i}}`, mul(THREE, sub(chord('m', i, sheet), chord('m', before, sheet))), v),
     equation(formulaTex(left), brief(v)),
   ];
@@ -45,19 +47,19 @@ function sweepLines(row, index, { run, worked }) {
   const equations = recordedItems('equations', run.steps);
   const given = equations[i - 1];
   const last = recordedItems('sweep', run.steps)[index - 1] ?? equations[0];
-  const [h, w] = [indexed('h', i - 1, given.below), indexed('w', i, row.factor)];
+  const [h, w] = [subscripted('h', i - 1, given.below), subscripted('w', i, row.factor)];
   return [
     worked(w.name, div(h, swept('u', i - 1, last)), row.factor),
-    worked(`u'_{${i}}`, sub(indexed('u', i, given.u), mul(w, h)), row.u),
-    worked(`v'_{${i}}`, sub(indexed('v', i, given.v), mul(w, swept('v', i - 1, last))), row.v),
+    worked(`u'_{${i}}`, sub(subscripted('u', i, given.u), mul(w, h)), row.u),
+    worked(`v'_{${i}}`, sub(subscripted('v', i, given.v), mul(w, swept('v', i - 1, last))), row.v),
   ];
 }
 
-const cAt = (i, { run, ar }) => indexed('c', i, run.result.pieces[i]?.[2] ?? ar.zero);
+const cAt = (i, { run, ar }) => subscripted('c', i, run.result.pieces[i]?.[2] ?? ar.zero);
 
 function backLine(row, index, sheet) {
   const i = lastKnot(sheet) - 1 - index;
-  const known = mul(indexed('h', i, row.above), cAt(i + 1, sheet));
+  const known = mul(subscripted('h', i, row.above), cAt(i + 1, sheet));
   const tree = div(sub(swept('v', i, row), known), swept('u', i, row));
   return sheet.worked(`c_{${i}}`, tree, cAt(i, sheet).value, { isAnswer: true });
 }

@@ -1,12 +1,16 @@
 import { div, number, sub, variable } from '../../../engine/expression/tree.js';
-import { columnsOf, recordedValues, without } from '../../../engine/methods/data/lists.js';
+import { without } from '../../../engine/lists.js';
+import { coordinatesOf } from '../../../engine/methods/data/points.js';
+import { recordedValues } from '../../../engine/run/recorded.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
 import { pointColumns, withTotals } from '../data/dataPresenter.js';
 import { judgedCell } from '../data/doubts.js';
-import { answerTex, atAsked, wordedStep, workedSeries } from '../data/steps.js';
-import { abridged, combination, factorOf, sumOver, times } from '../data/terms.js';
+import { answerTex, atAsked, workedSeries } from '../data/steps.js';
+import { abridged, combination, factorOf, sumOver } from '../data/terms.js';
 import { tableOf } from '../tables.js';
+import { times } from '../trees.js';
+import { wordedStep } from '../wordedStep.js';
 import { expanded, polynomialPresenter } from './polynomialPresenter.js';
 
 const MOST_FACTORS_IN_A_FRACTION = 3;
@@ -19,7 +23,7 @@ const quotient = (factors, denominator) =>
 
 function basisLines({ values: { numerator, denominator, weight }, facts: { i } }, sheet) {
   const { problem, formulaTex, brief } = sheet;
-  const { xs } = columnsOf(problem.points);
+  const { xs } = coordinatesOf(problem.points);
   const others = without(xs, i);
   const factorsAt = (x) => abridged(others, (node) => sub(operand('x', x), operand('x_j', node)));
   const divisor = variable(brief(denominator));
@@ -46,7 +50,7 @@ function basisLines({ values: { numerator, denominator, weight }, facts: { i } }
 }
 
 function formLines(_, sheet) {
-  const sum = combination(columnsOf(sheet.problem.points).ys, (i) => [variable(`L_{${i}}(x)`)], sheet);
+  const sum = combination(coordinatesOf(sheet.problem.points).ys, (i) => [variable(`L_{${i}}(x)`)], sheet);
   return [equation('P(x)', '\\sum y_iL_i(x)', answerTex(sum, sheet))];
 }
 

@@ -1,14 +1,16 @@
 import { div, sub } from '../../../engine/expression/tree.js';
-import { recordedItems, recordedValues } from '../../../engine/methods/data/lists.js';
 import { triangleOf } from '../../../engine/methods/interpolation/newtonInterpolation.js';
 import { isExpandedByHand } from '../../../engine/methods/interpolation/polynomial.js';
+import { recordedItems, recordedValues } from '../../../engine/run/recorded.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
 import { pointColumns } from '../data/dataPresenter.js';
 import { judgedCell } from '../data/doubts.js';
-import { answerTex, eachItem, namesBetween, namesInPart, wordedStep, workedSeries } from '../data/steps.js';
-import { abridged, combination, factorOf, indexed, sumOver, times } from '../data/terms.js';
+import { answerTex, eachItem, namesBetween, namesInPart, workedSeries } from '../data/steps.js';
+import { abridged, combination, factorOf, sumOver } from '../data/terms.js';
 import { tableOf } from '../tables.js';
+import { subscripted, times } from '../trees.js';
+import { wordedStep } from '../wordedStep.js';
 import { expanded, polynomialPresenter } from './polynomialPresenter.js';
 
 const MOST_FACTORS = 4;
@@ -30,7 +32,7 @@ const factorsOf = (k, sheet) => overNodes(k, (node) => factorOf(node, sheet), sh
 function differenceLine(difference, i, sheet, { order }) {
   const lower = triangleIn(sheet)[order - 1];
   const entry = (j) => operand(differenceName(j, order - 1, sheet), lower[j]);
-  const node = (j) => indexed('x', j, sheet.problem.points[j].x);
+  const node = (j) => subscripted('x', j, sheet.problem.points[j].x);
   const tree = div(sub(entry(i + 1), entry(i)), sub(node(i + order), node(i)));
   const { sides } = sheet.worked(differenceName(i, order, sheet), tree, difference, { isAnswer: i === 0 });
   return equation(...(i === 0 ? [`b_{${order}}`] : []), ...sides);
@@ -49,7 +51,7 @@ const productLines = (_, sheet) =>
 
 function termLine(term, k, sheet) {
   const factors = overNodes(k, (node) => sub(operand('x', sheet.problem.at), operand('x_j', node)), sheet);
-  return workedSeries(`t_{${k}}`, times(indexed('b', k, topsOf(sheet)[k]), ...factors), term, sheet);
+  return workedSeries(`t_{${k}}`, times(subscripted('b', k, topsOf(sheet)[k]), ...factors), term, sheet);
 }
 
 function coefficientSum(power, sheet) {
@@ -104,7 +106,7 @@ export const newtonInterpolation = polynomialPresenter({
   coefficientSum,
   valueFormula: () => '\\sum t_k',
   valueSum: (sheet) =>
-    sumOver(recordedItems('terms', sheet.run.steps), sheet, (term, k) => indexed('t', k, term)),
+    sumOver(recordedItems('terms', sheet.run.steps), sheet, (term, k) => subscripted('t', k, term)),
   table,
   partAt: ({ kind, facts }, points) =>
     kind === 'differences' && { name: `P_{${facts.order}}(x)`, points: points.slice(0, facts.order + 1) },

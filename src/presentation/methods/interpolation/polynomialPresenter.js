@@ -1,10 +1,12 @@
 import { degreeOf } from '../../../engine/methods/data/polynomials.js';
 import { isExpandedByHand } from '../../../engine/methods/interpolation/polynomial.js';
 import { equation } from '../../lines.js';
+import { curveThrough } from '../curveThrough.js';
 import { coefficientItems, coefficientTable, dataPresenter } from '../data/dataPresenter.js';
-import { curveThrough, plottedPoints } from '../data/plots.js';
-import { answerTex, atAsked, eachItem, namesInPart, wordedStep, workedSeries } from '../data/steps.js';
+import { plottedPoints } from '../data/plots.js';
+import { answerTex, atAsked, eachItem, namesInPart, workedSeries } from '../data/steps.js';
 import { polynomial, resultPolynomial } from '../data/terms.js';
+import { wordedStep } from '../wordedStep.js';
 
 const HIGHEST_LISTED_DEGREE = 10;
 const DESCENDING = { descending: true };

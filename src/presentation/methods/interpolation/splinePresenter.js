@@ -5,13 +5,14 @@ import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
 import { dataPresenter } from '../data/dataPresenter.js';
 import { judgedCell } from '../data/doubts.js';
-import { answerTex, atAsked, wordedStep } from '../data/steps.js';
+import { answerTex, atAsked } from '../data/steps.js';
 import { abridged, ELLIPSIS, factorOf, polynomial, polynomialAt } from '../data/terms.js';
 import { tableOf } from '../tables.js';
+import { wordedStep } from '../wordedStep.js';
 
 const LETTERS = ['a', 'b', 'c', 'd'];
 
-export const knotsIn = ({ problem, ar }) => knotsOf(problem.points, ar);
+const knotsIn = ({ problem, ar }) => knotsOf(problem.points, ar);
 
 const pieceTree = (i, sheet) =>
   polynomial(sheet.run.result.pieces[i], sheet, { base: factorOf(knotsIn(sheet)[i].x, sheet) });

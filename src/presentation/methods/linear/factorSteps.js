@@ -1,6 +1,8 @@
-import { call, div, number, pow } from '../../../engine/expression/tree.js';
-import { inOrder, range } from '../../../engine/methods/linear/matrices.js';
+import { call, div } from '../../../engine/expression/tree.js';
+import { range } from '../../../engine/lists.js';
+import { inOrder } from '../../../engine/methods/linear/matrices.js';
 import { equation } from '../../lines.js';
+import { squared } from '../trees.js';
 import { factorsAfter, finalFactors, isCholesky, namedFactors, upperName } from './factors.js';
 import { componentOf, indexed, lessProducts, numbersLine, vectorLine } from './notation.js';
 import { counted, rowSteps, swapTex } from './rowSteps.js';
@@ -10,8 +12,7 @@ import { foundBy } from './system.js';
 /** The tree of aᵢⱼ less what the stages before k have accounted for. */
 function remainder(i, j, k, { a, l, u }, sheet) {
   const pairs = range(0, k).map((s) => [l(i, s), u(s, j)]);
-  const square = (entry) => pow(entry, number(2));
-  return lessProducts(a(i, j), pairs, sheet.ar, isCholesky(sheet) && i === j ? square : undefined);
+  return lessProducts(a(i, j), pairs, sheet.ar, isCholesky(sheet) && i === j ? squared : undefined);
 }
 
 /** The step that finds column k of L or row k of U. `placeAt(k, other)` is one of the entries that it finds. */

@@ -1,5 +1,6 @@
+import { range } from '../../../engine/lists.js';
 import { swapFinished } from '../../../engine/methods/linear/luMethod.js';
-import { identity, inOrder, range, swap, transposed } from '../../../engine/methods/linear/matrices.js';
+import { identity, inOrder, swap, transposed } from '../../../engine/methods/linear/matrices.js';
 import { entryOf } from './notation.js';
 
 export const isCholesky = ({ method }) => method.id === 'cholesky';

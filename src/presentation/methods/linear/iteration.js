@@ -1,4 +1,5 @@
-import { normOf, residualOf } from '../../../engine/methods/linear/matrices.js';
+import { residualOf } from '../../../engine/methods/linear/matrices.js';
+import { normOf } from '../../../engine/methods/vectors.js';
 import { equation } from '../../lines.js';
 import { errorPlot, percentCell } from '../iterative.js';
 import { tableOf } from '../tables.js';

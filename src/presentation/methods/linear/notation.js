@@ -1,9 +1,10 @@
 // How entries, sums and matrices are written. Places count from 0 here, and from 1 on the page.
 import { parseExpression } from '../../../engine/expression/parse.js';
-import { add, mul, neg, number, sub } from '../../../engine/expression/tree.js';
+import { mul, neg, sub } from '../../../engine/expression/tree.js';
 import { isBlank } from '../../../engine/run/fields.js';
 import { matrixLine } from '../../lines.js';
 import { operand } from '../../worked.js';
+import { added } from '../trees.js';
 
 /** A letter with its subscripts, such as a₂₃, which a comma parts once one has two digits. */
 export const indexed = (letter, ...places) =>
@@ -20,25 +21,25 @@ export const normTex = (inner) => `\\lVert ${inner}\\rVert_\\infty `;
 export const tupleTex = (x, { brief, comma }) => `(${x.map(brief).join(comma)})`;
 
 /** A product that follows a minus sign, where a negative factor keeps its own brackets: 5 − (−2)·3. */
-export const productOf = (left, right, ar) => mul({ ...left, isBracketed: ar.sign(left.value) < 0 }, right);
+export const bracketedProduct = (left, right, ar) =>
+  mul({ ...left, isBracketed: ar.sign(left.value) < 0 }, right);
 
 /** The tree of `first` less the product of each pair of operands. A product with a zero in it is dropped. */
-export const lessProducts = (first, pairs, ar, product = productOf) =>
+export const lessProducts = (first, pairs, ar, product = bracketedProduct) =>
   pairs
     .filter((pair) => !pair.some(({ value }) => ar.isZero(value)))
     .reduce((tree, pair) => sub(tree, product(...pair, ar)), first);
 
 /** The tree of a constant plus `[coefficient, operand]` terms, as written by hand: 6 − x₂ + 2x₃. */
-export function combination(constant, terms, { ar, brief }) {
+export function rowTree(constant, terms, { ar, brief }) {
   const numeral = (value) => operand(brief(value), value);
-  let tree = ar.isZero(constant) ? null : numeral(constant);
-  for (const [coefficient, unknown] of terms.filter(([factor]) => !ar.isZero(factor))) {
+  function termOf([coefficient, unknown]) {
     const size = ar.abs(coefficient);
     const term = ar.eq(size, ar.one) ? unknown : mul(numeral(size), unknown);
-    if (ar.sign(coefficient) < 0) tree = tree ? sub(tree, term) : neg(term);
-    else tree = tree ? add(tree, term) : term;
+    return ar.sign(coefficient) < 0 ? neg(term) : term;
   }
-  return tree ?? number(0);
+  const written = terms.filter(([coefficient]) => !ar.isZero(coefficient)).map(termOf);
+  return added(ar.isZero(constant) ? written : [numeral(constant), ...written]);
 }
 
 /** The line for a matrix of numbers, with any marks of `matrixLine`. An entry that is null is not known yet. */

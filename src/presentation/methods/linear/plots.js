@@ -1,4 +1,5 @@
-import { normOf } from '../../../engine/methods/linear/matrices.js';
+import { normOf } from '../../../engine/methods/vectors.js';
+import { iterationAxis } from '../iterative.js';
 import { domainAround } from '../scenes.js';
 import { indexed } from './notation.js';
 
@@ -84,7 +85,7 @@ export const componentsPlot = ({ run, problem, ar, t }, trailAt) => ({
     }));
     const current = soFar.at(-1).map((value) => [soFar.length - 1, ar.toNumber(value)]);
     return {
-      x: { domain: [-0.5, Math.max(run.iterations, 2) + 0.5], label: '$k$', integer: true },
+      x: iterationAxis(run, 'k', 0),
       y: { label: '$x_i$' },
       marks: [
         ...paths,

@@ -1,8 +1,9 @@
 import { div, sub } from '../../../engine/expression/tree.js';
-import { augmented, columnOf, range, swap } from '../../../engine/methods/linear/matrices.js';
+import { range } from '../../../engine/lists.js';
+import { augmented, columnOf, swap } from '../../../engine/methods/linear/matrices.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
-import { componentOf, entryOf, indexed, numbersLine, productOf } from './notation.js';
+import { bracketedProduct, componentOf, entryOf, indexed, numbersLine } from './notation.js';
 import { substitutionStep } from './substitutionSteps.js';
 
 /** The augmented matrix after the first `count` steps, rebuilt from the rows that they changed. */
@@ -107,7 +108,7 @@ const eliminate = {
         m.value,
       ),
       ...operationLines(step, sheet, index),
-      ...entryLines(step, before, (j) => sub(a(i, j), productOf(m, a(k, j), sheet.ar)), sheet),
+      ...entryLines(step, before, (j) => sub(a(i, j), bracketedProduct(m, a(k, j), sheet.ar)), sheet),
     ];
   },
   sentence: ({ values: { multiplier }, facts }, { ar, say }) =>

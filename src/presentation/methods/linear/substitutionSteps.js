@@ -1,5 +1,6 @@
 import { div } from '../../../engine/expression/tree.js';
-import { augmented, range } from '../../../engine/methods/linear/matrices.js';
+import { range } from '../../../engine/lists.js';
+import { augmented } from '../../../engine/methods/linear/matrices.js';
 import { componentOf, indexed, lessProducts } from './notation.js';
 import { foundBy } from './system.js';
 

@@ -1,16 +1,13 @@
 import { add, call, div, mul, number, sub } from '../../../engine/expression/tree.js';
-import {
-  augmented,
-  differenceOf,
-  inOrder,
-  placeOfLargest,
-  range,
-  residualOf,
-} from '../../../engine/methods/linear/matrices.js';
+import { range } from '../../../engine/lists.js';
+import { augmented, inOrder, residualOf } from '../../../engine/methods/linear/matrices.js';
+import { differenceOf, placeOfLargest } from '../../../engine/methods/vectors.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
-import { againstTolerance, verdictOf } from '../iterative.js';
-import { combination, entryOf, iterateName, iterateOf, normTex, numbersLine, tupleTex } from './notation.js';
+import { againstTolerance, withVerdict } from '../iterative.js';
+import { added } from '../trees.js';
+import { wordedStep } from '../wordedStep.js';
+import { entryOf, iterateName, iterateOf, normTex, numbersLine, rowTree, tupleTex } from './notation.js';
 
 const arranged = ({ problem: { A, b }, run: { facts } }) => ({
   A: inOrder(A, facts.order),
@@ -25,7 +22,7 @@ export const iterationAt = (index, { steps, iterations }) => index + 1 - (steps.
 function rowRemainder(i, columns, unknownAt, sheet) {
   const { A, b } = arranged(sheet);
   const terms = columns.map((j) => [sheet.ar.neg(A[i][j]), unknownAt(j)]);
-  return combination(b[i], terms, sheet);
+  return rowTree(b[i], terms, sheet);
 }
 
 /** The tree that gives component i of `x`, at the iteration named `k`, from the estimate named `before`. */
@@ -72,10 +69,7 @@ const estimate = {
     return [...components, other, againstTolerance(tested, values.error, sheet)];
   },
   sentence: (step, sheet, index) =>
-    sheet.t('run.stepSentence', {
-      event: sheet.t(`linear.${sheet.method.id}.step`),
-      verdict: verdictOf(step, sheet, index),
-    }),
+    withVerdict(sheet.t(`linear.${sheet.method.id}.step`), step, sheet, index),
 };
 
 const dominance = {
@@ -84,10 +78,9 @@ const dominance = {
     const { A } = arranged(sheet);
     return A.map((row, i) => {
       const sizes = othersThan(i, row).map((j) => call('abs', entryOf('a', A, i, j)));
-      const sum = sizes.reduce((tree, size) => add(tree, size));
       const diagonal = sheet.formulaTex(call('abs', entryOf('a', A, i, i)));
       const comparison = `${facts.holds[i] ? '<' : '\\ge '}${diagonal}=${sheet.brief(sheet.ar.abs(row[i]))}`;
-      return equation(...sheet.worked(null, sum, values.sums[i]).sides, comparison);
+      return equation(...sheet.worked(null, added(sizes), values.sums[i]).sides, comparison);
     });
   },
   sentence: ({ facts: { holds } }, { t }) =>
@@ -96,14 +89,7 @@ const dominance = {
     }),
 };
 
-/** A step whose title and sentence say the same of every system. */
-const plainStep = (name, lines) => ({
-  title: (_, { t }) => t(`linear.step.${name}.title`),
-  lines: (_, sheet) => lines(sheet),
-  sentence: (_, { t }) => t(`linear.step.${name}.sentence`),
-});
-
-const rearrange = plainStep('rearrange', (sheet) => {
+const rearrange = wordedStep('linear.step.rearrange', (_, sheet) => {
   const { x0 } = sheet.problem;
   const sweep = { x: x0, k: 'k', previous: x0, before: 'k-1' };
   return [
@@ -112,7 +98,7 @@ const rearrange = plainStep('rearrange', (sheet) => {
   ];
 });
 
-const reorder = plainStep('reorder', (sheet) => {
+const reorder = wordedStep('linear.step.reorder', (_, sheet) => {
   const { A, b } = arranged(sheet);
   const markedRows = range(0, A.length).filter((i) => sheet.run.facts.order[i] !== i);
   return [numbersLine({ rows: augmented(A, b), divider: A.length, markedRows }, sheet)];

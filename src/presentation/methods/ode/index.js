@@ -1,6 +1,7 @@
-import { add, div, mul, number, pow } from '../../../engine/expression/tree.js';
+import { add, div, mul, number } from '../../../engine/expression/tree.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
+import { added, squared } from '../trees.js';
 import { odePresenter } from './odePresenter.js';
 
 const over = (tree, count) => div(tree, number(count));
@@ -51,13 +52,7 @@ const rk4 = odePresenter({
     const ahead = (slope, reach, along) => slopeLine(slope, add(x, reach), add(y, mul(reach, along)));
     return {
       lines: [slopeLine(k1, x, y), ahead(k2, over(h, 2), k1), ahead(k3, over(h, 2), k2), ahead(k4, h, k3)],
-      next: add(
-        y,
-        mul(
-          over(h, 6),
-          [k1, twice(k2), twice(k3), k4].reduce((sum, term) => add(sum, term)),
-        ),
-      ),
+      next: add(y, mul(over(h, 6), added([k1, twice(k2), twice(k3), k4]))),
     };
   },
 });
@@ -80,7 +75,7 @@ const taylor2 = odePresenter({
         evaluated('f_y', f.derivative('y'), { x, y }, values.fy),
         worked(bend.name, total, bend.value),
       ],
-      next: add(add(y, mul(h, slope)), mul(over(pow(h, number(2)), 2), bend)),
+      next: add(add(y, mul(h, slope)), mul(over(squared(h), 2), bend)),
     };
   },
 });

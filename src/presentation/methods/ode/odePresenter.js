@@ -1,3 +1,4 @@
+import { listOf } from '../../../engine/lists.js';
 import { equation } from '../../lines.js';
 import { domainAround } from '../scenes.js';
 import { tableOf } from '../tables.js';
@@ -56,10 +57,7 @@ function scene(sheet, selected) {
   } = sheet;
   // The value that ended a diverged run would flatten all the others.
   const count = run.steps.length + (run.result ? 1 : 0);
-  const points = Array.from({ length: count }, (_, i) => pointAt(i, sheet)).map(({ x, y }) => [
-    ar.toNumber(x),
-    ar.toNumber(y),
-  ]);
+  const points = listOf(count, (i) => pointAt(i, sheet)).map(({ x, y }) => [ar.toNumber(x), ar.toNumber(y)]);
   const marked = selected === null ? [] : points.slice(selected, selected + 2);
   return {
     x: { domain: domainAround([points[0][0], points.at(-1)[0]], 0.06), label: '$x$' },

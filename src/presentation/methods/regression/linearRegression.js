@@ -1,8 +1,10 @@
 import { div, mul, sub, variable } from '../../../engine/expression/tree.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
-import { wordedStep, workedSeries } from '../data/steps.js';
-import { combination, squared, sumOver } from '../data/terms.js';
+import { workedSeries } from '../data/steps.js';
+import { combination, sumOver } from '../data/terms.js';
+import { squared } from '../trees.js';
+import { wordedStep } from '../wordedStep.js';
 import { deviation, meanLine } from './quality.js';
 import { regressionPresenter } from './regressionPresenter.js';
 import { normalRows, sumsOf } from './sums.js';

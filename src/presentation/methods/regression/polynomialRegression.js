@@ -1,9 +1,10 @@
 import { div, mul, sub } from '../../../engine/expression/tree.js';
-import { recordedValues } from '../../../engine/methods/data/lists.js';
+import { recordedValues } from '../../../engine/run/recorded.js';
 import { equation, matrixLine } from '../../lines.js';
 import { operand } from '../../worked.js';
-import { eachItem, namesBetween, namesInPart, wordedStep } from '../data/steps.js';
-import { indexed } from '../data/terms.js';
+import { eachItem, namesBetween, namesInPart } from '../data/steps.js';
+import { subscripted } from '../trees.js';
+import { wordedStep } from '../wordedStep.js';
 import { regressionPresenter } from './regressionPresenter.js';
 import { normalRows } from './sums.js';
 
@@ -37,7 +38,7 @@ function eliminationLines({ values: { multipliers, rows }, facts: { column } }, 
 function backLine(row, index, { run, problem: { degree }, worked }) {
   const { coefficients } = run.result;
   const k = degree - index;
-  const known = coefficients.map((a, j) => mul(operand('s', row[j]), indexed('a', j, a))).slice(k + 1);
+  const known = coefficients.map((a, j) => mul(operand('s', row[j]), subscripted('a', j, a))).slice(k + 1);
   const rest = known.reduce((left, term) => sub(left, term), operand('b', row[degree + 1]));
   return worked(`a_{${k}}`, div(rest, operand('s', row[k])), coefficients[k], {
     formula: null,

@@ -1,10 +1,12 @@
 // The steps that measure a fit: its residuals, the sums of squares, R² and the standard error.
 import { call, div, number, sub } from '../../../engine/expression/tree.js';
+import { recordedItems } from '../../../engine/run/recorded.js';
 import { equation, textLine } from '../../lines.js';
 import { operand } from '../../worked.js';
-import { eachItem, namesInPart, wordedStep, workedSeries } from '../data/steps.js';
-import { recordedItems } from '../../../engine/methods/data/lists.js';
-import { indexed, polynomialAt, squared, sumOver } from '../data/terms.js';
+import { eachItem, namesInPart, workedSeries } from '../data/steps.js';
+import { polynomialAt, sumOver } from '../data/terms.js';
+import { squared, subscripted } from '../trees.js';
+import { wordedStep } from '../wordedStep.js';
 import { sumsOf } from './sums.js';
 
 export const fitAt = (x, sheet) => polynomialAt(sheet.run.result.coefficients, operand('x', x), sheet);
@@ -22,10 +24,10 @@ export function meanLine(coordinate, mean, sheet) {
 function residualLines({ fit, residual }, position, sheet) {
   const { x, y } = sheet.problem.points[position];
   const i = position + 1;
-  const fitted = indexed('\\hat{y}', i, fit);
+  const fitted = subscripted('\\hat{y}', i, fit);
   return [
     sheet.worked(fitted.name, fitAt(x, sheet), fit, { formula: null }),
-    sheet.worked(`e_{${i}}`, sub(indexed('y', i, y), fitted), residual),
+    sheet.worked(`e_{${i}}`, sub(subscripted('y', i, y), fitted), residual),
   ];
 }
 

@@ -1,12 +1,14 @@
-import { recordedItems, recordedValues } from '../../../engine/methods/data/lists.js';
 import { degreeOf } from '../../../engine/methods/data/polynomials.js';
+import { recordedItems, recordedValues } from '../../../engine/run/recorded.js';
 import { equation } from '../../lines.js';
+import { curveThrough } from '../curveThrough.js';
 import { coefficientItems, coefficientTable, dataPresenter, pointColumns } from '../data/dataPresenter.js';
 import { judgedCell } from '../data/doubts.js';
-import { curveThrough, xAxisOver } from '../data/plots.js';
-import { answerTex, atAsked, wordedStep } from '../data/steps.js';
+import { xAxisOver } from '../data/plots.js';
+import { answerTex, atAsked } from '../data/steps.js';
 import { resultPolynomial } from '../data/terms.js';
 import { tableOf } from '../tables.js';
+import { wordedStep } from '../wordedStep.js';
 import { fitAt, qualitySteps } from './quality.js';
 import { fromOne, sumSteps, sumTable } from './sums.js';
 

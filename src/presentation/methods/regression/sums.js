@@ -1,10 +1,13 @@
-import { product, recordedItems } from '../../../engine/methods/data/lists.js';
+import { productOf } from '../../../engine/methods/vectors.js';
+import { recordedItems } from '../../../engine/run/recorded.js';
 import { operand } from '../../worked.js';
 import { pointColumns, withTotals } from '../data/dataPresenter.js';
 import { judgedCell } from '../data/doubts.js';
-import { eachItem, wordedStep, workedSeries } from '../data/steps.js';
-import { raised, sumOver, times } from '../data/terms.js';
+import { eachItem, workedSeries } from '../data/steps.js';
+import { sumOver } from '../data/terms.js';
 import { tableOf } from '../tables.js';
+import { raised, times } from '../trees.js';
+import { wordedStep } from '../wordedStep.js';
 
 const powerName = (k) => ['', 'x_i'][k] ?? `x_i^{${k}}`;
 const momentName = (k) => `${powerName(k)}y_i`;
@@ -55,7 +58,7 @@ export const sumSteps = {
 export function sumTable(sheet) {
   const { problem, ar, t, cell } = sheet;
   const { powerSums, moments } = sumsOf(sheet);
-  const power = (x, k) => product(Array(k).fill(x), ar);
+  const power = (x, k) => productOf(Array(k).fill(x), ar);
   const table = tableOf(t('regression.sumTable'), problem.points, [
     ...pointColumns(sheet, fromOne),
     ...powerSums.map((_, k) => k > 1 && [`$${powerName(k)}$`, ({ x }) => cell(power(x, k))]),

@@ -1,6 +1,7 @@
-import { add, call, div, mul, number, pow, sub } from '../../../engine/expression/tree.js';
+import { add, call, div, mul, number, sub } from '../../../engine/expression/tree.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
+import { squared } from '../trees.js';
 import { onAxis } from './plots.js';
 import { rootPresenter } from './rootPresenter.js';
 import { heightLine, xAt } from './steps.js';
@@ -11,10 +12,7 @@ function parabolaLines({ nodes, heights, slopes, a, b, c, radical }, { worked, b
   const x = nodes.map((node, index) => xAt(n - START_COUNT + index, node));
   const f = heights.map((height, index) => operand(`f(${x[index].name})`, height));
   const delta = slopes.map((slope, index) => operand(`\\delta_{${index + 1}}`, slope));
-  const discriminant = sub(
-    pow(operand('b', b), number(2)),
-    mul(mul(number(4), operand('a', a)), operand('c', c)),
-  );
+  const discriminant = sub(squared(operand('b', b)), mul(mul(number(4), operand('a', a)), operand('c', c)));
   return [
     ...delta.map(({ name, value }, i) => worked(name, div(sub(f[i + 1], f[i]), sub(x[i + 1], x[i])), value)),
     worked('a', div(sub(delta[1], delta[0]), sub(x[2], x[0])), a),

@@ -1,6 +1,7 @@
-import { div, mul, number, pow, sub } from '../../../engine/expression/tree.js';
+import { div, mul, sub } from '../../../engine/expression/tree.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
+import { squared } from '../trees.js';
 import { onAxis } from './plots.js';
 import { rootPresenter } from './rootPresenter.js';
 import { xAt } from './steps.js';
@@ -61,7 +62,7 @@ export const newton = newtonLike({
 export const modifiedNewton = newtonLike({
   formula: "\\frac{f(x_{n-1})\\,f'(x_{n-1})}{f'(x_{n-1})^2-f(x_{n-1})\\,f''(x_{n-1})}",
   order: 2,
-  correction: (height, slope, bend) => div(mul(height, slope), sub(pow(slope, number(2)), mul(height, bend))),
+  correction: (height, slope, bend) => div(mul(height, slope), sub(squared(slope), mul(height, bend))),
   // The step lands on the root of the power c·(x − r)ᵐ that shares f's height, slope and bend.
   guide({ from, height, slope, x: root }) {
     const power = ((from - root) * slope) / height;

@@ -1,4 +1,6 @@
-import { isComplex } from '../../../engine/methods/roots/rootSite.js';
+import { isComplex } from '../../../engine/arithmetic/complex.js';
+import { mapValues } from '../../../engine/lists.js';
+import { recordedValues } from '../../../engine/run/recorded.js';
 import { errorPlot } from '../iterative.js';
 import { domainAround } from '../scenes.js';
 
@@ -12,8 +14,7 @@ function onRealLine(value, ar) {
   return ar.isZero(value.im) ? ar.toNumber(value.re) : NaN;
 }
 
-const doublesOf = ({ values }, ar) =>
-  Object.fromEntries(Object.entries(values).map(([name, value]) => [name, onRealLine(value, ar)]));
+const doublesOf = ({ values }, ar) => mapValues(values, (value) => onRealLine(value, ar));
 
 /** The labelled places `[x, name]` on the axis that a step uses, each joined to the curve. */
 export const onAxis = (places) => [
@@ -82,7 +83,7 @@ function functionScene(finder, sheet, selected) {
 }
 
 function planeScene({ run, ar, t }, startCount, selected) {
-  const estimates = run.steps.filter((step) => step.kind === 'estimate').map((step) => step.values.x);
+  const estimates = recordedValues('estimate', run.steps).map(({ x }) => x);
   const points = [...run.steps[0].values.nodes, ...estimates].map(({ re, im }) => [
     ar.toNumber(re),
     ar.toNumber(im),

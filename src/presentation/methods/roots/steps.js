@@ -1,7 +1,7 @@
 import { call, div, sub } from '../../../engine/expression/tree.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
-import { againstTolerance, verdictOf } from '../iterative.js';
+import { againstTolerance, withVerdict } from '../iterative.js';
 
 const ENDS_ON_HEIGHT = ['zero', 'undefined', 'vanished', 'falseCrossing'];
 
@@ -50,11 +50,12 @@ function estimateSentence(finder, step, sheet, index) {
   const { method, ar, say, t } = sheet;
   const { x, from, earlier } = step.values;
   if (!ar.isFinite(x.re ?? x)) return t('roots.lostStep');
-  return t('run.stepSentence', {
-    event:
-      finder.event?.(step, sheet) ?? say(`roots.${method.id}.step`, { x, from, earlier: earlier ?? null }),
-    verdict: verdictOf(step, sheet, index),
-  });
+  return withVerdict(
+    finder.event?.(step, sheet) ?? say(`roots.${method.id}.step`, { x, from, earlier: earlier ?? null }),
+    step,
+    sheet,
+    index,
+  );
 }
 
 export const rootSteps = (finder) => ({

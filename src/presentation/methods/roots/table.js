@@ -1,5 +1,5 @@
-import { complexOver } from '../../../engine/arithmetic/complex.js';
-import { isComplex } from '../../../engine/methods/roots/rootSite.js';
+import { complexOver, isComplex } from '../../../engine/arithmetic/complex.js';
+import { recordedValues } from '../../../engine/run/recorded.js';
 import { trueErrorColumn } from '../exactValue.js';
 import { percentCell } from '../iterative.js';
 import { tableOf } from '../tables.js';
@@ -7,7 +7,7 @@ import { tableOf } from '../tables.js';
 /** A row for each start value and estimate. `leaving` holds the values of the step that sets out from it. */
 function rowsOf({ startRows }, { steps }) {
   const starts = startRows(steps[0].values).map((row) => ({ ...row, move: null }));
-  const estimates = steps.filter((step) => step.kind === 'estimate').map((step) => step.values);
+  const estimates = recordedValues('estimate', steps);
   const rows = [...starts, ...estimates];
   return {
     length: rows.length,

@@ -1,4 +1,6 @@
-import { sortedBy } from './lists.js';
+import { sortedBy } from '../vectors.js';
+
+export const coordinatesOf = (points) => ({ xs: points.map(({ x }) => x), ys: points.map(({ y }) => y) });
 
 /** The points in groups that share their x. Values that only rounding parts, as 0.1 + 0.2 from 0.3, are one. */
 export function groupedByX(points, ar) {

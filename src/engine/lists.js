@@ -1,0 +1,18 @@
+/** `[at(0), …, at(length − 1)]`. On Hermes this loop is several times quicker than Array.from. */
+export function listOf(length, at) {
+  const list = [];
+  for (let index = 0; index < length; index++) list[index] = at(index);
+  return list;
+}
+
+/** The whole numbers from `from` up to, but without, `to`. */
+export const range = (from, to) => listOf(to - from, (index) => from + index);
+
+export const without = (items, index) => items.filter((_, i) => i !== index);
+
+/** An object with the same keys, and each value changed. */
+export function mapValues(object, change) {
+  const changed = {};
+  for (const key in object) changed[key] = change(object[key]);
+  return changed;
+}
