@@ -18,11 +18,9 @@ function* carefulHeights(problem, ar) {
  * `isEnough({ value, doubt, bulk })`, where bulk is about ∫|f|, or `mostSplits` times. Gives those three, or
  * `{ gapAt }` on meeting a place where f has no value.
  */
-export function* refinedIntegral(problem, ar, { isEnough, mostSplits }) {
-  const { a, b } = problem;
+export function* adaptiveGauss(heightAt, { a, b }, ar, { isEnough, mostSplits }) {
   const { add, sub, mul, abs } = ar;
   const points = gaussPoints(5, ar);
-  const heightAt = yield* carefulHeights(problem, ar);
   let gapAt;
 
   function* gauss(from, to) {
@@ -60,4 +58,9 @@ export function* refinedIntegral(problem, ar, { isEnough, mostSplits }) {
     for (const half of worst.halves) yield* take(half);
   }
   return gapAt === undefined ? { ...totals, doubt: abs(totals.doubt) } : { gapAt };
+}
+
+/** The same for a problem's f, with more digits beside its holes. */
+export function* refinedIntegral(problem, ar, limits) {
+  return yield* adaptiveGauss(yield* carefulHeights(problem, ar), problem, ar, limits);
 }
