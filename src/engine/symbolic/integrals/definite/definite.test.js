@@ -52,6 +52,7 @@ test.each([
 test.each([
   ['a pole with no exact place', '(1+sin(x))/(x-cos(x))^2', '0', '1'],
   ['a divergence that no rule proves', 'sin(x)^2/x', '1', 'inf'],
+  ['two tails that would cancel', 'x sin(ln(1+x^2))/sqrt(1+x^4)', '-inf', 'inf'],
   ['a letter beyond the jumps of the antiderivative', '1/(2+cos(x))', '0', 't'],
 ])('%s gets neither a value nor a fallback', (_, ...problem) => {
   expect(integralOf(...problem)).toMatchObject({ status: 'no_closed_form', fallback: null });

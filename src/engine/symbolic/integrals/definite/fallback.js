@@ -6,7 +6,7 @@ import { ONE, ZERO, isInfinite, mul, textOf } from '../../core/index.js';
 import { isFalling, rising } from './interval.js';
 import { bearsOut, improperEstimate, ontoUnitInterval, stretchesOf } from './quadrature.js';
 
-const ORDERS = [1, 2, 3, 4, 6, 12];
+const ORDERS = [1, 2, 3, 4, 6, 10];
 const DIGITS = 8;
 const ALLOWED_ERROR = 1e-6;
 // A table that ends within the first number of rows is preferred to a longer one.

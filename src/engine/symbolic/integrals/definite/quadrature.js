@@ -1,44 +1,52 @@
 // Definite integrals by numbers: to check an exact value, and to offer Romberg's method when there is none.
 import { double } from '../../../arithmetic/double.js';
 import { arithmeticOf } from '../../../arithmetic/index.js';
-import { refinedIntegral } from '../../../methods/integration/refinedIntegral.js';
+import { adaptiveGauss, refinedIntegral } from '../../../methods/integration/refinedIntegral.js';
 import { functionOf } from '../../../run/functionOf.js';
 import { finish } from '../../../run/tasks.js';
 import {
   ONE,
   ZERO,
   add,
+  asPower,
   derivative,
   div,
   expand,
+  factorsOf,
   isInfinite,
   isSum,
   mul,
   positiveSymbol,
   pow,
   rewrite,
+  somePart,
   sub,
   substitute,
   treeOf,
   valueIn,
+  writtenAt,
 } from '../../core/index.js';
 import { isPolynomial } from '../../polynomials/index.js';
+import { isExponential } from '../shapes.js';
 import { isOutOfReach, piecesOf, withSignsOn } from './interval.js';
 
 const AIM = 1e-11;
 const TOLERANCE = 1e-7;
-const MOST_SPLITS = 1500;
+const MOST_SPLITS = { plain: 1500, careful: 20 };
+const TAIL_PLACES = [-12, -6, -2].map((exponent) => pow(10, exponent));
+const TAIL_SHARE = 1e-5;
 
-/** `{ value, bulk }` between two doubles, where bulk is about ∫|f|; null when it does not settle. */
-export function estimate(f, x, [a, b]) {
-  const integrand = functionOf(treeOf(f), { ar: double, variables: [x.name] });
-  // f is known to be real, so NaN is only ∞/∞ far out in a tail.
-  const at = (point) => integrand.at(point) || 0;
+/** `{ value, bulk }` between two doubles, where bulk is about ∫|f|; nothing when it does not settle. */
+export function estimate(integrand, x, [a, b]) {
+  const f = functionOf(treeOf(integrand), { ar: double, variables: [x.name] });
   const isEnough = ({ doubt, bulk }) => doubt <= AIM * bulk;
-  const found = finish(
-    refinedIntegral({ f: { ...integrand, at }, a, b }, double, { isEnough, mostSplits: MOST_SPLITS }),
+  const settled = (task) => [finish(task)].find(({ doubt, bulk }) => doubt <= TOLERANCE * bulk);
+  // f is known to be real, so NaN is only ∞/∞ far out in a tail. More digits are slow, and come second.
+  const heightAt = (point) => f.at(point) || 0;
+  return (
+    settled(adaptiveGauss(heightAt, { a, b }, double, { isEnough, mostSplits: MOST_SPLITS.plain })) ??
+    settled(refinedIntegral({ f, a, b }, double, { isEnough, mostSplits: MOST_SPLITS.careful }))
   );
-  return found.doubt <= TOLERANCE * found.bulk ? found : null;
 }
 
 /** A double that has not suffered from cancellation, as 9496 − 3493e would. */
@@ -54,11 +62,20 @@ function middleOf([a, b]) {
   return isInfinite(b) ? add(a, 1) : div(add(a, b), 2);
 }
 
+// eˣ/(e²ˣ + 1) overflows to ∞/∞, but 1/(eˣ + e⁻ˣ) goes quietly to 0.
+function withoutOverflow(f, x) {
+  const above = factorsOf(f).find((factor) => isExponential(factor, x));
+  const below = factorsOf(f).find((factor) => isSum(asPower(factor)[0]) && asPower(factor)[1].n < 0n);
+  if (!above || !below || !somePart(below, (part) => isExponential(part, x))) return f;
+  const [sum, count] = below.args;
+  return mul(div(f, mul(above, below)), pow(expand(mul(sum, pow(above, div(1, count)))), count));
+}
+
 /** The interval as stretches `{ f, end, other, sign }`, each with trouble at its `end` only. */
 export function stretchesOf(whole, x, bounds) {
   const pieces = piecesOf(whole, x, bounds);
   return (pieces ?? [bounds]).flatMap((piece) => {
-    const f = pieces ? withSignsOn(whole, x, piece) : whole;
+    const f = withoutOverflow(pieces ? withSignsOn(whole, x, piece) : whole, x);
     const [atStart, atEnd] = piece.map((end) => isRough(f, x, end));
     const [a, b] = piece;
     const rising = { f, end: a, other: atEnd ? middleOf(piece) : b, sign: 1 };
@@ -87,10 +104,21 @@ export function ontoUnitInterval(stretches, x, order) {
   return substitute(add(...terms), t, x);
 }
 
+// Overflow cuts a divergent tail off, and quadrature then settles. So the tail must be seen to be small.
+function overStretch(stretch, x, order) {
+  const g = ontoUnitInterval([stretch], x, order);
+  const tail = TAIL_PLACES.map((t) => preciseValue(writtenAt(mul(x, g), x, t))).find(
+    (size) => !Number.isNaN(size),
+  );
+  const found = estimate(g, x, [0, 1]);
+  return Math.abs(tail) <= TAIL_SHARE * found?.bulk ? found : null;
+}
+
 /** Like `estimate`, between any bounds. Each stretch must settle alone: in their sum, two infinities could cancel. */
 export function improperEstimate(f, x, bounds) {
-  const over = (stretch, order) => estimate(ontoUnitInterval([stretch], x, order), x, [0, 1]);
-  const parts = stretchesOf(f, x, bounds).map((stretch) => over(stretch, 2) ?? over(stretch, 1));
+  const parts = stretchesOf(f, x, bounds).map(
+    (stretch) => overStretch(stretch, x, 2) ?? overStretch(stretch, x, 6),
+  );
   if (!parts.every(Boolean)) return null;
   return parts.reduce((total, { value, bulk }) => ({ value: total.value + value, bulk: total.bulk + bulk }));
 }
