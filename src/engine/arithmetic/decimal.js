@@ -1,4 +1,5 @@
 import { Decimal } from 'decimal.js';
+import { toDouble } from './decimalBridge.js';
 import { decimalFunctions } from './decimalFunctions.js';
 
 // Past this exponent a value overflows to infinity, so 9^9^9 ends at once.
@@ -21,7 +22,7 @@ export function decimalArithmetic(digits) {
 
     from: (value) => (typeof value === 'number' ? new Value(value) : new Value(value).toSignificantDigits()),
     toText: (a) => a.toString(),
-    toNumber: (a) => a.toNumber(),
+    toNumber: toDouble,
 
     add: (a, b) => a.plus(b),
     sub: (a, b) => a.minus(b),

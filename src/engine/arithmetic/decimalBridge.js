@@ -11,6 +11,11 @@ const HALFWAY = /^50*$/;
 const LIMB_DIGITS = 7;
 const LIMB = 10 ** LIMB_DIGITS;
 const TWO_LIMBS = BigInt(LIMB * LIMB);
+const LIMBS_IN_A_DOUBLE = 4;
+const SAFE_EXPONENT = 250;
+
+/** The power of ten by which a value's first `count` limbs, read as a whole number, are scaled. */
+const tensAfter = (count, exponent) => LIMB_DIGITS * (Math.floor(exponent / LIMB_DIGITS) + 1 - count);
 
 const tenTo = (count) => BigInt(`1${'0'.repeat(count)}`);
 
@@ -35,7 +40,7 @@ function decimalFixedPoint(places) {
     let count = 0;
     for (; count < limbs.length; count += 2)
       whole = whole * TWO_LIMBS + BigInt(limbs[count] * LIMB + (limbs[count + 1] ?? 0));
-    return scaled(whole, LIMB_DIGITS * (Math.floor(exponent / LIMB_DIGITS) + 1 - count) - tens);
+    return scaled(whole, tensAfter(count, exponent) - tens);
   }
 
   return { ...fixed, places, scaled, sizeOf, digitsOf: (size) => round(size * unit).toString() };
@@ -69,3 +74,14 @@ export function roundingTo(Value) {
 
 /** Whether a value is finite and not zero. */
 export const isOrdinary = (value) => value.isFinite() && !value.isZero();
+
+/** A double within rounding error. A plot needs thousands, and decimal.js would write out each one's digits. */
+export function toDouble(value) {
+  const { d: limbs, e: exponent, s: sign } = value;
+  if (!(Math.abs(exponent) < SAFE_EXPONENT)) return value.toNumber();
+  let whole = 0;
+  let count = 0;
+  for (; count < limbs.length && count < LIMBS_IN_A_DOUBLE; count++) whole = whole * LIMB + limbs[count];
+  const tens = tensAfter(count, exponent);
+  return sign * (tens < 0 ? whole / 10 ** -tens : whole * 10 ** tens);
+}

@@ -1,5 +1,6 @@
 import { Decimal } from 'decimal.js';
 import { arithmeticOf } from '../arithmetic/index.js';
+import { numeralOf, roundedAt, truncatedAt, withDecimals } from './numeral.js';
 
 const FIXED_EXPONENTS = { min: -3, max: 8 };
 const NOISY_DIGITS = 2;
@@ -7,42 +8,36 @@ const LEAST_GUARD_DIGITS = 4;
 
 const isModerate = ({ e }) => e >= FIXED_EXPONENTS.min && e <= FIXED_EXPONENTS.max;
 
-/** Rounds at a decimal place, which may lie left of the point or beyond the first digit. */
-function atPlace(value, place, mode = Decimal.ROUND_HALF_UP) {
-  const significant = place + value.e + 1;
-  return significant > 0 ? value.toSignificantDigits(significant, mode) : value.toDecimalPlaces(place, mode);
-}
-
 // The last digits are rounded off first, so that noise in them cannot flip a digit that is shown.
-function cut(value, place, { rounding }, ar, isFixed) {
-  const scale = isFixed ? Math.max(value.e + 1, 0) : value.e + 1;
+function cut(size, place, { rounding }, ar, isFixed) {
+  const scale = isFixed ? Math.max(size.e + 1, 0) : size.e + 1;
   const guard = Math.max(ar.digits - NOISY_DIGITS - scale, place + LEAST_GUARD_DIGITS);
-  if (rounding !== 'truncate') return atPlace(atPlace(value, guard), place);
-  const lastSettled = ar.digits - value.e - (ar.name === 'double' ? 1 : 2);
-  return atPlace(atPlace(value, Math.min(guard, Math.max(place, lastSettled))), place, Decimal.ROUND_DOWN);
+  if (rounding !== 'truncate') return roundedAt(roundedAt(size, guard), place);
+  const lastSettled = ar.digits - size.e - (ar.name === 'double' ? 1 : 2);
+  return truncatedAt(roundedAt(size, Math.min(guard, Math.max(place, lastSettled))), place);
 }
 
-function fixed(value, precision, ar) {
+function fixed(size, precision, ar) {
   const placesFor = ({ e }) => Math.min(precision.digits, ar.digits - 1 - e);
-  const shown = cut(value, placesFor(value), precision, ar, true);
-  return shown.isZero() || shown.e > FIXED_EXPONENTS.max ? null : shown.toFixed(placesFor(shown));
+  const shown = cut(size, placesFor(size), precision, ar, true);
+  return !shown.digits || shown.e > FIXED_EXPONENTS.max ? null : withDecimals(shown, placesFor(shown));
 }
 
-function scientific(value, precision, ar) {
+function scientific(size, precision, ar) {
   const decimals = Math.min(precision.digits, ar.digits - 1);
-  return cut(value, decimals - value.e, precision, ar, false)
-    .toExponential(decimals)
-    .replace('+', '');
+  const { digits, e } = cut(size, decimals - size.e, precision, ar, false);
+  return `${withDecimals({ digits, e: 0 }, decimals)}e${e}`;
 }
 
 /** A finite number of the run's arithmetic as it is shown, in plain characters: "-1.414214", "6.007305e-6". */
 export function shownNumber(number, precision) {
   const ar = arithmeticOf(precision.arithmetic);
-  const value = new Decimal(ar.toText(number));
-  if (value.isZero()) return value.abs().toFixed(Math.min(precision.digits, ar.digits));
-  const settled =
-    value.e === FIXED_EXPONENTS.min - 1 ? value.toDecimalPlaces(ar.digits - NOISY_DIGITS) : value;
-  return (isModerate(settled) && fixed(value, precision, ar)) || scientific(value, precision, ar);
+  const text = ar.toText(number);
+  const size = numeralOf(text);
+  if (!size.digits) return withDecimals(size, Math.min(precision.digits, ar.digits));
+  const settled = size.e === FIXED_EXPONENTS.min - 1 ? roundedAt(size, ar.digits - NOISY_DIGITS) : size;
+  const shown = (isModerate(settled) && fixed(size, precision, ar)) || scientific(size, precision, ar);
+  return text[0] === '-' ? `-${shown}` : shown;
 }
 
 /** The decimal place of a shown number's last digit: 6 for "1.414214", 8 for "1.25e-6". */

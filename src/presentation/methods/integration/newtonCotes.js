@@ -1,8 +1,9 @@
 import { add, div, mul, number, sub } from '../../../engine/expression/tree.js';
-import { listOf } from '../../../engine/lists.js';
+import { listOf, range } from '../../../engine/lists.js';
 import { NEWTON_COTES, weightAt } from '../../../engine/methods/integration/newtonCotes.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
+import { once } from '../scenes.js';
 import { added } from '../trees.js';
 import { heightLine, INTEGRAL, integralPresenter, withLimitNote } from './integralPresenter.js';
 import { nodeTable } from './nodeTable.js';
@@ -23,8 +24,11 @@ const nodesOf = ({ run, problem }) => ({
   at: (i) => run.steps[i + 1].values,
 });
 
-const indicesWeighing = (weight, sheet) =>
-  [...Array(sheet.problem.n + 1).keys()].filter((i) => weightOf(i, sheet) === weight);
+function indicesWeighing(weight, sheet) {
+  const { n } = sheet.problem;
+  const { pattern } = ruleOf(sheet);
+  return range(0, n + 1).filter((i) => weightAt(i, n, pattern) === weight);
+}
 
 function sumLine({ values, facts }, sheet) {
   const { worked, formulaTex, filledTex, brief } = sheet;
@@ -110,18 +114,21 @@ function tables(sheet) {
   return [nodeTable(nodesOf(sheet), 0, columns, sheet)];
 }
 
-function partsAt(selected, sheet) {
+function plots(sheet) {
   const [nodes, span] = [nodesOf(sheet), ruleOf(sheet).pattern.length];
-  const points = listOf(nodes.length, (i) => pointOf(nodes.at(i), sheet));
-  const { kind, facts } = sheet.run.steps[selected] ?? {};
-  const isMarked = (_, i) =>
-    kind === 'sum' ? weightOf(i, sheet) === facts.weight : kind === 'node' && i === selected - 1;
-  const panelAt = (_, index) => panelThrough(points.slice(index * span, (index + 1) * span + 1));
-  return {
-    panels: Array.from({ length: (points.length - 1) / span }, panelAt),
-    points,
-    marked: points.filter(isMarked),
-  };
+  const shapes = once(() => {
+    const points = listOf(nodes.length, (i) => pointOf(nodes.at(i), sheet));
+    const panelAt = (index) => panelThrough(points.slice(index * span, (index + 1) * span + 1));
+    return { points, panels: listOf(Math.floor((points.length - 1) / span), panelAt) };
+  });
+  function partsAt(selected) {
+    const { points, panels } = shapes();
+    const { kind, facts } = sheet.run.steps[selected] ?? {};
+    const used =
+      kind === 'sum' ? indicesWeighing(facts.weight, sheet) : kind === 'node' ? [selected - 1] : [];
+    return { panels, points, marked: used.map((i) => points[i]) };
+  }
+  return [panelPlot(partsAt, sheet)];
 }
 
 export const newtonCotes = (formula) => ({
@@ -129,5 +136,5 @@ export const newtonCotes = (formula) => ({
   formulas: () => [equation(INTEGRAL, `\\approx ${formula}`)],
   steps,
   tables,
-  plots: (sheet) => [panelPlot((selected) => partsAt(selected, sheet), sheet)],
+  plots,
 });

@@ -1,7 +1,6 @@
-import { listOf } from '../../../engine/lists.js';
 import { equation } from '../../lines.js';
-import { domainAround } from '../scenes.js';
 import { tableOf } from '../tables.js';
+import { solutionPlot } from './solutionPlot.js';
 import { odeSteps, pointAt } from './steps.js';
 
 const trueError = ({ x, y }, { problem, ar, cell }) => cell(ar.abs(ar.sub(y, problem.exact.at(x))));
@@ -47,38 +46,6 @@ function table(stepper, sheet) {
   return tableOf(t('ode.table'), rows, columns, run.result && run.steps.length);
 }
 
-function scene(sheet, selected) {
-  const {
-    run,
-    problem: { f, exact },
-    ar,
-    t,
-    plotted,
-  } = sheet;
-  // The value that ended a diverged run would flatten all the others.
-  const count = run.steps.length + (run.result ? 1 : 0);
-  const points = listOf(count, (i) => pointAt(i, sheet)).map(({ x, y }) => [ar.toNumber(x), ar.toNumber(y)]);
-  const marked = selected === null ? [] : points.slice(selected, selected + 2);
-  return {
-    x: { domain: domainAround([points[0][0], points.at(-1)[0]], 0.06), label: '$x$' },
-    y: { label: '$y$' },
-    marks: [
-      { kind: 'slopes', tone: 'soft', at: plotted(f) },
-      ...(exact
-        ? [{ kind: 'curve', tone: 'blue', dash: 'dashed', at: plotted(exact), legend: t('ode.exact') }]
-        : []),
-      { kind: 'path', tone: 'accent', shape: 'circle', points, legend: t(`ode.${run.methodId}.name`) },
-      {
-        kind: 'points',
-        tone: 'green',
-        shape: 'diamond',
-        points: marked,
-        labels: marked.map((_, offset) => `$y_{${selected + offset}}$`),
-      },
-    ],
-  };
-}
-
 /**
  * The write-up of an ODE method, from its `formulas`, the `columns` of its slopes, and `work`, which gives a
  * step's `lines` and the tree of the `next` y.
@@ -94,13 +61,5 @@ export const odePresenter = (stepper) => ({
       : [],
   steps: odeSteps(stepper),
   tables: (sheet) => [table(stepper, sheet)],
-  plots: (sheet) => [
-    {
-      id: 'solution',
-      title: sheet.t('ode.plot'),
-      caption: sheet.t('ode.caption'),
-      followsStep: true,
-      sceneAt: (selected) => scene(sheet, selected),
-    },
-  ],
+  plots: (sheet) => [solutionPlot(sheet)],
 });

@@ -2,7 +2,7 @@ import { isComplex } from '../../../engine/arithmetic/complex.js';
 import { mapValues } from '../../../engine/lists.js';
 import { recordedValues } from '../../../engine/run/recorded.js';
 import { errorPlot } from '../iterative.js';
-import { domainAround } from '../scenes.js';
+import { domainAround, once } from '../scenes.js';
 
 const STEPS_IN_OVERVIEW = 2;
 
@@ -51,10 +51,10 @@ function rootMark({ run, problem, ar, t }) {
   ];
 }
 
-function functionScene(finder, sheet, selected) {
-  const { run, problem, ar, t, plotted } = sheet;
+/** `steps` holds the values of each step as doubles. */
+function functionScene(finder, steps, selected, sheet) {
+  const { run, problem, t, plotted } = sheet;
   const name = problem.g ? '$g(x)$' : '$f(x)$';
-  const steps = run.steps.map((step) => doublesOf(step, ar));
   const drawn =
     selected === null ? [...steps.keys()].slice(0, finder.stepsInOverview ?? STEPS_IN_OVERVIEW) : [selected];
   const framed =
@@ -108,12 +108,13 @@ export function rootPlots(finder, sheet) {
     followsStep: true,
     sceneAt,
   });
+  const steps = once(() => run.steps.map((step) => doublesOf(step, ar)));
   const leavesRealLine = run.steps.some(
     ({ values: { x } }) => x !== undefined && isComplex(x) && !ar.isZero(x.im),
   );
   return [
     plot('function', t(`roots.${run.methodId}.caption`), (selected) =>
-      functionScene(finder, sheet, selected),
+      functionScene(finder, steps(), selected, sheet),
     ),
     ...(leavesRealLine
       ? [
