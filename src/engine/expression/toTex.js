@@ -69,7 +69,7 @@ function application(name, [argument, base]) {
     case 'cbrt':
       return radical(argument, 3);
     case 'abs':
-      return enclosed(argument, '\\lvert ', '\\rvert ');
+      return { ...enclosed(argument, '\\lvert ', '\\rvert '), isBarred: true };
     case 'factorial':
       return joined(later(argument, ATOM), '', part('!', ATOM, 1), POWER);
     case 'log':
@@ -80,10 +80,11 @@ function application(name, [argument, base]) {
       return isWide(argument) ? applied('\\exp', argument) : power(part('e', ATOM, 1), argument);
     default: {
       const operator = FUNCTIONS[name].tex ?? `\\${name}`;
-      return {
-        ...applied(operator, argument),
-        raisedTo: (count) => applied(`${operator}^{${count}}`, argument),
-      };
+      const apply = (head) =>
+        name === 'ln' && argument.isBarred
+          ? joined(part(head, ATOM, 4), '', argument, POWER)
+          : applied(head, argument);
+      return { ...apply(operator), raisedTo: (count) => apply(`${operator}^{${count}}`) };
     }
   }
 }
@@ -93,7 +94,7 @@ function product(left, right, compact) {
   const isJuxtaposed =
     compact &&
     !left.endsInFunction &&
-    /^([a-zA-Zθφ(]|\\(left|lvert|cdots|pi|sqrt|omega|lambda))/.test(right.tex);
+    /^([a-zA-Zθφ(]|\\(left|lvert|cdots|int|pi|sqrt|omega|lambda))/.test(right.tex);
   const isCoefficient = compact && /^-?[\d.{,}]+$/.test(left.tex) && /^\\(?!frac)/.test(right.tex);
   const tex = joined(left, isJuxtaposed || isCoefficient ? ' ' : '\\cdot ', right, PRODUCT);
   return { ...tex, endsInFunction: Boolean(right.raisedTo) };
