@@ -1,5 +1,6 @@
 @import '../typeset/typeset.css';
 @import '../typeset/light.css';
+@import './layout/opening.css';
 @import './layout/blocks.css';
 @import './layout/tables.css';
 

@@ -4,6 +4,10 @@
     serif;
 }
 
+.equation .light {
+  margin-block: 0.1em;
+}
+
 .light i {
   font-family: KaTeX_Math, serif;
   letter-spacing: 0.04em;

@@ -64,3 +64,10 @@ test('TeX is strict and cannot link anywhere', () => {
 test('an accent stays on its letter, so that a fitted or mean y is not read as y', () => {
   expect(runsOf('$\\hat{y}\\bar y$').map(({ text }) => text)).toEqual(['ŷȳ']);
 });
+
+test('light markup writes scripts and small fractions without KaTeX, and escapes a relation', () => {
+  const html = createTypesetter({ isLight: true }).rich(raw`$x_1<\tfrac{h}{2}\cdot\answer{10^{-6}}$`);
+  expect(html.replace(/\s/g, ' ')).toBe(
+    '<span class="light"><i>x</i><sub>1</sub> &lt; <i>h</i>/2 ⋅ <b>10<sup>−6</sup></b></span>',
+  );
+});

@@ -1,6 +1,7 @@
 import { piecesOf } from '../richText.js';
 import { relatedSides, termsOf } from './equationParts.js';
 import { escapeHtml } from './escapeHtml.js';
+import { lightHtml } from './lightHtml.js';
 import { lengthOf } from './runs.js';
 import { spokenLine, spokenRich } from './speech.js';
 import { texHtml } from './texHtml.js';
@@ -11,6 +12,8 @@ const LONGEST_ALIGNED_SIDE = 10;
 // In a sentence, a short formula stays on one line with the punctuation that follows it.
 const LONGEST_UNBROKEN_TEX = 32;
 const PUNCTUATION = /^[.,;:)]*/;
+
+const LONGEST_LIGHT_TEX_IN_ONE_BOX = 110;
 
 const words = (text) => (text ? `<span class="words">${escapeHtml(text)}</span>` : '');
 
@@ -23,10 +26,11 @@ function figureHtml({ mantissa, exponent, doubtful }) {
 }
 
 /**
- * Turns rich text, cells and lines into HTML for typeset.css. `math` sets one piece of TeX. With a `language`,
- * formulas carry their spoken form.
+ * Turns rich text, cells and lines into HTML for typeset.css. With a `language`, formulas carry their spoken
+ * form. `isLight` does without KaTeX and with as few boxes as it can, and needs light.css.
  */
-export function createTypesetter({ language, math = texHtml } = {}) {
+export function createTypesetter({ language, isLight = false } = {}) {
+  const math = isLight ? lightHtml : texHtml;
   const spoken = (speak, subject) =>
     language ? ` role="img" aria-label="${escapeHtml(speak(subject, language))}"` : '';
 
@@ -35,6 +39,7 @@ export function createTypesetter({ language, math = texHtml } = {}) {
 
   function rich(richText) {
     const pieces = piecesOf(richText);
+    if (isLight) return pieces.map(({ text, tex }) => (tex ? inline(tex) : escapeHtml(text))).join('');
     const written = pieces.map(({ text, tex }, index) => {
       if (!tex) return index === 0 ? escapeHtml(text) : words(text.replace(PUNCTUATION, ''));
       const html = inline(tex) + words(pieces[index + 1]?.text?.match(PUNCTUATION)[0]);
@@ -49,9 +54,9 @@ export function createTypesetter({ language, math = texHtml } = {}) {
     value === null ? '—' : typeof value === 'string' ? rich(value) : figureHtml(value);
 
   function side(tex, index) {
-    const terms = termsOf(tex).map((term, i) =>
-      math(`\\displaystyle ${index > 0 && i === 0 ? '{}' : ''}${term}`),
-    );
+    const displayed = (term, place) => math(`\\displaystyle ${index > 0 && place === 0 ? '{}' : ''}${term}`);
+    if (isLight && tex.length <= LONGEST_LIGHT_TEX_IN_ONE_BOX) return displayed(tex, 0);
+    const terms = termsOf(tex).map(displayed);
     // A first term narrower than the indent, as in a + b, would leave a gap after the side.
     const hangs = terms.length > (index > 0 ? 1 : 2);
     return `<span class="side${hangs ? ' hanging' : ''}">${terms.join('')}</span>`;

@@ -1,5 +1,4 @@
 import { escapeHtml } from '../../typeset/escapeHtml.js';
-import { lightHtml } from '../../typeset/lightHtml.js';
 import { createTypesetter } from '../../typeset/typesetter.js';
 import { textAreaOf } from '../paper.js';
 import { blockHtml, linesOf } from './blockHtml.js';
@@ -13,7 +12,7 @@ const HEADING_HEIGHT = 55;
 
 const toolsFor = ({ paper, words }) => ({
   set: createTypesetter(),
-  light: createTypesetter({ math: lightHtml }),
+  light: createTypesetter({ isLight: true }),
   area: textAreaOf(paper),
   say: (key, values) => words[key].replace(/{{(\w+)}}/g, (_, name) => values[name]),
 });
