@@ -13,6 +13,16 @@ export const linesIn = (worksheet) =>
     (part) => part?.lines ?? [],
   );
 
+/** The same worksheet with its steps and rows written just once, for a test that reads them many times. */
+export function writtenOut(worksheet) {
+  const indexInto = (list) => (index) => list[index];
+  return {
+    ...worksheet,
+    steps: { ...worksheet.steps, at: indexInto(stepsIn(worksheet)) },
+    tables: worksheet.tables.map((table) => ({ ...table, rowAt: indexInto(rowsIn(table)) })),
+  };
+}
+
 /** Every rich text under `part`. A formula's sides count as mathematics. */
 export function textsIn(part) {
   if (typeof part === 'string') return [part];

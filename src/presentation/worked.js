@@ -11,11 +11,11 @@ import {
   replaceVariables,
   signedNumber,
   sizeOf,
-  someNode,
   sub,
   substitute,
   variable,
 } from '../engine/expression/tree.js';
+import { mapValues } from '../engine/lists.js';
 import { equation } from './lines.js';
 import { numberWriters, operandText, withoutSpecks } from './numbers.js';
 
@@ -28,12 +28,19 @@ export const LARGEST_WRITTEN_OUT = 40;
 /** A quantity in a formula's tree: its name in TeX, and its value. A fresh one is marked when it is put in. */
 export const operand = (name, value, isFresh = false) => ({ ...variable(name), value, isFresh });
 
+/** The distinct values of a tree's operands. */
+function valuesIn(tree) {
+  const values = [];
+  foldTree(tree, ({ type, value }) => type === 'variable' && !values.includes(value) && values.push(value));
+  return values;
+}
+
 /** Makes the lines that show a formula, the same formula with its numbers, and what it comes to. */
 export function lineWriters({ precision, decimalSep }) {
   const ar = arithmeticOf(precision.arithmetic);
   const { tex, brief } = numberWriters({ precision, decimalSep });
   const formulaTex = (tree) => toTex(tree, { decimalSep, compact: true });
-  const isFinite = (value) => (isComplex(value) ? [value.re, value.im] : [value]).every(ar.isFinite);
+  const isFinite = (value) => (isComplex(value) ? complexOver(ar) : ar).isFinite(value);
 
   function numeral(value, extra) {
     if (!isComplex(value)) return signedNumber(operandText(value, precision, extra));
@@ -44,35 +51,43 @@ export function lineWriters({ precision, decimalSep }) {
     return (ar.sign(im) < 0 ? sub : add)(numeral(re, extra), size);
   }
 
-  function markedNumeral({ value, isFresh, isBracketed }, extra) {
-    if (!isFinite(value)) return variable(tex(value));
-    if (!isFresh && !isBracketed) return numeral(value, extra);
-    const written = formulaTex(numeral(value, extra));
-    return variable(isFresh ? `(\\fresh{${written}})` : `(${written})`);
+  /** The tree that each value is printed as, with `extra` decimals. */
+  function numeralsOf(values, extra) {
+    const numerals = new Map();
+    values.forEach((value) =>
+      numerals.set(value, isFinite(value) ? numeral(value, extra) : variable(tex(value))),
+    );
+    return numerals;
   }
 
-  const filledTex = (tree, extra = 0) =>
-    formulaTex(replaceVariables(tree, (node) => markedNumeral(node, extra)));
+  function marked({ isFresh, isBracketed }, printed) {
+    if (isFresh) return variable(`(\\fresh{${formulaTex(printed)}})`);
+    return isBracketed ? variable(`(${formulaTex(printed)})`) : printed;
+  }
 
-  /** The fewest extra decimals with which the printed numbers give the printed outcome, if any do. */
-  function decimalsToAddUp(tree, outcome) {
-    const needsComplex = isComplex(outcome) || someNode(tree, (node) => isComplex(node.value));
-    // Operands that fill the arithmetic are added up in a finer one, as a reader's calculator would.
-    function settingFor(extra) {
-      const real = precision.digits + extra + NOISY_DIGITS < ar.digits ? ar : finerThan(ar);
-      return { ar: needsComplex ? complexOver(real) : real, angleUnit: precision.angleUnit };
-    }
-    function comesTo(extra) {
-      const printed = replaceVariables(tree, (node) => numeral(node.value, extra));
-      const value = evaluate(printed, settingFor(extra));
-      const back = (part) => ar.from(String(part));
-      return tex(needsComplex ? { re: back(value.re), im: back(value.im) } : back(value));
-    }
+  const filledTex = (tree, numerals = numeralsOf(valuesIn(tree), 0)) =>
+    formulaTex(replaceVariables(tree, (node) => marked(node, numerals.get(node.value))));
 
+  /** The shortest numerals with which the printed formula gives the printed outcome, if any do. */
+  function numeralsToAddUp(tree, values, outcome) {
+    const needsComplex = isComplex(outcome) || values.some(isComplex);
     const goal = tex(outcome);
-    const most = EXTRA_DECIMALS.find((extra) => precision.digits + extra > ar.digits + 1);
-    const extra = EXTRA_DECIMALS.find((some) => !(some > most) && comesTo(some) === goal);
-    return { extra: extra ?? most, addsUp: extra !== undefined };
+    const back = (part) => ar.from(String(part));
+    let numerals;
+    for (const extra of EXTRA_DECIMALS) {
+      numerals = numeralsOf(values, extra);
+      // Operands that fill the arithmetic are added up in a finer one, as a reader's calculator would.
+      const real = precision.digits + extra + NOISY_DIGITS < ar.digits ? ar : finerThan(ar);
+      const printed = replaceVariables(tree, (node) => numerals.get(node.value));
+      const value = evaluate(printed, {
+        ar: needsComplex ? complexOver(real) : real,
+        angleUnit: precision.angleUnit,
+      });
+      if (tex(needsComplex ? mapValues(value, back) : back(value)) === goal)
+        return { numerals, addsUp: true };
+      if (precision.digits + extra > ar.digits + 1) break;
+    }
+    return { numerals, addsUp: false };
   }
 
   /**
@@ -81,15 +96,15 @@ export function lineWriters({ precision, decimalSep }) {
    */
   function worked(name, tree, outcome, { formula = formulaTex(tree), isAnswer = false } = {}) {
     const opening = [name, formula].filter(Boolean);
-    if (someNode(tree, (node) => node.type === 'variable' && !isFinite(node.value)))
-      return equation(...opening);
-
+    const values = valuesIn(tree);
+    if (!values.every(isFinite)) return equation(...opening);
     if (!isFinite(outcome)) return equation(...opening, filledTex(tree));
-    const { extra, addsUp } = decimalsToAddUp(tree, outcome);
-    const working = filledTex(tree, extra);
+    const { numerals, addsUp } = numeralsToAddUp(tree, values, outcome);
+    const working = filledTex(tree, numerals);
+    const result = brief(outcome);
     const isWhole = !isComplex(outcome) && ar.isInteger(outcome);
-    const closing = isAnswer ? `\\answer{${(isWhole ? brief : tex)(outcome)}}` : brief(outcome);
-    const middle = !tree.args || working === brief(outcome) || working === formula ? [] : [working];
+    const closing = isAnswer ? `\\answer{${isWhole ? result : tex(outcome)}}` : result;
+    const middle = !tree.args || working === result || working === formula ? [] : [working];
     return equation(...opening, ...middle, addsUp ? closing : `\\approx ${closing}`);
   }
 

@@ -1,5 +1,12 @@
 import katex from 'katex';
-import { faultyLinesIn, formulasIn, rowsIn, stepsIn, textsIn } from '../../dev/testing/readWorksheet.js';
+import {
+  faultyLinesIn,
+  formulasIn,
+  rowsIn,
+  stepsIn,
+  textsIn,
+  writtenOut,
+} from '../../dev/testing/readWorksheet.js';
 import { solve } from '../../dev/testing/solve.js';
 import { arithmeticOf } from '../engine/arithmetic/index.js';
 import { methods } from '../engine/methods/catalog.js';
@@ -15,10 +22,20 @@ const READERS = [
 const MACROS = { '\\answer': '#1', '\\fresh': '#1' };
 const UNFINISHED = /NaN|undefined|\bnull\b|\[object|{{\w|\b[a-z]+(\.[a-zA-Z][\w-]+)+/;
 
+const rendered = new Set();
+
 function expectFinished(part) {
-  expect(textsIn(part).filter((text) => UNFINISHED.test(text))).toEqual([]);
-  for (const tex of new Set(formulasIn(part)))
-    katex.renderToString(tex, { strict: 'error', macros: MACROS, output: 'mathml' });
+  const texts = textsIn(part);
+  expect(texts.filter((text) => UNFINISHED.test(text))).toEqual([]);
+  for (const tex of formulasIn(texts)) {
+    if (!rendered.has(tex)) katex.renderToString(tex, { strict: 'error', macros: MACROS, output: 'mathml' });
+    rendered.add(tex);
+  }
+}
+
+function storedAndReopened(run) {
+  const ar = arithmeticOf(run.precision.arithmetic);
+  return unpackNumbers(JSON.parse(JSON.stringify(packNumbers(run, ar))), ar);
 }
 
 describe.each(methods.map((method) => [method.id, method]))('%s', (id, method) => {
@@ -31,32 +48,27 @@ describe.each(methods.map((method) => [method.id, method]))('%s', (id, method) =
     });
   });
 
-  test.each(READERS)('is written up in full, in $language', (settings) => {
-    const guide = guideOf(id, settings);
-    expectFinished(guide);
-    for (const { inputs } of guide.examples) {
-      const { run } = solve(id, inputs, settings);
-      const worksheet = worksheetOf(run, settings);
-      expectFinished(worksheet);
-      expect(faultyLinesIn(worksheet, run.precision)).toEqual([]);
-      expect(run.result ? worksheet.check : worksheet.reason).not.toBeNull();
-      for (const { title, sentence } of stepsIn(worksheet)) expect(title && sentence).toBeTruthy();
-      for (const table of worksheet.tables)
-        for (const row of rowsIn(table)) expect(row).toHaveLength(table.columns.length);
-      for (const plot of worksheet.plots) expectFinished(run.steps.map((_, index) => plot.sceneAt(index)));
-      if (settings.decimalSep === ',')
-        expect(formulasIn(worksheet).filter((tex) => /\d\.\d/.test(tex))).toEqual([]);
-    }
-  });
-
-  test.each(READERS)('reads the same after its numbers were stored as text, in $arithmetic', (settings) => {
-    const ar = arithmeticOf(settings.arithmetic);
-    for (const { inputs } of examplesOf(method)) {
-      const { run } = solve(id, inputs, settings);
-      const reopened = unpackNumbers(JSON.parse(JSON.stringify(packNumbers(run, ar))), ar);
-      expect(textsIn(worksheetOf(reopened, settings))).toEqual(textsIn(worksheetOf(run, settings)));
-    }
-  });
+  test.each(READERS)(
+    'is written up in full in $language, and reads the same after being stored',
+    (settings) => {
+      const guide = guideOf(id, settings);
+      expectFinished(guide);
+      for (const { inputs } of guide.examples) {
+        const { run } = solve(id, inputs, settings);
+        const worksheet = writtenOut(worksheetOf(run, settings));
+        expectFinished(worksheet);
+        expect(textsIn(worksheetOf(storedAndReopened(run), settings))).toEqual(textsIn(worksheet));
+        expect(faultyLinesIn(worksheet, run.precision)).toEqual([]);
+        expect(run.result ? worksheet.check : worksheet.reason).not.toBeNull();
+        for (const { title, sentence } of stepsIn(worksheet)) expect(title && sentence).toBeTruthy();
+        for (const table of worksheet.tables)
+          for (const row of rowsIn(table)) expect(row).toHaveLength(table.columns.length);
+        for (const plot of worksheet.plots) expectFinished(run.steps.map((_, index) => plot.sceneAt(index)));
+        if (settings.decimalSep === ',')
+          expect(formulasIn(worksheet).filter((tex) => /\d\.\d/.test(tex))).toEqual([]);
+      }
+    },
+  );
 });
 
 test('a line that does not add up is caught', () => {

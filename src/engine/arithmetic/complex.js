@@ -2,8 +2,7 @@ const LARGEST_REPEATED_POWER = 1024;
 
 export const isComplex = (value) => value?.im !== undefined;
 
-/** Complex numbers `{ re, im }` over a real arithmetic, with principal values. They have no order. */
-export function complexOver(ar) {
+function complexArithmetic(ar) {
   const of = (re, im = ar.zero) => ({ re, im });
   const [zero, one, two] = [of(ar.zero), of(ar.one), of(ar.two)];
   const halfPi = ar.div(ar.pi, ar.two);
@@ -119,4 +118,12 @@ export function complexOver(ar) {
     isInteger: (z) => isReal(z) && ar.isInteger(z.re),
     isFinite: (z) => ar.isFinite(z.re) && ar.isFinite(z.im),
   };
+}
+
+const made = new Map();
+
+/** Complex numbers `{ re, im }` over a real arithmetic, with principal values. They have no order. */
+export function complexOver(ar) {
+  if (!made.has(ar)) made.set(ar, complexArithmetic(ar));
+  return made.get(ar);
 }

@@ -7,7 +7,8 @@ const workOn = (method, { inputs, precision, steps, warnings }) => ({
   ar: arithmeticOf(precision.arithmetic),
   precision,
   inputs,
-  record: (kind, values, facts) => steps.push(facts ? { kind, values, facts } : { kind, values }),
+  // On Hermes, push() costs a tenth of a whole step of a quadrature.
+  record: (kind, values, facts) => (steps[steps.length] = facts ? { kind, values, facts } : { kind, values }),
   warn: (notice) => warnings.push(notice),
   /** Gives `{ ar, problem }`: the inputs read afresh with more digits than the run has. */
   finer() {

@@ -43,7 +43,7 @@ function* applyRule({ factor, pattern }, problem, { ar, record }) {
   let bulk = ar.zero;
   for (let i = 0; i <= n; i++) {
     const node = sample(nodeAt(i)) ?? (yield* sampleWithCare(problem, nodeAt(i), ar));
-    if (node.reason) return diverged(node.reason);
+    if (node.fx === undefined) return diverged(node.reason);
     record('node', node);
     const weight = weightAt(i, n, pattern);
     sums[weight] = add(sums[weight], node.fx);

@@ -61,7 +61,8 @@ function* zerosOf(part, from, to) {
   const placeOf = (index) => from + ((to - from) * Math.min(Math.max(index, 0), CELLS)) / CELLS;
   const sizes = listOf(CELLS + 1, (index) => Math.abs(part.at(placeOf(index))));
   const zeros = [];
-  for (const [index, size] of sizes.entries()) {
+  for (let index = 0; index <= CELLS; index++) {
+    const size = sizes[index];
     if (sizes[index - 1] < size || sizes[index + 1] <= size) continue;
     const rim = Math.max(...sizes.slice(Math.max(index - 2, 0), index + 3));
     if (!(size < DIP * rim)) continue;

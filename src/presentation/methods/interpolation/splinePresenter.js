@@ -12,7 +12,13 @@ import { wordedStep } from '../wordedStep.js';
 
 const LETTERS = ['a', 'b', 'c', 'd'];
 
-const knotsIn = ({ problem, ar }) => knotsOf(problem.points, ar);
+// Every step's title names two knots, so each problem's points are sorted just once.
+const sortedKnots = new WeakMap();
+
+function knotsIn({ problem: { points }, ar }) {
+  if (!sortedKnots.has(points)) sortedKnots.set(points, knotsOf(points, ar));
+  return sortedKnots.get(points);
+}
 
 const pieceTree = (i, sheet) =>
   polynomial(sheet.run.result.pieces[i], sheet, { base: factorOf(knotsIn(sheet)[i].x, sheet) });
