@@ -1,9 +1,4 @@
-/** `[at(0), …, at(length − 1)]`. On Hermes this loop is several times quicker than Array.from. */
-export function listOf(length, at) {
-  const list = [];
-  for (let index = 0; index < length; index++) list[index] = at(index);
-  return list;
-}
+export const listOf = (length, at) => Array.from({ length }, (_, index) => at(index));
 
 /** The whole numbers from `from` up to, but without, `to`. */
 export const range = (from, to) => listOf(to - from, (index) => from + index);

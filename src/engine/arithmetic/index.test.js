@@ -1,5 +1,5 @@
 import { double } from './double.js';
-import { ARITHMETICS, arithmeticOf, convert, finerThan, nextArithmetic } from './index.js';
+import { arithmeticOf, ARITHMETICS, convert, finerThan, nextArithmetic } from './index.js';
 
 describe.each(ARITHMETICS)('%s', (name) => {
   const ar = arithmeticOf(name);
@@ -38,4 +38,12 @@ test('decimals are read without passing through a double, and rounded to the ari
 test('each arithmetic has a finer one, though students are offered none past 64 digits', () => {
   expect(ARITHMETICS.map(nextArithmetic)).toEqual(['hp32', 'hp64', undefined]);
   expect(ARITHMETICS.map((name) => finerThan(arithmeticOf(name)).digits)).toEqual([32, 64, 96]);
+});
+
+test.each(ARITHMETICS)('%s gives short numbers as doubles exactly, and long ones within rounding', (name) => {
+  const ar = arithmeticOf(name);
+  for (const value of [0, -0.1, 2.5e-7, 10000, 123456789012345, 1e-300, -1e300, Infinity, NaN])
+    expect(ar.toNumber(ar.from(value))).toBe(value);
+  for (const power of [-200, -8, 0, 7, 200])
+    expect(ar.toNumber(ar.mul(ar.pi, ar.from(`1e${power}`))) / 10 ** power).toBeCloseTo(Math.PI, 14);
 });

@@ -1,4 +1,4 @@
-import { zeroIfNoise } from '../../run/roundingNoise.js';
+import { isNoise, zeroIfNoise } from '../../run/roundingNoise.js';
 import { limitAt } from '../limitAt.js';
 import { singularPoints, singularWithin } from './singularPoints.js';
 
@@ -36,8 +36,7 @@ export function* sampleWithCare(problem, x, ar) {
   const fx = problem.f.at(x);
   const { value, isUnbounded } = yield* limitWithin(problem, x, ar);
   if (isUnbounded) return { reason: unboundedAt(x) };
-  if (value !== undefined && !ar.isZero(zeroIfNoise(ar.sub(value, fx), fx, ar)))
-    return { x, fx: value, limit: value };
+  if (value !== undefined && !isNoise(ar.sub(value, fx), fx, ar)) return { x, fx: value, limit: value };
   if (ar.isFinite(fx)) return { x, fx };
   return { reason: { key: 'integration.undefinedAt', values: { x }, hint: problem.f.whyUndefined(x) } };
 }

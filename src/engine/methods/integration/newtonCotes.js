@@ -1,3 +1,4 @@
+import { listOf } from '../../lists.js';
 import { diverged } from '../../run/outcomes.js';
 import { integer } from '../../run/params.js';
 import { zeroIfNoise } from '../../run/roundingNoise.js';
@@ -19,6 +20,11 @@ export const NEWTON_COTES = {
 
 export const weightAt = (i, n, pattern) => (i === 0 || i === n ? 1 : pattern[i % pattern.length]);
 
+/** The weights in use, in the order in which the nodes bring them. */
+const distinctWeights = (n, pattern) => [
+  ...new Set(listOf(Math.min(n, pattern.length + 1), (i) => weightAt(i, n, pattern))),
+];
+
 function unevenPanels(n, span) {
   if (n % span === 0) return null;
   const below = n - (n % span);
@@ -31,19 +37,17 @@ function* applyRule({ factor, pattern }, problem, { ar, record }) {
   const { a, b, n } = problem;
   const { add, abs, mul, from } = ar;
   const h = ar.div(ar.sub(b, a), from(n));
-  const [nodeAt, sample, stride] = [
-    evenGrid({ start: a, h, count: n, end: b }, ar),
-    yield* samplerOf(problem, ar),
-    strideIn(ar),
-  ];
+  const nodeAt = evenGrid({ start: a, h, count: n, end: b }, ar);
+  const sample = yield* samplerOf(problem, ar);
+  const stride = strideIn(ar);
   record('width', { h });
 
-  const weights = [...new Set([1, ...[...pattern.slice(1), pattern[0]].slice(0, n - 1)])];
+  const weights = distinctWeights(n, pattern);
   const sums = Array(Math.max(...weights) + 1).fill(ar.zero);
   let bulk = ar.zero;
   for (let i = 0; i <= n; i++) {
     const node = sample(nodeAt(i)) ?? (yield* sampleWithCare(problem, nodeAt(i), ar));
-    if (node.fx === undefined) return diverged(node.reason);
+    if (node.reason) return diverged(node.reason);
     record('node', node);
     const weight = weightAt(i, n, pattern);
     sums[weight] = add(sums[weight], node.fx);

@@ -31,17 +31,13 @@ export const derivativePresenter = {
     return { brief: `$${formulaTex(f.tree)}$, $x_0=${brief(x0)}$`, statement, lines: [defined('f(x)', f)] };
   },
   workings: ({ problem, defined }) => [defined("f'(x)", problem.f.derivative())],
-  answer: ({ run, problem, t, cell, brief }) => ({
-    heading: t(
-      trueSlopeOf({ run }) === undefined ? 'differentiation.onlyAQuotient' : 'differentiation.answer',
-    ),
-    items: [
-      {
-        label: trueSlopeOf({ run }) === undefined ? null : `$f'(${brief(problem.x0)})$`,
-        value: cell(run.result.value),
-      },
-    ],
-    lines: [],
-  }),
+  answer({ run, problem, t, cell, brief }) {
+    const hasDerivative = trueSlopeOf({ run }) !== undefined;
+    return {
+      heading: t(hasDerivative ? 'differentiation.answer' : 'differentiation.onlyAQuotient'),
+      items: [{ label: hasDerivative ? `$f'(${brief(problem.x0)})$` : null, value: cell(run.result.value) }],
+      lines: [],
+    };
+  },
   stats: (sheet) => trueErrorStats(sheet.run.result.value, sheet),
 };
