@@ -1,5 +1,5 @@
 import { Decimal } from 'decimal.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { numeralOf, roundedAt, truncatedAt, withDecimals } from './numeral.js';
 
 // These digits make halves and long carries common.
