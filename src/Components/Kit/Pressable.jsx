@@ -33,6 +33,11 @@ export default function Pressable({
   const sunk = useSharedValue(0);
   const sinking = useAnimatedStyle(() => ({ transform: [{ translateY: sunk.get() }] }));
   const raised = LOOKS[look];
+  const layer = (top, fill) => [
+    styles.layer,
+    { top, bottom: depth - top, borderRadius: radius },
+    { borderColor: colors[raised.edge], backgroundColor: colors[fill] },
+  ];
 
   // withSpring jumps straight to its end when the system asks for reduced motion.
   const sinkTo = (points, then) => (event) => {
@@ -52,22 +57,13 @@ export default function Pressable({
       onPressIn={sinkTo(depth, onPressIn)}
       onPressOut={sinkTo(0, onPressOut)}
       needsOffscreenAlphaCompositing={disabled}
-      style={[{ borderRadius: radius }, disabled && styles.disabled, style]}
+      style={[styles.control, { borderRadius: radius }, disabled && styles.disabled, style]}
       {...props}
     >
-      {raised && (
-        <View
-          style={[styles.edge, { top: depth, borderRadius: radius, backgroundColor: colors[raised.edge] }]}
-        />
-      )}
+      {raised && <View style={layer(depth, raised.edge)} />}
+      {raised && <Animated.View style={[layer(0, raised.fill), sinking]} />}
       <Animated.View
-        style={[
-          styles.face,
-          { borderRadius: radius, minHeight: size.target - depth, marginBottom: depth },
-          raised && { backgroundColor: colors[raised.fill], borderColor: colors[raised.edge] },
-          faceStyle,
-          sinking,
-        ]}
+        style={[styles.face, { minHeight: size.target - depth, marginBottom: depth }, faceStyle, sinking]}
       >
         {children}
       </Animated.View>
@@ -76,9 +72,10 @@ export default function Pressable({
 }
 
 const styles = StyleSheet.create({
-  edge: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  control: { justifyContent: 'center' },
+  // Painted behind the content: on a phone, a face with flexGrow would swell the control to all the room there is.
+  layer: { position: 'absolute', left: 0, right: 0, borderWidth: size.border },
   face: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

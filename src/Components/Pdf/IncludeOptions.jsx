@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Chip, Segmented, Text } from '@/Components/Kit';
 import { STEP_CHOICES } from '@/presentation/document/choices';
 import { space } from '@/theme/tokens';
 
+const PAIR_WIDTH = 168;
+
 /** Which parts go into the PDF. A part that the worksheet lacks is not offered. */
 export default function IncludeOptions({ worksheet, include, onChange }) {
   const { t } = useTranslation();
+  const pair = [styles.chips, { flexGrow: 1, flexBasis: PAIR_WIDTH * useWindowDimensions().fontScale }];
   const offered = [
     'inputs',
     worksheet.tables.length > 0 && 'table',
@@ -35,8 +38,8 @@ export default function IncludeOptions({ worksheet, include, onChange }) {
         </Text>
         {/* In pairs, so that a narrow screen gets two rows of two. */}
         <View style={styles.chips}>
-          <View style={styles.chips}>{chips.slice(0, 2)}</View>
-          {chips.length > 2 && <View style={styles.chips}>{chips.slice(2)}</View>}
+          <View style={pair}>{chips.slice(0, 2)}</View>
+          {chips.length > 2 && <View style={pair}>{chips.slice(2)}</View>}
         </View>
       </View>
       {worksheet.steps.count > 0 && (
@@ -53,7 +56,7 @@ export default function IncludeOptions({ worksheet, include, onChange }) {
 
 const styles = StyleSheet.create({
   group: { gap: space.xs },
-  chips: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + 2 },
+  chips: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + 2 },
   chip: { flexGrow: 1 },
   face: { gap: 2, paddingHorizontal: space.xs },
 });

@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   panel: { flex: 1, gap: space.sm },
   sideways: { flexDirection: 'row-reverse' },
   tools: { zIndex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
-  aside: { width: '34%', alignContent: 'space-between' },
+  aside: { width: '34%', alignContent: 'space-between', alignItems: 'flex-start' },
   heading: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center' },
   buttons: { flexDirection: 'row', gap: space.xs },
   picture: { flex: 1 },
