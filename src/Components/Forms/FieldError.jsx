@@ -1,6 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Banner, Icon, Text } from '@/Components/Kit';
 import { RichText } from '@/Components/Math';
+import { useWording } from '@/hooks/useWording';
+import { spokenRich } from '@/presentation/typeset/speech';
 
 const AROUND = 9;
 
@@ -31,6 +34,12 @@ function Cause({ typed, position }) {
 /** Shows a worded notice about the text `typed`. */
 export default function FieldError({ error: { text, hint, position, offer }, typed, onOffer }) {
   const hasCause = position !== undefined && typeof typed === 'string' && typed.trim() !== '';
+  const spoken = spokenRich(text, useWording().language);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken]);
 
   return (
     <Banner

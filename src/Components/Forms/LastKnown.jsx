@@ -6,7 +6,12 @@ export default function LastKnown({ value, children }) {
   const [last, setLast] = useState(value);
   if (value && value !== last) setLast(value);
 
-  return <View style={[styles.place, !value && styles.stale]}>{last && children(last)}</View>;
+  // Were it flattened while undimmed, a phone would move the WebView to a new parent at each change.
+  return (
+    <View collapsable={false} style={[styles.place, !value && styles.stale]}>
+      {last && children(last)}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

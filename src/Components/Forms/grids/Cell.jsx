@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useStyles } from '@/hooks/useTheme';
 import MathInput from '../MathInput';
+import CellCover from './CellCover';
 
 function Cell({ name, width, invalid, onChange, onKeyboardChange, ...props }) {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ function Cell({ name, width, invalid, onChange, onKeyboardChange, ...props }) {
       replaces
       onChange={(text) => onChange(name, text)}
       onKeyboardChange={(text) => onKeyboardChange(name, text)}
+      trailing={Platform.OS === 'android' && <CellCover name={name} />}
       style={{ flexGrow: 1, width }}
       inputStyle={[styles.cell, invalid && styles.invalid]}
       {...props}

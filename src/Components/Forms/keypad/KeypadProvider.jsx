@@ -4,6 +4,9 @@ import { BackHandler, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { KeypadContext, createKeypadStore } from './keypadStore';
 
+// Android carries out a focus command ahead of the props that changed in the same frame.
+const PROPS_APPLIED_MS = 50;
+
 export default function KeypadProvider({ children }) {
   const navigation = useNavigation();
   const [keypad] = useState(createKeypadStore);
@@ -16,8 +19,12 @@ export default function KeypadProvider({ children }) {
   // An input takes up another kind of keyboard only when it is focused anew.
   useEffect(() => {
     const { active } = keypad.getState();
-    active?.blur();
-    active?.focus();
+    const timer = setTimeout(() => {
+      if (!active || keypad.getState().active !== active) return;
+      active.blur();
+      active.focus();
+    }, PROPS_APPLIED_MS);
+    return () => clearTimeout(timer);
   }, [keypad, usesSystemKeyboard]);
 
   // Back puts the keypad away, as it does a keyboard.

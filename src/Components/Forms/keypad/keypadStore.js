@@ -34,10 +34,11 @@ export function createKeypadStore() {
       set({ active: null });
       active?.blur();
     },
+    focus: (name) => fields.get(name).focus(),
     next() {
       const { active, order } = get();
       const following = order.slice(order.indexOf(active?.name) + 1).find((name) => fields.has(name));
-      return following ? fields.get(following).focus() : get().actions.close();
+      return following ? get().actions.focus(following) : get().actions.close();
     },
     swapKeyboard: () => set((state) => ({ usesSystemKeyboard: !state.usesSystemKeyboard })),
   });
