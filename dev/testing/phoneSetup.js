@@ -8,6 +8,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-haptics');
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [
     { languageTag: 'en-US', languageCode: 'en', regionCode: 'US', decimalSeparator: '.' },

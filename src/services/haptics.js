@@ -1,4 +1,12 @@
-import { ImpactFeedbackStyle, NotificationFeedbackType, impactAsync, notificationAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  ImpactFeedbackStyle,
+  NotificationFeedbackType,
+  impactAsync,
+  notificationAsync,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
 const OUTCOMES = {
   good: NotificationFeedbackType.Success,
@@ -8,6 +16,10 @@ const OUTCOMES = {
 };
 
 export const haptics = {
-  press: () => impactAsync(ImpactFeedbackStyle.Light),
+  press: Platform.select({
+    ios: () => impactAsync(ImpactFeedbackStyle.Light),
+    // An impact there is a 50 ms buzz, whatever the phone's setting for touch feedback.
+    android: () => performAndroidHapticsAsync(AndroidHaptics.Virtual_Key),
+  }),
   outcome: (tone) => notificationAsync(OUTCOMES[tone]),
 };

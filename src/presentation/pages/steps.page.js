@@ -5,6 +5,9 @@ import './steps.css';
 const report = reportHeight();
 const drawnFrom = new WeakMap();
 
+// iOS shows :active only where something listens for touches.
+root.addEventListener('touchstart', () => {}, { passive: true });
+
 function newCard() {
   const element = document.createElement('section');
   element.innerHTML =
