@@ -8,10 +8,10 @@ import {
 } from '../../src/presentation/document/choices.js';
 import { PAPERS } from '../../src/presentation/document/paper.js';
 import { createPress } from '../../src/presentation/document/press.js';
-import { pageHtml } from '../../src/presentation/pages/pageHtml.js';
 import { worksheetOf } from '../../src/presentation/worksheet.js';
 import { refusalOf } from '../doorway/messages.mjs';
 import { recordOf, settingsOf } from '../doorway/records.mjs';
+import { openWebView } from '../phoneWebView.mjs';
 
 /** What PDF Preview would hold for a request. Throws, with the reason, where the app would refuse. */
 export function exportOf(request) {
@@ -40,12 +40,9 @@ export function exportOf(request) {
 
 /** Loads the preview's page and gives a press that talks to it. `alter` may change each message on its way there. */
 export async function openPress(browser, alter = (message) => message) {
-  const page = await browser.newPage();
-  const deliver = (data) => document.dispatchEvent(new MessageEvent('message', { data }));
-  const press = createPress((message) => page.evaluate(deliver, JSON.stringify(alter(message))));
-  await page.evaluate(() => (window.ReactNativeWebView = { postMessage: (text) => window.toApp?.(text) }));
-  await page.setContent(pageHtml(documentPage));
-  await page.exposeFunction('toApp', (text) => press.receive(JSON.parse(text)));
+  const { page, send, listen } = await openWebView(browser, documentPage);
+  const press = createPress((message) => send(alter(message)));
+  listen(press.receive);
 
   return {
     async build({ worksheet, choices, wording }) {
