@@ -7,7 +7,7 @@ import { examplesOf } from '../../src/presentation/methodGuide.js';
 import { launchChromium } from '../chromium.mjs';
 import { assertInsideMargins, embeddedFontsOf, pageTextsOf, squeezed } from '../pdf/poppler.mjs';
 import { exportOf, openPress, printToPdf } from '../pdf/printing.mjs';
-import { HARD_CASES, SYMBOLIC_CASES, rk4Request } from '../pdf/requests.mjs';
+import { HARD_CASES, SYMBOLIC_CASES, rk4Request } from '../pdf/requests.js';
 
 const browser = await launchChromium();
 const press = await openPress(browser);

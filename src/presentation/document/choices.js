@@ -4,7 +4,8 @@ import { translatorFor } from '../i18n.js';
 
 export const STEP_CHOICES = ['all', 'ends', 'summary'];
 export const LONG_RUN_STEPS = 200;
-const ALWAYS_WHOLE_STEPS = 1000;
+// 1,000 iterations, with the few steps that a method takes before and after them.
+const ALWAYS_WHOLE_STEPS = 1020;
 export const PAGE_LIMIT = 300;
 
 // How much a page holds, for an estimate that needs no typesetting.

@@ -1,11 +1,11 @@
 .light {
   font:
-    1.21em/1.25 KaTeX_Main,
+    1.21em/1.1 KaTeX_Main,
     serif;
 }
 
 .equation .light {
-  margin-block: 0.1em;
+  margin-block: 0.08em;
 }
 
 .light i {

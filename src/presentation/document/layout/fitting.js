@@ -18,6 +18,7 @@ function fitMatrix(element, matrix, { set, say }) {
   element.classList.add('compact');
   if (!overflows(element)) return;
 
+  element.classList.add('columns');
   const widths = [...element.querySelector('tr').cells].map((cell) => boxOf(cell).width);
   const trimmings = boxOf(element.firstChild).width - widths.reduce((sum, width) => sum + width);
   const blocks = columnGroups(widths, element.clientWidth - trimmings - 2).map((columns) => {

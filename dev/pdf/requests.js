@@ -9,6 +9,17 @@ export const rk4Request = (steps, include) => ({
   export: { include },
 });
 
+export const LONGEST_JACOBI = {
+  method: 'jacobi',
+  inputs: {
+    A: range(10).map((i) => range(10).map((j) => (i === j ? '9.01' : '1'))),
+    b: range(10).map(String),
+    x0: range(10).map(() => '0'),
+    maxIter: '1000',
+  },
+  export: { include: { steps: 'all' } },
+};
+
 export const HARD_CASES = {
   'a 10×10 system at 30 digits': {
     method: 'gauss',
