@@ -17,7 +17,7 @@ const SAFE_EXPONENT = 250;
 /** The power of ten by which a value's first `count` limbs, read as a whole number, are scaled. */
 const tensAfter = (count, exponent) => LIMB_DIGITS * (Math.floor(exponent / LIMB_DIGITS) + 1 - count);
 
-const tenTo = (count) => BigInt(`1${'0'.repeat(count)}`);
+export const tenTo = (count) => BigInt(`1${'0'.repeat(count)}`);
 
 /** A fixed-point arithmetic that also reads decimal.js values and writes decimal digits. */
 function decimalFixedPoint(places) {

@@ -1,4 +1,4 @@
-import { roundingTo } from './decimalBridge.js';
+import { roundingTo, tenTo } from './decimalBridge.js';
 import { EXPONENT_OF_OVERFLOW, decimalPowers, exponential } from './decimalPowers.js';
 
 // Taking whole turns off an angle needs as many digits of π as the angle has. Well past doubles, it is undefined.
@@ -47,7 +47,7 @@ export function decimalFunctions(Value) {
   const rounded = roundingTo(Value);
   const powers = decimalPowers(Value, rounded);
   const notANumber = new Value(NaN);
-  const smallestDivisor = BigInt(10 ** (precision + SPARE_DIGITS));
+  const smallestDivisor = tenTo(precision + SPARE_DIGITS);
 
   // Each odd function here is a + O(a³), which for a tiny a rounds to a.
   const odd = (compute) => (a) => (a.e < -precision || a.isZero() || a.isNaN() ? a : compute(a));
