@@ -1,5 +1,6 @@
 // What an operation can come back with. Each may also carry `remarks`.
 import { substitute, symbol, symbolsOf, textOf } from './core/index.js';
+import { remark } from './steps.js';
 
 /** An exact value. `more.shown` is notation to print in place of the value's usual form. */
 export const solved = (value, steps, more) => ({ status: 'ok', outcome: 'value', value, steps, ...more });
@@ -12,6 +13,8 @@ export const declined = (more) => ({ status: 'no_closed_form', steps: [], ...mor
 
 /** The problem has no meaning, for the reason in a remark. */
 export const refused = (reason) => ({ status: 'error', steps: [], reason });
+
+export const NO_REAL_VALUE = refused(remark('symbolic.reasons.undefined'));
 
 /** f as text in x for a numerical method, or null when it holds other letters. */
 export const fallbackText = (f, x) =>

@@ -2,8 +2,11 @@
 import { foldTree } from '../expression/tree.js';
 import {
   abs,
+  asPower,
   cos,
+  distinct,
   fromTree,
+  isCall,
   isConstant,
   isNonNegative,
   isNumber,
@@ -12,6 +15,7 @@ import {
   sin,
   sub,
 } from './core/index.js';
+import { factorList, together } from './polynomials/index.js';
 
 const nonZero = (e) => ({ e, sign: '\\ne' });
 const positive = (e) => ({ e, sign: '>' });
@@ -49,6 +53,10 @@ const DEMANDS = {
 const holds = ({ e, sign }) =>
   sign === '\\ge' ? isNonNegative(e) : signOf(e) === 1 || (sign === '\\ne' && signOf(e) === -1);
 
+/** Whether it is sure not to. */
+export const fails = ({ e, sign }) =>
+  signOf(e) === 0 ? sign !== '\\ge' : signOf(e) === -1 && sign !== '\\ne';
+
 /** The conditions `{ e, sign }`, each meaning "e sign 0", under which the trees are real. */
 export function conditionsOf(...trees) {
   const conditions = new Map();
@@ -69,3 +77,12 @@ export const positiveLettersOf = (tree) =>
       .filter(({ e, sign }) => e.kind === 'symbol' && sign !== '\\ne')
       .map(({ e }) => [e.name, positiveSymbol(e.name)]),
   );
+
+/** The simplest factors that must not be 0 if these expressions are not to be. */
+export const nonZeroFactors = (expressions) =>
+  distinct(
+    expressions
+      .flatMap((e) => factorList(together(e)[0]).factors)
+      .map(([factor]) => asPower(factor)[0])
+      .map((base) => (isCall(base, 'abs') ? base.args[0] : base)),
+  ).filter((factor) => !signOf(factor));

@@ -1,13 +1,17 @@
 import { complexOver } from '../arithmetic/complex.js';
-import { arithmeticOf } from '../arithmetic/index.js';
-import { declined, refused } from './answers.js';
+import { arithmeticOf, convert } from '../arithmetic/index.js';
+import { NO_REAL_VALUE, declined, refused } from './answers.js';
 import {
   I,
   UNDEFINED,
+  asPower,
+  cancelsToZero,
   fromTree,
   has,
   isConstant,
-  signOf,
+  isZero,
+  preciseValueOf,
+  somePart,
   symbol,
   texOf,
   textOf,
@@ -15,11 +19,14 @@ import {
   withinEffort,
 } from './core/index.js';
 import { DECIMALS_ARITHMETIC, blankEntry } from './entry.js';
+import { isRealNowhere } from './equations/domainEdges.js';
 import { operations } from './operations/index.js';
 import { readSymbolicProblem } from './problem.js';
+import { simplify } from './simplify/index.js';
 import { remark, storedRemark, storedStep } from './steps.js';
 
 const MOST_EFFORT = 20_000_000;
+const DENOMINATOR_EFFORT = 100_000;
 const LONGEST_ANSWER = 30_000;
 
 /** The problem as operations take it, with Exprs in place of trees. */
@@ -36,23 +43,38 @@ function exactProblem({ var: names, bounds, point, center, ...rest }) {
   };
 }
 
+const isHiddenZero = (e) => withinEffort(DENOMINATOR_EFFORT, () => cancelsToZero(e) && isZero(simplify(e)));
+const isMeaningless = (f) =>
+  f === UNDEFINED || somePart(f, (part) => asPower(part)[1].n < 0n && isHiddenZero(part.args[0]));
+
 function verifiedAnswer(problem) {
-  if (problem.f === UNDEFINED) return refused(remark('symbolic.reasons.undefined'));
+  const { f, typed } = problem;
+  if (f && isMeaningless(f)) return NO_REAL_VALUE;
   const operation = operations[problem.operation];
   const answer = operation.solve(problem) ?? declined();
   const stands = answer.status !== 'ok' || (answer.value !== UNDEFINED && operation.verify(problem, answer));
   const given = stands ? answer : declined({ reason: remark('symbolic.reasons.unverified') });
-  return given.status === 'no_closed_form' ? { fallback: operation.fallback?.(problem), ...given } : given;
+  if (given.status !== 'no_closed_form') return given;
+  return typed && isRealNowhere(typed)
+    ? NO_REAL_VALUE
+    : { fallback: operation.fallback?.(problem), ...given };
 }
+
+const storedDigits = ({ ar, value }) => {
+  const stored = arithmeticOf(DECIMALS_ARITHMETIC);
+  return ar.isFinite(value) ? stored.toText(convert(value, ar, stored)) : null;
+};
 
 /** `decimal` of a finite constant, with `imaginary` beside it when it is complex. */
 function decimalsOf(value) {
   if (!isConstant(value)) return { decimal: null };
-  const [ar, stored] = [arithmeticOf('hp96'), arithmeticOf(DECIMALS_ARITHMETIC)];
-  const digits = (part) => (ar.isFinite(part) ? stored.toText(stored.from(ar.toText(part))) : null);
-  if (!has(value, I)) return { decimal: signOf(value) === 0 ? '0' : digits(valueIn(ar, value)) };
+  if (!has(value, I)) {
+    const precise = preciseValueOf(value);
+    return { decimal: precise && storedDigits(precise) };
+  }
+  const ar = arithmeticOf('hp96');
   const { re, im } = valueIn(complexOver(ar), value);
-  return { decimal: digits(re), imaginary: digits(im) };
+  return { decimal: storedDigits({ ar, value: re }), imaginary: storedDigits({ ar, value: im }) };
 }
 
 const storedValue = ({ value, shown = value }) => ({

@@ -59,3 +59,37 @@ test.each([
     reason: { key: 'symbolic.reasons.tooLarge' },
   });
 });
+
+// The digits are mpmath's.
+test.each([
+  ['1 - tanh(100)', /^2\.767793053473475061297362913958\d*e-87$/],
+  ['ln(1 + e^(-300))', /^5\.148200222412013781154861921067\d*e-131$/],
+  ['sqrt(10^120 + 7) - 10^60', /^3\.5e-60$/],
+])('the decimal value of %s survives its cancellation', (text, digits) => {
+  expect(entryOf('simplify', text).decimal).toMatch(digits);
+});
+
+test.each([
+  ['simplify', 'ln(x) + ln(-x)'],
+  ['simplify', '1/(sin(x)^2 + cos(x)^2 - 1)'],
+  ['derivative', 'asin(x^2 + 2)'],
+  ['integral', 'sqrt(x - 3) + sqrt(1 - x)'],
+])('%s of %s is refused, since it is real nowhere', (operation, text) => {
+  expect(entryOf(operation, text).reason.key).toBe('symbolic.reasons.undefined');
+});
+
+test.each([
+  ['simplify', 'sqrt(x^2 - 1)^2', {}, 'algebra.validWhere', ['x^{2}-1\\ge 0']],
+  ['simplify', 'e^(ln(x^2))', {}, 'algebra.validWhere', ['x\\ne 0']],
+  ['derivative', '(x^2 - 1)/(x - 1)', {}, 'algebra.validWhere', ['x\\ne 1']],
+  ['solve', 'sqrt(x)^2 + y = 1; 2x + 2y = 2', {}, 'algebra.validWhere', ['x\\ge 0']],
+  ['solve', 'a(x - 1)(x - 2) = 0', {}, 'equations.assuming', ['a\\ne 0']],
+  ['solve', 'a x e^x = 0', {}, 'equations.assuming', ['a\\ne 0']],
+  ['limit', 'a abs(x)/x', {}, 'limits.generalLetters', ['a']],
+  ['sum', '(n + a)/(a n + 1) - 1', {}, 'limits.generalLetters', ['a']],
+  ['sum', '(-1)^n m!/(n!(m - n)!)', { bounds: ['0', 'm'] }, 'sums.holdsFor', ['m> 0']],
+  ['integral', 'sec(x/10)^2', { bounds: ['0', 'a'] }, 'integrals.ifContinuous', []],
+])('%s of %s says how far its answer holds', (operation, text, options, key, parts) => {
+  const said = entryOf(operation, text, options).remarks.find((one) => one.key === key);
+  expect(Object.values(said.parts).flat()).toEqual(parts);
+});

@@ -22,7 +22,7 @@ const FURTHER_PROBLEMS = {
   expand: '(x+1)^2 | (a+b+c)^2 | (a+b+c)^3 | (x-1)(x+1) | 0.5(x+1) | ln(x y) | sin(2x) | x',
   factor:
     'x^6-1 | x^2+2x+1 | x^3+3x^2+3x+1 | 2x^2+3x+1 | ax+ay+bx+by | x^4+4 | x^5+x+1 | x^2+1 | 12 | 1000000007',
-  derivative: 'sqrt(2x+1)+2^x+e^x | 3log(x) | abs(x) | x x | 3sin(x) | 5 | 2x | x!',
+  derivative: 'sqrt(2x+1)+2^x+e^x | 3log(x) | x abs(x) | x x | 3sin(x) | 5 | 2x | x!',
   solve: `x=x | x+x=2(x+1) | x/2=1 | x^2=2 | x^2+x=1 | x^2+x+1 | x^3=2 | x^4=x^2+1 | x^3+x^2=1 | x^3+1=3x | x^4+4x=1 | x+1/x=1
     | e^x=-1 | sin(x)^2=1 | x-sqrt(x+2)=0 | log(x)=2 | 2^x=3^(x-1) | ln(x)+ln(x-1)=0 | ln(x)^2=ln(x^2) | 9^x+6^x=2*4^x
     | sinh(x)+2cosh(x)=2 | asin(x)=1 | abs(x)=2 | abs(x)=x | tan(3x)=tan(x) | 2cos(x)^2+sin(x)=2 | sin(x)cos(x)=1/4

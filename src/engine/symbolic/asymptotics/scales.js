@@ -1,7 +1,7 @@
 // A scale is a positive function of t → ∞ such as t², eᵗ/ln t or tᵗ. It is kept as its logarithm: a list of terms
 // `{ c, scale }`, each a constant times a scale that grows, the fastest first.
-import { ONE, exp, isZero, ln, mul, pow, same, signOf, spend, sub } from '../core/index.js';
-import { collect, range } from '../series/powerSeries.js';
+import { ONE, collectedSum, exp, isZero, ln, mul, pow, same, signOf, spend, sub } from '../core/index.js';
+import { range } from '../series/powerSeries.js';
 
 /** An expansion cannot go on. The message is one of the causes below. */
 export class Stuck extends Error {}
@@ -39,7 +39,7 @@ export function inScaleOrder(terms) {
     if (last && !compareScales(last.scale, scale)) last.parts.push(c);
     else groups.push({ scale, parts: [c] });
   }
-  return groups.map(({ scale, parts }) => ({ c: collect(parts), scale })).filter(({ c }) => !isZero(c));
+  return groups.map(({ scale, parts }) => ({ c: collectedSum(parts), scale })).filter(({ c }) => !isZero(c));
 }
 
 export const scaleProduct = (a, b) => ({ log: inScaleOrder([...logOf(a), ...logOf(b)]) });

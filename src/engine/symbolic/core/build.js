@@ -104,7 +104,9 @@ function powerOfProduct({ args }, exponent) {
   const factors = args[0].n < 0n ? [MINUS_ONE, neg(args[0]), ...args.slice(1)] : args;
   const free = factors.filter((factor) => !isOne(factor) && isNonNegative(factor));
   const bound = factors.filter((factor) => !free.includes(factor));
-  return free.length > 0 && mul(...free.map(raise), raise(mul(...bound)));
+  // √(−x²) is real at 0, which |x|·√(−1) would not be.
+  const split = free.length > 0 && mul(...free.map(raise), raise(mul(...bound)));
+  return split !== UNDEFINED && split;
 }
 
 // e^(2 ln u + v) is u²·e^v.

@@ -1,4 +1,3 @@
-import { arithmeticOf } from '../../arithmetic/index.js';
 import {
   I,
   UNDEFINED,
@@ -10,11 +9,11 @@ import {
   isPositiveSymbol,
   num,
   same,
-  somePart,
   splitCoefficient,
   termsOf,
 } from './expr.js';
-import { valueAt, valueIn } from './numeric.js';
+import { valueAt } from './numeric.js';
+import { preciseValueOf } from './precise.js';
 import { plus, raised, times } from './rational.js';
 
 // Bounds are `[low, high]`. TINY stands for "above zero, but by no known amount".
@@ -37,22 +36,16 @@ const RANGES = {
   factorial: [1, Infinity],
   acosh: NOT_NEGATIVE,
 };
-const LONGEST_SAFE_NUMBER = 28;
 const KEEP_SIGN = ['sinh', 'tanh', 'asin', 'atan', 'asinh', 'atanh'];
 
-// A value that changes with the precision is rounding error around an exact zero.
 function signOfConstant(e) {
   if (e === UNDEFINED || has(e, I)) return null;
   const value = valueAt(e);
   const scale = termsOf(e).reduce((total, term) => total + Math.abs(valueAt(term)), 1);
   if (Math.abs(value) > 1e-7 * scale) return Math.sign(value);
-  const [coarse, ar] = [arithmeticOf('hp64'), arithmeticOf('hp96')];
-  const fine = valueIn(ar, e);
-  if (!ar.isFinite(fine)) return ar.sign(fine) || null;
-  const drift = ar.div(ar.from(coarse.toText(valueIn(coarse, e))), fine);
-  if (Math.abs(ar.toNumber(drift) - 1) < 1e-3) return ar.sign(fine);
-  // Long numbers can cancel away every digit of a value that is not zero.
-  return somePart(e, (part) => isNumber(part) && part.key.length > LONGEST_SAFE_NUMBER) ? null : 0;
+  const precise = preciseValueOf(e);
+  const sign = precise?.ar.sign(precise.value);
+  return Number.isInteger(sign) ? sign : null;
 }
 
 const spanOf = (values) => [Math.min(...values), Math.max(...values)];

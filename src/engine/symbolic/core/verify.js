@@ -78,7 +78,10 @@ export function agree(reference, candidate, options) {
   return isJudged;
 }
 
-export const agreeSomewhere = (a, b) => [...verdicts(a, b)].includes(true);
+export function agreeSomewhere(a, b, options) {
+  for (const verdict of verdicts(a, b, options)) if (verdict) return true;
+  return false;
+}
 
 /** Whether `slope` is the derivative of f wherever f is real, by the numerical side's own differentiation. */
 export function isDerivative(f, slope, x) {

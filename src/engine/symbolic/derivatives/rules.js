@@ -124,10 +124,19 @@ function baseLogarithmRule(f, x) {
   return composite('logarithm-rule', { f, u, slope: div(c, u) }, x);
 }
 
+// As an Expr, the 2·(x + 1) of a square would be multiplied out.
+function powerChainRule(u, n) {
+  const lower = pow(u, sub(n, 1));
+  const rule = chained('power-chain-rule', mul(n, lower), { u, n });
+  return isSum(lower)
+    ? { ...rule, write: (du) => written.product(n, lower, du), build: (du) => mul(n, lower, du) }
+    : rule;
+}
+
 function powerRule(f, x) {
   if (!isPower(f)) return null;
   const [u, v] = f.args;
-  if (!has(v, x)) return chained('power-chain-rule', mul(v, pow(u, sub(v, 1))), { u, n: v });
+  if (!has(v, x)) return powerChainRule(u, v);
   if (!has(u, x))
     return composite(`${u === E ? 'natural-' : ''}exponential-rule`, { f, u: v, slope: mul(f, ln(u)) }, x);
   return {

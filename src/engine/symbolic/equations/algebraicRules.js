@@ -19,6 +19,7 @@ import {
   pow,
   same,
   signOf,
+  splitConstant,
   sub,
   substitute,
   termsOf,
@@ -34,6 +35,7 @@ export function zeroProductRule({ e, x }) {
   return {
     name: 'zero-product',
     branches: e.args.filter((factor) => has(factor, x)).map((factor) => [factor, ZERO]),
+    divisors: [splitConstant(e, x)[0]],
   };
 }
 
@@ -46,6 +48,7 @@ export function factoringRule({ e, x }) {
   return {
     name: 'factor',
     branches,
+    divisors: factors.map(([base]) => base).filter((base) => !has(base, x)),
     after: [[product, ZERO], ...branches].map((sides) => written.equation(...sides)),
   };
 }

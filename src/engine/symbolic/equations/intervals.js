@@ -1,19 +1,11 @@
 // Equations that hold on whole intervals, such as |x| = x.
-import { add, distinct, div, fromTree, isCall, mul, num, sub, valueAt } from '../core/index.js';
+import { distinct, fromTree, isCall, valueAt } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
 import { written } from '../notation.js';
 import { isRoot } from '../simplify/index.js';
+import { pointsInside } from './domainEdges.js';
 import { varyingParts } from './shapes.js';
 import { zerosBetween } from './zeros.js';
-
-const FRACTIONS = [num(1, 97), num(3, 7), num(96, 97)];
-
-function pointsInside(from, to) {
-  const reaches = FRACTIONS.map((fraction) => div(fraction, sub(1, fraction)));
-  if (from && to) return FRACTIONS.map((fraction) => add(from, mul(fraction, sub(to, from))));
-  if (from || to) return reaches.map((reach) => (from ? add(from, reach) : sub(to, reach)));
-  return reaches.flatMap((reach) => [reach, mul(-1, reach)]);
-}
 
 function writtenStretch(first, last, x) {
   if (first === last && first.isPoint) return written.equation(x, first.from);

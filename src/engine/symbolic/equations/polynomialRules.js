@@ -78,7 +78,13 @@ function byFactors(p, equation) {
   if (factors.length > 1 || factors[0][1] > 1) {
     const before = written.equation(writtenFactors(factoring), 0);
     const branches = factors.map(([base]) => [base, ZERO]);
-    return { name: 'zero-product', steps: [...steps, ...factoring.steps], before, branches };
+    return {
+      name: 'zero-product',
+      steps: [...steps, ...factoring.steps],
+      before,
+      branches,
+      divisors: [leading(p)],
+    };
   }
   const solution = isPure ? purePower(p, equation) : irreducible(p, equation);
   return solution && { steps, ...solution };

@@ -8,11 +8,16 @@ const TESTED_MEMBERS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, -1, -2, 6000, -600
 export const memberOf = ({ start, period }, k) => (period ? add(start, mul(period, k)) : start);
 
 /** The subfamilies whose members pass `holds`, or null when they fall into no short cycle. */
-function trueFamilies(family, holds) {
+function trueFamilies(family, holds, edges) {
   if (!family.period) return holds(family.start) ? [family] : [];
-  const verdicts = TESTED_MEMBERS.map((k) => holds(memberOf(family, k)));
+  const nearEdges = edges
+    .map((edge) => Math.round(valueAt(div(sub(edge, family.start), family.period))))
+    .filter(Number.isFinite)
+    .flatMap((k) => [k - 1, k, k + 1]);
+  const tested = [...TESTED_MEMBERS, ...nearEdges];
+  const verdicts = tested.map((k) => holds(memberOf(family, k)));
   const cycle = CYCLES.find((length) =>
-    TESTED_MEMBERS.every((k, place) => verdicts[place] === verdicts[((k % length) + length) % length]),
+    tested.every((k, place) => verdicts[place] === verdicts[((k % length) + length) % length]),
   );
   if (!cycle) return null;
   const kept = TESTED_MEMBERS.slice(0, cycle).filter((k) => verdicts[k]);
@@ -59,13 +64,16 @@ function inOrder(families) {
   return ranked.map(({ family }) => family);
 }
 
-/** `{ kept, rejected }`, lists of distinct families, or null when that cannot be decided. */
-export function sieve({ roots, k }, holds) {
+/**
+ * `{ kept, rejected }`, lists of distinct families, or null when that cannot be decided. A family is also tested
+ * around each of the `edges` of the domain, where it may lose a single member or all further ones.
+ */
+export function sieve({ roots, k, edges = [] }, holds) {
   const [kept, rejected] = [[], []];
   for (const root of roots) {
     const [period, start] = has(root, k) ? (linearIn(root, k) ?? []) : [null, root];
     const family = { start, period: period && (isConstant(period) ? abs(period) : period) };
-    const parts = start && trueFamilies(family, holds);
+    const parts = start && trueFamilies(family, holds, edges);
     if (!parts) return null;
     kept.push(...parts);
     if (!parts.length || (period && !same(parts[0].period, family.period))) rejected.push(family);

@@ -1,13 +1,14 @@
 // One equation in one unknown.
 import { foldTree } from '../../expression/tree.js';
 import { concluded } from '../answers.js';
-import { agree, distinct, fromTree, isConstant, isInteger } from '../core/index.js';
+import { agree, distinct, fromTree, has, isConstant, isInteger } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
 import { written } from '../notation.js';
 import { denested } from '../simplify/index.js';
 import { remark, step } from '../steps.js';
 import { findCandidates } from './candidates.js';
 import { satisfies } from './check.js';
+import { domainEdges } from './domainEdges.js';
 import { solutionIntervals } from './intervals.js';
 import { writtenRoot } from './shapes.js';
 import { memberOf, sieve } from './sieve.js';
@@ -57,8 +58,9 @@ export function solveSingle({ equations: [typedSides], x, letters }) {
   const holds = (root) => satisfies(typedSides, { [x.name]: root });
   if (found.isIdentity) return identityAnswer(typedSides, x, { ...found, steps }, holds);
 
-  const { kept, rejected } =
-    sieve({ k, roots: distinct(found.roots.map(denested)) }, (root) => isComplex || holds(root)) ?? {};
+  const roots = distinct(found.roots.map(denested));
+  const edges = roots.some((root) => has(root, k)) ? domainEdges(typedSides, x).flat().filter(Boolean) : [];
+  const { kept, rejected } = sieve({ k, roots, edges }, (root) => isComplex || holds(root)) ?? {};
   if (!kept) return null;
   const shownOf = (family) => writtenRoot(memberOf(family, k), k);
   const lines = (families) => families.map((family) => written.equation(x, shownOf(family)));

@@ -1,7 +1,7 @@
 import { concluded } from '../answers.js';
-import { ZERO, distinct, signOf } from '../core/index.js';
+import { ZERO } from '../core/index.js';
+import { nonZeroFactors } from '../domain.js';
 import { written } from '../notation.js';
-import { factorList, together } from '../polynomials/index.js';
 import { differsInWriting } from '../simplify/workOut.js';
 import { remark, step } from '../steps.js';
 
@@ -22,11 +22,6 @@ export function openingSteps(typed, equations) {
 
 /** Says which expressions in other letters were divided by. */
 export function assumptionsOf(divisors) {
-  const factors = divisors.flatMap((divisor) =>
-    factorList(together(divisor)[0]).factors.map(([base]) => base),
-  );
-  const conditions = distinct(factors)
-    .filter((factor) => !signOf(factor))
-    .map((factor) => written.relation(factor, '\\ne', ZERO));
+  const conditions = nonZeroFactors(divisors).map((factor) => written.relation(factor, '\\ne', ZERO));
   return conditions.length ? [remark('equations.assuming', { conditions })] : [];
 }

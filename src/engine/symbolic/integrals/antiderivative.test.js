@@ -13,6 +13,7 @@ test.each([
   ['x^2sqrt(x^3+1)', 'substitution', '2(x^3+1)^(3/2)/9'],
   ['x(x-1)^100', 'substitution', '(x-1)^102/102+(x-1)^101/101'],
   ['1/(x sqrt(x-1))', 'rationalize', '2atan(sqrt(x-1))'],
+  ['e^sqrt(x)', 'rationalize', '2e^sqrt(x)*(sqrt(x)-1)'],
   ['x^2ln(x)', 'by-parts', 'x^3ln(x)/3-x^3/9'],
   ['x^3e^x', 'repeated-parts', '(x^3-3x^2+6x-6)e^x'],
   ['e^(2x)sin(3x)', 'cyclic-parts', 'e^(2x)(2sin(3x)-3cos(3x))/13'],

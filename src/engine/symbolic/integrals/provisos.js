@@ -1,23 +1,20 @@
-import { asPower, distinct, has, isCall, isPositiveSymbol, isPower, partsOf, signOf } from '../core/index.js';
+import { asPower, has, isPositiveSymbol, partsOf } from '../core/index.js';
+import { nonZeroFactors } from '../domain.js';
 import { written } from '../notation.js';
-import { factorList } from '../polynomials/index.js';
+import { toSinesAndCosines } from '../simplify/index.js';
 import { remark } from '../steps.js';
 import { breaksPeriodically, lettersOf } from './definite/interval.js';
 
-const withoutBars = (e) => (isCall(e, 'abs') ? e.args[0] : e);
-
 /** The factors that `e` divides by, of those that can be 0. */
 const divisorsOf = (e) =>
-  distinct(
-    partsOf(e, (part) => isPower(part) && part.args[1].n < 0n && !signOf(part.args[0]))
-      .flatMap(({ args }) => factorList(args[0]).factors)
-      .map(([base]) => withoutBars(asPower(base)[0])),
-  ).filter((divisor) => !signOf(divisor));
+  nonZeroFactors(partsOf(e, (part) => asPower(part)[1].n < 0n).map(({ args }) => args[0]));
 
 /** Remarks on what an answer takes for granted, beyond what the integrand does. */
 export function provisos({ f, x, bounds }, value) {
   const letters = lettersOf(x, f, ...(bounds ?? []));
-  const [given, needed] = [f, value].map((e) => (e && letters.length ? divisorsOf(e) : []));
+  const [given, needed] = [toSinesAndCosines(f), value].map((e) =>
+    e && letters.length ? divisorsOf(e) : [],
+  );
   const conditions = [
     ...letters.filter(isPositiveSymbol).map((letter) => written.relation(letter, '>', 0)),
     ...needed

@@ -116,6 +116,8 @@ const LESS_USUAL = ['cos', 'sec', 'csc'];
 
 function costOf(rest, u, inner, x) {
   const size = lengthOf(splitConstant(rest, u)[1]) * (isRational(rest, u) || isSumOfPowers(rest, u) ? 1 : 3);
+  // A course takes u = √x before u = e^√x, although the second leaves less to do.
+  if (isExponential(inner, x) && somePart(rest, (part) => isCall(part, 'ln'))) return 3 * size + 7;
   if (somePart(inner, (part) => isRadical(part, x))) return size + (isRadical(inner, x) ? 6 : 7);
   return size + Number(isCall(inner, ...LESS_USUAL));
 }

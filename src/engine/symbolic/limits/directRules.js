@@ -6,6 +6,7 @@ import {
   UNDEFINED,
   ZERO,
   asPower,
+  cancelsToZero,
   has,
   isCall,
   isInfinite,
@@ -27,7 +28,6 @@ import {
 } from '../core/index.js';
 import { written } from '../notation.js';
 import { fractionOf } from '../polynomials/index.js';
-import { collect } from '../series/powerSeries.js';
 import { toSinesAndCosines } from '../simplify/index.js';
 import { formOf } from './forms.js';
 import { after, continued, settled, tendsTo } from './writing.js';
@@ -55,7 +55,7 @@ export function substitution(f, at) {
 function valueAtPoint(e, at) {
   if (same(e, at.x)) return at.point;
   const value = mapArgs(e, (part) => valueAtPoint(part, at));
-  return isSum(value) && isZero(collect(value.args)) ? ZERO : value;
+  return cancelsToZero(value) ? ZERO : value;
 }
 
 /** A numerator that stays away from 0 over a denominator that vanishes. */

@@ -34,8 +34,13 @@ export function finalAnswer(found, value, more) {
   return solved(value, withoutRepeats([...found.steps, ...tidying], stepText), { shown, ...more });
 }
 
-/** The likely reason for finding no answer when f holds letters other than those of `bound`, else null. */
-export function lettersRemark(f, ...bound) {
-  const letters = symbolsOf(f).filter((letter) => !bound.some((e) => has(e, letter)));
-  return letters.length ? remark('limits.dependsOnLetters', { letters }) : null;
-}
+const aboutLetters =
+  (key) =>
+  (f, ...bound) => {
+    const letters = symbolsOf(f).filter((letter) => !bound.some((e) => has(e, letter)));
+    return letters.length ? [remark(key, { letters })] : [];
+  };
+
+/** Remarks, if f holds letters other than those of `bound`: why there is no answer, and how far a verdict goes. */
+export const dependsOnLetters = aboutLetters('limits.dependsOnLetters');
+export const forGeneralLetters = aboutLetters('limits.generalLetters');

@@ -4,7 +4,6 @@ import {
   UNDEFINED,
   derivative,
   expand,
-  has,
   isDerivative,
   isZero,
   lengthOf,
@@ -12,7 +11,9 @@ import {
 } from '../core/index.js';
 import { DERIVATIVE_RULES } from '../derivatives/rules.js';
 import { firstResult } from '../firstResult.js';
+import { isSequence } from '../limits/waveRules.js';
 import { written } from '../notation.js';
+import { lostConditions } from '../simplify/equivalence.js';
 import { simplifyWithSteps } from '../simplify/index.js';
 import { workOut } from '../simplify/workOut.js';
 import { remark, step, stepThrough } from '../steps.js';
@@ -50,8 +51,9 @@ function differentiateAtOnce(f, x) {
   return kept;
 }
 
-function solve({ f, typed, x, order }) {
-  if (derivative(f, x) === UNDEFINED) return refused(remark('algebra.noDerivative'));
+function solve({ f, typed, letters, x, order }) {
+  if (derivative(f, x) === UNDEFINED)
+    return isSequence(f, x) ? refused(remark('algebra.noDerivative')) : null;
   const steps = workOut(typed).steps.length ? [step('algebra.rewrite-first', typed, f)] : [];
   const chain = [f];
   for (let count = 1; count <= order; count++) {
@@ -73,7 +75,9 @@ function solve({ f, typed, x, order }) {
   }
   return solved(chain[order], steps, {
     chain,
-    remarks: has(f, x) ? [] : [remark('algebra.freeOfVariable', { x })],
+    remarks: letters.includes(x.name)
+      ? lostConditions(typed, chain[order])
+      : [remark('algebra.freeOfVariable', { x })],
   });
 }
 

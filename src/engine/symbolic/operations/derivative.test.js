@@ -34,6 +34,7 @@ test.each([
   ['(x + 1)/(x - 1)', '1', '-2/(x - 1)^2'],
   ['ln(x + sqrt(x^2 + 1))', '1', '1/sqrt(x^2 + 1)'],
   ['x^x', '1', 'x^x*(ln(x) + 1)'],
+  ['x abs(x)', '1', '2*abs(x)'],
   ['x^20', '20', '2432902008176640000'],
   ['sin(2x)', '19', '-524288*cos(2*x)'],
 ])('the derivative of %s of order %s is tidy', (text, order, exact) => {

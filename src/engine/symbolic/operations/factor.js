@@ -1,4 +1,4 @@
-import { refused, solved } from '../answers.js';
+import { NO_REAL_VALUE, solved } from '../answers.js';
 import { ONE, div, isInteger, isNumber, isOne, isZero, mul, neg, num, pow, same } from '../core/index.js';
 import { LARGEST_SURE_PRIME, magnitude, primeFactors } from '../core/integers.js';
 import { factorWithSteps, writtenFactors } from '../factoring/factorWithSteps.js';
@@ -54,7 +54,7 @@ function solve({ typed }) {
     steps.push(step('algebra.common-denominator', value, written.div(...sides)));
   const [top, bottom] = sides.map(factorWithSteps);
   steps.push(...top.steps, ...bottom.steps);
-  if (isZero(bottom.coefficient)) return refused(remark('symbolic.reasons.undefined'));
+  if (isZero(bottom.coefficient)) return NO_REAL_VALUE;
   const [above, below, common] = cancelShared(top, bottom);
   const shown = isZero(top.coefficient) ? top.coefficient : writtenFraction(above, below);
   if (!isOne(common)) steps.push(step('algebra.cancel', writtenFraction(top, bottom), shown, { common }));

@@ -3,7 +3,7 @@ import { tendencyOf } from '../asymptotics/index.js';
 import { isInfinite } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
 import { approaches } from '../limits/check.js';
-import { finalAnswer, lettersRemark } from '../limits/finalAnswer.js';
+import { dependsOnLetters, finalAnswer, forGeneralLetters } from '../limits/finalAnswer.js';
 import { isSameLimit, limitOf, realApproaches } from '../limits/index.js';
 import { after } from '../limits/writing.js';
 import { simplify } from '../simplify/index.js';
@@ -17,10 +17,11 @@ function solve(problem) {
   const found = limitOf(f, x, point, side, conditionsOf(typed));
   if (!found)
     return sidesOf(problem).length
-      ? declined({ reason: lettersRemark(f, x) })
+      ? declined({ reason: dependsOnLetters(f, x)[0] })
       : refused(remark('limits.outsideDomain', { x, point }));
   const answer = after(workOut(typed).steps.length ? [step('limits.rewrite-first', typed, f)] : [], found);
-  if (!found.value) return concluded('does_not_exist', answer.steps);
+  if (!found.value)
+    return concluded('does_not_exist', answer.steps, { remarks: forGeneralLetters(f, x, point) });
   return finalAnswer(answer, isInfinite(found.value) ? found.value : simplify(found.value));
 }
 

@@ -1,6 +1,8 @@
 import { arithmeticOf } from '../../arithmetic/index.js';
 import { refused, solved } from '../answers.js';
 import { TooLarge, isConstant, isSum, sub, valueAt, valueIn, withinEffort } from '../core/index.js';
+import { conditionsOf } from '../domain.js';
+import { realApproaches } from '../limits/index.js';
 import { letterSamples, pointIn } from '../limits/samples.js';
 import { isSequence } from '../limits/waveRules.js';
 import { factored, polynomialOf } from '../polynomials/index.js';
@@ -21,14 +23,17 @@ const tidy = (c) =>
     : c;
 
 function solve(problem) {
-  const { f, x, center, order } = problem;
+  const { f, typed, x, center, order } = problem;
   if (isSequence(f, x)) return refused(remark('limits.onlyWholeNumbers', { x }));
+  const noSeries = refused(remark('limits.noSeries', { x, center }));
+  const bounding = conditionsOf(typed).filter(({ sign }) => sign !== '\\ne');
+  if (bounding.length && !realApproaches(f, x, center, 'both', bounding).length) return noSeries;
   const found = withinEffort(
     EFFORT.coefficients,
     () => taylorCoefficients(f, x, center, order) ?? coefficientsFromExpansions(f, x, center, order) ?? [],
   );
   if (!found) throw new TooLarge();
-  if (!found.length) return refused(remark('limits.noSeries', { x, center }));
+  if (!found.length) return noSeries;
   const coefficients = found.map(tidy);
   const shown = writtenPolynomial(coefficients, problem);
   const value = polynomialOf(coefficients, sub(x, center));

@@ -15,12 +15,19 @@ test('the 29th derivative of tan at 0 is the tangent number', () => {
   expect(JSON.stringify(seriesEntry('tan(x)', '0 30').steps)).toContain('"23119184187809597841473536"');
 });
 
-test.each(['ln(x)', '1/x', 'abs(x)', 'x^(5/2)', 'e^(1/x)', 'atan(1/x)', 'sqrt(x-1)', 'sqrt(1-cos(x))'])(
-  '%s has no Taylor series at 0',
-  (text) => {
-    expect(seriesEntry(text, '0 2')).toMatchObject({ status: 'error', reason: { key: 'limits.noSeries' } });
-  },
-);
+test.each([
+  'ln(x)',
+  '1/x',
+  'abs(x)',
+  'x^(5/2)',
+  'e^(1/x)',
+  'atan(1/x)',
+  'sqrt(x-1)',
+  'sqrt(x-1)^2',
+  'sqrt(1-cos(x))',
+])('%s has no Taylor series at 0', (text) => {
+  expect(seriesEntry(text, '0 2')).toMatchObject({ status: 'error', reason: { key: 'limits.noSeries' } });
+});
 
 test('each coefficient is a derivative over its factorial', () => {
   const outer = fc.constantFrom('sin(u)', 'e^(u)', 'atan(u)', 'sqrt(2+(u)^2)', '1/(3+u)', 'tanh(u)', 'x*(u)');

@@ -1,10 +1,11 @@
-import { fallbackText, refused } from '../answers.js';
-import { UNDEFINED, fromTree, signOf, sub, valueAt, withinEffort } from '../core/index.js';
+import { NO_REAL_VALUE, fallbackText } from '../answers.js';
+import { UNDEFINED, ZERO, fromTree, signOf, sub, valueAt, withinEffort } from '../core/index.js';
 import { isComplexRoot, satisfies, scanForRoots } from '../equations/check.js';
 import { rowOf, solveLinearSystem } from '../equations/linearSystem.js';
 import { findSystemCandidates } from '../equations/nonlinearSystem.js';
 import { solveSingle } from '../equations/single.js';
 import { openingSteps, solutionSet, writtenSystem } from '../equations/solutionSet.js';
+import { lostConditions } from '../simplify/equivalence.js';
 import { remark, step } from '../steps.js';
 
 const SYSTEM_EFFORT = 4_000_000;
@@ -42,14 +43,15 @@ function solveNonlinear({ equations, unknowns, letters }, gaps, opening) {
 function solve(problem) {
   const { equations, unknowns } = problem;
   const exact = equations.map((sides) => sides.map((side) => fromTree(side)));
-  if (exact.flat().includes(UNDEFINED)) return refused(remark('symbolic.reasons.undefined'));
+  if (exact.flat().includes(UNDEFINED)) return NO_REAL_VALUE;
   if (isSingle(problem)) return solveSingle(problem);
   const gaps = exact.map((sides) => sub(...sides));
   const rows = gaps.map((e) => rowOf(e, unknowns));
   const opening = openingSteps(equations, exact);
-  return rows.every(Boolean)
-    ? solveLinearSystem(rows, unknowns, opening)
-    : solveNonlinear(problem, gaps, opening);
+  if (!rows.every(Boolean)) return solveNonlinear(problem, gaps, opening);
+  const answer = solveLinearSystem(rows, unknowns, opening);
+  if (answer?.outcome !== 'infinitely_many') return answer;
+  return { ...answer, remarks: [...answer.remarks, ...lostConditions(equations.flat(), ZERO)] };
 }
 
 function isListed(point, families) {

@@ -29,6 +29,7 @@ test.each([
   ['0.1cos(x) + 0.2cos(2x) = 0.3', ['2*pi*k']],
   ['(x^2 - 2x + 1)/(x - 1) = 0', []],
   ['atan(x) = 2', []],
+  ['sqrt(-x^2) = 0', ['0']],
   ['2^x = x + 1', ['0', '1']],
   ['2x + 3y = 1, x - y = 3', ['2, -1']],
   ['x + y = 1; 2x + 2y = 3', []],
@@ -60,6 +61,13 @@ test('an equation with only some exact roots is declined, and Newton starts besi
   });
   expect(solve('x^6 + x^2 + x + 5 = 0').status).toBe('no_closed_form');
 });
+
+test.each(['sin(pi x)/(x + 5)', 'sin(x)/(x - 20pi)', 'sin(x) sqrt((x - 100)(110 - x))'])(
+  'the zeros of %s are not a whole family, and are not given as one',
+  (text) => {
+    expect(solve(text).status).toBe('no_closed_form');
+  },
+);
 
 test('a system with a whole line of solutions is not said to have none', () => {
   expect(solve('x = 0; y/(y - 2x) = 1').status).toBe('no_closed_form');

@@ -17,7 +17,7 @@ import {
 } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
 import { zerosBetween } from '../equations/zeros.js';
-import { finalAnswer, lettersRemark } from '../limits/finalAnswer.js';
+import { dependsOnLetters, finalAnswer, forGeneralLetters } from '../limits/finalAnswer.js';
 import { withoutRepeats } from '../limits/writing.js';
 import { written } from '../notation.js';
 import { range } from '../series/powerSeries.js';
@@ -54,7 +54,7 @@ function undefinedIndex(typed, { n, from, to }) {
 
 /** What can still be said of a sum for which no rule worked. */
 function reasonFor(f, over) {
-  if (symbolsOf(f).length > 1) return lettersRemark(f, over.n, over.from, over.to);
+  if (symbolsOf(f).length > 1) return dependsOnLetters(f, over.n, over.from, over.to)[0];
   const total = termCount(over) <= MOST_ESTIMATED && partialSumsOf(double, f, over)(termCount(over));
   if (!Number.isFinite(total)) return total ? remark('symbolic.reasons.tooLarge') : null;
   const size = number(String(Number(Math.abs(total).toPrecision(ESTIMATE_DIGITS))));
@@ -76,7 +76,8 @@ function solve({ f, typed, x: n, bounds: [from, to] }) {
       steps,
       reason: remark(conditions.length ? 'sums.convergesFor' : 'sums.convergesOnly', { conditions }),
     });
-  if (!found.value) return concluded('diverges', steps, { remarks });
+  if (!found.value)
+    return concluded('diverges', steps, { remarks: conditions.length ? remarks : forGeneralLetters(f, n) });
   const value = tidySum(found.value, over);
   return finalAnswer(found, value, { remarks, parts: found.halves ?? [{ ...found, value }] });
 }

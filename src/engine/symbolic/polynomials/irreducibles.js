@@ -1,6 +1,7 @@
 // Complete factoring of polynomials with whole coefficients.
 import { TooLarge, isInteger, spend, sqrt } from '../core/index.js';
 import { magnitude } from '../core/integers.js';
+import { cyclotomicFactors } from './cyclotomic.js';
 import { factorModulo, polynomialsModulo, primeAbove } from './modular.js';
 import { fromMonomials, monomialsOf, ringOf } from './monomials.js';
 import { leading } from './rings.js';
@@ -114,7 +115,7 @@ function splitPrimitive(p, count) {
   const repeated = ring.primitive(ring.gcd(p, slopeOf(p, count)));
   if (repeated.length > 1)
     return [ring.quotient(p, repeated), repeated].flatMap((part) => splitPrimitive(part, count));
-  if (count === 1) return splitUnivariate(p);
+  if (count === 1) return cyclotomicFactors(p) ?? splitUnivariate(p);
   return new Set(degreesOf(p)).size === 1 ? splitHomogeneous(p, count) : splitMultivariate(p, count);
 }
 

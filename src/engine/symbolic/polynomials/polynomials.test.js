@@ -31,6 +31,15 @@ test.each([0, 1])(
   },
 );
 
+test.each([
+  ['x^100 - 1', 9],
+  ['x^105 - 1', 8],
+  ['x^128 + 1', 1],
+])('%s has a factor for each order of its roots', (text, count) => {
+  const bases = factorList(expr(text)).factors.map(([base]) => base);
+  expect([bases.length, textOf(expand(mul(...bases)))]).toEqual([count, text]);
+});
+
 test('cancelling works in any kernels', () => {
   expect(textOf(cancel(expr('(e^(2x) - 1)/(e^x + 1)')))).toBe('e^x - 1');
   expect(textOf(cancel(expr('(x - y)/(sqrt(x) - sqrt(y))')))).toBe('sqrt(x) + sqrt(y)');

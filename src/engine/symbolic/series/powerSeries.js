@@ -6,13 +6,12 @@ import {
   UNDEFINED,
   ZERO,
   add,
-  agree,
   call,
+  collectedSum,
   div,
   exp,
   has,
   isCall,
-  isConstant,
   isInteger,
   isNumber,
   isPower,
@@ -21,13 +20,10 @@ import {
   isZero,
   ln,
   mul,
-  multiplyOut,
   num,
   outerDerivative,
   pow,
-  signOf,
   sub,
-  symbolsOf,
   valueAt,
 } from '../core/index.js';
 import { isTrigonometric, toSinesAndCosines } from '../simplify/index.js';
@@ -36,21 +32,6 @@ const MOST_LEADING_ZEROS = 64;
 
 /** The function is not a series of whole powers at the point. */
 class NotAnalytic extends Error {}
-
-/** The sum, multiplied out, and exactly 0 when its terms cancel in any way. */
-export function collect(terms) {
-  const total = add(...terms.map(multiplyOut));
-  const vanishes = isSum(total) && (isConstant(total) ? signOf(total) === 0 : isAlwaysZero(total));
-  return vanishes ? ZERO : total;
-}
-
-function isAlwaysZero(sum) {
-  const at = Object.fromEntries(symbolsOf(sum).map(({ name }, place) => [name, 0.61 + place / 7]));
-  return (
-    !(Math.abs(valueAt(sum, at)) > 1e-6 * Math.abs(valueAt(sum.args[0], at))) &&
-    agree(sum.args[0], sub(sum.args[0], sum))
-  );
-}
 
 function lazy(start, coefficient) {
   const known = [];
@@ -63,7 +44,7 @@ function lazy(start, coefficient) {
 }
 
 export const range = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
-const sumOver = (from, to, term) => collect(range(from, to).map(term));
+const sumOver = (from, to, term) => collectedSum(range(from, to).map(term));
 
 const product = (a, b) =>
   lazy(a.start + b.start, (k) => sumOver(a.start, k - b.start, (j) => mul(a.at(j), b.at(k - j))));
@@ -108,7 +89,9 @@ function expansion(e, seriesOf) {
   const [u, v] = e.args;
   if (isSum(e)) {
     const terms = e.args.map(seriesOf);
-    return lazy(Math.min(...terms.map(({ start }) => start)), (k) => collect(terms.map(({ at }) => at(k))));
+    return lazy(Math.min(...terms.map(({ start }) => start)), (k) =>
+      collectedSum(terms.map(({ at }) => at(k))),
+    );
   }
   const inner = seriesOf(u);
   if (isCall(e, 'abs', 'sign')) return seriesOf(mul(signNear(inner), e.name === 'abs' ? u : 1));

@@ -1,4 +1,5 @@
 import {
+  MINUS_ONE,
   asPower,
   coefficientOf,
   div,
@@ -6,6 +7,7 @@ import {
   factorsOf,
   inFactorOrder,
   isNumber,
+  isOne,
   isSum,
   lengthOf,
   mul,
@@ -32,9 +34,9 @@ function commonDenominator(e) {
 
 function cancelFactors(e) {
   const sides = fractionOf(e);
-  if (sides.some(isNumber)) return null;
+  if (isOne(sides[0]) || isNumber(sides[1])) return null;
   const [top, bottom, common] = withoutCommonFactor(...sides);
-  if (isNumber(common)) return null;
+  if (isOne(common) || same(common, MINUS_ONE)) return null;
   const [above, below, shared] = [top, bottom, common].map((part) => shortest(part, factored(part)));
   const withShared = (rest) =>
     written.product(

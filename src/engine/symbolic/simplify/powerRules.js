@@ -61,6 +61,15 @@ function splitAbsoluteValue(e) {
   return mul(abs(coefficient), ...factors.map(([base, count]) => pow(abs(base), count)));
 }
 
+// u²/|u| is |u|.
+function liftAbsoluteValue(e) {
+  const powers = factorsOf(e).map(asPower);
+  const hasSquare = (u) => powers.some(([base, count]) => same(base, u) && isInteger(count) && count.n > 1n);
+  const [bars] =
+    powers.find(([base, count]) => isCall(base, 'abs') && count.n < 0n && hasSquare(base.args[0])) ?? [];
+  return bars && mul(mul(e, bars), bars, pow(bars, -2));
+}
+
 // √(a + √b) is a sum of two roots when a² − b is a square.
 function denest(e) {
   if (!isPower(e) || !same(e.args[1], HALF) || termsOf(e.args[0]).length !== 2) return null;
@@ -149,5 +158,6 @@ export const POWER_RULES = [
   },
   { name: 'common-base', needs: (e) => isPower(e) && isNumber(e.args[0]), apply: withPrimeBases },
   { name: 'absolute-product', needs: (e) => isCall(e, 'abs'), apply: everywhere(splitAbsoluteValue) },
+  { name: 'absolute-square', needs: (e) => isCall(e, 'abs'), apply: everywhere(liftAbsoluteValue) },
   { name: 'factorials', needs: (e) => isCall(e, 'factorial'), apply: unrollFactorials },
 ];

@@ -13,6 +13,8 @@ const ALL_RULES = [...ALGEBRAIC_RULES, ...TRIGONOMETRIC_RULES];
 const rulesFor = ({ score }) => (score > 70 ? ALGEBRAIC_RULES : ALL_RULES);
 
 const USUAL_COST = 0.1;
+// Of two paths to one form, the one through shorter forms is taken.
+const DETOUR_COST = 0.001;
 const FORMS_KEPT = 4;
 const ROUNDS_WITHOUT_GAIN = 4;
 const EFFORT = { rule: 60_000, search: 600_000 };
@@ -40,7 +42,7 @@ function advance(form, { name, apply, needs, cost = USUAL_COST }, seen) {
   if (!result || result === UNDEFINED || seen.get(result.key) <= form.cost + cost) return [];
   seen.set(result.key, form.cost + cost);
   const taken = [`algebra.${name}`, [form.value, ...through, result], parts, work];
-  return [formOf(result, [...form.steps, taken], form.cost + cost)];
+  return [formOf(result, [...form.steps, taken], form.cost + cost + DETOUR_COST * lengthOf(result))];
 }
 
 function bestForm(e) {

@@ -6,6 +6,7 @@ import {
   call,
   div,
   has,
+  isConstant,
   isZero,
   mul,
   pow,
@@ -59,7 +60,9 @@ export function binomialTheorem(f, over) {
   const { ratio, rest } = splitRatio(f, n);
   const c = div(mul(rest, chosen, others), call('factorial', to));
   if (has(c, n)) return null;
-  return summed('binomial-theorem', f, over, same(ratio, MINUS_ONE) ? ZERO : mul(c, pow(add(1, ratio), to)), {
+  const cancels = same(ratio, MINUS_ONE);
+  return summed('binomial-theorem', f, over, cancels ? ZERO : mul(c, pow(add(1, ratio), to)), {
     parts: { ratio },
+    conditions: cancels && !isConstant(to) ? [written.relation(to, '>', ZERO)] : [],
   });
 }

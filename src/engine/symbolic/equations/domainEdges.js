@@ -1,0 +1,46 @@
+// The places at which a typed expression may begin or cease to be real.
+import { variablesOf } from '../../expression/tree.js';
+import {
+  add,
+  asPower,
+  distinct,
+  div,
+  factorsOf,
+  mul,
+  num,
+  sub,
+  substitute,
+  symbol,
+  valueAt,
+} from '../core/index.js';
+import { conditionsOf, fails } from '../domain.js';
+import { zerosBetween } from './zeros.js';
+
+const FRACTIONS = [num(1, 97), num(3, 7), num(96, 97)];
+
+/** A few exact points between two others. A missing end is infinite. */
+export function pointsInside(from, to) {
+  const reaches = FRACTIONS.map((fraction) => div(fraction, sub(1, fraction)));
+  if (from && to) return FRACTIONS.map((fraction) => add(from, mul(fraction, sub(to, from))));
+  if (from || to) return reaches.map((reach) => (from ? add(from, reach) : sub(to, reach)));
+  return reaches.flatMap((reach) => [reach, mul(-1, reach)]);
+}
+
+/** For each factor of each condition on the trees, its zeros, or null where they cannot be listed. */
+export const domainEdges = (trees, x) =>
+  conditionsOf(...trees)
+    .flatMap(({ e }) => factorsOf(e))
+    .map((factor) => zerosBetween(asPower(factor)[0], x));
+
+/** Whether a tree in one letter is proved to have no real value at all, as ln(x) + ln(−x) has none. */
+export function isRealNowhere(tree) {
+  const [x, other] = variablesOf(tree).map(symbol);
+  const edges = x && !other && domainEdges([tree], x);
+  if (!edges || edges.includes(null)) return false;
+  const cuts = distinct(edges.flat()).sort((a, b) => valueAt(a) - valueAt(b));
+  const between = [...cuts, null].flatMap((to, place) => pointsInside(cuts[place - 1], to));
+  const conditions = conditionsOf(tree);
+  return [...cuts, ...between].every((point) =>
+    conditions.some(({ e, sign }) => fails({ e: substitute(e, x, point), sign })),
+  );
+}
