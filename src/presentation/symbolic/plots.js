@@ -19,11 +19,13 @@ function around(places) {
   return [low - room, high + room];
 }
 
-// A Taylor polynomial soon runs away, so the view is fitted to the function near the centre.
-function heightsNear(f, center) {
-  const heights = Array.from({ length: 20 }, (_, index) => f(center + ((index - 9.5) * REACH) / 20));
-  const sorted = heights.filter(Number.isFinite).sort((a, b) => a - b);
-  return around(around(sorted.slice(1, -1)));
+// Curves run away outside the stretch that matters, so the view is fitted to the usual heights within it.
+function heightsOver(f, from, to) {
+  const heights = Array.from({ length: 20 }, (_, index) => f(from + ((index + 0.5) * (to - from)) / 20));
+  return heights
+    .filter(Number.isFinite)
+    .sort((a, b) => a - b)
+    .slice(1, -1);
 }
 
 // Each picture gives the places worth seeing, and the marks to draw.
@@ -32,7 +34,8 @@ const PICTURES = {
   derivative: (problem, curves) => withAnswer(curves),
   series({ center }, curves) {
     const places = [valueOf(center)];
-    return { ...withAnswer(curves, places), heights: heightsNear(curves.f.at, places[0]) };
+    const heights = heightsOver(curves.f.at, places[0] - REACH / 2, places[0] + REACH / 2);
+    return { ...withAnswer(curves, places), heights: around(around(heights)) };
   },
   integral({ bounds }, curves) {
     if (!bounds) return withAnswer(curves);
@@ -46,6 +49,7 @@ const PICTURES = {
     return {
       places,
       marks: [{ kind: 'panels', tone: 'accent', panels: [panel] }, curves.f],
+      heights: around([0, ...heightsOver(panel.at, panel.from, panel.to)]),
       caption: 'area',
     };
   },

@@ -70,6 +70,7 @@ export function symbolicWorksheet(entry, { language, decimalSep }) {
     answer: isAnswered
       ? {
           heading: t('symbolic.heading'),
+          isExact: true,
           items: decimalItems(entry, wording),
           lines: [...exactLines(entry, wording), ...remarks],
         }

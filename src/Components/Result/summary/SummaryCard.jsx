@@ -15,7 +15,7 @@ const HEADING_ROOM = 112;
 const CAPITAL_WIDTH = 9;
 
 /** Beside an exact form, its decimal value keeps quiet. */
-function Answer({ answer: { items, lines }, width, isExact }) {
+function Answer({ answer: { items, lines, isExact }, width }) {
   const numbers = items.length > 0 && (
     <AnswerItems key="numbers" items={items} width={width} isQuiet={isExact} />
   );
@@ -49,7 +49,7 @@ function Check({ check: { tone, text } }) {
 
 /** A worksheet's answer, or the reason why it has none. An `action` stands by the heading, `children` under the stats. */
 export default function SummaryCard({
-  worksheet: { category, status, answer, reason, stats, check },
+  worksheet: { status, answer, reason, stats, check },
   action,
   children,
 }) {
@@ -71,7 +71,7 @@ export default function SummaryCard({
         </View>
         <StatusPill tone={status.tone} label={status.label} />
       </View>
-      {answer && <Answer answer={answer} width={width} isExact={category === 'symbolic'} />}
+      {answer && <Answer answer={answer} width={width} />}
       {reason && <Reason reason={reason} tone={status.tone} />}
       {stats.length > 0 && <Stats stats={stats} width={width} />}
       {children}

@@ -10,19 +10,23 @@ const inRow = (facts) => `<div class="facts">${facts.join('')}</div>`;
 const fact = ({ label, value }, { rich, cell }, look = '') =>
   `<div class="fact"><div class="overline">${rich(label)}</div><div class="${look}">${cell(value)}</div></div>`;
 
-function outcome({ heading, items, lines }, set) {
+function outcome({ heading, items, lines, isExact }, set) {
   const shown = items.map(({ label, value }) => {
     const name = label ? `${set.rich(`${label}\${}={}$`)}` : '';
     return `<div class="fact">${name}<span class="answer">${set.cell(value)}</span></div>`;
   });
-  return `<div class="outcome"><div class="overline">${set.rich(heading)}</div>${inRow(shown)}${set.lines(lines)}</div>`;
+  const body = isExact ? set.lines(lines) + inRow(shown) : inRow(shown) + set.lines(lines);
+  return `<div class="outcome${isExact ? ' exact' : ''}"><div class="overline">${set.rich(heading)}</div>${body}</div>`;
 }
 
 // One short number stands in a row with the other facts. Anything more gets the width of the box above them.
 function summary({ answer, facts, tone, footnote }, set) {
   const [first, second] = answer?.items ?? [];
   const isHeadline =
-    !second && first?.value?.plain?.length <= LONGEST_HEADLINE && facts.length <= MOST_FACTS_BY_HEADLINE;
+    !second &&
+    !answer?.isExact &&
+    first?.value?.plain?.length <= LONGEST_HEADLINE &&
+    facts.length <= MOST_FACTS_BY_HEADLINE;
   const row = facts.map((each) => fact(each, set));
   const boxed = (html) =>
     `<div class="summary ${tone}">${html}</div>${paragraph('footnote', set.rich(footnote))}`;

@@ -97,6 +97,17 @@ p.byline {
   font: 12pt/1.4 var(--font-heading);
 }
 
+.exact .equation {
+  --answer: var(--accent);
+  margin-bottom: 3pt;
+  font-size: 1.25em;
+}
+
+.exact .answer {
+  color: inherit;
+  font: inherit;
+}
+
 .answer.headline {
   font: 19pt/1.15 var(--font-display);
 }
