@@ -1,5 +1,5 @@
 // What an operation can come back with. Each may also carry `remarks`.
-import { substitute, symbol, symbolsOf, textOf } from './core/index.js';
+import { lettersOf, substitute, symbol, textOf } from './core/index.js';
 import { remark } from './steps.js';
 
 /** An exact value. `more.shown` is notation to print in place of the value's usual form. */
@@ -17,5 +17,4 @@ export const refused = (reason) => ({ status: 'error', steps: [], reason });
 export const NO_REAL_VALUE = refused(remark('symbolic.reasons.undefined'));
 
 /** f as text in x for a numerical method, or null when it holds other letters. */
-export const fallbackText = (f, x) =>
-  symbolsOf(f).every(({ key }) => key === x.key) ? textOf(substitute(f, x, symbol('x'))) : null;
+export const fallbackText = (f, x) => (lettersOf(x, f).length ? null : textOf(substitute(f, x, symbol('x'))));

@@ -13,8 +13,9 @@ export const written = {
   pow,
   neg,
   call,
-  /** Any TeX as one atom, such as "f''(0)" or "\\cdots". */
+  /** Any TeX as one atom, such as "f''(0)". */
   tex: variable,
+  dots: variable('\\cdots'),
   /** Terms in the given order, with a + (−b) as a − b and without zeros. */
   sum: (...terms) => node('terms', terms),
   /** Factors in the given order, without ones. */

@@ -4,11 +4,11 @@ import { NO_REAL_VALUE, declined, refused } from './answers.js';
 import {
   I,
   UNDEFINED,
-  asPower,
   cancelsToZero,
   fromTree,
   has,
   isConstant,
+  isReciprocal,
   isZero,
   preciseValueOf,
   somePart,
@@ -45,7 +45,7 @@ function exactProblem({ var: names, bounds, point, center, ...rest }) {
 
 const isHiddenZero = (e) => withinEffort(DENOMINATOR_EFFORT, () => cancelsToZero(e) && isZero(simplify(e)));
 const isMeaningless = (f) =>
-  f === UNDEFINED || somePart(f, (part) => asPower(part)[1].n < 0n && isHiddenZero(part.args[0]));
+  f === UNDEFINED || somePart(f, (part) => isReciprocal(part) && isHiddenZero(part.args[0]));
 
 function verifiedAnswer(problem) {
   const { f, typed } = problem;

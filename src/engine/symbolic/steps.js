@@ -45,3 +45,16 @@ export const storedStep = ({ rule, before, after, parts, work }) => ({
 });
 
 export const storedRemark = ({ key, parts }) => ({ key, parts: storedParts(parts) });
+
+/** An answer with earlier steps put before its own. */
+export const precededBy = (steps, answer) => answer && { ...answer, steps: [...steps, ...answer.steps] };
+
+/** The items that are written differently. */
+export const withoutRepeats = (items, write = texOf) => [
+  ...new Map(items.map((item) => [write(item), item])).values(),
+];
+
+export const stepText = (taken) => JSON.stringify(storedStep(taken));
+
+/** A function that has only a name, in TeX, at an argument. */
+export const applied = (name, argument) => written.tex(`${name}\\!\\left(${texOf(argument)}\\right)`);

@@ -1,7 +1,7 @@
 // A scale is a positive function of t → ∞ such as t², eᵗ/ln t or tᵗ. It is kept as its logarithm: a list of terms
 // `{ c, scale }`, each a constant times a scale that grows, the fastest first.
+import { rangeThrough } from '../../lists.js';
 import { ONE, collectedSum, exp, isZero, ln, mul, pow, same, signOf, spend, sub } from '../core/index.js';
-import { range } from '../series/powerSeries.js';
 
 /** An expansion cannot go on. The message is one of the causes below. */
 export class Stuck extends Error {}
@@ -52,7 +52,7 @@ export function scaleExpr(scale, powerOfT) {
   const factor = ({ c, scale: inner }) => {
     const depth = [1, 2, 3].find((count) => !compareScales(inner, iteratedLogarithm(count)));
     if (!depth) return pow(exp(c), scaleExpr(inner, powerOfT));
-    return depth === 1 ? powerOfT(c) : pow(range(2, depth).reduce(ln, powerOfT(ONE)), c);
+    return depth === 1 ? powerOfT(c) : pow(rangeThrough(2, depth).reduce(ln, powerOfT(ONE)), c);
   };
   return mul(...logOf(scale).map(factor));
 }

@@ -55,7 +55,7 @@ export function add(...parts) {
   return joined('sum', terms, ZERO);
 }
 
-const isRadical = (e) => isPower(e) && e.args.every(isNumber);
+const isRootOfNumber = (e) => isPower(e) && e.args.every(isNumber);
 
 /** A number times a single sum is multiplied out; no other product is. */
 export function mul(...parts) {
@@ -68,7 +68,7 @@ export function mul(...parts) {
     if (factor === UNDEFINED) return factor;
     if (isNumber(factor)) coefficient = times(coefficient, factor);
     else if (isProduct(factor)) pending.push(...factor.args);
-    else if (isRadical(factor)) radicals.push(factor);
+    else if (isRootOfNumber(factor)) radicals.push(factor);
     else {
       const [base, exponent] = asPower(factor);
       const earlier = byBase.get(base.key);
@@ -165,3 +165,6 @@ export const sub = (a, b) => add(a, neg(b));
 export const div = (a, b) => mul(a, pow(b, MINUS_ONE));
 export const sqrt = (e) => pow(e, num(1, 2));
 export const exp = (e) => pow(E, e);
+
+/** −e and e, or 0 alone. */
+export const bothSigns = (e) => (isZero(e) ? [e] : [neg(e), e]);

@@ -93,6 +93,10 @@ export function partsOf(e, test) {
 
 export const symbolsOf = (e) => partsOf(e, ({ kind }) => kind === 'symbol');
 
+/** The symbols other than x. */
+export const lettersOf = (x, ...exprs) =>
+  distinct(exprs.flatMap(symbolsOf)).filter((letter) => !same(letter, x));
+
 /** A symbol that none of `taken` holds, named by the first free letter of `preferred`. */
 export function freshSymbol(preferred, ...taken) {
   const names = taken.flatMap(symbolsOf).map(({ name }) => name);

@@ -3,7 +3,7 @@ import { evaluate } from '../../expression/compile.js';
 import { functionIn } from '../../expression/functions.js';
 import { E } from './expr.js';
 
-function powerIn(ar, [base, exponent], [baseValue, exponentValue]) {
+function powerValue(ar, [base, exponent], [baseValue, exponentValue]) {
   if (base === E) return ar.exp(exponentValue);
   if (exponent.d === 2n) return ar.pow(ar.sqrt(baseValue), ar.from(String(exponent.n)));
   const isOddRoot = exponent.d > 1n && exponent.d % 2n === 1n;
@@ -28,7 +28,7 @@ export function valueIn(ar, e, at = {}) {
     case 'product':
       return values.reduce((total, value) => ar.mul(total, value));
     case 'power':
-      return powerIn(ar, e.args, values);
+      return powerValue(ar, e.args, values);
     default:
       return functionIn(ar, e.name)(values[0]);
   }
@@ -36,3 +36,6 @@ export function valueIn(ar, e, at = {}) {
 
 /** The value as a double; NaN where it is not real. */
 export const valueAt = (e, at) => valueIn(double, e, at);
+
+/** Sorts constants into rising order. */
+export const byValue = (a, b) => valueAt(a) - valueAt(b);

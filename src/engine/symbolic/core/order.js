@@ -13,6 +13,7 @@ import {
   partsOf,
 } from './expr.js';
 import { valueAt } from './numeric.js';
+import { isReciprocal } from './shapes.js';
 
 const FUNCTION_NAMES = [...new Set(['abs', 'sin', 'cos', 'sec', 'csc', ...Object.keys(FUNCTIONS)])];
 
@@ -71,8 +72,8 @@ function termRank(term) {
   const varying = factorsOf(term).filter((factor) => !isConstant(factor));
   const others = inFactorOrder(varying.filter((factor) => !isLetterPower(factor) && !isBracket(factor)));
   const letters = sortedBy(([base]) => [placeOf(base)])(varying.filter(isLetterPower).map(asPower));
-  const isReciprocal = varying.every((factor) => asPower(factor)[1].n < 0n);
-  const group = varying.length ? (isReciprocal ? 3 : Math.sign(others.length)) : 2;
+  const isAllBelow = varying.every(isReciprocal);
+  const group = varying.length ? (isAllBelow ? 3 : Math.sign(others.length)) : 2;
   return [
     has(term, I) ? 4 : group,
     ...others.flatMap(factorRank),

@@ -106,17 +106,17 @@ function writtenTree(node) {
   return node.type === 'factors' ? joinFactors(args) : { ...node, args };
 }
 
-// arctan((x + 2)/3) reads better than arctan(x/3 + 2/3).
-function argumentTree(u) {
-  const [{ d }, ...others] = termsOf(u).map(coefficientOf);
-  const isOneFraction = d > 1n && others.length > 0 && others.every((other) => other.d === d);
-  return isOneFraction ? tree.div(treeOf(mul(d, u)), tree.number(d)) : treeOf(u);
+/** Terms with one whole denominator, written over it: (x + 2)/3 reads better than x/3 + 2/3. */
+export function asOneFraction(e) {
+  const [{ d }, ...others] = termsOf(e).map(coefficientOf);
+  const isShared = d > 1n && others.length > 0 && others.every((other) => other.d === d);
+  return isShared ? tree.div(treeOf(mul(d, e)), tree.number(d)) : treeOf(e);
 }
 
 function exprTree(e) {
   if (e.kind === 'symbol') return tree.variable(e.name);
   if (e.kind === 'constant') return tree.constant(e.name);
-  if (e.kind === 'call') return tree.call(e.name, argumentTree(e.args[0]));
+  if (e.kind === 'call') return tree.call(e.name, asOneFraction(e.args[0]));
   return e.kind === 'sum' ? joinTerms(writtenTermsOf(e).map(treeOf)) : termTree(e);
 }
 

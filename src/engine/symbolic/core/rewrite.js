@@ -11,6 +11,7 @@ import {
   exprOf,
   factorsOf,
   has,
+  isCall,
   isInteger,
   isPower,
   isProduct,
@@ -92,3 +93,10 @@ export function multiplyOut(e) {
 
 /** Multiplies out every product and whole positive power of sums. */
 export const expand = (e) => rewrite(e, multiplyOut);
+
+/** f where each u inside |u| or sign(u) has the sign `signOf(u)`; those for which that gives nothing stay. */
+export const withSigns = (f, signOf) =>
+  rewrite(f, (part) => {
+    const sign = isCall(part, 'abs', 'sign') && signOf(part.args[0]);
+    return sign && mul(sign, part.name === 'abs' ? part.args[0] : 1);
+  });

@@ -31,6 +31,8 @@ export const RATIOS = {
   csc: (sine) => div(1, sine),
 };
 
+export const RECIPROCALS = { sin: 'csc', cos: 'sec', tan: 'cot', cot: 'tan', sec: 'cos', csc: 'sin' };
+
 // f(u + π/2) is sign·g(u).
 const QUARTER_TURN = {
   sin: [1, 'cos'],

@@ -14,6 +14,7 @@ import {
   isOne,
   isPower,
   isProduct,
+  isReciprocal,
   isSum,
   ln,
   looksNegative,
@@ -77,7 +78,7 @@ function constantMultipleRule(f, x) {
 }
 
 function quotientRule(f) {
-  const below = factorsOf(f).filter((factor) => asPower(factor)[1].n < 0n);
+  const below = factorsOf(f).filter(isReciprocal);
   if (!below.length || below.length === factorsOf(f).length) return null;
   const v = pow(mul(...below), -1);
   const u = mul(...f.args.filter((factor) => !below.includes(factor)));

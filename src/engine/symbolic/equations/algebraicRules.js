@@ -2,7 +2,7 @@
 import {
   ZERO,
   add,
-  asPower,
+  byValue,
   distinct,
   div,
   expand,
@@ -10,8 +10,9 @@ import {
   has,
   isCall,
   isConstant,
-  isPower,
   isProduct,
+  isReciprocal,
+  isRoot,
   isSum,
   looksNegative,
   mul,
@@ -23,15 +24,15 @@ import {
   sub,
   substitute,
   termsOf,
-  valueAt,
+  varyingParts,
 } from '../core/index.js';
 import { written } from '../notation.js';
 import { factorList, linearIn, overLeastDenominator } from '../polynomials/index.js';
-import { isRoot, unrollFactorials } from '../simplify/index.js';
-import { rewritten, varyingParts } from './shapes.js';
+import { unrollFactorials } from '../simplify/index.js';
+import { rewritten } from './shapes.js';
 
 export function zeroProductRule({ e, x }) {
-  if (!isProduct(e) || e.args.some((factor) => has(factor, x) && asPower(factor)[1].n < 0n)) return null;
+  if (!isProduct(e) || e.args.some((factor) => has(factor, x) && isReciprocal(factor))) return null;
   return {
     name: 'zero-product',
     branches: e.args.filter((factor) => has(factor, x)).map((factor) => [factor, ZERO]),
@@ -54,7 +55,7 @@ export function factoringRule({ e, x }) {
 }
 
 export function denominatorRule({ e, x }) {
-  if (!varyingParts(e, x, (part) => isPower(part) && part.args[1].n < 0n).length) return null;
+  if (!varyingParts(e, x, isReciprocal).length) return null;
   const [top, bottom] = overLeastDenominator(e);
   return has(bottom, x) && { name: 'clear-denominators', branches: [[top, ZERO]], parts: { by: bottom } };
 }
@@ -81,7 +82,7 @@ export function radicalRule({ e, x, left, right }) {
 function betweenCorners(allBars, { x, left, right }) {
   const lines = allBars.map(({ args }) => linearIn(args[0], x));
   if (lines.length < 2 || !lines.every((line) => line?.every(isConstant))) return null;
-  const corners = distinct(lines.map(([a, b]) => div(neg(b), a))).sort((a, b) => valueAt(a) - valueAt(b));
+  const corners = distinct(lines.map(([a, b]) => div(neg(b), a))).sort(byValue);
   const inside = [
     sub(corners[0], 1),
     ...corners.map((corner, place) => div(add(corner, corners[place + 1] ?? add(corner, 2)), 2)),

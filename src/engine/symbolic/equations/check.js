@@ -52,3 +52,8 @@ export function scanForRoots(typedSides, x) {
   });
   return { crossings, nearest: SCAN[nearest] };
 }
+
+export function satisfiesAll(equations, solution) {
+  const values = Object.fromEntries(solution.map(({ unknown, value }) => [unknown.name, value]));
+  return equations.every((sides) => satisfies(sides, values));
+}

@@ -3,6 +3,8 @@ import { variablesOf } from '../../expression/tree.js';
 import {
   add,
   asPower,
+  bothSigns,
+  byValue,
   distinct,
   div,
   factorsOf,
@@ -11,7 +13,6 @@ import {
   sub,
   substitute,
   symbol,
-  valueAt,
 } from '../core/index.js';
 import { conditionsOf, fails } from '../domain.js';
 import { zerosBetween } from './zeros.js';
@@ -23,7 +24,7 @@ export function pointsInside(from, to) {
   const reaches = FRACTIONS.map((fraction) => div(fraction, sub(1, fraction)));
   if (from && to) return FRACTIONS.map((fraction) => add(from, mul(fraction, sub(to, from))));
   if (from || to) return reaches.map((reach) => (from ? add(from, reach) : sub(to, reach)));
-  return reaches.flatMap((reach) => [reach, mul(-1, reach)]);
+  return reaches.flatMap(bothSigns);
 }
 
 /** For each factor of each condition on the trees, its zeros, or null where they cannot be listed. */
@@ -37,7 +38,7 @@ export function isRealNowhere(tree) {
   const [x, other] = variablesOf(tree).map(symbol);
   const edges = x && !other && domainEdges([tree], x);
   if (!edges || edges.includes(null)) return false;
-  const cuts = distinct(edges.flat()).sort((a, b) => valueAt(a) - valueAt(b));
+  const cuts = distinct(edges.flat()).sort(byValue);
   const between = [...cuts, null].flatMap((to, place) => pointsInside(cuts[place - 1], to));
   const conditions = conditionsOf(tree);
   return [...cuts, ...between].every((point) =>

@@ -19,9 +19,10 @@ import {
   substitute,
   symbolsOf,
   valueAt,
+  varyingParts,
 } from '../core/index.js';
 import { linearIn } from '../polynomials/index.js';
-import { knownSignOf, varyingParts } from './shapes.js';
+import { knownSignOf } from './shapes.js';
 
 const SMOOTH = ['sin', 'cos', 'atan', 'sinh', 'cosh', 'tanh', 'asinh'];
 const HIGHEST_ORDER = 3;

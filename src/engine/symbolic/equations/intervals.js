@@ -1,10 +1,8 @@
 // Equations that hold on whole intervals, such as |x| = x.
-import { distinct, fromTree, isCall, valueAt } from '../core/index.js';
+import { byValue, distinct, fromTree, isCall, isRoot, varyingParts } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
 import { written } from '../notation.js';
-import { isRoot } from '../simplify/index.js';
 import { pointsInside } from './domainEdges.js';
-import { varyingParts } from './shapes.js';
 import { zerosBetween } from './zeros.js';
 
 function writtenStretch(first, last, x) {
@@ -25,7 +23,7 @@ export function solutionIntervals(typedSides, x, roots, holds) {
   const edges = [...corners.map(({ args }) => args[0]), ...conditionsOf(...typedSides).map(({ e }) => e)];
   const zeros = edges.map((e) => zerosBetween(e, x));
   if (zeros.includes(null)) return null;
-  const cuts = distinct([...zeros.flat(), ...roots]).sort((a, b) => valueAt(a) - valueAt(b));
+  const cuts = distinct([...zeros.flat(), ...roots]).sort(byValue);
   const pieces = [...cuts, null].flatMap((to, place) => [
     { from: cuts[place - 1], to },
     ...(to ? [{ from: to, to, isPoint: true }] : []),

@@ -8,6 +8,7 @@ import {
   abs,
   add,
   asPower,
+  bothSigns,
   call,
   div,
   exp,
@@ -29,19 +30,19 @@ import {
   signOf,
   sub,
 } from '../core/index.js';
+import { RECIPROCALS } from '../core/trigonometry.js';
 import { written } from '../notation.js';
 import { linearIn } from '../polynomials/index.js';
 import { simplify } from '../simplify/index.js';
 import { loneTerm } from './shapes.js';
 
-const RECIPROCALS = { sec: 'cos', csc: 'sin', cot: 'tan' };
 const OUT_OF_RANGE = { name: 'out-of-range', values: [] };
-const bothSigns = (value) => (isZero(value) ? [value] : [neg(value), value]);
 
 function anglesWith(name, value, k) {
   const turns = (angle, halves) => add(angle, mul(halves, PI, k));
   if (name === 'cot' && isZero(value)) return anglesWith('cos', value, k);
-  if (RECIPROCALS[name]) return isZero(value) ? [] : anglesWith(RECIPROCALS[name], div(1, value), k);
+  if (['sec', 'csc', 'cot'].includes(name))
+    return isZero(value) ? [] : anglesWith(RECIPROCALS[name], div(1, value), k);
   const angle = call(FUNCTIONS[name].inverse, value);
   if (name === 'tan' || isZero(value)) return [turns(angle, 1)];
   const excess = signOf(sub(abs(value), 1));

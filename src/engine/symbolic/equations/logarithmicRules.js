@@ -9,6 +9,7 @@ import {
   factorsOf,
   has,
   isCall,
+  isExponential,
   isNumber,
   isPower,
   isSum,
@@ -20,24 +21,25 @@ import {
   rewrite,
   same,
   signOf,
+  somePart,
   splitCoefficient,
   splitConstant,
   sub,
   substitute,
   termsOf,
+  varyingParts,
 } from '../core/index.js';
 import { commonMeasure } from '../core/rational.js';
 import { written } from '../notation.js';
 import { splitLogarithm, toExponentials, withPrimeBases } from '../simplify/index.js';
-import { knownSignOf, rewritten, varyingParts } from './shapes.js';
+import { knownSignOf, rewritten } from './shapes.js';
 
 function inDomain(e, x, change) {
   const known = knownSignOf(x, e);
   return change(substitute(e, x, known))?.map((side) => substitute(side, known, x));
 }
 
-const hasExponential = (e, x) =>
-  varyingParts(e, x, (part) => isPower(part) && has(part.args[1], x)).length > 0;
+const hasExponential = (e, x) => somePart(e, (part) => isExponential(part, x));
 
 // e^(x·ln 2) is 2ˣ.
 function exponentialOf(exponent) {

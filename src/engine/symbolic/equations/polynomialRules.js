@@ -1,6 +1,7 @@
 import {
   ZERO,
   asPower,
+  bothSigns,
   div,
   expand,
   has,
@@ -19,7 +20,7 @@ import { coefficientsOf, eitherRoot, linearIn, polynomialOf, strideOf } from '..
 import { leading } from '../polynomials/rings.js';
 import { simplify } from '../simplify/index.js';
 import { step } from '../steps.js';
-import { irreducible, writtenPolynomial } from './rootFormulas.js';
+import { byFormula, writtenPolynomial } from './rootFormulas.js';
 import { loneTerm } from './shapes.js';
 
 function withoutUnknown([value = ZERO]) {
@@ -48,14 +49,14 @@ function squareOfLinear({ e, x }) {
   if (exponent?.key !== '2' || !isSum(base) || !linearIn(base, x) || signOf(value) !== 1) return null;
   return {
     name: 'square-root',
-    branches: [neg(eitherRoot(value)), eitherRoot(value)].map((root) => [base, root]),
+    branches: bothSigns(eitherRoot(value)).map((root) => [base, root]),
   };
 }
 
 // xⁿ = c. A cube or a fourth power reads better factored, if it can be.
 function purePower(p, equation) {
   const { left, right, x, shown } = equation;
-  const solution = irreducible(p, equation);
+  const solution = byFormula(p, equation);
   if (!solution?.before) return solution;
   const [term] = solution.before.args;
   const isIsolated = same(left, term) && !has(right, x);
@@ -86,7 +87,7 @@ function byFactors(p, equation) {
       divisors: [leading(p)],
     };
   }
-  const solution = isPure ? purePower(p, equation) : irreducible(p, equation);
+  const solution = isPure ? purePower(p, equation) : byFormula(p, equation);
   return solution && { steps, ...solution };
 }
 

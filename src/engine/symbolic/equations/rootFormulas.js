@@ -66,7 +66,7 @@ function formulaFor(p, x) {
   return { name, parts: { p: depressed[1], q: depressed[0] }, ...(!isZero(shift) && { work, before: null }) };
 }
 
-export function irreducible(p, { x, isComplex }) {
+export function byFormula(p, { x, isComplex }) {
   if (p.length > MOST_ROOTS + 1) return null;
   const realCount = p.every(isConstant) ? countRealRoots(p) : null;
   if (!isComplex && realCount === 0) return { name: 'no-real-roots' };

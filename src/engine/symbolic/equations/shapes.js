@@ -8,7 +8,6 @@ import {
   ln,
   mul,
   neg,
-  partsOf,
   positiveSymbol,
   same,
   splitConstant,
@@ -19,9 +18,6 @@ import { written } from '../notation.js';
 import { isReal } from '../polynomials/index.js';
 
 export const newUnknown = (...taken) => freshSymbol('tu', ...taken);
-
-/** The parts of `e` that hold x and pass `test`. */
-export const varyingParts = (e, x, test) => partsOf(e, (part) => test(part) && has(part, x));
 
 /** `{ varying, constant }`: the terms that hold x, and the sum of the others. */
 export const splitTerms = (e, x) => ({

@@ -9,6 +9,8 @@ import {
   isConstant,
   isNumber,
   isPower,
+  isReciprocal,
+  isRoot,
   ln,
   looksNegative,
   mapArgs,
@@ -20,11 +22,11 @@ import {
   same,
   substitute,
   valueAt,
+  varyingParts,
 } from '../core/index.js';
 import { lcm } from '../core/integers.js';
 import { commonMeasure } from '../core/rational.js';
-import { isRoot } from '../simplify/index.js';
-import { newUnknown, splitTerms, varyingParts } from './shapes.js';
+import { newUnknown, splitTerms } from './shapes.js';
 
 const replaced = (e, replacement) => replacement(e) || mapArgs(e, (arg) => replaced(arg, replacement));
 
@@ -68,8 +70,7 @@ function inRoot(e, x, t) {
 
 // Where ln(u) comes divided by ln(b), the new unknown is the logarithm to the base b.
 function inCall(e, call, t) {
-  const isBase = (part) =>
-    isPower(part) && part.args[1].n < 0n && isCall(part.args[0], 'ln') && isConstant(part);
+  const isBase = (part) => isReciprocal(part) && isCall(part.args[0], 'ln') && isConstant(part);
   const scale = (isCall(call, 'ln') && partsOf(e, isBase)[0]?.args[0]) || 1;
   return { kernel: div(call, scale), reduced: substitute(e, call, mul(scale, t)) };
 }

@@ -26,6 +26,7 @@ import {
   sub,
   tan,
   termsOf,
+  varyingParts,
 } from '../core/index.js';
 import { coefficientsOf, linearIn } from '../polynomials/index.js';
 import {
@@ -36,14 +37,14 @@ import {
   toSinesAndCosines,
   withoutSquaresOf,
 } from '../simplify/index.js';
-import { rewritten, splitTerms, varyingParts } from './shapes.js';
+import { rewritten, splitTerms } from './shapes.js';
 import { inOneKernel } from './substitutionRules.js';
 
 const ratiosIn = (e, x) => varyingParts(e, x, (part) => isCall(part, ...TRIGONOMETRIC));
 const hasOnlyWaves = (e, x) => ratiosIn(e, x).every((ratio) => isCall(ratio, 'sin', 'cos'));
 
 /** `e` as `{ u, terms: [{ c, sines, cosines }] }` when it is a polynomial in sin u and cos u. */
-function inSineAndCosine(e, x) {
+function asPolynomialInWaves(e, x) {
   const [u] = ratiosIn(e, x)[0].args;
   const rows = coefficientsOf(e, sin(u))?.map((row) => coefficientsOf(row, cos(u)));
   if (!rows?.every(Boolean) || rows.flat().some((c) => has(c, x))) return {};
@@ -85,7 +86,7 @@ function toOneRatio({ e, x }) {
 
 // Terms whose degrees differ by 2 are made alike by 1/cos² = 1 + tan².
 function divideByCosine({ e, x }) {
-  const { u, terms } = inSineAndCosine(e, x);
+  const { u, terms } = asPolynomialInWaves(e, x);
   const degrees = terms?.map(({ sines, cosines }) => sines + cosines) ?? [];
   const degree = Math.max(...degrees);
   if (degrees.length < 2 || degrees.some((each) => (degree - each) % 2)) return null;
@@ -99,7 +100,7 @@ function divideByCosine({ e, x }) {
 }
 
 function auxiliaryAngle({ e, x }) {
-  const { u, terms } = inSineAndCosine(e, x);
+  const { u, terms } = asPolynomialInWaves(e, x);
   if (terms?.length !== 3 || terms.some(({ sines, cosines }) => sines + cosines > 1) || !signOf(terms[2].c))
     return null;
   const [c, b, a] = terms.map((term) => mul(signOf(terms[2].c), term.c));
@@ -119,7 +120,7 @@ function toOneAngle({ e, x }) {
 }
 
 function squareOutCosine({ e, x }) {
-  const { u } = inSineAndCosine(e, x);
+  const { u } = asPolynomialInWaves(e, x);
   const [a, b] = (u && linearIn(withoutSquaresOf('cos', expand(e)), cos(u))) || [];
   return (
     a && {

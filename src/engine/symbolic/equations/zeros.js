@@ -1,4 +1,4 @@
-import { ZERO, distinct, signOf, substitute, symbolsOf, valueAt } from '../core/index.js';
+import { ZERO, byValue, distinct, lettersOf, signOf, substitute, valueAt } from '../core/index.js';
 import { findCandidates } from './candidates.js';
 import { memberOf, sieve } from './sieve.js';
 
@@ -8,7 +8,7 @@ const SLACK = 1e-12;
 /** The exact real zeros of `e` from one double to another, ends included and rising; null unless all are found. */
 export function zerosBetween(e, x, from = -Infinity, to = Infinity) {
   if (signOf(e)) return [];
-  const found = symbolsOf(e).every(({ key }) => key === x.key) && findCandidates([e, ZERO], x);
+  const found = !lettersOf(x, e).length && findCandidates([e, ZERO], x);
   const families =
     found && !found.isIdentity && sieve(found, (root) => signOf(substitute(e, x, root)) === 0)?.kept;
   if (!families) return null;
@@ -23,5 +23,5 @@ export function zerosBetween(e, x, from = -Infinity, to = Infinity) {
   }
   return distinct(zeros)
     .filter((zero) => valueAt(zero) >= low && valueAt(zero) <= high)
-    .sort((a, b) => valueAt(a) - valueAt(b));
+    .sort(byValue);
 }

@@ -25,9 +25,9 @@ import {
   symbolsOf,
 } from '../core/index.js';
 import { commonMeasure } from '../core/rational.js';
-import { firstResult } from '../firstResult.js';
 import { written } from '../notation.js';
 import { coefficientsOf, exactQuotient, factorList, linearIn } from '../polynomials/index.js';
+import { firstResult } from '../results.js';
 
 const expandsTo = (pieces, sum) => same(expand(mul(...pieces)), sum);
 

@@ -5,32 +5,20 @@ import {
   call,
   div,
   has,
-  isCall,
   mul,
-  partsOf,
-  rewrite,
   same,
+  signedParts,
   sub,
   substitute,
   treeOf,
   valueAt,
+  withSigns,
 } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
 import { zerosBetween } from '../equations/zeros.js';
 import { factored, fractionOf, isPolynomial, linearIn } from '../polynomials/index.js';
 import { shortest } from '../simplify/index.js';
 import { step } from '../steps.js';
-
-/** The expressions whose sign f depends on. */
-export const signedParts = (f, x) =>
-  partsOf(f, (part) => isCall(part, 'abs', 'sign') && has(part, x)).map(({ args }) => args[0]);
-
-/** f where each u inside |u| or sign(u) has the sign `signOf(u)`; those for which that gives nothing stay. */
-export const withSigns = (f, signOf) =>
-  rewrite(f, (part) => {
-    const sign = isCall(part, 'abs', 'sign') && signOf(part.args[0]);
-    return sign && mul(sign, part.name === 'abs' ? part.args[0] : 1);
-  });
 
 const NEARBY = 1e-6;
 

@@ -6,8 +6,12 @@ import {
   expand,
   factorsOf,
   has,
+  isAlgebraic,
+  isExponential,
   isOne,
   isProduct,
+  isRadical,
+  isReciprocal,
   isSum,
   mul,
   partsOf,
@@ -19,7 +23,6 @@ import {
 } from '../core/index.js';
 import { factorList, lowestTerms } from '../polynomials/index.js';
 import { shortest } from '../simplify/index.js';
-import { isAlgebraic, isExponential, isRadical } from './shapes.js';
 
 /** Multiplies out products, but not powers such as (x² + 1)⁶. */
 export function distributed(e) {
@@ -52,13 +55,15 @@ function lowestPower(radicand, terms) {
 
 /** What a term may have in common with others: exponentials or else functions, a radicand, a denominator. */
 function traitsOf(term, x) {
-  const isRoot = (part) => isRadical(part, x) && part.args[0].args.length > 1;
+  const isCompoundRoot = (part) => isRadical(part, x) && part.args[0].args.length > 1;
   const functions = factorsOf(term).filter((factor) => !isAlgebraic(factor, x));
   const exponentials = functions.filter((factor) => isExponential(factor, x));
-  const shared = functions.some(isRoot) ? ONE : mul(...(exponentials.length ? exponentials : functions));
-  const radicand = partsOf(div(term, shared), isRoot).at(-1)?.args[0];
+  const shared = functions.some(isCompoundRoot)
+    ? ONE
+    : mul(...(exponentials.length ? exponentials : functions));
+  const radicand = partsOf(div(term, shared), isCompoundRoot).at(-1)?.args[0];
   if (radicand || !isOne(shared)) return { shared, radicand };
-  return { shared: mul(...factorsOf(term).filter((factor) => has(factor, x) && asPower(factor)[1].n < 0n)) };
+  return { shared: mul(...factorsOf(term).filter((factor) => has(factor, x) && isReciprocal(factor))) };
 }
 
 /** Gathers the terms that have their traits in common, wherever that is no longer. */

@@ -11,6 +11,7 @@ import {
   exp,
   has,
   isCall,
+  isExponential,
   isInteger,
   isNumber,
   isOne,
@@ -26,7 +27,6 @@ import {
   termsOf,
 } from '../core/index.js';
 import { coefficientsOf, together } from '../polynomials/index.js';
-import { isExponential } from './shapes.js';
 
 // With eˣ as u, e^(2x + v) is u²·e^v; with 2ˣ as u, 4ˣ is u².
 function replaceExponential({ args: [base, exponent] }, part, value, x) {

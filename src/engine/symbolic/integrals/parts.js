@@ -7,7 +7,9 @@ import {
   expand,
   factorsOf,
   has,
+  isAlgebraic,
   isCall,
+  isExponential,
   isInteger,
   isOne,
   isSum,
@@ -22,10 +24,9 @@ import {
 } from '../core/index.js';
 import { written } from '../notation.js';
 import { coefficientsOf, factored, isPolynomial } from '../polynomials/index.js';
-import { isWave } from '../simplify/identities.js';
+import { isWave } from '../simplify/index.js';
 import { step } from '../steps.js';
-import { differential, neat, pending } from './plans.js';
-import { isAlgebraic, isExponential } from './shapes.js';
+import { differential, factoredIfShorter, writtenIntegral } from './plans.js';
 import { fromTable } from './table.js';
 
 const SIMPLER_DERIVED = 'ln asin acos atan acot asec acsc asinh acosh atanh'.split(' ');
@@ -40,12 +41,12 @@ function tableIntegral(f, x) {
 }
 
 function partsPlan(f, x, u, v) {
-  const slope = neat(derivative(u, x));
+  const slope = factoredIfShorter(derivative(u, x));
   const [first, second] = ('uv'.includes(x.name) ? ['U', 'V'] : ['u', 'v']).map((name) => written.tex(name));
   return {
     name: 'by-parts',
     known: mul(u, v),
-    rest: neat(neg(mul(v, slope))),
+    rest: factoredIfShorter(neg(mul(v, slope))),
     parts: { u, dv: div(f, u) },
     work: [
       written.equation(first, u),
@@ -104,7 +105,13 @@ export function cyclicParts(f, x) {
   const ratio = second && div(mul(scale, second.rest), f);
   if (!ratio || has(ratio, x) || isOne(ratio)) return null;
   const round = (g, { name, known, rest, parts, work }) =>
-    step(`integrals.${name}`, written.integral(g, x), written.sum(known, pending(rest, x)), parts, work);
+    step(
+      `integrals.${name}`,
+      written.integral(g, x),
+      written.sum(known, writtenIntegral(rest, x)),
+      parts,
+      work,
+    );
   const [gathered, unknown] = [add(first.known, mul(scale, second.known)), written.tex('I')];
   return {
     name: 'cyclic-parts',

@@ -18,26 +18,26 @@ import { shortest } from '../simplify/index.js';
 /** The plan of integrating `rest`, another form of f, unless nothing has changed. */
 export const rewriting = (name, f, rest, more) => rest && rest.key !== f.key && { name, rest, ...more };
 
-export const neat = (e) => shortest(e, factored(e));
+export const factoredIfShorter = (e) => shortest(e, factored(e));
 
 /** Notation for a constant times something written. */
 const scaled = (constant, shown) =>
   looksNegative(constant) ? written.neg(scaled(neg(constant), shown)) : written.product(constant, shown);
 
 /** ∫ f dx, written with its constant factor in front. */
-export function pending(f, x, bounds) {
+export function writtenIntegral(f, x, bounds) {
   const [constant, rest] = splitConstant(f, x);
   return scaled(constant, written.integral(rest, x, bounds));
 }
 
-export const pendingTerms = (f, x, bounds) =>
-  written.sum(...writtenTermsOf(f).map((term) => pending(term, x, bounds)));
+export const writtenIntegrals = (f, x, bounds) =>
+  written.sum(...writtenTermsOf(f).map((term) => writtenIntegral(term, x, bounds)));
 
 export const differential = (x, slope = ONE) =>
   same(abs(slope), ONE) ? scaled(slope, written.differential(x)) : written.differential(x, slope);
 
 /** The lines u = g(x) and du = g′(x) dx. */
 export function changeLines(u, inner, x) {
-  const slope = neat(derivative(inner, x));
+  const slope = factoredIfShorter(derivative(inner, x));
   return [written.equation(u, inner), written.equation(differential(u), differential(x, slope))];
 }

@@ -1,13 +1,12 @@
-import { asPower, has, isPositiveSymbol, partsOf } from '../core/index.js';
+import { has, isPositiveSymbol, isReciprocal, lettersOf, partsOf } from '../core/index.js';
 import { nonZeroFactors } from '../domain.js';
 import { written } from '../notation.js';
 import { toSinesAndCosines } from '../simplify/index.js';
 import { remark } from '../steps.js';
-import { breaksPeriodically, lettersOf } from './definite/interval.js';
+import { breaksPeriodically } from './definite/interval.js';
 
 /** The factors that `e` divides by, of those that can be 0. */
-const divisorsOf = (e) =>
-  nonZeroFactors(partsOf(e, (part) => asPower(part)[1].n < 0n).map(({ args }) => args[0]));
+const divisorsOf = (e) => nonZeroFactors(partsOf(e, isReciprocal).map(({ args }) => args[0]));
 
 /** Remarks on what an answer takes for granted, beyond what the integrand does. */
 export function provisos({ f, x, bounds }, value) {

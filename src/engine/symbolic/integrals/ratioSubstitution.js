@@ -5,6 +5,7 @@ import {
   derivative,
   div,
   has,
+  isRational,
   lengthOf,
   mul,
   pow,
@@ -18,7 +19,7 @@ import { cancel, factored } from '../polynomials/index.js';
 import { shortest } from '../simplify/index.js';
 import { replacePowers } from './inTermsOf.js';
 import { differential } from './plans.js';
-import { isRational, isSumOfPowers } from './shapes.js';
+import { isSumOfPowers } from './shapes.js';
 import { substitution } from './substitution.js';
 import { COSINE, SINE, inSineAndCosine } from './trigonometric.js';
 

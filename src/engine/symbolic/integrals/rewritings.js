@@ -4,10 +4,10 @@ import {
   div,
   expand,
   factorsOf,
-  has,
   isNumber,
   isPower,
   isProduct,
+  isReciprocal,
   isSum,
   lengthOf,
   mul,
@@ -20,6 +20,7 @@ import {
   splitConstant,
   sub,
   termsOf,
+  varyingParts,
 } from '../core/index.js';
 import {
   isTrigonometric,
@@ -35,7 +36,7 @@ import { rewriting } from './plans.js';
 import { fromTable } from './table.js';
 
 export function multipliedOut(f) {
-  const isFraction = factorsOf(f).some((factor) => asPower(factor)[1].n < 0n);
+  const isFraction = factorsOf(f).some(isReciprocal);
   return rewriting(isFraction ? 'split-fraction' : 'multiply-out', f, multiplyOut(f));
 }
 
@@ -52,7 +53,7 @@ export const productToSum = (f) =>
   !isSum(f) && same(expand(f), f) && rewriting('product-to-sum', f, productsToSums(f));
 
 export function commonAngle(f, x) {
-  const angles = partsOf(f, (part) => splitAngleSum(part) && has(part, x));
+  const angles = varyingParts(f, x, splitAngleSum);
   return rewriting('common-angle', f, toCommonAngle(angles.length ? rewrite(f, splitAngleSum) : f));
 }
 

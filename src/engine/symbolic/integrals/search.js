@@ -18,19 +18,14 @@ import {
   writtenTermsOf,
 } from '../core/index.js';
 import { written } from '../notation.js';
+import { everyResult } from '../results.js';
 import { step } from '../steps.js';
 import { absoluteValue } from './absoluteValue.js';
+import { byPartialFractions, realPartialFractions } from './partialFractions.js';
 import { byParts, cancellingParts, cyclicParts, partsOnDenominator, repeatedParts } from './parts.js';
-import { pending } from './plans.js';
-import {
-  byPartialFractions,
-  completeSquare,
-  longDivision,
-  lowerPower,
-  realPartialFractions,
-  splitNumerator,
-} from './rational.js';
+import { writtenIntegral } from './plans.js';
 import { ratioToAlgebraic, ratioToPowers, weierstrass } from './ratioSubstitution.js';
+import { completeSquare, longDivision, lowerPower, splitNumerator } from './rational.js';
 import {
   byDefinition,
   collapsed,
@@ -104,12 +99,6 @@ const RULES = [
   ...[otherSubstitutions, simplified].map(nearTheTop),
 ];
 
-/** The results of `work` on all the items, or null as soon as one has none. */
-export function everyResult(items, work) {
-  const results = [];
-  return items.every((item) => results[results.push(work(item)) - 1]) ? results : null;
-}
-
 function carryOut(plan, f, x, { integrate }) {
   const { name, known = ZERO, rest = ZERO, u = x, back, backWork, parts, work, earlier = [] } = plan;
   const { terms = isZero(rest) ? [] : [rest] } = plan;
@@ -117,7 +106,7 @@ function carryOut(plan, f, x, { integrate }) {
   if (!found) return null;
   const total = add(known, ...found.map(({ value }) => value));
   const [problem, value] = [written.integral(f, x), back ? back(total) : total];
-  const shown = written.sum(known, ...terms.map((term) => pending(term, u)));
+  const shown = written.sum(known, ...terms.map((term) => writtenIntegral(term, u)));
   const steps = [
     ...earlier,
     step(`integrals.${name}`, problem, shown, parts, work),
@@ -178,7 +167,7 @@ export function integrateByRules(integrand, variable) {
     // An integral that comes up twice is worked once.
     const [problem, steps] = [written.integral(integrand, variable), [...new Set(found.steps)]];
     if (!hasFactor) return { ...found, steps };
-    const opening = step('integrals.constant-multiple', problem, pending(integrand, variable));
+    const opening = step('integrals.constant-multiple', problem, writtenIntegral(integrand, variable));
     return { ...found, steps: [opening, ...steps, step('integrals.assemble', problem, found.value)] };
   });
 }

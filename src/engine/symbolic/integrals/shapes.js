@@ -4,12 +4,11 @@ import {
   asPower,
   factorsOf,
   has,
+  isAlgebraic,
   isCall,
-  isInteger,
   isNonNegative,
   isNonPositive,
   isOne,
-  isPower,
   multiplyOut,
   same,
   somePart,
@@ -19,14 +18,7 @@ import {
 import { coefficientsOf } from '../polynomials/index.js';
 
 /** The sign of a coefficient, where a² counts as positive; null when it depends on a letter. */
-export const leaning = (e) => (isNonNegative(e) ? 1 : isNonPositive(e) ? -1 : null);
-
-export const isExponential = (e, x) => isPower(e) && has(e.args[1], x);
-export const isRadical = (e, x) => isPower(e) && e.args[1].d > 1n && has(e, x);
-export const isAlgebraic = (e, x) =>
-  !somePart(e, (part) => isExponential(part, x) || (isCall(part) && has(part, x)));
-export const isRational = (e, x) =>
-  isAlgebraic(e, x) && !somePart(e, (part) => isPower(part) && !isInteger(part.args[1]) && has(part, x));
+export const genericSign = (e) => (isNonNegative(e) ? 1 : isNonPositive(e) ? -1 : null);
 
 export const isPeriodic = (e, x) => somePart(e, (part) => isCall(part, ...TRIGONOMETRIC) && has(part, x));
 

@@ -14,6 +14,7 @@ import {
   isInteger,
   isNumber,
   isPower,
+  isRadical,
   isSum,
   mul,
   partsOf,
@@ -25,12 +26,12 @@ import {
   splitCoefficient,
   substitute,
 } from '../core/index.js';
-import { firstResult } from '../firstResult.js';
 import { written } from '../notation.js';
 import { factored, lowestTerms } from '../polynomials/index.js';
+import { firstResult } from '../results.js';
 import { isTrigonometric, withoutSquaresOf } from '../simplify/index.js';
 import { rewriting } from './plans.js';
-import { isRadical, leaning } from './shapes.js';
+import { genericSign } from './shapes.js';
 
 // 1 ± cos u and 1 ± sin u are squares in the half angle.
 function asSquare(sum) {
@@ -58,7 +59,7 @@ export function halfAngleBelow(f) {
 // A root of c/Q is √c/√Q, once c and Q have the sign that makes both real.
 function rootOfReciprocal([base, exponent], x) {
   const [top, bottom] = lowestTerms(base);
-  const sign = !has(top, x) && leaning(top);
+  const sign = !has(top, x) && genericSign(top);
   return sign && div(pow(mul(sign, top), exponent), pow(mul(sign, bottom), exponent));
 }
 

@@ -10,9 +10,12 @@ import {
   factorsOf,
   has,
   isCall,
+  isExponential,
   isNonNegative,
   isNumber,
   isPower,
+  isRadical,
+  isRational,
   isSum,
   lengthOf,
   mul,
@@ -28,14 +31,14 @@ import {
   substitute,
   termsOf,
   valueAt,
+  withSigns,
 } from '../core/index.js';
 import { commonMeasure } from '../core/rational.js';
 import { factored, isPolynomial } from '../polynomials/index.js';
 import { toSinesAndCosines } from '../simplify/index.js';
-import { withSigns } from './absoluteValue.js';
 import { inTermsOf, replacePowers } from './inTermsOf.js';
-import { changeLines, neat } from './plans.js';
-import { exponentOf, isExponential, isRadical, isRational, isSumOfPowers } from './shapes.js';
+import { changeLines, factoredIfShorter } from './plans.js';
+import { exponentOf, isSumOfPowers } from './shapes.js';
 import { fromTable } from './table.js';
 
 const MOST_TRIES = 3;
@@ -105,7 +108,7 @@ function changeOfVariable(f, x, inner, letter) {
   const found = direct ?? inTermsOf(quotient, inner, u, x);
   if (!found) return [];
   const plain = withSigns(found, (v) => isNonNegative(substitute(v, u, inner)) && 1);
-  const rest = isRational(plain, u) ? neat(plain) : plain;
+  const rest = isRational(plain, u) ? factoredIfShorter(plain) : plain;
   return [
     { x, u, inner, rest, cost: costOf(rest, u, inner, x), isDirect: Boolean(direct) && !isRadical(inner, x) },
   ];

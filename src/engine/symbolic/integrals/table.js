@@ -12,6 +12,7 @@ import {
   fromTree,
   has,
   isCall,
+  isExponential,
   isOne,
   isSum,
   isZero,
@@ -26,10 +27,10 @@ import {
   substitute,
   symbol,
 } from '../core/index.js';
-import { firstResult } from '../firstResult.js';
 import { written } from '../notation.js';
 import { eitherRoot, factorList, linearIn } from '../polynomials/index.js';
-import { isExponential, leaning, quadraticIn } from './shapes.js';
+import { firstResult } from '../results.js';
+import { genericSign, quadraticIn } from './shapes.js';
 
 const ANGLE = symbol('@');
 const read = (text) => fromTree(parseExpression(text, { variables: ['u'] }), { u: ANGLE });
@@ -100,7 +101,7 @@ function tabulated(f, x) {
 function overQuadratic(f, x) {
   const [base, { key }] = asPower(f);
   const [c, b, a] = (['-1', '-1/2'].includes(key) && quadraticIn(base, x)) || [];
-  const sign = a && isZero(b) && leaning(a);
+  const sign = a && isZero(b) && genericSign(a);
   if (!sign) return null;
   const p = eitherRoot(mul(sign, a));
   const u = mul(p, x);
@@ -108,9 +109,10 @@ function overQuadratic(f, x) {
     return sign > 0
       ? { name: 'root-logarithm', known: div(ln(abs(add(u, sqrt(base)))), p) }
       : { name: 'arcsine', known: div(call('asin', div(u, sqrt(c))), p) };
-  if (!leaning(c) || factorList(base).factors.filter(([factor]) => has(factor, x)).length > 1) return null;
-  const q = eitherRoot(leaning(c) > 0 ? c : neg(c));
-  return leaning(c) === sign
+  if (!genericSign(c) || factorList(base).factors.filter(([factor]) => has(factor, x)).length > 1)
+    return null;
+  const q = eitherRoot(genericSign(c) > 0 ? c : neg(c));
+  return genericSign(c) === sign
     ? { name: 'arctangent', known: div(call('atan', div(u, q)), mul(sign, p, q)) }
     : { name: 'quotient-logarithm', known: div(ln(abs(div(sub(u, q), add(u, q)))), mul(2 * sign, p, q)) };
 }

@@ -28,13 +28,12 @@ import {
   substitute,
   termsOf,
   treeOf,
+  withSigns,
   withinEffort,
 } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
 import { cancel, coefficientsOf, countRealRoots, together } from '../polynomials/index.js';
-import { termToRatios } from '../simplify/identities.js';
-import { shortest, simplify } from '../simplify/index.js';
-import { withSigns } from './absoluteValue.js';
+import { shortest, simplify, termToRatios } from '../simplify/index.js';
 import { distributed, gathered } from './gather.js';
 
 const EFFORT = { expanding: 30_000, tidying: 400_000 };

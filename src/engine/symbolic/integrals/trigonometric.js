@@ -10,18 +10,17 @@ import {
   isSum,
   isZero,
   mul,
-  partsOf,
   pow,
   same,
   sub,
   substitute,
   symbol,
   termsOf,
+  varyingParts,
 } from '../core/index.js';
 import { written } from '../notation.js';
 import { linearIn, lowestTerms } from '../polynomials/index.js';
-import { termToRatios } from '../simplify/identities.js';
-import { isTrigonometric, toSinesAndCosines, withoutSquaresOf } from '../simplify/index.js';
+import { isTrigonometric, termToRatios, toSinesAndCosines, withoutSquaresOf } from '../simplify/index.js';
 import { rewriting } from './plans.js';
 import { exponentOf } from './shapes.js';
 
@@ -31,7 +30,7 @@ export const [SINE, COSINE] = ['@s', '@c'].map(symbol);
 
 /** f as `form`, in the letters SINE and COSINE, when x appears only in functions of one linear angle. */
 export function inSineAndCosine(f, x) {
-  const calls = partsOf(f, (part) => isTrigonometric(part) && has(part, x));
+  const calls = varyingParts(f, x, isTrigonometric);
   const angle = calls[0]?.args[0];
   const [rate] = (angle && linearIn(angle, x)) ?? [];
   if (!rate) return null;

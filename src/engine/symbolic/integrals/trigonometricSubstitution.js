@@ -19,7 +19,7 @@ import { eitherRoot, together } from '../polynomials/index.js';
 import { splitMultipleAngle, toSinesAndCosines } from '../simplify/index.js';
 import { replacePowers } from './inTermsOf.js';
 import { changeLines } from './plans.js';
-import { leaning, quadraticIn } from './shapes.js';
+import { genericSign, quadraticIn } from './shapes.js';
 
 // By the signs of a and c in √(ax² + c). With `leg` for ratio(θ) and `root` for other(θ), `triangle` gives
 // sin θ, cos θ and θ. The secant's θ is an arctangent so that the answer holds for negative x too.
@@ -49,7 +49,7 @@ export function trigonometricSubstitution(f, x, { fresh }) {
     (part) => isPower(part) && part.args[1].d === 2n && quadraticIn(part.args[0], x),
   );
   const [c, b, a] = radical ? quadraticIn(radical.args[0], x) : [];
-  const kind = radical && isZero(b) && KINDS[[a, c].map(leaning)];
+  const kind = radical && isZero(b) && KINDS[[a, c].map(genericSign)];
   if (!kind) return null;
   const [u, root] = [fresh('θφ'), sqrt(radical.args[0])];
   // The arcsine needs a positive radius. In the other two kinds its sign cancels.

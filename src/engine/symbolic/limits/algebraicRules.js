@@ -8,20 +8,23 @@ import {
   asPower,
   div,
   expand,
+  factorialsIn,
   factorsOf,
   has,
+  hasSquareRoot,
   inTermOrder,
   isCall,
   isInfinite,
   isInteger,
   isNumber,
   isPower,
+  isRadical,
+  isReciprocal,
   isSum,
   ln,
   looksNegative,
   mul,
   neg,
-  partsOf,
   pow,
   same,
   somePart,
@@ -37,8 +40,6 @@ import { shortest, toSinesAndCosines, unrollFactorials } from '../simplify/index
 import { FORMS, formOf } from './forms.js';
 import { continued } from './writing.js';
 
-const isSquareRoot = (e, x) => isPower(e) && e.args[1].d === 2n && has(e, x);
-const hasSquareRoot = (term, x) => factorsOf(term).some((factor) => isSquareRoot(factor, x));
 const HIGHEST_FACTORED_DEGREE = 12;
 
 export function cancelling(f, at) {
@@ -62,14 +63,15 @@ export function cancelling(f, at) {
 export const cancelsOut = (sum, at) => sum.args.some((term) => vanishes(div(sum, term), at));
 
 function conjugateOf(sum, at) {
-  const root = isSum(sum) && inTermOrder(sum.args).find((term) => hasSquareRoot(term, at.x));
+  const root =
+    isSum(sum) && inTermOrder(sum.args).find((term) => hasSquareRoot(splitConstant(term, at.x)[1]));
   if (!root || !cancelsOut(sum, at)) return null;
   const others = sub(sum, root);
   const sign = looksNegative(root) ? -1 : 1;
   const product = mul(sign, sub(expand(pow(root, 2)), expand(pow(others, 2))));
   const hasRoots = termsOf(product)
     .flatMap(factorsOf)
-    .some((e) => has(e, at.x) && asPower(e)[1].d > 1n);
+    .some((e) => isRadical(e, at.x));
   return hasRoots ? null : { partner: mul(sign, sub(root, others)), product };
 }
 
@@ -94,8 +96,7 @@ export function conjugate(f, at) {
 
 export function singleFraction(f, at) {
   const hasFractions = (e) =>
-    isSum(e) &&
-    e.args.some((term) => factorsOf(term).some((part) => has(part, at.x) && asPower(part)[1].n < 0n));
+    isSum(e) && e.args.some((term) => factorsOf(term).some((part) => has(part, at.x) && isReciprocal(part)));
   const g = toSinesAndCosines(f);
   if (
     !formOf(f, at) ||
@@ -123,7 +124,7 @@ export function singleLogarithm(f, at) {
 }
 
 export function cancellingFactorials(f, at) {
-  const count = (e) => partsOf(e, (part) => isCall(part, 'factorial')).length;
+  const count = (e) => factorialsIn(e).length;
   const g = count(f) > 1 && factored(unrollFactorials(f));
   return g && count(g) < count(f) && continued('factorials', f, at, g);
 }

@@ -3,6 +3,7 @@ import { blowsUp, leadingTerm, tendencyOf } from '../asymptotics/index.js';
 import {
   E,
   INF,
+  TRIGONOMETRIC,
   UNDEFINED,
   ZERO,
   call,
@@ -20,17 +21,17 @@ import {
   same,
   somePart,
 } from '../core/index.js';
+import { RECIPROCALS } from '../core/trigonometry.js';
 import { written } from '../notation.js';
 import { fractionOf, together } from '../polynomials/index.js';
 import { shortest } from '../simplify/index.js';
-import { step, stepThrough } from '../steps.js';
+import { precededBy, step, stepThrough } from '../steps.js';
 import { FORMS, formOf, quotientForm } from './forms.js';
-import { after, lim, settled } from './writing.js';
+import { lim, settled } from './writing.js';
 
 const MOST_ROUNDS = 3;
 // A quotient that grows by more than this on differentiating is better served by series.
 const MOST_GROWTH = 14;
-const RECIPROCALS = { tan: 'cot', cot: 'tan', sec: 'cos', csc: 'sin', sin: 'csc' };
 
 function differentiated(top, bottom, at) {
   const form = quotientForm(top, bottom, at);
@@ -40,18 +41,18 @@ function differentiated(top, bottom, at) {
   if (lengthOf(g) > lengthOf(div(top, bottom)) + MOST_GROWTH || !tendencyOf(g, at)) return null;
   const forms = [written.div(top, bottom), written.div(...slopes)].map((e) => lim(e, at));
   const shown = stepThrough('limits.lhopital', [...forms, has(g, at.x) ? lim(g, at) : g], { form });
-  return after([shown], at.solve(g, { ...at, rounds: at.rounds + 1 }));
+  return precededBy([shown], at.solve(g, { ...at, rounds: at.rounds + 1 }));
 }
 
 export const lhopital = (f, at) => isProduct(f) && differentiated(...fractionOf(f), at);
 
 function overReciprocal(f, top, at) {
   const moved = div(f, top);
-  const bottom = isCall(moved, ...Object.keys(RECIPROCALS))
+  const bottom = isCall(moved, ...TRIGONOMETRIC)
     ? call(RECIPROCALS[moved.name], moved.args[0])
     : div(1, moved);
   const shown = step('limits.as-quotient', lim(f, at), lim(written.div(top, bottom), at), { moved });
-  return after([shown], differentiated(top, bottom, at));
+  return precededBy([shown], differentiated(top, bottom, at));
 }
 
 /** 0·∞ as a quotient. A logarithm or an inverse function stays above, where differentiating removes it. */
@@ -75,5 +76,5 @@ export function throughLogarithm(f, at) {
     forms: [!isInfinite(inner.value) && written.pow(E, inner.value)],
     parts: { exponent: inner.value },
   });
-  return after([first, ...inner.steps], last);
+  return precededBy([first, ...inner.steps], last);
 }

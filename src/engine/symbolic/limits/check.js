@@ -11,22 +11,23 @@ import {
   isPower,
   isProduct,
   isZero,
+  letterSamples,
   ln,
   mul,
   pow,
+  sampleIn,
   treeOf,
   valueAt,
   valueIn,
 } from '../core/index.js';
 import { written } from '../notation.js';
-import { letterSamples, pointIn } from './samples.js';
 
 const DISTANCES = [3, 7, 20, 50, 140, 601, 1e4, 1e5, 1e6, 1e8, 1e11, 1e15, 1e30, 1e100, 1e300];
 const CLOSE = 1e-5;
 const SHRINKING = 0.95;
 
 function* gapsOf(ar, f, value, { x, point, direction }, letters) {
-  const at = pointIn(ar, letters);
+  const at = sampleIn(ar, letters);
   const target = valueAt(value, letters);
   for (const distance of DISTANCES) {
     // Any nearer, and x could not be told from the point.

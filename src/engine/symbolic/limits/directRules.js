@@ -29,8 +29,9 @@ import {
 import { written } from '../notation.js';
 import { fractionOf } from '../polynomials/index.js';
 import { toSinesAndCosines } from '../simplify/index.js';
+import { precededBy } from '../steps.js';
 import { formOf } from './forms.js';
-import { after, continued, settled, tendsTo } from './writing.js';
+import { continued, settled, tendsTo } from './writing.js';
 
 // sgn jumps where its argument is 0, and 0⁰ is no value to substitute.
 function breaksAt(e, { x, point }) {
@@ -92,7 +93,7 @@ export function limitLaws(f, at) {
   );
   if (!found.every((answer) => answer?.value)) return null;
   const work = parts.map((part, index) => tendsTo(part, found[index].value));
-  return after(
+  return precededBy(
     found.flatMap(({ steps }) => steps),
     settled(name, f, at, value, { work }),
   );

@@ -33,9 +33,10 @@ import {
 import { written } from '../notation.js';
 import { cancel, fractionOf } from '../polynomials/index.js';
 import { shortest, withPrimeBases } from '../simplify/index.js';
+import { withoutRepeats } from '../steps.js';
 import { cancelsOut } from './algebraicRules.js';
 import { formOf } from './forms.js';
-import { continued, settled, withoutRepeats } from './writing.js';
+import { continued, settled } from './writing.js';
 
 const LIKE_THEIR_ARGUMENT = ['sin', 'tan', 'asin', 'atan', 'sinh', 'tanh', 'asinh', 'atanh'];
 

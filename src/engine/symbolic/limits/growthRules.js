@@ -22,7 +22,7 @@ import {
 import { written } from '../notation.js';
 import { fractionOf, isPolynomial } from '../polynomials/index.js';
 import { formOf } from './forms.js';
-import { DOTS, lim, settled } from './writing.js';
+import { lim, settled } from './writing.js';
 
 /** The place of a factor in ln x ≪ xᵖ ≪ aˣ ≪ x! ≪ xˣ, from 1; 0 for any other. */
 function rankOf(factor, x) {
@@ -53,7 +53,7 @@ export function leadingTerms(f, at) {
   const lists = expansions.map(({ terms }) => terms.slice(0, 2).map((term) => termExpr(term, at)));
   const work = sides.flatMap((side, index) => {
     const { terms, error } = expansions[index];
-    const dots = error || terms.length > 2 ? [DOTS] : [];
+    const dots = error || terms.length > 2 ? [written.dots] : [];
     return same(side, add(...lists[index]))
       ? []
       : [written.equation(side, written.sum(...lists[index], ...dots))];

@@ -1,8 +1,8 @@
 import { approachOf, isRealAlong, signAlong } from '../asymptotics/index.js';
 import { agree, has, isInfinite, same, withinEffort } from '../core/index.js';
-import { firstResult } from '../firstResult.js';
 import { written } from '../notation.js';
-import { step } from '../steps.js';
+import { firstResult } from '../results.js';
+import { precededBy, step, stepText } from '../steps.js';
 import {
   cancelling,
   cancellingFactorials,
@@ -16,7 +16,7 @@ import { limitLaws, pole, substitution, withoutAbsoluteValues } from './directRu
 import { dominantTerms, standardLimits, stirlingsFormula } from './equivalenceRules.js';
 import { growthOrders, leadingTerms } from './growthRules.js';
 import { oscillation, squeeze, withoutWaves } from './waveRules.js';
-import { after, lim, settled, stepText } from './writing.js';
+import { lim, settled } from './writing.js';
 
 const MOST_DEPTH = 10;
 const RULE_EFFORT = 3_000_000;
@@ -69,7 +69,7 @@ function fromBothSides(f, sides) {
   if (without || !left || !right) return without ?? null;
   const steps = [...left.steps, ...right.steps];
   if (isSameLimit(left.value, right.value))
-    return after(steps, settled('sides-agree', f, { ...sides[0], side: 'both' }, right.value));
+    return precededBy(steps, settled('sides-agree', f, { ...sides[0], side: 'both' }, right.value));
   const differ = written.relation(lim(f, sides[0]), '\\ne', lim(f, sides[1]));
   return {
     value: null,
@@ -96,5 +96,5 @@ export function limitOf(f, x, point, side = 'both', conditions = []) {
   if (sides.length !== 1) return sides.length ? fromBothSides(f, sides) : null;
   const [only] = sides;
   const narrowing = step(`limits.domain-${only.side}`, written.limit(f, x, point), lim(f, only), { point });
-  return after(only.side === side ? [] : [narrowing], along(f, only));
+  return precededBy(only.side === side ? [] : [narrowing], along(f, only));
 }

@@ -1,4 +1,5 @@
 // Limits of functions with a part that swings for ever, as sin x and (−1)ⁿ do at ∞.
+import { rangeThrough } from '../../lists.js';
 import { single } from '../asymptotics/expansions.js';
 import { blowsUp, expansionOf, knownGrowth, tendencyOf, vanishes } from '../asymptotics/index.js';
 import {
@@ -28,11 +29,10 @@ import {
 } from '../core/index.js';
 import { written } from '../notation.js';
 import { linearIn } from '../polynomials/index.js';
-import { range } from '../series/powerSeries.js';
 import { simplify } from '../simplify/index.js';
-import { step } from '../steps.js';
+import { precededBy, step } from '../steps.js';
 import { formOf } from './forms.js';
-import { after, continued, lim, settled, tendsTo } from './writing.js';
+import { continued, lim, settled, tendsTo } from './writing.js';
 
 const SWING = 1e-6;
 
@@ -68,7 +68,7 @@ export function squeeze(f, at) {
   if (!earlier) return null;
   const bound = isZero(value) ? [written.relation(written.call('abs', bounded), '\\le', most)] : [];
   const shown = { parts: { bounded, rest }, work: [...bound, tendsTo(rest, tendencyOf(rest, at))] };
-  return after(earlier, settled(isZero(value) ? 'squeeze' : 'clear-of-zero', f, at, value, shown));
+  return precededBy(earlier, settled(isZero(value) ? 'squeeze' : 'clear-of-zero', f, at, value, shown));
 }
 
 /** Waves that an identity removes, as in sin²x + cos²x. */
@@ -77,7 +77,7 @@ export const withoutWaves = (f, at) =>
 
 /** The least and greatest of many values of `e`, over several orders of magnitude or at whole numbers. */
 function spreadOf(e, { x, point, direction }, isWhole) {
-  const values = range(1, 200)
+  const values = rangeThrough(1, 200)
     .map((k) => (isWhole ? k : 1.07 ** k))
     .map((t) => valueAt(e, { [x.name]: isInfinite(point) ? direction * t : valueAt(point) + direction / t }))
     .filter(Number.isFinite);

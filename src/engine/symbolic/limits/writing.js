@@ -1,9 +1,8 @@
 // How rules write down their steps. `at` is an approach that also has `solve`, for the limits that a rule leads to.
-import { UNDEFINED, has, lengthOf, same, texOf } from '../core/index.js';
+import { UNDEFINED, has, lengthOf, same } from '../core/index.js';
 import { written } from '../notation.js';
-import { stepThrough, storedStep } from '../steps.js';
+import { precededBy, stepThrough } from '../steps.js';
 
-export const DOTS = written.tex('\\cdots');
 export const lim = (f, { x, point, side }) => written.limit(f, x, point, side);
 export const tendsTo = (f, value) => written.relation(f, '\\to', value);
 
@@ -21,18 +20,7 @@ export function continued(name, f, at, g, { forms = [], parts, work } = {}) {
   if (!has(g, at.x)) return settled(name, f, at, g, { forms: between, parts, work });
   const rest = at.solve(g, at);
   return (
-    rest && after([stepThrough(`limits.${name}`, [lim(f, at), ...between, lim(g, at)], parts, work)], rest)
+    rest &&
+    precededBy([stepThrough(`limits.${name}`, [lim(f, at), ...between, lim(g, at)], parts, work)], rest)
   );
 }
-
-/** An answer with earlier steps put before its own. */
-export const after = (steps, answer) => answer && { ...answer, steps: [...steps, ...answer.steps] };
-
-/** The items that are written differently. */
-export const withoutRepeats = (items, write = texOf) => [
-  ...new Map(items.map((item) => [write(item), item])).values(),
-];
-export const stepText = (taken) => JSON.stringify(storedStep(taken));
-
-/** A function that has only a name, in TeX, at an argument. */
-export const applied = (name, argument) => written.tex(`${name}\\!\\left(${texOf(argument)}\\right)`);

@@ -10,9 +10,9 @@ import {
   withinEffort,
 } from '../core/index.js';
 import { DERIVATIVE_RULES } from '../derivatives/rules.js';
-import { firstResult } from '../firstResult.js';
 import { isSequence } from '../limits/waveRules.js';
 import { written } from '../notation.js';
+import { firstResult } from '../results.js';
 import { lostConditions } from '../simplify/equivalence.js';
 import { simplifyWithSteps } from '../simplify/index.js';
 import { workOut } from '../simplify/workOut.js';

@@ -1,9 +1,9 @@
 import { concluded, refused, solved } from '../answers.js';
-import { agree } from '../core/index.js';
+import { agree, lettersOf } from '../core/index.js';
 import { antiderivative } from '../integrals/antiderivative.js';
 import { rombergInputs } from '../integrals/definite/fallback.js';
 import { definiteIntegral } from '../integrals/definite/index.js';
-import { leavesTheReals, lettersOf, rising } from '../integrals/definite/interval.js';
+import { leavesTheReals, rising } from '../integrals/definite/interval.js';
 import { holdsForNumbers, withPositiveLetters } from '../integrals/definite/letters.js';
 import { provisos } from '../integrals/provisos.js';
 import { remark } from '../steps.js';

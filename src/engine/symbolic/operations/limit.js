@@ -3,12 +3,12 @@ import { tendencyOf } from '../asymptotics/index.js';
 import { isInfinite } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
 import { approaches } from '../limits/check.js';
-import { dependsOnLetters, finalAnswer, forGeneralLetters } from '../limits/finalAnswer.js';
 import { isSameLimit, limitOf, realApproaches } from '../limits/index.js';
-import { after } from '../limits/writing.js';
 import { simplify } from '../simplify/index.js';
 import { workOut } from '../simplify/workOut.js';
-import { remark, step } from '../steps.js';
+import { precededBy, remark, step } from '../steps.js';
+import { finalAnswer } from './finalAnswer.js';
+import { dependsOnLetters, forGeneralLetters } from './letterRemarks.js';
 
 const sidesOf = ({ f, typed, x, point, side }) => realApproaches(f, x, point, side, conditionsOf(typed));
 
@@ -19,7 +19,10 @@ function solve(problem) {
     return sidesOf(problem).length
       ? declined({ reason: dependsOnLetters(f, x)[0] })
       : refused(remark('limits.outsideDomain', { x, point }));
-  const answer = after(workOut(typed).steps.length ? [step('limits.rewrite-first', typed, f)] : [], found);
+  const answer = precededBy(
+    workOut(typed).steps.length ? [step('limits.rewrite-first', typed, f)] : [],
+    found,
+  );
   if (!found.value)
     return concluded('does_not_exist', answer.steps, { remarks: forGeneralLetters(f, x, point) });
   return finalAnswer(answer, isInfinite(found.value) ? found.value : simplify(found.value));

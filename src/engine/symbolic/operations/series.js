@@ -1,9 +1,18 @@
 import { arithmeticOf } from '../../arithmetic/index.js';
 import { refused, solved } from '../answers.js';
-import { TooLarge, isConstant, isSum, sub, valueAt, valueIn, withinEffort } from '../core/index.js';
+import {
+  TooLarge,
+  isConstant,
+  isSum,
+  letterSamples,
+  sampleIn,
+  sub,
+  valueAt,
+  valueIn,
+  withinEffort,
+} from '../core/index.js';
 import { conditionsOf } from '../domain.js';
 import { realApproaches } from '../limits/index.js';
-import { letterSamples, pointIn } from '../limits/samples.js';
 import { isSequence } from '../limits/waveRules.js';
 import { factored, polynomialOf } from '../polynomials/index.js';
 import { coefficientsFromExpansions } from '../series/fromExpansions.js';
@@ -43,7 +52,7 @@ function solve(problem) {
 /** Whether f − P shrinks faster than the last power does, on one side of the centre; null where f is not real. */
 function remainderShrinks({ f, x, center, order }, { value, coefficients }, letters, direction) {
   const ar = arithmeticOf('hp96');
-  const at = pointIn(ar, letters);
+  const at = sampleIn(ar, letters);
   const steepness = Math.max(
     1,
     ...coefficients.slice(1).map((c, k) => Math.abs(valueAt(c, letters)) ** (1 / (k + 1))),

@@ -1,15 +1,15 @@
 import { double } from '../../arithmetic/double.js';
 import { number } from '../../expression/tree.js';
+import { range } from '../../lists.js';
 import { concluded, declined, refused } from '../answers.js';
 import {
   INF,
   MINUS_INF,
   UNDEFINED,
+  factorialsIn,
   fromTree,
-  isCall,
   isConstant,
   num,
-  partsOf,
   same,
   symbolsOf,
   valueAt,
@@ -17,15 +17,14 @@ import {
 } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
 import { zerosBetween } from '../equations/zeros.js';
-import { dependsOnLetters, finalAnswer, forGeneralLetters } from '../limits/finalAnswer.js';
-import { withoutRepeats } from '../limits/writing.js';
 import { written } from '../notation.js';
-import { range } from '../series/powerSeries.js';
-import { remark } from '../steps.js';
+import { remark, withoutRepeats } from '../steps.js';
 import { addsUp, partialSumsOf } from '../sums/check.js';
 import { forwardParts, sumOf } from '../sums/index.js';
 import { termCount } from '../sums/terms.js';
 import { tidySum } from '../sums/tidy.js';
+import { finalAnswer } from './finalAnswer.js';
+import { dependsOnLetters, forGeneralLetters } from './letterRemarks.js';
 
 const FIRST_TERMS = 6;
 const MOST_ESTIMATED = 200_000;
@@ -36,14 +35,14 @@ const SEARCH_EFFORT = 500_000;
 function undefinedIndex(typed, { n, from, to }) {
   const [low, high] = [valueAt(from), isConstant(to) ? valueAt(to) : Infinity];
   if (Number.isNaN(low)) return null;
-  const factorials = partsOf(fromTree(typed), (e) => isCall(e, 'factorial')).map(({ args }) => ({
+  const factorials = factorialsIn(fromTree(typed)).map(({ args }) => ({
     e: args[0],
   }));
   const edges = [...conditionsOf(typed), ...factorials].flatMap(
     ({ e }) => withinEffort(SEARCH_EFFORT, () => zerosBetween(e, n, low, high)) ?? [],
   );
   const suspects = [
-    ...range(0, FIRST_TERMS - 1).map((k) => low + k),
+    ...range(0, FIRST_TERMS).map((k) => low + k),
     ...edges.flatMap((e) => [0, 1].map((k) => Math.floor(valueAt(e)) + k)),
   ];
   return suspects

@@ -1,3 +1,4 @@
+export * from './factorList.js';
 export * from './fractions.js';
 export * from './partialFractions.js';
 export * from './roots.js';

@@ -1,5 +1,6 @@
 import { ONE, div, has, pow } from '../core/index.js';
-import { factorList, lowestTerms } from './fractions.js';
+import { factorList } from './factorList.js';
+import { lowestTerms } from './fractions.js';
 import { powerIn } from './rings.js';
 import { coefficientsOf, polynomialOf, polynomials } from './univariate.js';
 

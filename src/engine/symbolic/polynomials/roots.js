@@ -5,6 +5,8 @@ import {
   ZERO,
   abs,
   add,
+  bothSigns,
+  byValue,
   call,
   cos,
   div,
@@ -24,14 +26,13 @@ import {
   sqrt,
   sub,
   symbol,
-  valueAt,
 } from '../core/index.js';
-import { cancel, factorList } from './fractions.js';
+import { factorList } from './factorList.js';
+import { cancel } from './fractions.js';
 import { leading } from './rings.js';
 import { coefficientsOf, polynomialOf, polynomials } from './univariate.js';
 
 const T = symbol('#t');
-const bothSigns = (e) => [neg(e), e];
 const tidy = (e) => (isConstant(e) ? expand(e) : cancel(e));
 
 export const isReal = (e) => !has(e, I);
@@ -66,9 +67,7 @@ export const discriminantOf = ([c, b, a]) => expand(sub(pow(b, 2), mul(4, a, c))
 function quadraticRoots(p) {
   const [c, b, a] = p;
   if (isZero(b)) return bothSigns(eitherRoot(cancel(div(neg(c), a))));
-  const discriminant = discriminantOf(p);
-  const roots = isZero(discriminant) ? [ZERO] : bothSigns(eitherRoot(discriminant));
-  return roots.map((root) => tidy(div(sub(root, b), mul(2, a))));
+  return bothSigns(eitherRoot(discriminantOf(p))).map((root) => tidy(div(sub(root, b), mul(2, a))));
 }
 
 /** The roots of xⁿ = value, evenly spaced on a circle. */
@@ -161,10 +160,5 @@ export function realRoots(e, x) {
     .factors.filter(([factor]) => has(factor, x))
     .map(([factor]) => coefficientsOf(factor, x))
     .map((p) => (p.every(isConstant) && countRealRoots(p) === 0 ? [] : rootsOfCoefficients(p)));
-  return lists.every(Boolean)
-    ? lists
-        .flat()
-        .filter(isReal)
-        .sort((a, b) => valueAt(a) - valueAt(b))
-    : null;
+  return lists.every(Boolean) ? lists.flat().filter(isReal).sort(byValue) : null;
 }

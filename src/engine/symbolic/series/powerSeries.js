@@ -1,5 +1,6 @@
 // A power series is `{ start, at(k) }`: the coefficient of each power k ≥ start, found when first asked for.
 // Every function follows from its derivative by a recurrence, so order n takes about n² products.
+import { range, rangeThrough } from '../../lists.js';
 import {
   ONE,
   TooLarge,
@@ -43,8 +44,7 @@ function lazy(start, coefficient) {
   return { start, at };
 }
 
-export const range = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
-const sumOver = (from, to, term) => collectedSum(range(from, to).map(term));
+const sumOver = (from, to, term) => collectedSum(rangeThrough(from, to).map(term));
 
 const product = (a, b) =>
   lazy(a.start + b.start, (k) => sumOver(a.start, k - b.start, (j) => mul(a.at(j), b.at(k - j))));
@@ -55,7 +55,7 @@ function firstPower(u) {
 }
 
 function valueOf(u) {
-  if (range(u.start, -1).some((k) => !isZero(u.at(k)))) throw new NotAnalytic();
+  if (range(u.start, 0).some((k) => !isZero(u.at(k)))) throw new NotAnalytic();
   return u.at(0);
 }
 
@@ -118,7 +118,7 @@ export function taylorCoefficients(f, x, center, order) {
   }
   try {
     const { at } = regular(seriesOf(f));
-    return range(0, order).map((k) => at(k));
+    return rangeThrough(0, order).map((k) => at(k));
   } catch (error) {
     if (error instanceof NotAnalytic) return null;
     throw error;

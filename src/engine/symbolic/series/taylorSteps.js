@@ -17,11 +17,10 @@ import {
   writtenAt,
 } from '../core/index.js';
 import { factorial } from '../core/integers.js';
-import { DOTS, applied } from '../limits/writing.js';
 import { written } from '../notation.js';
 import { factored, fractionOf, isPolynomial, together } from '../polynomials/index.js';
 import { isTrigonometric, shortest, simplify } from '../simplify/index.js';
-import { step } from '../steps.js';
+import { applied, step } from '../steps.js';
 import { taylorCoefficients } from './powerSeries.js';
 
 // A longer derivative teaches nothing, so its value is read from the series instead.
@@ -84,7 +83,7 @@ function divisionSteps(problem) {
   const work = sides.flatMap((side, index) =>
     isPolynomial(side, x)
       ? []
-      : written.equation(side, written.sum(...writtenTerms(lists[index], problem), DOTS)),
+      : written.equation(side, written.sum(...writtenTerms(lists[index], problem), written.dots)),
   );
   return work.length
     ? [step('limits.divide-series', null, work, { common: pow(sub(x, center), shift) })]

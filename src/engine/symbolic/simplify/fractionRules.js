@@ -1,6 +1,5 @@
 import {
   MINUS_ONE,
-  asPower,
   coefficientOf,
   div,
   expand,
@@ -8,6 +7,7 @@ import {
   inFactorOrder,
   isNumber,
   isOne,
+  isReciprocal,
   isSum,
   lengthOf,
   mul,
@@ -60,7 +60,7 @@ export const FRACTION_RULES = [
   { name: 'multiply-out', apply: expandNumerator },
   {
     name: 'common-denominator',
-    needs: (part) => asPower(part)[1].n < 0n || part.d > 1n,
+    needs: (part) => isReciprocal(part) || part.d > 1n,
     apply: commonDenominator,
   },
   { name: 'multiply-out', apply: expand },

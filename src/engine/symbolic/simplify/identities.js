@@ -25,7 +25,7 @@ import {
   termsOf,
 } from '../core/index.js';
 import { commonMeasure } from '../core/rational.js';
-import { RATIOS } from '../core/trigonometry.js';
+import { RATIOS, RECIPROCALS } from '../core/trigonometry.js';
 
 const LARGEST_MULTIPLE = 12n;
 
@@ -130,15 +130,8 @@ function termToSum(term) {
   return second ? productsToSums(mul(div(term, mul(first, second)), productOfWaves(first, second))) : term;
 }
 
-// For each function: its reciprocal, and the numerator with which it makes a ratio.
-const RECIPROCALS = {
-  sin: ['csc', 'cos', 'cot'],
-  cos: ['sec', 'sin', 'tan'],
-  tan: ['cot'],
-  cot: ['tan'],
-  sec: ['cos'],
-  csc: ['sin'],
-};
+// For a denominator: the numerator with which it makes a ratio, and that ratio.
+const QUOTIENTS = { sin: ['cos', 'cot'], cos: ['sin', 'tan'] };
 
 // sin/cos is tan, and 1/cos is sec.
 export function termToRatios(term) {
@@ -150,10 +143,10 @@ export function termToRatios(term) {
   const [base, count] = [below[0], neg(below[1])];
   const { plain, relative } = familyOf(base);
   const of = (name) => relative(name)(base.args[0]);
-  const [reciprocal, partner, ratio] = RECIPROCALS[plain];
+  const [partner, ratio] = QUOTIENTS[plain] ?? [];
   const above =
     partner && powers.find(([other, n]) => same(other, of(partner)) && isInteger(n) && n.n > 0n)?.[1];
-  const one = mul(base, above ? div(of(ratio), of(partner)) : of(reciprocal));
+  const one = mul(base, above ? div(of(ratio), of(partner)) : of(RECIPROCALS[plain]));
   return termToRatios(mul(term, pow(one, above?.n < count.n ? above : count)));
 }
 

@@ -1,12 +1,14 @@
 export { shortest } from './fractionRules.js';
 export { splitLogarithm } from './logarithmRules.js';
-export { denested, isRoot, unrollFactorials, withPrimeBases } from './powerRules.js';
+export { denested, unrollFactorials, withPrimeBases } from './powerRules.js';
 export { simplify, simplifyWithSteps } from './search.js';
 export {
   isTrigonometric,
+  isWave,
   productsToSums,
   splitAngleSum,
   splitMultipleAngle,
+  termToRatios,
   toCommonAngle,
   toExponentials,
   toSinesAndCosines,

@@ -1,5 +1,4 @@
 import {
-  E,
   HALF,
   abs,
   add,
@@ -8,18 +7,20 @@ import {
   coefficientOf,
   div,
   expand,
+  factorialsIn,
   factorsOf,
+  hasSquareRoot,
   isCall,
   isInteger,
   isNumber,
   isOne,
   isPower,
   isProduct,
+  isRoot,
   isSum,
   mul,
   neg,
   num,
-  partsOf,
   pow,
   rewrite,
   same,
@@ -34,8 +35,6 @@ import { cancel, exactQuotient, factorList, lowestTerms } from '../polynomials/i
 const LONGEST_FACTORIAL_GAP = 12n;
 
 const everywhere = (rule) => (e) => rewrite(e, rule);
-export const isRoot = (e) => isPower(e) && e.args[1].d > 1n && e.args[0] !== E;
-export const hasSquareRoot = (term) => factorsOf(term).some((e) => isRoot(e) && e.args[1].d === 2n);
 
 // √(x² + 2x + 1) is |x + 1|.
 function extractPowers(e) {
@@ -134,7 +133,7 @@ export const withPrimeBases = everywhere(toPrimeBases);
 
 /** Writes each factorial through the smallest one near it: (n + 1)! is (n + 1)·n!. */
 export function unrollFactorials(e) {
-  const starts = partsOf(e, (part) => isCall(part, 'factorial')).map(({ args }) => args[0]);
+  const starts = factorialsIn(e).map(({ args }) => args[0]);
   return rewrite(e, (part) => {
     if (!isCall(part, 'factorial')) return null;
     const [n] = part.args;

@@ -1,9 +1,18 @@
 // Simplifying is a short search: rules are tried in every order, and the path to the shortest form is the steps.
-import { UNDEFINED, asPower, isConstant, isSum, lengthOf, partsOf, withinEffort } from '../core/index.js';
+import {
+  UNDEFINED,
+  asPower,
+  hasSquareRoot,
+  isConstant,
+  isSum,
+  lengthOf,
+  partsOf,
+  withinEffort,
+} from '../core/index.js';
 import { stepThrough } from '../steps.js';
 import { FRACTION_RULES } from './fractionRules.js';
 import { LOGARITHM_RULES } from './logarithmRules.js';
-import { POWER_RULES, hasSquareRoot } from './powerRules.js';
+import { POWER_RULES } from './powerRules.js';
 import { TRIGONOMETRIC_RULES } from './trigonometricRules.js';
 
 // A rule is `{ name, apply(e), needs?(part), cost? }`. It gives an Expr, `{ result, through, parts }` or nothing.

@@ -64,12 +64,12 @@ const halveAngles = (square) => (e) =>
       withoutSquaresOf(square, splitMultipleAngle(part, div(coefficientOf(part.args[0]), 2)) || part),
   );
 
-const isExponential = (e) => isPower(e) && e.args[0] === E;
+const isPowerOfE = (e) => isPower(e) && e.args[0] === E;
 const toHyperbolic = (e) =>
   rewrite(
     e,
     (part) =>
-      isExponential(part) &&
+      isPowerOfE(part) &&
       has(e, exp(neg(part.args[1]))) &&
       add(call('cosh', part.args[1]), call('sinh', part.args[1])),
   );
@@ -92,6 +92,6 @@ export const TRIGONOMETRIC_RULES = [
   { name: 'to-ratios', needs: isTrigonometric, apply: (e) => add(...termsOf(e).map(termToRatios)) },
   { name: 'join-angles', needs: isWave, apply: (e) => eachSide(e, productsToSums), cost: 0.6 },
   { name: 'hyperbolic-definition', needs: (e) => isCall(e, ...HYPERBOLIC), apply: toExponentials },
-  { name: 'hyperbolic-definition', needs: isExponential, apply: toHyperbolic, cost: 7.5 },
+  { name: 'hyperbolic-definition', needs: isPowerOfE, apply: toHyperbolic, cost: 7.5 },
   { name: 'complementary-angles', needs: hasComplement, apply: (e) => rewrite(e, toComplement) },
 ];

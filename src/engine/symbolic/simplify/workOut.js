@@ -7,6 +7,7 @@ import {
   isCall,
   isConstant,
   isNumber,
+  isRoot,
   isSum,
   mul,
   neg,
@@ -16,7 +17,6 @@ import {
 } from '../core/index.js';
 import { written } from '../notation.js';
 import { step } from '../steps.js';
-import { isRoot } from './powerRules.js';
 
 const isTerms = ({ type }) => type === 'add' || type === 'sub';
 

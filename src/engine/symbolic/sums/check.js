@@ -1,11 +1,22 @@
 // The numerical check of a sum: its terms are added up.
 import { double } from '../../arithmetic/double.js';
 import { arithmeticOf } from '../../arithmetic/index.js';
-import { ZERO, add, has, isCall, isConstant, rewrite, signOf, valueAt, valueIn } from '../core/index.js';
+import { rangeThrough } from '../../lists.js';
+import {
+  ZERO,
+  add,
+  has,
+  isCall,
+  isConstant,
+  letterSamples,
+  rewrite,
+  sampleIn,
+  signOf,
+  valueAt,
+  valueIn,
+} from '../core/index.js';
 import { approaches } from '../limits/check.js';
-import { letterSamples, pointIn } from '../limits/samples.js';
 import { isPolynomial, realRoots } from '../polynomials/index.js';
-import { range } from '../series/powerSeries.js';
 import { alongIndex, isEndless, termCount } from './terms.js';
 
 const FINE = arithmeticOf('hp64');
@@ -30,7 +41,7 @@ function extrapolations(values) {
 
 /** A function that gives the sum of the first `count` terms, for rising counts. */
 export function partialSumsOf(ar, f, { n, from }, letters = {}) {
-  const at = pointIn(ar, letters);
+  const at = sampleIn(ar, letters);
   const first = valueIn(ar, from, at);
   let [total, done] = [ar.zero, 0];
   return (count) => {
@@ -56,7 +67,7 @@ function extrapolates(ar, f, over, letters, isRight) {
 /** A bell-shaped average of partial sums, which settles those that swing about their limit. */
 function fadedSum(f, over, letters) {
   const upTo = partialSumsOf(double, f, over, letters);
-  const weights = range(-BELL_REACH, BELL_REACH).map((k) => Math.exp(-(((5 * k) / BELL_REACH) ** 2)));
+  const weights = rangeThrough(-BELL_REACH, BELL_REACH).map((k) => Math.exp(-(((5 * k) / BELL_REACH) ** 2)));
   return weights.reduce((total, weight, k) => total + weight * upTo(k), 0) / weights.reduce((a, b) => a + b);
 }
 
@@ -64,7 +75,7 @@ function fadedSum(f, over, letters) {
 function finiteEstimate(ar, f, over, tail, letters) {
   const count = termCount(over, letters);
   const added = tail ? Math.min(count, TERMS_BEFORE_TAIL) : count;
-  const at = pointIn(ar, letters);
+  const at = sampleIn(ar, letters);
   const tailAt = (index) => valueIn(ar, tail, { ...at, [over.n.name]: valueIn(ar, index, at) });
   const head = partialSumsOf(ar, f, over, letters)(added);
   if (added === count) return head;
@@ -74,7 +85,7 @@ function finiteEstimate(ar, f, over, tail, letters) {
   );
 }
 
-const fineValue = (e, letters) => valueIn(FINE, e, pointIn(FINE, letters));
+const fineValue = (e, letters) => valueIn(FINE, e, sampleIn(FINE, letters));
 
 function matches(f, over, { value, tail }, letters) {
   const exact = fineValue(value, letters);

@@ -13,6 +13,7 @@ import {
   cos,
   derivative,
   div,
+  factorialsIn,
   factorsOf,
   has,
   isCall,
@@ -26,16 +27,15 @@ import {
   pow,
   same,
   signOf,
-  somePart,
   splitConstant,
   sub,
 } from '../core/index.js';
 import { oscillation, wavesOf } from '../limits/waveRules.js';
-import { after, lim } from '../limits/writing.js';
+import { lim } from '../limits/writing.js';
 import { written } from '../notation.js';
 import { linearIn } from '../polynomials/index.js';
 import { unrollFactorials } from '../simplify/index.js';
-import { step } from '../steps.js';
+import { precededBy, step } from '../steps.js';
 import { alongIndex, shifted, splitRatio } from './terms.js';
 
 /** The answer of a test: whether the series converges, with the lines that show it. */
@@ -49,7 +49,7 @@ const convergesWhen = (condition, name, lines) => ({
   ...verdict(true, name, [...lines, condition]),
   conditions: [condition],
 });
-const hasFactorial = (f) => somePart(f, (e) => isCall(e, 'factorial'));
+const hasFactorial = (f) => factorialsIn(f).length > 0;
 const hasNthPower = (f, n) => factorsOf(f).some((e) => isPower(e) && e.args.every((arg) => has(arg, n)));
 const exceedsOne = (e) => same(e, INF) || signOf(sub(e, 1)) === 1;
 
@@ -154,7 +154,7 @@ export function integralTest(f, { n }) {
       written.equation(lim(integral, at), limit),
     ];
     const alike = step('sums.same-behaviour', lim(written.div(f, model), at), ONE, { model });
-    return after(same(f, model) ? [] : [alike], outcome(!isInfinite(limit), 'integral', lines));
+    return precededBy(same(f, model) ? [] : [alike], outcome(!isInfinite(limit), 'integral', lines));
   }
   return null;
 }

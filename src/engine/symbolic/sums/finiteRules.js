@@ -1,4 +1,5 @@
 // Sums that only make sense with a last term.
+import { range } from '../../lists.js';
 import {
   MINUS_ONE,
   ZERO,
@@ -16,9 +17,7 @@ import {
   substitute,
   withinEffort,
 } from '../core/index.js';
-import { DOTS } from '../limits/writing.js';
 import { written } from '../notation.js';
-import { range } from '../series/powerSeries.js';
 import { splitRatio, summed, termCount } from './terms.js';
 
 const FEW_TERMS = 5;
@@ -41,8 +40,8 @@ export function addedUp(f, over) {
     }
     const shown =
       count > MOST_WRITTEN
-        ? [...[0, 1, 2].map(termAt), DOTS, termAt(count - 1)]
-        : range(0, count - 1).map(termAt);
+        ? [...[0, 1, 2].map(termAt), written.dots, termAt(count - 1)]
+        : range(0, count).map(termAt);
     return summed('add-terms', f, over, value, { forms: [written.sum(...shown)], parts: { n, from, to } });
   });
 }

@@ -24,7 +24,7 @@ import { hypergeometricTail } from './tails.js';
 import { belowOne, isEndless, sigma, splitRatio, summed } from './terms.js';
 
 /** T(from) − T(to + 1), where T is taken to vanish at ∞. */
-export function between(tail, over) {
+export function sumFromTail(tail, over) {
   const { n, from, to } = over;
   return sub(substitute(tail, n, from), isEndless(over) ? ZERO : substitute(tail, n, add(to, 1)));
 }
@@ -52,7 +52,7 @@ export function powerSums(f, over) {
     .filter(({ c }) => !isZero(c))
     .reverse();
   const whole = { n, from: ONE, to: m };
-  const formulas = used.map(({ power }) => factored(between(hypergeometricTail(power, n), whole)));
+  const formulas = used.map(({ power }) => factored(sumFromTail(hypergeometricTail(power, n), whole)));
   const work = used.map(({ power }, index) => written.equation(sigma(power, whole), formulas[index]));
   const upTo = (end) =>
     written.sum(
@@ -63,11 +63,11 @@ export function powerSums(f, over) {
         ),
       ),
     );
-  const skipped = between(tail, { ...whole, to: sub(from, 1) });
+  const skipped = sumFromTail(tail, { ...whole, to: sub(from, 1) });
   const form = isZero(skipped) ? upTo(to) : written.sub(upTo(to), skipped);
   const isListed = isOne(from) && same(m, to) && same(f, used[0].power);
   const name = isOne(from) || isZero(skipped) ? 'power-sums' : 'power-sums-moved';
-  return summed(name, f, over, factored(between(tail, over)), {
+  return summed(name, f, over, factored(sumFromTail(tail, over)), {
     forms: [form],
     work: isListed ? [] : work,
     tail,

@@ -12,10 +12,9 @@ import {
   substitute,
   withinEffort,
 } from '../core/index.js';
-import { firstResult } from '../firstResult.js';
-import { after } from '../limits/writing.js';
 import { written } from '../notation.js';
-import { step } from '../steps.js';
+import { firstResult } from '../results.js';
+import { precededBy, step } from '../steps.js';
 import {
   alternatingTest,
   comparisonTest,
@@ -26,7 +25,8 @@ import {
 } from './convergence.js';
 import { addedUp, binomialTheorem, fewTerms } from './finiteRules.js';
 import { constantTerm, geometric, powerSums } from './formulaRules.js';
-import { byPartialFractions, harmonicFractions, knownSeries, loweredFactorials } from './knownRules.js';
+import { fractionByFraction, harmonicFractions } from './fractionRules.js';
+import { knownSeries, loweredFactorials } from './knownRules.js';
 import { addedTogether, inPairs, linearity, rationalInPairs } from './linearity.js';
 import { telescoping, weightedGeometric } from './telescopingRules.js';
 import { isEndless, sigma, withPlainSigns } from './terms.js';
@@ -52,7 +52,7 @@ const CLOSED_FORMS = [
   telescoping,
   knownSeries,
   loweredFactorials,
-  byPartialFractions,
+  fractionByFraction,
   harmonicFractions,
   linearity,
   rationalInPairs,
@@ -93,9 +93,9 @@ function fromMinusInfinity(f, over) {
   });
   const answers = halves.map((half) => sumOf(...half));
   const divergent = answers.find((answer) => answer?.converges === false);
-  if (divergent || answers.length === 1) return after([turned], divergent ?? answers[0]);
+  if (divergent || answers.length === 1) return precededBy([turned], divergent ?? answers[0]);
   return answers.every((answer) => answer?.value)
-    ? after([turned], { ...addedTogether(f, answers, over), halves: answers })
+    ? precededBy([turned], { ...addedTogether(f, answers, over), halves: answers })
     : null;
 }
 
@@ -106,5 +106,5 @@ export function sumOf(f, bounds) {
   const g = withPlainSigns(f, over.n);
   const answer = solve(g, over) ?? (isEndless(over) ? testConvergence(g, over) : null);
   if (answer?.converges === false) answer.conditions = unlessZero(g, over.n);
-  return after(same(f, g) ? [] : [step('sums.plain-signs', f, g, { n: over.n })], answer);
+  return precededBy(same(f, g) ? [] : [step('sums.plain-signs', f, g, { n: over.n })], answer);
 }

@@ -1,12 +1,10 @@
 // Infinite series that are well-known ones, shifted, scaled or added together.
+import { range, rangeThrough } from '../../lists.js';
 import {
-  PI,
   UNDEFINED,
-  ZERO,
   add,
   asPower,
   call,
-  cos,
   div,
   expand,
   factorsOf,
@@ -15,33 +13,21 @@ import {
   isInteger,
   isNumber,
   isOne,
-  isZero,
   mul,
   neg,
   num,
   pow,
   same,
-  sin,
   splitConstant,
   sub,
   substitute,
   valueAt,
 } from '../core/index.js';
 import { floor } from '../core/rational.js';
-import { after, applied } from '../limits/writing.js';
 import { written } from '../notation.js';
-import {
-  cancel,
-  coefficientsOf,
-  isPolynomial,
-  linearIn,
-  partialFractions,
-  polynomials,
-} from '../polynomials/index.js';
-import { range } from '../series/powerSeries.js';
-import { splitLogarithm } from '../simplify/index.js';
-import { step } from '../steps.js';
-import { pieceByPiece } from './linearity.js';
+import { cancel, coefficientsOf, isPolynomial, linearIn, polynomials } from '../polynomials/index.js';
+import { precededBy, step } from '../steps.js';
+import { sumOfPieces } from './linearity.js';
 import {
   overFactorials,
   overOddNumbers,
@@ -51,11 +37,9 @@ import {
 } from './table.js';
 import { shifted, sigma, splitRatio, summed } from './terms.js';
 
-const LONGEST_HEAD = 100;
+export const LONGEST_HEAD = 100;
 const HIGHEST_POWER = 30;
 const MOST_MISSING_FACTORS = 4;
-// The denominators whose angles have exact sines and cosines.
-const EXACT_PARTS = [1n, 2n, 3n, 4n, 6n];
 
 /** The entry of the table whose term at n + shift is a constant multiple of f, as `[entry, shift]`. */
 function lookUp(f, n) {
@@ -90,15 +74,12 @@ export function knownSeries(f, over) {
   const { name, term, start, value, conditions } = entry;
   const termAt = (k) => substitute(term, n, k);
   const c = cancel(substitute(div(f, shifted(term, n, shift)), n, from));
-  const head = [
-    ...range(first, start - 1).map(termAt),
-    ...range(start, first - 1).map((k) => neg(termAt(k))),
-  ];
+  const head = [...range(first, start).map(termAt), ...range(start, first).map((k) => neg(termAt(k)))];
   const isAsListed = isOne(c) && !head.length;
   const listed = summed(name, term, { ...over, from: num(start) }, value, { conditions });
   if (isAsListed && same(from, num(start))) return summed(name, f, over, value, { conditions });
   const forms = [written.product(c, written.sum(value, ...head))];
-  return after(
+  return precededBy(
     listed.steps,
     summed('match-known', f, over, mul(c, add(value, ...head)), { forms, conditions }),
   );
@@ -127,70 +108,22 @@ export function loweredFactorials(f, over) {
   const { n, from } = over;
   const pieces = isNumber(from) ? overLowerFactorials(f, n) : [];
   if (!pieces.length || same(pieces[0], f)) return null;
-  const count = range(0, HIGHEST_POWER).find(
+  const count = rangeThrough(0, HIGHEST_POWER).find(
     (k) => substitute(add(...pieces), n, add(from, k)) !== UNDEFINED,
   );
   if (count === undefined) return null;
   const later = { ...over, from: add(from, count) };
   const rest =
     pieces.length > 1
-      ? pieceByPiece('lower-factorials', f, pieces, later)
-      : after(
+      ? sumOfPieces('lower-factorials', f, pieces, later)
+      : precededBy(
           [step('sums.lower-factorials', sigma(f, later), sigma(pieces[0], later))],
           knownSeries(pieces[0], later),
         );
   if (!rest || !count) return rest;
-  const parts = [...range(0, count - 1).map((k) => substitute(f, n, add(from, k))), rest.value];
-  return after(rest.steps, summed('first-terms', f, over, add(...parts), { forms: [written.sum(...parts)] }));
-}
-
-export function byPartialFractions(f, over) {
-  const { ratio, rest } = splitRatio(f, over.n);
-  const split = partialFractions(rest, over.n);
-  if (!split) return null;
-  const groups = new Map(isZero(split.whole) ? [] : [[0, split.whole]]);
-  for (const { count, value } of split.fractions) {
-    // Odd powers have a sum only together.
-    const id = isOne(ratio) && count % 2 ? count : value.key;
-    groups.set(id, add(groups.get(id) ?? 0, value));
-  }
-  return pieceByPiece(
-    'partial-fractions',
-    f,
-    [...groups.values()].map((e) => mul(e, pow(ratio, over.n))),
-    over,
+  const parts = [...range(0, count).map((k) => substitute(f, n, add(from, k))), rest.value];
+  return precededBy(
+    rest.steps,
+    summed('first-terms', f, over, add(...parts), { forms: [written.sum(...parts)] }),
   );
-}
-
-/** ψ(q) + γ for a rational q, by Gauss's theorem. */
-function digamma(q) {
-  if (q.n > q.d) return add(digamma(sub(q, 1)), div(1, sub(q, 1)));
-  if (q.n < 0n) return sub(digamma(add(q, 1)), div(1, q));
-  if (isOne(q)) return ZERO;
-  const waves = range(1, Number(q.d) - 1).map((k) =>
-    mul(cos(mul(2 * k, PI, q)), splitLogarithm(sin(mul(PI, num(k, q.d))))),
-  );
-  return add(neg(splitLogarithm(num(2n * q.d))), mul(num(-1, 2), PI, call('cot', mul(PI, q))), ...waves);
-}
-
-/** Fractions c/(n + q) whose constants add up to 0, but which do not telescope. */
-export function harmonicFractions(f, over) {
-  const { whole, fractions } = partialFractions(f, over.n) ?? {};
-  if (!whole || !isZero(whole) || fractions.some(({ base, count }) => count > 1 || !linearIn(base, over.n)))
-    return null;
-  const pairs = fractions.map(({ top, base }) =>
-    [top, substitute(base, over.n, over.from)].map((e) => div(e, linearIn(base, over.n)[0])),
-  );
-  const isExact = ([, q]) => EXACT_PARTS.includes(q.d) && Math.abs(valueAt(q)) < LONGEST_HEAD;
-  if (!pairs.every(isExact) || !isZero(add(...pairs.map(([c]) => c)))) return null;
-  const psi = (q) => applied('\\psi', q);
-  return summed('digamma', f, over, expand(add(...pairs.map(([c, q]) => mul(-1, c, digamma(q))))), {
-    forms: [
-      sigma(written.sum(...fractions.map(({ value }) => value)), over),
-      written.sum(...pairs.map(([c, q]) => written.product(neg(c), psi(q)))),
-    ],
-    work: pairs.map(([, q]) =>
-      written.equation(psi(q), written.sum(digamma(q), written.neg(written.tex('\\gamma')))),
-    ),
-  });
 }

@@ -12,11 +12,10 @@ import {
   termsOf,
 } from '../core/index.js';
 import { wavesOf } from '../limits/waveRules.js';
-import { after } from '../limits/writing.js';
 import { written } from '../notation.js';
 import { linearIn } from '../polynomials/index.js';
 import { toExponentials } from '../simplify/index.js';
-import { step } from '../steps.js';
+import { precededBy, step } from '../steps.js';
 import { alongIndex, isRationalFunction, sigma, summed, withPlainSigns } from './terms.js';
 
 export const MOST_PIECES = 12;
@@ -29,14 +28,14 @@ export function addedTogether(f, answers, over) {
     conditions: answers.flatMap(({ conditions = [] }) => conditions),
     tail: tails.every(Boolean) && add(...tails),
   });
-  return after(
+  return precededBy(
     answers.flatMap(({ steps }) => steps),
     total,
   );
 }
 
 /** The sum of f from those of `pieces` that add up to it. */
-export function pieceByPiece(name, f, pieces, over) {
+export function sumOfPieces(name, f, pieces, over) {
   if (pieces.length < 2 || pieces.length > MOST_PIECES) return null;
   const answers = pieces.map((piece) => over.solve(piece, over));
   if (!answers.every((answer) => answer?.value)) return null;
@@ -45,11 +44,11 @@ export function pieceByPiece(name, f, pieces, over) {
     sigma(f, over),
     written.sum(...pieces.map((piece) => sigma(piece, over))),
   );
-  return after([split], addedTogether(f, answers, over));
+  return precededBy([split], addedTogether(f, answers, over));
 }
 
 export const linearity = (f, over) =>
-  pieceByPiece('linearity', f, inTermOrder(termsOf(multiplyOut(toExponentials(f)))), over);
+  sumOfPieces('linearity', f, inTermOrder(termsOf(multiplyOut(toExponentials(f)))), over);
 
 /** Terms whose signs repeat, taken two at a time so that fewer signs are left. */
 export function inPairs(f, over) {
@@ -59,7 +58,7 @@ export function inPairs(f, over) {
   const pair = [0, 1].map((k) => withPlainSigns(substitute(f, n, add(mul(2, n), from, k)), n));
   const [g, paired] = [add(...pair), { ...over, from: ZERO }];
   if (wavesOf(g, at).some((wave) => isCall(wave) || !linearIn(wave.args[1], n))) return null;
-  return after(
+  return precededBy(
     [step('sums.in-pairs', sigma(f, over), sigma(written.sum(...pair), paired))],
     over.solve(g, paired),
   );

@@ -32,7 +32,7 @@ import { belowOne } from './terms.js';
 const y = symbol('_');
 const coefficientIn = (f, power) => taylorCoefficients(f, y, ZERO, power)[power];
 // Euler's values of 1 + 1/2ᵖ + 1/3ᵖ + … for even p, and of 1 − 1/3ᵖ + 1/5ᵖ − … for odd p.
-const zeta = (p) => mul(num(-1, 2), pow(PI, p), coefficientIn(mul(y, call('cot', y)), p));
+export const zeta = (p) => mul(num(-1, 2), pow(PI, p), coefficientIn(mul(y, call('cot', y)), p));
 const beta = (p) => mul(HALF, pow(div(PI, 2), p), coefficientIn(call('sec', y), p - 1));
 
 /** `[sign, z]` with r = sign·z². */

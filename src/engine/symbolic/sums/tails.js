@@ -1,4 +1,5 @@
 // Ways to write a term as T(n) − T(n + 1). Each gives T, or null.
+import { range, rangeThrough } from '../../lists.js';
 import {
   MINUS_ONE,
   ONE,
@@ -14,6 +15,7 @@ import {
   has,
   isCall,
   isInteger,
+  isRoot,
   isSum,
   isZero,
   ln,
@@ -37,8 +39,7 @@ import {
   partialFractions,
   polynomials,
 } from '../polynomials/index.js';
-import { range } from '../series/powerSeries.js';
-import { isRoot, shortest, unrollFactorials } from '../simplify/index.js';
+import { shortest, unrollFactorials } from '../simplify/index.js';
 import { shifted, splitRatio } from './terms.js';
 
 const LONGEST_SHIFT = 30;
@@ -88,7 +89,7 @@ export function logarithmTail(f, n) {
     : null;
 }
 
-const SHIFTS = range(1, LONGEST_SHIFT).flatMap((count) => [count, -count]);
+const SHIFTS = rangeThrough(1, LONGEST_SHIFT).flatMap((count) => [count, -count]);
 
 /** For terms c·g(n + s) whose constants c add up to 0 for each g. */
 export function shiftedCopiesTail(terms, n) {
@@ -103,7 +104,7 @@ export function shiftedCopiesTail(terms, n) {
     const [family, shift] = matches.find(([, s]) => s) ?? [{ g, total: ZERO }, 0];
     if (!shift) families.push(family);
     family.total = add(family.total, c);
-    const between = shift > 0 ? range(0, shift - 1) : range(shift, -1);
+    const between = shift > 0 ? range(0, shift) : range(shift, 0);
     tail.push(...between.map((s) => mul(-Math.sign(shift), c, shifted(family.g, n, s))));
   }
   return families.every(({ total }) => isZero(cancel(total))) ? add(...tail) : null;

@@ -12,12 +12,11 @@ import {
   substitute,
 } from '../core/index.js';
 import { limitOf } from '../limits/index.js';
-import { DOTS, after, applied } from '../limits/writing.js';
 import { written } from '../notation.js';
 import { isPolynomial } from '../polynomials/index.js';
-import { step } from '../steps.js';
+import { applied, precededBy, step } from '../steps.js';
 import { verdict } from './convergence.js';
-import { between, conditionsOn } from './formulaRules.js';
+import { conditionsOn, sumFromTail } from './formulaRules.js';
 import { MOST_PIECES } from './linearity.js';
 import { hypergeometricTail, logarithmTail, shiftedCopiesTail, simpleTerms, waveTail } from './tails.js';
 import { isEndless, splitRatio, summed } from './terms.js';
@@ -47,7 +46,7 @@ function byCopies(f, { n, from }) {
   return {
     tail,
     steps: same(add(...terms), f) ? [] : [step('sums.as-difference', f, written.sum(...ordered))],
-    upTo: (last) => written.sum(termAt(from), termAt(add(from, 1)), DOTS, termAt(last)),
+    upTo: (last) => written.sum(termAt(from), termAt(add(from, 1)), written.dots, termAt(last)),
   };
 }
 
@@ -55,7 +54,10 @@ function collapsed(f, { tail, steps, upTo }, over, conditions) {
   const [name, form] = isEndless(over)
     ? ['first-remains', written.neg(T(over.from))]
     : ['telescoping', upTo(over.to)];
-  return after(steps, summed(name, f, over, between(tail, over), { forms: [form], conditions, tail }));
+  return precededBy(
+    steps,
+    summed(name, f, over, sumFromTail(tail, over), { forms: [form], conditions, tail }),
+  );
 }
 
 /** rⁿ times a polynomial, a sine or a cosine. */
@@ -85,7 +87,7 @@ export function telescoping(f, over) {
   if (!total) return null;
   const limit = written.limit(value, last, INF);
   if (isInfinite(total))
-    return after(steps, verdict(false, 'partial-sums-diverge', written.equation(limit, total)));
+    return precededBy(steps, verdict(false, 'partial-sums-diverge', written.equation(limit, total)));
   const vanishing = add(tail, sub(total, substitute(tail, n, from)));
-  return after(steps, summed('partial-sums', f, over, total, { forms: [limit], tail: vanishing }));
+  return precededBy(steps, summed('partial-sums', f, over, total, { forms: [limit], tail: vanishing }));
 }

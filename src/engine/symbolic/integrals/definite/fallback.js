@@ -3,8 +3,9 @@ import { solveProblem } from '../../../run/runMethod.js';
 import { finish } from '../../../run/tasks.js';
 import { fallbackText } from '../../answers.js';
 import { ONE, ZERO, isInfinite, mul, textOf } from '../../core/index.js';
+import { improperEstimate, ontoUnitInterval, stretchesOf } from './improper.js';
 import { isFalling, rising } from './interval.js';
-import { bearsOut, improperEstimate, ontoUnitInterval, stretchesOf } from './quadrature.js';
+import { bearsOut } from './quadrature.js';
 
 const ORDERS = [1, 2, 3, 4, 6, 10];
 const DIGITS = 8;

@@ -7,6 +7,7 @@ import {
   div,
   expand,
   factorsOf,
+  isExponential,
   isInfinite,
   isSum,
   isZero,
@@ -18,17 +19,18 @@ import {
   substitute,
   writtenTermsOf,
 } from '../../core/index.js';
-import { firstResult } from '../../firstResult.js';
 import { written } from '../../notation.js';
-import { step, stepThrough } from '../../steps.js';
+import { everyResult, firstResult } from '../../results.js';
+import { precededBy, step, stepThrough } from '../../steps.js';
 import { antiderivative } from '../antiderivative.js';
-import { pendingTerms } from '../plans.js';
-import { everyResult } from '../search.js';
-import { isExponential, quadraticIn } from '../shapes.js';
+import { writtenIntegrals } from '../plans.js';
+import { quadraticIn } from '../shapes.js';
 import { perfectSquares } from '../squares.js';
 import { tidyValue } from '../tidy.js';
-import { byComparison, byFundamentalTheorem, overPieces } from './fundamentalTheorem.js';
+import { byComparison } from './comparison.js';
+import { byFundamentalTheorem } from './fundamentalTheorem.js';
 import { isFalling, isOutOfReach, piecesOf, rising, withSignsOn } from './interval.js';
+import { overPieces } from './pieces.js';
 import { evenSymmetry, oddSymmetry, reflection } from './symmetry.js';
 import { wellKnown } from './wellKnown.js';
 
@@ -36,10 +38,7 @@ const TURN = mul(2, PI);
 
 /** `result`, led by the step that turned the integral into `shown`. */
 const ledBy = (name, { f, x, bounds }, shown, result) =>
-  result && {
-    ...result,
-    steps: [step(`integrals.${name}`, written.integral(f, x, bounds), shown), ...result.steps],
-  };
+  precededBy([step(`integrals.${name}`, written.integral(f, x, bounds), shown)], result);
 
 const rewritten = (name, integral, g, { evaluate }) =>
   g &&
@@ -80,7 +79,7 @@ function termByTerm(integral, { evaluate }) {
     value,
   ]);
   const steps = [...results.flatMap((result) => result.steps), total];
-  return ledBy('linearity', integral, pendingTerms(sum, x, bounds), { value, steps });
+  return ledBy('linearity', integral, writtenIntegrals(sum, x, bounds), { value, steps });
 }
 
 function fromTheLeft(integral, { evaluate }) {

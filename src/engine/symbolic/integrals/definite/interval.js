@@ -6,6 +6,7 @@ import {
   UNDEFINED,
   ZERO,
   asPower,
+  byValue,
   distinct,
   factorsOf,
   has,
@@ -14,30 +15,28 @@ import {
   isInfinite,
   isNumber,
   isPower,
+  lettersOf,
   num,
   partsOf,
   same,
   signOf,
+  signedParts,
   somePart,
   sub,
   substitute,
-  symbolsOf,
   treeOf,
   valueAt,
   valueIn,
+  withSigns,
   withinEffort,
 } from '../../core/index.js';
 import { conditionsOf } from '../../domain.js';
 import { zerosBetween } from '../../equations/zeros.js';
-import { signedParts, withSigns } from '../absoluteValue.js';
 import { isPeriodic } from '../shapes.js';
 
 const SHARES = Array.from({ length: 200 }, (_, index) => (index + Math.SQRT1_2) / 200);
 const SOME_TURNS = [num(-1), num(13)];
 const ZEROS_EFFORT = 500_000;
-
-export const lettersOf = (x, ...exprs) =>
-  distinct(exprs.flatMap(symbolsOf)).filter((letter) => !same(letter, x));
 
 export const isFalling = ([a, b]) =>
   [a, b].some(isInfinite) ? same(a, INF) || same(b, MINUS_INF) : signOf(sub(a, b)) === 1;
@@ -86,7 +85,7 @@ export function piecesOf(e, x, bounds, tree = treeOf(e)) {
   const differ = (a, b) => isInfinite(a) || isInfinite(b) || signOf(sub(a, b)) !== 0;
   const inner = zeros
     .flat()
-    .sort((a, b) => valueAt(a) - valueAt(b))
+    .sort(byValue)
     .filter((zero, index, all) => differ(zero, all[index - 1] ?? bounds[0]) && differ(zero, bounds[1]));
   return [bounds[0], ...inner].map((from, index) => [from, inner[index] ?? bounds[1]]);
 }

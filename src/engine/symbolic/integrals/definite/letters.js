@@ -3,13 +3,14 @@ import {
   UNDEFINED,
   agree,
   isPositiveSymbol,
+  lettersOf,
   num,
   positiveSymbol,
   substitute,
   treeOf,
 } from '../../core/index.js';
 import { definiteIntegral } from './index.js';
-import { leavesTheReals, lettersOf, piecesOf, rising } from './interval.js';
+import { leavesTheReals, piecesOf, rising } from './interval.js';
 
 const TRIAL_VALUES = [
   [num(3, 2), num(5, 2), num(2)],

@@ -8,6 +8,7 @@ import {
   isInfinite,
   isZero,
   lengthOf,
+  lettersOf,
   mul,
   neg,
   same,
@@ -18,11 +19,11 @@ import {
 } from '../../core/index.js';
 import { written } from '../../notation.js';
 import { simplify } from '../../simplify/index.js';
-import { step, stepThrough } from '../../steps.js';
-import { pending } from '../plans.js';
+import { precededBy, step, stepThrough } from '../../steps.js';
+import { writtenIntegral } from '../plans.js';
 import { tidyValue } from '../tidy.js';
-import { lettersOf } from './interval.js';
-import { bearsOut, improperEstimate, preciseValue } from './quadrature.js';
+import { improperEstimate } from './improper.js';
+import { bearsOut, preciseValue } from './quadrature.js';
 
 const hasParity = (sign, { f, x, bounds: [a, b] }) =>
   same(neg(a), b) && isZero(expand(sub(substitute(f, x, neg(x)), mul(sign, f))));
@@ -61,9 +62,14 @@ export function reflection({ f, x, bounds }, { evaluate }) {
     heights.find((height) => height !== UNDEFINED && agree(mean, height, inside)) ?? simplify(mean);
   const found = lengthOf(splitConstant(simpler, x)[1]) < lengthOf(f) && evaluate(simpler, bounds);
   if (!found || found.diverges || !bearsOut(numerical, preciseValue(found.value))) return null;
-  const shown = step('integrals.reflection', written.integral(f, x, bounds), pending(simpler, x, bounds), {
-    x,
-    mirror,
-  });
-  return { ...found, steps: [shown, ...found.steps] };
+  const shown = step(
+    'integrals.reflection',
+    written.integral(f, x, bounds),
+    writtenIntegral(simpler, x, bounds),
+    {
+      x,
+      mirror,
+    },
+  );
+  return precededBy([shown], found);
 }

@@ -15,16 +15,15 @@ import {
   div,
   exp,
   factorsOf,
-  has,
   isCall,
   isInteger,
   isNumber,
   isZero,
+  lettersOf,
   ln,
   mul,
   neg,
   num,
-  partsOf,
   pow,
   same,
   signOf,
@@ -32,19 +31,21 @@ import {
   splitConstant,
   sqrt,
   sub,
+  valueAt,
+  varyingParts,
 } from '../../core/index.js';
-import { firstResult } from '../../firstResult.js';
 import { written } from '../../notation.js';
+import { firstResult } from '../../results.js';
 import { step } from '../../steps.js';
+import { zeta } from '../../sums/table.js';
 import { exponentOf, quadraticIn } from '../shapes.js';
 import { tidyValue } from '../tidy.js';
-import { lettersOf } from './interval.js';
-import { bearsOut, improperEstimate, preciseValue } from './quadrature.js';
+import { improperEstimate } from './improper.js';
+import { bearsOut, preciseValue } from './quadrature.js';
 
 const FADING_REACH = 100;
 const FADING_TOLERANCE = 1e-5;
-// ζ(s)/πˢ
-const ZETA = { 2: num(1, 6), 4: num(1, 90), 6: num(1, 945) };
+const HIGHEST_ZETA = 30n;
 
 /** Γ(s) for a positive whole or half number. */
 function gamma(s) {
@@ -55,7 +56,7 @@ function gamma(s) {
 }
 
 /** `[a, q]` when `e` is a·x^q for a positive a and a number q. */
-function asMonomial(e, x) {
+function asPositiveMonomial(e, x) {
   const [a, power] = splitConstant(e, x);
   const [base, q] = asPower(power);
   return same(base, x) && isNumber(q) && signOf(a) === 1 ? [a, q] : [];
@@ -63,7 +64,7 @@ function asMonomial(e, x) {
 
 // Each family is given the integrand as xᵖ·g, and answers `[name, value]`.
 function gammaIntegral(g, p, x) {
-  const [a, q] = asPower(g)[0] === E ? asMonomial(neg(g.args[1]), x) : [];
+  const [a, q] = asPower(g)[0] === E ? asPositiveMonomial(neg(g.args[1]), x) : [];
   const s = a && div(add(p, 1), q);
   const value = s && gamma(s);
   return value && [isZero(p) && q.key === '2' ? 'gaussian' : 'gamma', div(value, mul(abs(q), pow(a, s)))];
@@ -76,7 +77,7 @@ function gaussian(g, p, x) {
 
 function ofWave(g, p, x) {
   const [wave, count] = asPower(g);
-  const [a, q] = isCall(wave, 'sin', 'cos') ? asMonomial(wave.args[0], x) : [];
+  const [a, q] = isCall(wave, 'sin', 'cos') ? asPositiveMonomial(wave.args[0], x) : [];
   if (!a || q.n < 0n) return null;
   const s = div(add(p, 1), q);
   if (count.key === '1' && same(s, HALF)) return ['fresnel', div(sqrt(div(PI, mul(2, a))), q)];
@@ -89,7 +90,7 @@ function dampedWave(g, p, x) {
   const wave = factorsOf(g).find((factor) => isCall(factor, 'sin', 'cos'));
   const [base, exponent] = wave ? asPower(div(g, wave)) : [];
   if (base !== E) return null;
-  const [[a, q], [b, r]] = [neg(exponent), wave.args[0]].map((e) => asMonomial(e, x));
+  const [[a, q], [b, r]] = [neg(exponent), wave.args[0]].map((e) => asPositiveMonomial(e, x));
   const shape = [wave.name, p.key, q?.key, r?.key].join(' ');
   if (shape === 'sin -1 1 1') return ['damped-wave', call('atan', div(b, a))];
   return (
@@ -99,7 +100,7 @@ function dampedWave(g, p, x) {
 
 function laplace(g, p, x) {
   const wave = factorsOf(g).find((factor) => isCall(factor, { 0: 'cos', 1: 'sin' }[p.key]));
-  const [a, q] = wave ? asMonomial(wave.args[0], x) : [];
+  const [a, q] = wave ? asPositiveMonomial(wave.args[0], x) : [];
   const [c, b, lead] = (q?.key === '1' && quadraticIn(div(wave, g), x)) || [];
   if (!lead || !isZero(b) || signOf(div(c, lead)) !== 1) return null;
   const width = sqrt(div(c, lead));
@@ -108,9 +109,11 @@ function laplace(g, p, x) {
 
 /** Γ(s)·Σ (±1)ⁿ⁺¹/nˢ, to which 1/(u ∓ 1) leads as a geometric series. */
 const geometricValue = (s, sign) =>
-  ZETA[s.key] &&
+  isInteger(div(s, 2)) &&
+  s.n > 0n &&
+  s.n <= HIGHEST_ZETA &&
   same(abs(sign), ONE) &&
-  mul(gamma(s), ZETA[s.key], pow(PI, s), sign.n > 0n ? sub(1, pow(2, sub(1, s))) : 1);
+  mul(gamma(s), zeta(valueAt(s)), sign.n > 0n ? sub(1, pow(2, sub(1, s))) : 1);
 
 function planck(g, p, x) {
   const value = geometricValue(add(p, 1), sub(div(1, g), exp(x)));
@@ -141,7 +144,7 @@ const FAMILIES = {
 
 // An endless wave is faded out smoothly. What that loses of a wave with a mean goes as 1/reach, and is extrapolated.
 function fadedEstimate(f, x, angle) {
-  const [a, q] = asMonomial(angle, x);
+  const [a, q] = asPositiveMonomial(angle, x);
   const [near, far] = [FADING_REACH, 2 * FADING_REACH].map((reach) =>
     improperEstimate(mul(f, exp(neg(pow(div(angle, reach), 6)))), x, [
       ZERO,
@@ -153,7 +156,7 @@ function fadedEstimate(f, x, angle) {
 
 function isBorneOut(value, { f, x, bounds }) {
   if (lettersOf(x, f).length) return true;
-  const [wave] = same(bounds[1], INF) ? partsOf(f, (part) => isCall(part, 'sin', 'cos') && has(part, x)) : [];
+  const [wave] = same(bounds[1], INF) ? varyingParts(f, x, (part) => isCall(part, 'sin', 'cos')) : [];
   return wave
     ? bearsOut(fadedEstimate(f, x, wave.args[0]), preciseValue(value), FADING_TOLERANCE)
     : bearsOut(improperEstimate(f, x, bounds), preciseValue(value));

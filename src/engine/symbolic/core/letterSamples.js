@@ -1,6 +1,6 @@
 // Values for the parameters of a problem, with which its answer is checked.
-import { distinct, has, same, symbolsOf } from '../core/index.js';
-import { range } from '../series/powerSeries.js';
+import { rangeThrough } from '../../lists.js';
+import { has, lettersOf } from './expr.js';
 
 const SIZES = [1.3, 0.4, -0.6, 2.1, 0.7, -1.7, 0.11, 3.2, -2.9, 4.9, 0.013, -4.2, 7.3, 10.6, 150];
 const MOST_SAMPLES = 3;
@@ -10,12 +10,12 @@ const MOST_SAMPLES = 3;
  * values; the others are spread around `originOf(letter)`.
  */
 export function letterSamples(x, exprs, fits, { wholes = [], originOf = () => 0 } = {}) {
-  const letters = distinct(exprs.flatMap(symbolsOf)).filter((letter) => !same(letter, x));
+  const letters = lettersOf(x, ...exprs);
   const valueOf = (letter, round, place) =>
     wholes.some((e) => has(e, letter))
       ? 2 + (((round + 3) * (place + 1)) % 11) + Math.floor(3 ** (round - 6))
       : originOf(letter) + SIZES[(round + 4 * place) % SIZES.length];
-  return range(0, letters.length ? SIZES.length - 1 : 0)
+  return rangeThrough(0, letters.length ? SIZES.length - 1 : 0)
     .map((round) =>
       Object.fromEntries(letters.map((letter, place) => [letter.name, valueOf(letter, round, place)])),
     )
@@ -23,5 +23,5 @@ export function letterSamples(x, exprs, fits, { wholes = [], originOf = () => 0 
     .slice(0, MOST_SAMPLES);
 }
 
-export const pointIn = (ar, letters) =>
+export const sampleIn = (ar, letters) =>
   Object.fromEntries(Object.entries(letters).map(([name, size]) => [name, ar.from(size)]));
