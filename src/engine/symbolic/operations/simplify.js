@@ -1,27 +1,38 @@
 import { solved } from '../answers.js';
 import { askAlgebrite } from '../core/algebrite.js';
-import { agree, isCall, lengthOf, somePart } from '../core/index.js';
+import { agree, isCall, lengthOf, same, somePart, withinEffort } from '../core/index.js';
 import { positiveLettersOf } from '../domain.js';
 import { keepsValue, lostConditions } from '../simplify/equivalence.js';
+import { cancelFactors } from '../simplify/fractionRules.js';
 import { simplifyWithSteps } from '../simplify/index.js';
 import { workOut } from '../simplify/workOut.js';
-import { step } from '../steps.js';
+import { precededBy, step, stepThrough } from '../steps.js';
+
+const CANCELLING_EFFORT = 200_000;
+const MOST_GROWTH = 5;
 
 function lastResort(e) {
   const isBetter = (answer) => lengthOf(answer) + 2 < lengthOf(e) && agree(e, answer);
   const value = lengthOf(e) > 5 && somePart(e, isCall) && askAlgebrite('simplify', [e], isBetter);
-  return value ? { value, steps: [step('algebra.library', e, value)] } : { value: e, steps: [] };
+  return value
+    ? { value, steps: [step('algebra.library', e, value)] }
+    : { value: e, steps: [step('algebra.already-simple', null, e)] };
+}
+
+/** A common factor is cancelled even if the result is longer, as that of (x³ − 27)/(x² − 9) is. */
+function inLowestTerms({ value, steps }) {
+  const { result, through, parts } = withinEffort(CANCELLING_EFFORT, () => cancelFactors(value)) ?? {};
+  if (!result || lengthOf(result) > MOST_GROWTH * lengthOf(value)) return { value, steps };
+  const rest = simplifyWithSteps(result);
+  if (same(rest.value, value)) return { value, steps };
+  return precededBy([...steps, stepThrough('algebra.cancel', [value, ...through, result], parts)], rest);
 }
 
 function solve({ typed }) {
   const first = workOut(typed, { bound: positiveLettersOf(typed) });
-  const searched = simplifyWithSteps(first.value);
-  const { value, steps: later } =
-    searched.steps.length || first.steps.length ? searched : lastResort(first.value);
-  const steps = [...first.steps, ...later];
-  return solved(value, steps.length ? steps : [step('algebra.already-simple', null, value)], {
-    remarks: lostConditions(typed, value),
-  });
+  const found = precededBy(first.steps, inLowestTerms(simplifyWithSteps(first.value)));
+  const { value, steps } = found.steps.length ? found : lastResort(first.value);
+  return solved(value, steps, { remarks: lostConditions(typed, value) });
 }
 
 export const simplifyOperation = { solve, verify: keepsValue };

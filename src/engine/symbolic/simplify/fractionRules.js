@@ -32,7 +32,7 @@ function commonDenominator(e) {
   return { result, through: [written.div(top, bottom)] };
 }
 
-function cancelFactors(e) {
+export function cancelFactors(e) {
   const sides = fractionOf(e);
   if (isOne(sides[0]) || isNumber(sides[1])) return null;
   const [top, bottom, common] = withoutCommonFactor(...sides);

@@ -3,6 +3,7 @@ import {
   UNDEFINED,
   asPower,
   hasSquareRoot,
+  isCall,
   isConstant,
   isSum,
   lengthOf,
@@ -24,6 +25,7 @@ const rulesFor = ({ score }) => (score > 70 ? ALGEBRAIC_RULES : ALL_RULES);
 const USUAL_COST = 0.1;
 // Of two paths to one form, the one through shorter forms is taken.
 const DETOUR_COST = 0.001;
+const BLEMISH_COST = 10;
 const FORMS_KEPT = 4;
 const ROUNDS_WITHOUT_GAIN = 4;
 const EFFORT = { rule: 60_000, search: 600_000 };
@@ -35,13 +37,8 @@ function hasRootBelow(part) {
 
 function formOf(value, steps, cost) {
   const parts = partsOf(value, () => true);
-  return {
-    value,
-    steps,
-    cost,
-    parts,
-    score: lengthOf(value) + cost + 10 * parts.filter(hasRootBelow).length,
-  };
+  const blemishes = parts.filter((part) => hasRootBelow(part) || isCall(part, 'factorial'));
+  return { value, steps, cost, parts, score: lengthOf(value) + cost + BLEMISH_COST * blemishes.length };
 }
 
 function advance(form, { name, apply, needs, cost = USUAL_COST }, seen) {
