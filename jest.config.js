@@ -38,6 +38,8 @@ export default {
       ...shared,
       displayName: 'node',
       testEnvironment: 'node',
+      // Looking a global up through Jest's sandbox doubles the time that the engine's tests take.
+      sandboxInjectedGlobals: ['Array', 'BigInt', 'Map', 'Math', 'Number', 'Object', 'String', 'Symbol'],
       transform: { '\\.m?js$': 'babel-jest' },
       testMatch: ['<rootDir>/(src/engine|src/presentation|content|plugins|dev)/**/*.test.js'],
     },
