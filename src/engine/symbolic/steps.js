@@ -13,7 +13,7 @@ export const remark = (key, parts = {}) => ({ key, parts });
 
 /** A step shown as a chain a = b = c. Forms that are missing, or would be printed alike, are left out. */
 export function stepThrough(rule, forms, parts, work) {
-  const shown = [...new Map(forms.filter(Boolean).map((form) => [texOf(form), form])).values()];
+  const shown = withoutRepeats(forms.filter(Boolean));
   return step(rule, null, written.equation(...shown), parts, work);
 }
 

@@ -59,6 +59,7 @@ const isRootOfNumber = (e) => isPower(e) && e.args.every(isNumber);
 
 /** A number times a single sum is multiplied out; no other product is. */
 export function mul(...parts) {
+  if (parts.length < 2) return exprOf(parts[0] ?? 1);
   let coefficient = ONE;
   const radicals = [];
   const byBase = new Map();

@@ -46,7 +46,9 @@ export const UNDEFINED = constant('undefined');
 export const [ZERO, ONE, TWO, MINUS_ONE, HALF] = [num(0), num(1), num(2), num(-1), num(1, 2)];
 export const MINUS_INF = compound('product', [MINUS_ONE, INF]);
 
-export const exprOf = (value) => (typeof value === 'object' ? value : num(value));
+const SMALL_NUMBERS = [MINUS_ONE, ZERO, ONE, TWO];
+export const exprOf = (value) =>
+  typeof value === 'object' ? value : (SMALL_NUMBERS[Number(value) + 1] ?? num(value));
 
 export const same = (a, b) => a.key === b.key;
 export const isNumber = (e) => e.kind === 'number';
@@ -101,4 +103,13 @@ export const lettersOf = (x, ...exprs) =>
 export function freshSymbol(preferred, ...taken) {
   const names = taken.flatMap(symbolsOf).map(({ name }) => name);
   return symbol([...preferred, ...'uvwtszpqrmUVWTSZ'].find((name) => !names.includes(name)));
+}
+
+/** `work`, done only once for each Expr or tree. */
+export function remembered(work) {
+  const results = new WeakMap();
+  return (e) => {
+    if (!results.has(e)) results.set(e, work(e));
+    return results.get(e);
+  };
 }

@@ -1,6 +1,7 @@
 import { double } from '../../arithmetic/double.js';
-import { evaluate } from '../../expression/compile.js';
+import { compile, evaluate } from '../../expression/compile.js';
 import { functionIn } from '../../expression/functions.js';
+import { variablesOf } from '../../expression/tree.js';
 import { E } from './expr.js';
 
 function powerValue(ar, [base, exponent], [baseValue, exponentValue]) {
@@ -39,3 +40,11 @@ export const valueAt = (e, at) => valueIn(double, e, at);
 
 /** Sorts constants into rising order. */
 export const byValue = (a, b) => valueAt(a) - valueAt(b);
+
+/** `valueAt` for many points: a tree in one or two letters is compiled only once. */
+export function samplerOf(e) {
+  const variables = e.type && variablesOf(e);
+  if (!variables || variables.length > 2) return (at) => valueAt(e, at);
+  const f = compile(e, { ar: double, variables });
+  return (at) => f(at[variables[0]], at[variables[1]]);
+}

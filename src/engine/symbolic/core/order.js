@@ -11,6 +11,7 @@ import {
   isNumber,
   isSum,
   partsOf,
+  remembered,
 } from './expr.js';
 import { valueAt } from './numeric.js';
 import { isReciprocal } from './shapes.js';
@@ -24,10 +25,12 @@ function compareRanks(a, b) {
 }
 
 const sortedBy = (rankOf) => (list) =>
-  list
-    .map((e) => ({ e, rank: rankOf(e) }))
-    .sort((a, b) => compareRanks(a.rank, b.rank))
-    .map(({ e }) => e);
+  list.length < 2
+    ? [...list]
+    : list
+        .map((e) => ({ e, rank: rankOf(e) }))
+        .sort((a, b) => compareRanks(a.rank, b.rank))
+        .map(({ e }) => e);
 
 const isLetterPower = (e) => asPower(e)[0].kind === 'symbol' && isNumber(asPower(e)[1]);
 const isBracket = (e) => isSum(asPower(e)[0]) && asPower(e)[1].d === 1n && asPower(e)[1].n > 0n;
@@ -84,7 +87,7 @@ function termRank(term) {
   ];
 }
 
-export const inTermOrder = sortedBy(termRank);
+export const inTermOrder = sortedBy(remembered(termRank));
 
 /** Whether `e` leads with a minus sign. Of e and −e, exactly one does. */
 export const looksNegative = (e) => coefficientOf(isSum(e) ? inTermOrder(e.args)[0] : e).n < 0n;

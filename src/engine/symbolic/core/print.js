@@ -14,6 +14,7 @@ import {
   isInteger,
   isNumber,
   isOne,
+  remembered,
   same,
   splitCoefficient,
   termsOf,
@@ -120,19 +121,17 @@ function exprTree(e) {
   return e.kind === 'sum' ? joinTerms(writtenTermsOf(e).map(treeOf)) : termTree(e);
 }
 
-const printed = new WeakMap();
-
-/** The tree that a textbook would write for an Expr, a whole number, or notation that holds them. */
-export function treeOf(shown) {
-  if (shown.type) return writtenTree(shown);
-  const e = exprOf(shown);
-  if (!printed.has(e)) printed.set(e, exprTree(e));
-  return printed.get(e);
+function forShown(work) {
+  const once = remembered(work);
+  return (shown) => once(exprOf(shown));
 }
 
+/** The tree that a textbook would write for an Expr, a whole number, or notation that holds them. */
+export const treeOf = forShown((shown) => (shown.type ? writtenTree(shown) : exprTree(shown)));
+
 export const textOf = (shown) => toText(treeOf(shown));
-export const texOf = (shown) => notationTex(treeOf(shown));
+export const texOf = forShown((shown) => notationTex(treeOf(shown)));
 /** How long it is when written, which is how "simpler" is judged. */
-export const lengthOf = (shown) => tree.sizeOf(treeOf(shown));
+export const lengthOf = forShown((shown) => tree.sizeOf(treeOf(shown)));
 /** `shown` with `value` written in place of x, and nothing worked out. */
 export const writtenAt = (shown, x, value) => tree.substitute(treeOf(shown), { [x.name]: treeOf(value) });

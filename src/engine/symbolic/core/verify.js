@@ -1,8 +1,8 @@
 import { arithmeticOf, convert } from '../../arithmetic/index.js';
 import { differentiate } from '../../expression/differentiate.js';
 import { variablesOf } from '../../expression/tree.js';
-import { symbolsOf } from './expr.js';
-import { valueAt, valueIn } from './numeric.js';
+import { remembered, symbolsOf } from './expr.js';
+import { samplerOf, valueIn } from './numeric.js';
 import { treeOf } from './print.js';
 
 const SAMPLES = [0.37, 0.61, 1.43, 1.79, 2.63, 3.21, 0.83, 0.19, 4.57, 5.39, 7.91, 8.47];
@@ -12,6 +12,8 @@ const SEARCH = Array.from({ length: 800 }, (_, index) => 0.0101 * 1.0175 ** inde
 const ENOUGH_POINTS = 4;
 
 const namesOf = (e) => (e.type ? variablesOf(e) : symbolsOf(e).map(({ name }) => name));
+
+const sampler = remembered(samplerOf);
 
 function preciseValues(expressions, at, arithmetic) {
   const ar = arithmeticOf(arithmetic);
@@ -26,7 +28,7 @@ function isClose(a, b) {
 
 /** Whether two values match at a point of doubles; null where the first is not real, or rounding hides the answer. */
 export function agreeAt(reference, candidate, at) {
-  const [expected, found] = [reference, candidate].map((e) => valueAt(e, at));
+  const [expected, found] = [reference, candidate].map((e) => sampler(e)(at));
   if (Number.isFinite(expected) && Math.abs(expected - found) < 1e-11 * Math.abs(expected)) return true;
   if (Number.isNaN(expected) && Object.keys(at).length) return null;
   const [a, b] = preciseValues([reference, candidate], at, 'hp64');
@@ -85,6 +87,6 @@ export function agreeSomewhere(a, b, options) {
 
 /** Whether `slope` is the derivative of f wherever f is real, by the numerical side's own differentiation. */
 export function isDerivative(f, slope, x) {
-  const where = (at) => !Number.isNaN(valueAt(f, at));
+  const where = (at) => !Number.isNaN(sampler(f)(at));
   return agree(differentiate(treeOf(f), x.name), slope, { letters: namesOf(f), where });
 }

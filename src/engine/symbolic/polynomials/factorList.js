@@ -2,6 +2,7 @@ import {
   ONE,
   ZERO,
   asPower,
+  coefficientOf,
   div,
   factorsOf,
   isInteger,
@@ -12,27 +13,39 @@ import {
   mul,
   neg,
   pow,
+  remembered,
+  same,
+  splitCoefficient,
 } from '../core/index.js';
+import { commonMeasure } from '../core/rational.js';
 import { irreducibles } from './irreducibles.js';
 import { inKernels } from './kernels.js';
 
-function splitSum(sum) {
-  const {
-    polynomials: [p],
-    scale,
-    ring,
-    count,
-    toExpr,
-  } = inKernels([sum]);
+function splitInKernels(sum) {
+  const { polynomials, scale, ring, count, toExpr } = inKernels([sum]);
+  const [p] = polynomials;
   if (ring.isZero(p)) return [ZERO];
   const factors = irreducibles(p, count);
   const number = div(toExpr(factors.reduce((rest, factor) => ring.quotient(rest, factor), p)), scale);
-  const parts = factors.map(toExpr);
+  return [number, ...factors.map(toExpr)];
+}
+
+function splitLinear(sum) {
+  const number = commonMeasure(sum.args.map(coefficientOf));
+  return [number, div(sum, number)];
+}
+
+/** `[number, ...irreducible factors]`, none of which leads with a minus sign. */
+const splitSum = remembered((sum) => {
+  const isLinear = sum.args.every((term) => !splitCoefficient(term)[1].args.length);
+  const [number, ...parts] = isLinear ? splitLinear(sum) : splitInKernels(sum);
+  const upright = parts.map((part) => (looksNegative(part) ? neg(part) : part));
+  // A sum that does not split is handed back itself, so that it is remembered next time.
   return [
     mul(number, (-1) ** parts.filter(looksNegative).length),
-    ...parts.map((part) => (looksNegative(part) ? neg(part) : part)),
+    ...upright.map((part) => (same(part, sum) ? sum : part)),
   ];
-}
+});
 
 /** `{ coefficient, factors: [[base, count]] }` of a polynomial in any kernels, irreducible over the rationals. */
 export function factorList(e) {

@@ -56,14 +56,14 @@ function expandNumerator(e) {
 }
 
 export const FRACTION_RULES = [
-  { name: 'cancel', apply: cancelFactors },
-  { name: 'multiply-out', apply: expandNumerator },
+  { name: 'cancel', needs: isSum, apply: cancelFactors },
+  { name: 'multiply-out', needs: isSum, apply: expandNumerator },
   {
     name: 'common-denominator',
     needs: (part) => isReciprocal(part) || part.d > 1n,
     apply: commonDenominator,
   },
-  { name: 'multiply-out', apply: expand },
-  { name: 'multiply-out', apply: (e) => eachSide(e, expand) },
-  { name: 'write-factored', apply: factored, cost: 2.5 },
+  { name: 'multiply-out', needs: isSum, apply: expand },
+  { name: 'multiply-out', needs: isSum, apply: (e) => eachSide(e, expand) },
+  { name: 'write-factored', needs: isSum, apply: factored, cost: 2.5 },
 ];

@@ -52,7 +52,9 @@ export function powerSums(f, over) {
     .filter(({ c }) => !isZero(c))
     .reverse();
   const whole = { n, from: ONE, to: m };
-  const formulas = used.map(({ power }) => factored(sumFromTail(hypergeometricTail(power, n), whole)));
+  const formulas = used.map(({ power }) =>
+    factored(sumFromTail(same(power, f) ? tail : hypergeometricTail(power, n), whole)),
+  );
   const work = used.map(({ power }, index) => written.equation(sigma(power, whole), formulas[index]));
   const upTo = (end) =>
     written.sum(
