@@ -1,12 +1,9 @@
-import { complexOver } from '../arithmetic/complex.js';
 import { arithmeticOf, convert } from '../arithmetic/index.js';
 import { NO_REAL_VALUE, declined, refused } from './answers.js';
 import {
-  I,
   UNDEFINED,
   cancelsToZero,
   fromTree,
-  has,
   isConstant,
   isReciprocal,
   isZero,
@@ -15,12 +12,12 @@ import {
   symbol,
   texOf,
   textOf,
-  valueIn,
   withinEffort,
 } from './core/index.js';
 import { DECIMALS_ARITHMETIC, blankEntry } from './entry.js';
 import { isRealNowhere } from './equations/domainEdges.js';
 import { operations } from './operations/index.js';
+import { complexParts, isReal } from './polynomials/index.js';
 import { readSymbolicProblem } from './problem.js';
 import { simplify } from './simplify/index.js';
 import { remark, storedRemark, storedStep } from './steps.js';
@@ -60,21 +57,18 @@ function verifiedAnswer(problem) {
     : { fallback: operation.fallback?.(problem), ...given };
 }
 
-const storedDigits = ({ ar, value }) => {
+function decimalOf(real) {
+  const { ar, value } = preciseValueOf(real) ?? {};
   const stored = arithmeticOf(DECIMALS_ARITHMETIC);
-  return ar.isFinite(value) ? stored.toText(convert(value, ar, stored)) : null;
-};
+  return ar?.isFinite(value) ? stored.toText(convert(value, ar, stored)) : null;
+}
 
 /** `decimal` of a finite constant, with `imaginary` beside it when it is complex. */
 function decimalsOf(value) {
   if (!isConstant(value)) return { decimal: null };
-  if (!has(value, I)) {
-    const precise = preciseValueOf(value);
-    return { decimal: precise && storedDigits(precise) };
-  }
-  const ar = arithmeticOf('hp96');
-  const { re, im } = valueIn(complexOver(ar), value);
-  return { decimal: storedDigits({ ar, value: re }), imaginary: storedDigits({ ar, value: im }) };
+  if (isReal(value)) return { decimal: decimalOf(value) };
+  const [decimal, imaginary] = complexParts(value).map(decimalOf);
+  return decimal && imaginary ? { decimal, imaginary } : { decimal: null };
 }
 
 const storedValue = ({ value, shown = value }) => ({

@@ -1,14 +1,18 @@
 import { arithmeticOf, convert } from '../../arithmetic/index.js';
 import { differentiate } from '../../expression/differentiate.js';
 import { variablesOf } from '../../expression/tree.js';
+import { listOf } from '../../lists.js';
 import { remembered, symbolsOf } from './expr.js';
 import { samplerOf, valueIn } from './numeric.js';
 import { treeOf } from './print.js';
 
 const SAMPLES = [0.37, 0.61, 1.43, 1.79, 2.63, 3.21, 0.83, 0.19, 4.57, 5.39, 7.91, 8.47];
 const WHOLE_SAMPLES = [1, 2, 3, 4, 5, 6, 7, 9, 12];
-// For a narrow or distant domain: from 0.01 to 10⁴ in small steps.
-const SEARCH = Array.from({ length: 800 }, (_, index) => 0.0101 * 1.0175 ** index);
+// For a narrow or distant domain: from 0.01 to 10⁴ in small steps, and on to 10¹⁶ in large ones.
+const SEARCH = [
+  ...listOf(800, (index) => 0.0101 * 1.0175 ** index),
+  ...listOf(40, (index) => 20_001.7 * 2 ** index),
+];
 const ENOUGH_POINTS = 4;
 
 const namesOf = (e) => (e.type ? variablesOf(e) : symbolsOf(e).map(({ name }) => name));

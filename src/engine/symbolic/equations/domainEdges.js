@@ -15,7 +15,7 @@ import {
   symbol,
 } from '../core/index.js';
 import { conditionsOf, fails } from '../domain.js';
-import { zerosBetween } from './zeros.js';
+import { someZeros, zerosBetween } from './zeros.js';
 
 const FRACTIONS = [num(1, 97), num(3, 7), num(96, 97)];
 
@@ -27,16 +27,20 @@ export function pointsInside(from, to) {
   return reaches.flatMap(bothSigns);
 }
 
-/** For each factor of each condition on the trees, its zeros, or null where they cannot be listed. */
-export const domainEdges = (trees, x) =>
-  conditionsOf(...trees)
-    .flatMap(({ e }) => factorsOf(e))
-    .map((factor) => zerosBetween(asPower(factor)[0], x));
+const boundingParts = (trees) =>
+  distinct(
+    conditionsOf(...trees)
+      .flatMap(({ e }) => factorsOf(e))
+      .map((factor) => asPower(factor)[0]),
+  );
+
+/** The edges that can be found, which may not be all. */
+export const someEdges = (trees, x) => boundingParts(trees).flatMap((e) => someZeros(e, x));
 
 /** Whether a tree in one letter is proved to have no real value at all, as ln(x) + ln(−x) has none. */
 export function isRealNowhere(tree) {
   const [x, other] = variablesOf(tree).map(symbol);
-  const edges = x && !other && domainEdges([tree], x);
+  const edges = x && !other && boundingParts([tree]).map((e) => zerosBetween(e, x));
   if (!edges || edges.includes(null)) return false;
   const cuts = distinct(edges.flat()).sort(byValue);
   const between = [...cuts, null].flatMap((to, place) => pointsInside(cuts[place - 1], to));

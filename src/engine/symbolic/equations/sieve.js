@@ -14,7 +14,7 @@ function trueFamilies(family, holds, edges) {
     .map((edge) => Math.round(valueAt(div(sub(edge, family.start), family.period))))
     .filter(Number.isFinite)
     .flatMap((k) => [k - 1, k, k + 1]);
-  const tested = [...TESTED_MEMBERS, ...nearEdges];
+  const tested = [...new Set([...TESTED_MEMBERS, ...nearEdges])];
   const verdicts = tested.map((k) => holds(memberOf(family, k)));
   const cycle = CYCLES.find((length) =>
     tested.every((k, place) => verdicts[place] === verdicts[((k % length) + length) % length]),

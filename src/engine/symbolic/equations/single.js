@@ -8,7 +8,7 @@ import { denested } from '../simplify/index.js';
 import { remark, step } from '../steps.js';
 import { findCandidates } from './candidates.js';
 import { satisfies } from './check.js';
-import { domainEdges } from './domainEdges.js';
+import { someEdges } from './domainEdges.js';
 import { solutionIntervals } from './intervals.js';
 import { writtenRoot } from './shapes.js';
 import { memberOf, sieve } from './sieve.js';
@@ -59,7 +59,7 @@ export function solveSingle({ equations: [typedSides], x, letters }) {
   if (found.isIdentity) return identityAnswer(typedSides, x, { ...found, steps }, holds);
 
   const roots = distinct(found.roots.map(denested));
-  const edges = roots.some((root) => has(root, k)) ? domainEdges(typedSides, x).flat().filter(Boolean) : [];
+  const edges = roots.some((root) => has(root, k)) ? someEdges(typedSides, x) : [];
   const { kept, rejected } = sieve({ k, roots, edges }, (root) => isComplex || holds(root)) ?? {};
   if (!kept) return null;
   const shownOf = (family) => writtenRoot(memberOf(family, k), k);

@@ -10,6 +10,7 @@ test.each([
   ['simplify', '(x^3 - 27)/(x^2 - 9)', '(x^2 + 3*x + 9)/(x + 3)', 'cancel'],
   ['simplify', '((x + h)^3 - x^3)/h', '3*x^2 + 3*h*x + h^2', 'cancel'],
   ['simplify', '(n + 2)!/n!', '(n + 1)*(n + 2)', 'factorials'],
+  ['simplify', 'sqrt(x - 20000)^2', 'x - 20000', 'power-laws'],
   ['simplify', '(1/(x + h) - 1/x)/h', '-1/(x*(x + h))', 'common-denominator'],
   ['simplify', '(sqrt(3) + 1)/(sqrt(3) - 1)', '2 + sqrt(3)', 'rationalize'],
   ['simplify', 'sqrt(4x^2 - 4x + 1)', 'abs(2*x - 1)', 'extract-root'],

@@ -62,7 +62,7 @@ test('an equation with only some exact roots is declined, and Newton starts besi
   expect(solve('x^6 + x^2 + x + 5 = 0').status).toBe('no_closed_form');
 });
 
-test.each(['sin(pi x)/(x + 5)', 'sin(x)/(x - 20pi)', 'sin(x) sqrt((x - 100)(110 - x))'])(
+test.each(['sin(pi x)/(x + 5)', 'sin(x)/(x - 20pi)', 'sin(x)/cos(x/40)', 'sin(x) sqrt((x - 100)(110 - x))'])(
   'the zeros of %s are not a whole family, and are not given as one',
   (text) => {
     expect(solve(text).status).toBe('no_closed_form');

@@ -23,6 +23,8 @@ test.each([
 test.each([
   ['1/n', '0 inf', '0'],
   ['1/(n-50)^2', '1 inf', '50'],
+  ['1/(2^n-n^4)', '2 inf', '16'],
+  ['tan(pi n/100)', '1 inf', '50'],
   ['1/(9-n)!', '0 inf', '10'],
   ['sqrt(100-n)', '1 200', '101'],
 ])('%s over %s is refused for its term at %s', (text, bounds, index) => {

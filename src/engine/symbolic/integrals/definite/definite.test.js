@@ -9,6 +9,8 @@ const integralOf = (text, ...bounds) => entryOf('integral', text, { var: 'x', bo
 
 test.each([
   ['x^4(1-x)^4/(1+x^2)', '0', '1', '22/7-pi', 'fundamental-theorem'],
+  ['1/x^2', '1e-13', '1', '1e13-1', 'fundamental-theorem'],
+  ['1/(x-1)^2', '0', '1-1e-20', '1e20-1', 'fundamental-theorem'],
   ['1/x', '-1', '-3', 'ln(3)', 'swap-bounds'],
   ['sqrt(x^2-1)/x', '-2', '-1', 'pi/3-sqrt(3)', 'fundamental-theorem'],
   ['abs(x^2-4)', '-3', '3', '46/3', 'split-at-corners'],

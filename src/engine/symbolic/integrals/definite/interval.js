@@ -82,11 +82,13 @@ export function piecesOf(e, x, bounds, tree = treeOf(e)) {
   if (!bounds.every(isConstant)) return [bounds];
   const zeros = criticalParts(e, x, tree).map((part) => zerosOn(part, x, bounds));
   if (!zeros.every(Boolean)) return null;
-  const differ = (a, b) => isInfinite(a) || isInfinite(b) || signOf(sub(a, b)) !== 0;
+  // The zeros were picked with doubles, so one may lie just outside.
+  const isBefore = (a, b) => isInfinite(a) || isInfinite(b) || signOf(sub(b, a)) === 1;
   const inner = zeros
     .flat()
     .sort(byValue)
-    .filter((zero, index, all) => differ(zero, all[index - 1] ?? bounds[0]) && differ(zero, bounds[1]));
+    .filter((zero) => isBefore(bounds[0], zero) && isBefore(zero, bounds[1]))
+    .filter((zero, index, all) => !index || signOf(sub(zero, all[index - 1])) !== 0);
   return [bounds[0], ...inner].map((from, index) => [from, inner[index] ?? bounds[1]]);
 }
 
