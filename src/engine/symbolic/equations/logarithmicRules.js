@@ -14,7 +14,6 @@ import {
   isPower,
   isSum,
   ln,
-  looksNegative,
   mul,
   neg,
   pow,
@@ -23,15 +22,19 @@ import {
   signOf,
   somePart,
   splitCoefficient,
-  splitConstant,
   sub,
   substitute,
   termsOf,
   varyingParts,
 } from '../core/index.js';
-import { commonMeasure } from '../core/rational.js';
 import { written } from '../notation.js';
-import { splitLogarithm, toExponentials, withPrimeBases } from '../simplify/index.js';
+import {
+  asOneLogarithm,
+  logarithmicTerms,
+  splitLogarithm,
+  toExponentials,
+  withPrimeBases,
+} from '../simplify/index.js';
 import { knownSignOf, rewritten } from './shapes.js';
 
 function inDomain(e, x, change) {
@@ -51,17 +54,12 @@ function exponentialOf(exponent) {
 }
 
 function joinLogarithmsRule({ e, x }) {
-  const logarithms = termsOf(e).filter((term) => isCall(splitConstant(term, x)[1], 'ln'));
+  const logarithms = logarithmicTerms(e, x);
   const rest = sub(e, add(...logarithms));
   // With x outside the logarithms, undoing them helps only if exponentials are inside.
   if (has(rest, x) ? !hasExponential(add(...logarithms), x) : logarithms.length < 2) return null;
-  const terms = logarithms
-    .map((term) => splitConstant(term, x))
-    .sort(([a], [b]) => looksNegative(a) - looksNegative(b));
-  const ratios = terms.map(([factor]) => div(factor, terms[0][0]));
-  if (!ratios.every(isNumber)) return null;
-  const unit = mul(commonMeasure(ratios), terms[0][0]);
-  const product = mul(...terms.map(([factor, { args }]) => pow(args[0], div(factor, unit))));
+  const { unit, product } = asOneLogarithm(logarithms, x);
+  if (!unit) return null;
   const sides = [product, exponentialOf(expand(div(neg(rest), unit)))];
   const after = [written.equation(mul(unit, ln(product)), neg(rest)), written.equation(...sides)];
   return { name: 'join-logarithms', branches: [sides], after };

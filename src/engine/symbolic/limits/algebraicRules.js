@@ -13,10 +13,8 @@ import {
   has,
   hasSquareRoot,
   inTermOrder,
-  isCall,
   isInfinite,
   isInteger,
-  isNumber,
   isPower,
   isRadical,
   isReciprocal,
@@ -36,7 +34,13 @@ import {
 } from '../core/index.js';
 import { written } from '../notation.js';
 import { factored, fractionOf, isPolynomial, together, withoutCommonFactor } from '../polynomials/index.js';
-import { shortest, toSinesAndCosines, unrollFactorials } from '../simplify/index.js';
+import {
+  asOneLogarithm,
+  logarithmicTerms,
+  shortest,
+  toSinesAndCosines,
+  unrollFactorials,
+} from '../simplify/index.js';
 import { FORMS, formOf } from './forms.js';
 import { continued } from './writing.js';
 
@@ -114,13 +118,12 @@ export function singleFraction(f, at) {
 }
 
 export function singleLogarithm(f, at) {
-  if (formOf(f, at) !== FORMS.difference) return null;
-  const logarithms = f.args.map((term) => splitConstant(term, at.x)).filter(([, e]) => isCall(e, 'ln'));
+  const logarithms = formOf(f, at) === FORMS.difference ? logarithmicTerms(f, at.x) : [];
   if (logarithms.length < 2) return null;
-  const unit = abs(logarithms[0][0]);
-  if (!logarithms.every(([c]) => isNumber(div(c, unit)))) return null;
-  const joined = mul(unit, ln(mul(...logarithms.map(([c, e]) => pow(e.args[0], div(c, unit))))));
-  return continued('single-logarithm', f, at, add(joined, f, ...logarithms.map(([c, e]) => mul(-1, c, e))));
+  const { unit, product } = asOneLogarithm(logarithms, at.x);
+  return (
+    unit && continued('single-logarithm', f, at, add(mul(unit, ln(product)), sub(f, add(...logarithms))))
+  );
 }
 
 export function cancellingFactorials(f, at) {

@@ -17,13 +17,13 @@ import {
   isSum,
   isZero,
   mapArgs,
-  mul,
   neg,
-  rewrite,
+  partsOf,
   same,
   signOf,
   somePart,
   substitute,
+  withSigns,
   writtenAt,
 } from '../core/index.js';
 import { written } from '../notation.js';
@@ -101,12 +101,9 @@ export function limitLaws(f, at) {
 
 /** On one side of the point, |u| is u or −u. */
 export function withoutAbsoluteValues(f, at) {
-  const work = [];
-  const g = rewrite(f, (part) => {
-    const sign = isCall(part, 'abs', 'sign') && has(part, at.x) && signAlong(part.args[0], at);
-    const plain = sign && mul(sign, part.name === 'abs' ? part.args[0] : 1);
-    if (plain) work.push(written.equation(part, plain));
-    return plain;
-  });
-  return continued('absolute-value', f, at, g, { work });
+  const opened = (e) => withSigns(e, (u) => has(u, at.x) && signAlong(u, at));
+  const work = partsOf(f, (part) => isCall(part, 'abs', 'sign'))
+    .map((part) => written.equation(part, opened(part)))
+    .filter(({ args }) => !same(...args));
+  return continued('absolute-value', f, at, opened(f), { work });
 }

@@ -1,5 +1,5 @@
 export { shortest } from './fractionRules.js';
-export { splitLogarithm } from './logarithmRules.js';
+export { asOneLogarithm, logarithmicTerms, splitLogarithm } from './logarithmRules.js';
 export { denested, unrollFactorials, withPrimeBases } from './powerRules.js';
 export { simplify, simplifyWithSteps } from './search.js';
 export {

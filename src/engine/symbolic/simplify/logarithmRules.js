@@ -12,11 +12,14 @@ import {
   isProduct,
   isSum,
   ln,
+  looksNegative,
   mul,
   num,
   pow,
   rewrite,
   splitCoefficient,
+  splitConstant,
+  termsOf,
   withinEffort,
 } from '../core/index.js';
 import { primeFactors } from '../core/integers.js';
@@ -38,6 +41,20 @@ export function splitLogarithm(u) {
   const unsure = u.args.filter((factor) => !isNonNegative(factor));
   if (u.args[0].n < 0n && unsure.length === 2) return ln(u);
   return add(...u.args.map((factor) => splitLogarithm(unsure.length > 1 ? abs(factor) : factor)));
+}
+
+/** The terms of a sum that are a constant times a logarithm of x. */
+export const logarithmicTerms = (e, x) => termsOf(e).filter((term) => isLogarithm(splitConstant(term, x)[1]));
+
+/** Such terms as `unit`·ln(`product`), when their constants have rational ratios. */
+export function asOneLogarithm(terms, x) {
+  const pairs = terms
+    .map((term) => splitConstant(term, x))
+    .sort(([a], [b]) => looksNegative(a) - looksNegative(b));
+  const ratios = pairs.map(([factor]) => div(factor, pairs[0][0]));
+  if (!ratios.every(isNumber)) return {};
+  const unit = mul(commonMeasure(ratios), pairs[0][0]);
+  return { unit, product: mul(...pairs.map(([factor, { args }]) => pow(args[0], div(factor, unit)))) };
 }
 
 /** Joins the logarithms of a sum that have the same factor: 2·ln a − ln b is ln(a²/b). */
