@@ -32,8 +32,8 @@ export default function StepsPane({ worksheet, selection, hidden }) {
   );
 
   return (
-    <View aria-hidden={hidden} inert={hidden} style={hidden && styles.hidden}>
-      <View style={styles.pane}>
+    <View collapsable={false} aria-hidden={hidden} inert={hidden} style={hidden && styles.hidden}>
+      <View style={[styles.pane, hidden && styles.unsqueezed]}>
         {pager}
         <StepList
           withProblem
@@ -52,4 +52,6 @@ export default function StepsPane({ worksheet, selection, hidden }) {
 const styles = StyleSheet.create({
   pane: { gap: space.md },
   hidden: { height: 0, overflow: 'hidden' },
+  // A phone would fit the pagers into the height of 0, and the list's place would be wrong on coming back.
+  unsqueezed: { position: 'absolute', width: '100%' },
 });
