@@ -32,7 +32,8 @@ const onPhone = (platform) => ({
 });
 
 export default {
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a screen waits for React Native to be transpiled.
+  testTimeout: 180_000,
   projects: [
     {
       ...shared,

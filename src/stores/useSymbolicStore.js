@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { stoppedEntry } from '@/engine/symbolic/entry';
 
@@ -15,13 +16,20 @@ export function solveInWorker(request, context, signal) {
   const id = ++lastId;
   return new Promise((resolve) => {
     // The clock runs out here, because the page itself may be what has stalled. It then gets a new life.
-    const watchdog = setTimeout(() => {
+    function giveUp() {
       finish(stoppedEntry(request, context, 'tookTooLong'));
       useSymbolicStore.setState(({ life }) => ({ life: life + 1 }));
-    }, TIME_LIMIT_MS);
+    }
+    let watchdog = setTimeout(giveUp, TIME_LIMIT_MS);
+    // A phone suspends the page in the background, so that time does not count.
+    const appState = AppState.addEventListener('change', (state) => {
+      clearTimeout(watchdog);
+      if (state === 'active') watchdog = setTimeout(giveUp, TIME_LIMIT_MS);
+    });
 
     function finish(entry) {
       clearTimeout(watchdog);
+      appState.remove();
       useSymbolicStore.setState({ job: null, receive: null });
       resolve(entry);
     }

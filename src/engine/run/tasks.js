@@ -1,7 +1,7 @@
 // A task is a generator that yields wherever it may be paused, with its progress `{ done, total }` if known.
 
-// A phone's timers fire only on a frame, so a slice much shorter than this would idle half the time.
-const SLICE_MS = 25;
+// Half a frame, which leaves the other half for drawing and touches.
+const SLICE_MS = 8;
 
 /** How many steps to take between pauses. A step in double costs about as much as the pause itself. */
 export const strideIn = (ar) => (ar.name === 'double' ? 32 : 1);
