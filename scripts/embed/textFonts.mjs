@@ -2,6 +2,7 @@ import subsetFont from 'subset-font';
 import { fonts } from '../../src/theme/typography.js';
 import { readInstalled, writeGenerated, writeTextModule } from './files.mjs';
 import { charactersIn, inlineSource } from './fontFiles.mjs';
+import { widelySpacedFont } from './trueType.mjs';
 
 const FILES = {
   display: 'lexend/800ExtraBold/Lexend_800ExtraBold.ttf',
@@ -20,8 +21,11 @@ const OPTIONS = { targetFormat: 'woff', noHinting: true, keepFeatures: ['kern', 
 const APP_CHARACTERS = charactersIn([0x20, 0x25ff]);
 const APP_OPTIONS = { targetFormat: 'sfnt', keepFeatures: ['kern', 'tnum', 'ccmp', 'mark', 'mkmk'] };
 
+// Plus Jakarta Sans has so narrow a space that words run together, most of all beside mathematics.
+const SPACE_EMS = 0.26;
+
 async function fontFace([role, file]) {
-  const whole = readInstalled(`@expo-google-fonts/${file}`);
+  const whole = widelySpacedFont(readInstalled(`@expo-google-fonts/${file}`), SPACE_EMS);
   writeGenerated(`fonts/${fonts[role]}.ttf`, await subsetFont(whole, APP_CHARACTERS, APP_OPTIONS));
   const font = await subsetFont(whole, CHARACTERS, OPTIONS);
   return (

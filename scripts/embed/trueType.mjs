@@ -1,6 +1,7 @@
-// Just enough of the TrueType format to move every outline up or down and to rename the font.
+// Just enough of the TrueType format to move every outline up or down, rename a font and widen its spaces.
 const FLAG = { shortX: 2, shortY: 4, repeats: 8, sameX: 16, sameY: 32 };
 const HEAD = { checksum: 8, unitsPerEm: 18, yMin: 38, yMax: 42, longOffsets: 50 };
+const HHEA = { advanceCount: 34 };
 const GLYPH = { yMin: 4, yMax: 8, contourEnds: 10 };
 const FONT_CHECKSUM = 0xb1b0afba;
 
@@ -25,6 +26,7 @@ function readTables(font) {
 }
 
 function writeTables(header, tables) {
+  tables.head.writeUInt32BE(0, HEAD.checksum);
   const tags = Object.keys(tables);
   const bodies = tags.map((tag) => padded(tables[tag]));
   const offsets = offsetsOf(bodies, header.length + 16 * tags.length);
@@ -90,11 +92,22 @@ export function shiftedFont(font, shift, family) {
   const glyphs = glyphsOf(tables).map((glyph) => shiftedGlyph(glyph, units));
   shiftBounds(tables.head, HEAD, units);
   tables.head.writeInt16BE(1, HEAD.longOffsets);
-  tables.head.writeUInt32BE(0, HEAD.checksum);
   const changed = {
     glyf: Buffer.concat(glyphs),
     loca: longs(...offsetsOf(glyphs, 0)),
     name: nameTable(family),
   };
   return writeTables(font.subarray(0, 12), { ...tables, ...changed });
+}
+
+/** A copy of a TrueType font whose spaces, the glyphs that advance but draw nothing, are at least `ems` wide. */
+export function widelySpacedFont(font, ems) {
+  const tables = readTables(font);
+  const least = Math.round(ems * tables.head.readUInt16BE(HEAD.unitsPerEm));
+  const glyphs = glyphsOf(tables).slice(0, tables.hhea.readUInt16BE(HHEA.advanceCount));
+  for (const [i, glyph] of glyphs.entries()) {
+    const advance = tables.hmtx.readUInt16BE(4 * i);
+    if (glyph.length === 0 && advance > 0) tables.hmtx.writeUInt16BE(Math.max(advance, least), 4 * i);
+  }
+  return writeTables(font.subarray(0, 12), tables);
 }

@@ -21,7 +21,6 @@ body {
   color: var(--ink);
   font: 9.5pt/1.5 var(--font-regular);
   overflow-wrap: anywhere;
-  word-spacing: 0.06em;
 }
 
 /* Unhinted widths are the same on the screen that measures and in the printer. */
@@ -33,7 +32,6 @@ body {
 .paper :is(.katex, .light) {
   letter-spacing: 0;
   text-transform: none;
-  word-spacing: 0;
 }
 
 .paper :where(h1, h2, p, figure) {
