@@ -1,7 +1,9 @@
 import { use, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TextField } from '@/Components/Kit';
+import { IconButton, TextField } from '@/Components/Kit';
 import { AnchorContext } from './InSight';
+import { clear } from './keypad/editing';
 import { KeypadContext, useKeypad } from './keypad/keypadStore';
 import { useCaret } from './keypad/useCaret';
 import { RevealContext } from './useReveal';
@@ -10,7 +12,7 @@ const selectAll = ({ text }) => ({ text, start: 0, end: text.length });
 
 /**
  * A TextField that the keypad types into, with the keys of `layout`. With `replaces`, typing starts
- * by replacing what it holds.
+ * by replacing what it holds; without, a button clears it.
  */
 export default function MathInput({
   name,
@@ -22,6 +24,7 @@ export default function MathInput({
   style,
   ...props
 }) {
+  const { t } = useTranslation();
   const input = useRef(null);
   const frame = useRef(null);
   const anchor = use(AnchorContext) ?? frame;
@@ -46,6 +49,14 @@ export default function MathInput({
     [name, layout, anchor, caret, reveal],
   );
   useEffect(() => register(field), [register, field]);
+
+  function startAfresh() {
+    field.focus();
+    field.edit(clear);
+  }
+  const clearButton = !replaces && value !== '' && (
+    <IconButton look="flat" icon="close" color="softInk" label={t('form.keys.clear')} onPress={startAfresh} />
+  );
 
   return (
     <View ref={frame} collapsable={false} style={style}>
@@ -80,6 +91,7 @@ export default function MathInput({
           caret.release();
           leave(field);
         }}
+        trailing={clearButton}
         inputStyle={styles.input}
         {...props}
       />

@@ -54,3 +54,5 @@ export function backspace(field) {
   const taken = opening ?? NAME_BEFORE.exec(before)?.[0] ?? [...before].pop();
   return type({ text: opening ? withoutCloser(text, end) : text, start: start - taken.length, end }, '');
 }
+
+export const clear = () => ({ text: '', start: 0, end: 0 });

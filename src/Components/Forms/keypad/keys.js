@@ -1,4 +1,4 @@
-import { backspace, callFunction, closeBracket, moveCaret, powerOfTen, type } from './editing';
+import { backspace, callFunction, clear, closeBracket, moveCaret, powerOfTen, type } from './editing';
 
 // A key shows a `label` (rich text) or an `icon`, and either makes an `edit` or turns to a `page`.
 const typing = (label, before = label, after = '') => ({
@@ -38,7 +38,7 @@ const KEYS = {
   cbrt: calling('cbrt'),
   abs: calling('abs', '$|x|$'),
   log2: calling('log2', 'log$_2$'),
-  clear: { label: 'AC', edit: () => ({ text: '', start: 0, end: 0 }) },
+  clear: { label: 'AC', edit: clear },
   backspace: { icon: 'backspace-outline', edit: backspace, repeats: true },
   left: { icon: 'chevron-left', edit: (field) => moveCaret(field, -1), repeats: true },
   right: { icon: 'chevron-right', edit: (field) => moveCaret(field, 1), repeats: true },
