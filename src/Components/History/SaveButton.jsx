@@ -3,7 +3,7 @@ import { Button } from '@/Components/Kit';
 import { haptics } from '@/services/haptics';
 import { saveStateOf, useHistoryStore } from '@/stores/useHistoryStore';
 import { upToDate } from '@/stores/useRecordStore';
-import { showToast } from '@/stores/useToastStore';
+import { showConfirmation } from '@/stores/useToastStore';
 
 /** Saves a record to History, and then says that it is there. It is a Button, or the control `as`. */
 export default function SaveButton({ record, as: Control = Button, ...props }) {
@@ -14,7 +14,7 @@ export default function SaveButton({ record, as: Control = Button, ...props }) {
   async function press() {
     const saved = await save(upToDate(record));
     haptics.outcome(saved ? 'good' : 'bad');
-    if (saved) showToast(t('history.savedToHistory'));
+    if (saved) showConfirmation(t('history.savedToHistory'));
   }
 
   return (

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { useWording } from '@/hooks/useWording';
 import { answerText } from '@/presentation/result/answerText';
-import { showToast } from '@/stores/useToastStore';
+import { showConfirmation, showToast } from '@/stores/useToastStore';
 
 export function useCopyAnswer(record, { answer }) {
   const { t } = useTranslation();
@@ -10,6 +10,7 @@ export function useCopyAnswer(record, { answer }) {
 
   return async () => {
     const isCopied = await setStringAsync(answerText(record, answer, wording));
-    showToast(t(isCopied ? 'result.copied' : 'result.notCopied'));
+    if (isCopied) showConfirmation(t('result.copied'));
+    else showToast(t('result.notCopied'));
   };
 }
