@@ -5,8 +5,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { IconButton } from '@/Components/Kit';
 import { homeView } from '@/presentation/plot/homeView';
-import { transformBetween, zoomView } from '@/presentation/plot/view';
+import { panView, transformBetween, zoomView } from '@/presentation/plot/view';
 import Drawing from './Drawing';
+import PanButtons from './PanButtons';
 import PlotPanel from './PlotPanel';
 import { useDrawing } from './useDrawing';
 import { useViewGesture } from './useViewGesture';
@@ -34,7 +35,7 @@ function Following({ live, home, drawn, frame, elements }) {
   );
 }
 
-/** A scene that is pinched, dragged or zoomed by buttons. It takes PlotPanel's props. */
+/** A scene that is zoomed and moved, by fingers or by buttons. It takes PlotPanel's props. */
 export default function ZoomablePlot({ scene, label, ...panel }) {
   const { t } = useTranslation();
   const home = useMemo(() => homeView(scene), [scene]);
@@ -85,6 +86,7 @@ export default function ZoomablePlot({ scene, label, ...panel }) {
           )}
         </View>
       </GestureDetector>
+      {moved && frame && <PanButtons frame={frame} onDrag={(drag) => show(panView(view, frame, drag))} />}
     </PlotPanel>
   );
 }
