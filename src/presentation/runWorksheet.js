@@ -4,6 +4,16 @@ import { wordNotice } from './notices.js';
 import { sheetOf } from './sheet.js';
 import { shortOfDigits, statsOf, statusOf } from './summary.js';
 
+const SIZES = ['residual', 'error'];
+const MOST_DIGITS_OF_A_SIZE = 6;
+
+/** A sentence of the closing check. One that only says how large something is has no use for 30 digits. */
+function findingText(notice, precision, wording) {
+  const isOnlySizes = Object.keys(notice.values ?? {}).every((name) => SIZES.includes(name));
+  const digits = isOnlySizes ? Math.min(precision.digits, MOST_DIGITS_OF_A_SIZE) : precision.digits;
+  return wordNotice(notice, { ...wording, precision: { ...precision, digits } }).text;
+}
+
 function stepsOf(presenter, sheet) {
   const { steps } = sheet.run;
   const write = (part, index) => presenter.steps[steps[index].kind][part](steps[index], sheet, index);
@@ -42,7 +52,7 @@ export function runWorksheet(run, wording) {
     check: run.check.length
       ? {
           tone: run.check.some((notice) => notice.isDoubt) ? 'warning' : 'good',
-          text: run.check.map((notice) => word(notice).text).join(' '),
+          text: run.check.map((notice) => findingText(notice, run.precision, wording)).join(' '),
         }
       : null,
     problem: { table: null, ...presenter.problem(sheet), inputs: inputListOf(sheet) },

@@ -1,6 +1,8 @@
 // Rewrites read TeX for a single line of type: spaces around operators, and a slash for a fraction.
 import { FIXED_SPACE, THIN_SPACE } from './texSymbols.js';
 
+const LONG_MANTISSA = 16;
+
 const symbol = (text, role = 'ordinary') => ({ type: 'symbol', role, text });
 const isScript = ({ type }) => type === 'sub' || type === 'sup';
 const bracketed = (nodes) => [symbol('(', 'open'), ...nodes, symbol(')', 'close')];
@@ -62,6 +64,8 @@ export function spacesAround(nodes, index) {
   const after = index < nodes.length - 1 ? ' ' : '';
   if (node.role === 'binary' || node.role === 'relation') return [index > 0 ? FIXED_SPACE : '', after];
   if (node.role === 'punctuation') return ['', after];
+  // A number too long for its line then breaks before ×10, and not inside the exponent.
+  if (node.text === '×' && nodes[index - 1]?.text?.length > LONG_MANTISSA) return [THIN_SPACE, ''];
   if (isScript(node) || ['open', 'close', 'space'].includes(node.role)) return ['', ''];
   const isSetOff =
     followsOperator(nodes, index) || (node.role === 'operator' && endsOperand(nodes[index - 1]));

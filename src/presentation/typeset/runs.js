@@ -2,6 +2,9 @@ import { SCRIPT_SHIFTS } from '../../theme/mathTypography.js';
 import { piecesOf } from '../richText.js';
 import { spacesAround, unstacked } from './inOneLine.js';
 import { readTex } from './readTex.js';
+import { FIXED_SPACE } from './texSymbols.js';
+
+const LONGEST_UNBROKEN = 14;
 
 const place = (level, scale) => ({ level, scale, rise: (SCRIPT_SHIFTS[level] ?? 0) * scale });
 
@@ -47,6 +50,15 @@ function appendNodes(runs, nodes, at) {
   }
 }
 
+/** A short formula, such as x = 2, is not broken across lines. */
+function formulaRuns(tex) {
+  const runs = [];
+  appendNodes(runs, readTex(tex), BASE);
+  if (runs.reduce((sum, { text }) => sum + text.length, 0) <= LONGEST_UNBROKEN)
+    for (const run of runs) run.text = run.text.replace(/ /g, FIXED_SPACE);
+  return runs;
+}
+
 /**
  * Rich text as runs of one font each: `{ text, face: 'text' | 'roman' | 'italic', level, scale, rise }`.
  * `scale` is the run's size and `rise` its height above the baseline, both in ems of the surrounding text.
@@ -54,7 +66,7 @@ function appendNodes(runs, nodes, at) {
 export function runsOf(rich) {
   const runs = [];
   for (const { text, tex } of piecesOf(rich)) {
-    if (tex) appendNodes(runs, readTex(tex), BASE);
+    if (tex) runs.push(...formulaRuns(tex));
     else append(runs, text, 'text', WORDS);
   }
   return runs;

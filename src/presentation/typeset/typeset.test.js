@@ -71,3 +71,13 @@ test('light markup writes scripts and small fractions without KaTeX, and escapes
     '<span class="light"><i>x</i><sub>1</sub> &lt; <i>h</i>/2 ⋅ <b>10<sup>−6</sup></b></span>',
   );
 });
+
+test.each([
+  [raw`\lvert f\rvert<10^{-14}`, 1],
+  [raw`f(0.785398)=0.707107`, 2],
+  [raw`1.5{\,\times\,}10^{-6}`, 1],
+  [raw`1.${'5'.repeat(30)}{\,\times\,}10^{-6}`, 2],
+])('in running text, %s may be broken into %i', (tex, parts) => {
+  const text = runsOf(`$${tex}$`).reduce((all, run) => all + run.text, '');
+  expect(text.split(/[ \u2009]/)).toHaveLength(parts);
+});
