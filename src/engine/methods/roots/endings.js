@@ -33,7 +33,8 @@ function undefinedAt(x, name, { problem, ar }) {
 
 const SUCCESSES = ['below', 'zero', 'resolved'];
 const FAILURES = {
-  runaway: () => diverged({ key: 'run.runaway', hint: { key: 'roots.startCloser' } }),
+  runaway: (_, { finder }) =>
+    diverged({ key: 'run.runaway', hint: { key: finder.runawayHint ?? 'roots.startCloser' } }),
   undefined: ({ x }, search) => diverged(undefinedAt(x, search.finder.typed.key, search)),
   vanished: ({ x }, { ar }) => failed({ key: 'roots.vanished', values: { x }, offer: morePrecision(ar) }),
   stuck: ({ x }) => failed({ key: 'roots.stuck', values: { x }, hint: { key: 'roots.startCloser' } }),

@@ -12,6 +12,7 @@ export const fixedPoint = rootFinder({
   id: 'fixed-point',
   typed: expression('g', { sideOf: sideFacingX }),
   starts: ['x0'],
+  runawayHint: 'roots.rearrange',
   equationOf: ({ g }) => g.withTree(sub(g.tree, variable('x'))),
   *estimates({ g, x0 }, ar) {
     let from = x0;

@@ -1,7 +1,7 @@
 import { placeOfLargest } from '../../../engine/methods/vectors.js';
 import { equation } from '../../lines.js';
 import { errorPlot, iterationAxis } from '../iterative.js';
-import { indexed, tupleTex, typedLine } from '../linear/notation.js';
+import { indexed, openingTex, tupleTex, typedLine } from '../linear/notation.js';
 import { componentItems } from '../linear/system.js';
 import { tableOf } from '../tables.js';
 import { powerSteps } from './steps.js';
@@ -9,7 +9,7 @@ import { powerSteps } from './steps.js';
 function problem(sheet) {
   const { A } = sheet.run.inputs;
   return {
-    brief: sheet.t('eigen.brief', { size: A.length }),
+    brief: sheet.t('eigen.brief', { size: A.length, row: openingTex(A[0], sheet) }),
     statement: sheet.t('eigen.statement'),
     lines: [typedLine(A, { name: 'A' }, sheet), equation('x', tupleTex(sheet.problem.x0, sheet))],
   };

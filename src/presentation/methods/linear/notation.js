@@ -6,6 +6,8 @@ import { matrixLine } from '../../lines.js';
 import { operand } from '../../worked.js';
 import { added } from '../trees.js';
 
+const OPENING_ENTRIES = 3;
+
 /** A letter with its subscripts, such as a₂₃, which a comma parts once one has two digits. */
 export const indexed = (letter, ...places) =>
   `${letter}_{${places.map((place) => place + 1).join(places.some((place) => place >= 9) ? ',' : '')}}`;
@@ -51,9 +53,17 @@ export const numbersLine = ({ rows, ...marks }, { cell }) =>
 
 export const vectorLine = (name, x, sheet) => numbersLine({ name, rows: x.map((entry) => [entry]) }, sheet);
 
+const typedTex = (text, { formulaTex }) => (isBlank(text ?? '') ? '0' : formulaTex(parseExpression(text)));
+
+/** The start of a row as it was typed, enough to tell one saved problem from another. */
+export function openingTex(row, sheet) {
+  const entries = row.slice(0, OPENING_ENTRIES).map((text) => typedTex(text, sheet));
+  return `(${(row.length > OPENING_ENTRIES ? [...entries, '\\ldots'] : entries).join(sheet.comma)})`;
+}
+
 /** The line for a matrix as it was typed, with its fractions and roots. */
-export const typedLine = (rows, marks, { formulaTex }) =>
+export const typedLine = (rows, marks, sheet) =>
   matrixLine(
-    rows.map((row) => row.map((text = '') => `$${isBlank(text) ? 0 : formulaTex(parseExpression(text))}$`)),
+    rows.map((row) => row.map((text) => `$${typedTex(text, sheet)}$`)),
     marks,
   );

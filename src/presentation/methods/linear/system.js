@@ -1,14 +1,16 @@
 // The parts of a worksheet that all the methods for Ax = b share.
 import { augmented, residualOf } from '../../../engine/methods/linear/matrices.js';
 import { tableOf } from '../tables.js';
-import { indexed, typedLine } from './notation.js';
+import { indexed, openingTex, typedLine } from './notation.js';
 
 export function systemProblem(sheet) {
   const { A, b } = sheet.run.inputs;
+  const rows = augmented(A, b ?? []);
+  const rightSide = rows.map((row) => row[A.length]);
   return {
-    brief: sheet.t('linear.brief', { size: A.length }),
+    brief: sheet.t('linear.brief', { size: A.length, b: openingTex(rightSide, sheet) }),
     statement: sheet.t('linear.statement'),
-    lines: [typedLine(augmented(A, b ?? []), { divider: A.length }, sheet)],
+    lines: [typedLine(rows, { divider: A.length }, sheet)],
   };
 }
 
