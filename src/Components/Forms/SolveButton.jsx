@@ -12,7 +12,7 @@ function LongRun({ progress, cancel }) {
     <View style={styles.run}>
       {progress ? (
         <View style={styles.progress}>
-          <Text variant="label" numberOfLines={1} style={styles.count}>
+          <Text variant="label" maxFontSizeMultiplier={1.2} style={styles.count}>
             {t('form.progress', progress)}
           </Text>
           <ProgressBar label={t('form.solving')} value={progress.done / progress.total} />

@@ -8,11 +8,11 @@ import Chip from './Chip';
 
 const FADE = space.lg;
 
-function FadingEdge({ color }) {
+function FadingEdge({ color, side }) {
   const id = useId();
 
   return (
-    <View aria-hidden style={styles.edge}>
+    <View aria-hidden style={[styles.edge, styles[side]]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={id}>
@@ -35,6 +35,7 @@ export default function ChipRow({ label, options, value, onChange, ground = 'pag
   const reducedMotion = useReducedMotion();
   const row = useRef(null);
   const [offsets, setOffsets] = useState({});
+  const [isScrolled, setScrolled] = useState(false);
   const offset = offsets[value];
 
   useEffect(() => {
@@ -53,6 +54,8 @@ export default function ChipRow({ label, options, value, onChange, ground = 'pag
         aria-label={label}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.x > 0)}
         contentContainerStyle={styles.chips}
       >
         {options.map((option) => (
@@ -67,12 +70,15 @@ export default function ChipRow({ label, options, value, onChange, ground = 'pag
           />
         ))}
       </ScrollView>
-      <FadingEdge color={colors[ground]} />
+      {isScrolled && <FadingEdge side="left" color={colors[ground]} />}
+      <FadingEdge side="right" color={colors[ground]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   chips: { gap: space.sm, paddingRight: FADE },
-  edge: { position: 'absolute', top: 0, right: 0, bottom: 0, width: FADE, pointerEvents: 'none' },
+  edge: { position: 'absolute', top: 0, bottom: 0, width: FADE, pointerEvents: 'none' },
+  left: { left: 0, transform: [{ scaleX: -1 }] },
+  right: { right: 0 },
 });

@@ -47,7 +47,7 @@ export default function TextField({
           aria-invalid={invalid}
           keyboardAppearance={scheme}
           disableFullscreenUI
-          placeholderTextColor={colors.softInk}
+          placeholderTextColor={colors.dimInk}
           cursorColor={colors.accent}
           selectionHandleColor={colors.accent}
           onFocus={noteFocus(true, onFocus)}

@@ -8,7 +8,7 @@ import { useSheet } from '../useSheet';
 import ShortOfDigits from './ShortOfDigits';
 
 // The header's other parts take this much, and its title this much a letter over two lines.
-const HEADER = { taken: 240, perLetter: 6 };
+const HEADER = { taken: 256, perLetter: 6 };
 
 /** Shows the digits, and opens their sheet. It shrinks to the number when the title `beside` it needs the room. */
 export default function PrecisionChip({ beside, precision, onChange }) {
