@@ -123,17 +123,24 @@ journey(
     await solve(page, 'Newton-Raphson', { f: 'x^2-2', x0: '1' });
     await openTab(page, 'Graph');
     const reset = page.getByRole('button', { name: 'Reset the view' });
+    const scroller = await page.getByTestId('result-scroll').elementHandle();
+    const untilRoomBelow = (hasRoom) =>
+      page.waitForFunction(
+        ([box, isWanted]) => box.scrollHeight - box.clientHeight - box.scrollTop > 40 === isWanted,
+        [scroller, hasRoom],
+      );
+    await untilRoomBelow(false);
     await plotOf(page).hover();
-    const before = { ticks: await plotOf(page).textContent(), ...(await plotOf(page).boundingBox()) };
+    const ticks = await plotOf(page).textContent();
 
     await touch(plotOf(page), (share) => [[0, 90 * share]]);
-    assert.ok((await plotOf(page).boundingBox()).y > before.y);
+    await untilRoomBelow(true);
     assert.ok(await reset.isDisabled());
 
     await touch(plotOf(page), (share) => [-1, 1].map((side) => [side * (20 + 120 * share), 0]));
-    assert.notEqual(await plotOf(page).textContent(), before.ticks);
+    assert.notEqual(await plotOf(page).textContent(), ticks);
     await reset.click();
-    assert.equal(await plotOf(page).textContent(), before.ticks);
+    assert.equal(await plotOf(page).textContent(), ticks);
   },
 );
 

@@ -5,6 +5,8 @@ import { layOut } from '../../../dev/testing/layOut';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { Plot, ZoomablePlot } from '.';
 
+jest.useFakeTimers();
+
 const scene = {
   x: { domain: [-4, 4] },
   y: { domain: [-4, 4] },
