@@ -26,7 +26,11 @@ const labelsAnchored = (anchor) =>
 const xTicks = () => labelsAnchored('middle');
 const xEnds = () => [xTicks()[0], xTicks().at(-1)];
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
-const gesture = (id, events) => act(async () => fireGestureHandler(getByGestureTestId(id), events));
+const gesture = (id, events) =>
+  act(async () => {
+    fireGestureHandler(getByGestureTestId(id), events);
+    await jest.runOnlyPendingTimersAsync();
+  });
 
 test('a plot says what it shows', async () => {
   await show(<Plot scene={scene} label="Function" />);
