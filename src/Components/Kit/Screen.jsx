@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '@/hooks/useTheme';
 import { useToastStore } from '@/stores/useToastStore';
 import Column, { columnStyle } from './Column';
+import DoubleTapShield from './DoubleTapShield';
 import ScreenHeader from './ScreenHeader';
 import Snackbar from './Snackbar';
 
@@ -72,6 +73,7 @@ export default function Screen({
           </View>
         )}
         {dock}
+        {focused && !aboveTabBar && <DoubleTapShield />}
       </View>
     </KeyboardAvoidingView>
   );
