@@ -3,6 +3,7 @@ import KeypadProvider from '@/Components/Forms/keypad/KeypadProvider';
 import { valuesOf } from '@/Components/Symbolic/requests';
 import SymbolicForm from '@/Components/Symbolic/SymbolicForm';
 import { toLocal } from '@/engine/expression/separator';
+import { useSymbolicSolver } from '@/hooks/useSymbolicSolver';
 import { useWording } from '@/hooks/useWording';
 import { examplesOf } from '@/presentation/symbolic/examples';
 import { useDraftStore } from '@/stores/useDraftStore';
@@ -14,6 +15,7 @@ function openingValues(entry, decimalSep) {
 
 export default function Symbolic({ route: { params } }) {
   const { decimalSep } = useWording();
+  const solver = useSymbolicSolver();
   const hasDraft = useDraftStore(({ drafts }) => 'symbolic' in drafts);
   const [opened, setOpened] = useState({ count: 0 });
 
@@ -25,7 +27,7 @@ export default function Symbolic({ route: { params } }) {
 
   return (
     <KeypadProvider key={opened.count}>
-      <SymbolicForm defaultValues={opened.values} />
+      <SymbolicForm defaultValues={opened.values} solver={solver} />
     </KeypadProvider>
   );
 }

@@ -38,7 +38,8 @@ test('an answer shows for as long as its problem does', async () => {
   expect(screen.getByText('Exact')).toBeOnTheScreen();
   await type('t^2');
   expect(screen.queryByText('Exact')).toBeNull();
-  expect(screen.getByTestId('var').props.placeholder).toBe('t');
+  await fireEvent.press(screen.getByRole('radio', { name: 'Equation' }));
+  expect(screen.getByTestId('var').props.placeholder).toBe('Auto (t)');
 });
 
 test('Cancel comes after a second, and a late answer is dropped', async () => {

@@ -47,9 +47,16 @@ function Answer({ record }) {
           )}
           {status !== 'error' && (
             <View style={styles.actions}>
-              {worksheet.answer && <Chip icon="content-copy" label={t('calculator.copy')} onPress={copy} />}
-              <SaveButton as={Chip} record={record} />
-              <Chip icon="file-document-outline" label={t('result.export')} onPress={exportPdf} />
+              {worksheet.answer && (
+                <Chip icon="content-copy" label={t('calculator.copy')} onPress={copy} style={styles.action} />
+              )}
+              <SaveButton as={Chip} record={record} style={styles.action} />
+              <Chip
+                icon="file-document-outline"
+                label={t('result.export')}
+                onPress={exportPdf}
+                style={styles.action}
+              />
             </View>
           )}
         </SummaryCard>
@@ -70,4 +77,5 @@ export default memo(Answer);
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
+  action: { flexGrow: 1 },
 });

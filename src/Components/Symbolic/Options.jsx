@@ -5,9 +5,15 @@ import { Text } from '@/Components/Kit';
 
 const LAYOUTS = { letter: 'name', letters: 'name', int: 'number', point: 'bound', bounds: 'bound' };
 
-/** An operation's option `fields`. A blank variable shows the one that was read from the expression. */
+/** An operation's option `fields`. A blank variable is read from the expression. */
 export default function Options({ fields, problem, errors, messages }) {
   const { t } = useTranslation();
+  const unknowns = [problem.var].flat().join(' ');
+  // The preview names a lone variable, but not an equation's unknowns.
+  const placeholders = {
+    letter: t('calculator.auto'),
+    letters: unknowns && t('calculator.autoUnknowns', { unknowns }),
+  };
 
   function inputsOf({ key, type, label = key }) {
     const input = (name, word, placeholder) => ({
@@ -17,7 +23,7 @@ export default function Options({ fields, problem, errors, messages }) {
       invalid: Boolean(errors[key]),
       placeholder,
     });
-    if (type !== 'bounds') return input(key, label, key === 'var' ? [problem.var].flat().join(' ') : '');
+    if (type !== 'bounds') return input(key, label, placeholders[type]);
     return ['from', 'to'].map((word, end) => input(`${key}.${end}`, word));
   }
 

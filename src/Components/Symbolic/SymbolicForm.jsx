@@ -13,7 +13,6 @@ import { useProblemForm } from '@/Components/Forms/useProblemForm';
 import { Banner, Card, ChipRow } from '@/Components/Kit';
 import { precisionOf } from '@/constants/settings';
 import { OPERATIONS, operationById, readSymbolicProblem } from '@/engine/symbolic/problem';
-import { useSymbolicSolver } from '@/hooks/useSymbolicSolver';
 import { useWording } from '@/hooks/useWording';
 import { equation } from '@/presentation/lines';
 import { problemTex } from '@/presentation/symbolic/problemTex';
@@ -26,12 +25,11 @@ import SymbolicExamples from './SymbolicExamples';
 
 const LAYOUTS = { solve: 'system', sum: 'term' };
 
-export default function SymbolicForm({ defaultValues }) {
+export default function SymbolicForm({ defaultValues, solver }) {
   const { t } = useTranslation();
   const wording = useWording();
   const settings = useSettingsStore((state) => state.settings);
   const isTyping = useIsTyping();
-  const solver = useSymbolicSolver();
   const precision = precisionOf(settings);
   const read = useCallback((typed) => readSymbolicProblem(requestOf(typed), wording), [wording]);
   const { form, values, reading, submit, fill, ...faults } = useProblemForm({
@@ -52,8 +50,7 @@ export default function SymbolicForm({ defaultValues }) {
   const { fields } = operationById(operation);
   const tex = problemTex(reading.problem, wording);
   const lines = useMemo(() => tex && [equation(tex)], [tex]);
-  // An answer shows only under the problem that it answers.
-  const isAnswered = JSON.stringify(solver.solved?.request) === JSON.stringify(requestOf(values));
+  const record = solver.answerTo(requestOf(values));
   const solveButton = (
     <SolveButton task={solver} onPress={() => submit((typed) => solver.solve(requestOf(typed), precision))} />
   );
@@ -112,7 +109,7 @@ export default function SymbolicForm({ defaultValues }) {
           )}
         </Card>
         {settings.angleUnit === 'deg' && <Banner text={t('symbolic.radians')} />}
-        {isAnswered && <Answer key={solver.solved.record.id} record={solver.solved.record} />}
+        {record && <Answer key={record.id} record={record} />}
       </FormScreen>
     </FormProvider>
   );
