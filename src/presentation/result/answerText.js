@@ -20,15 +20,15 @@ const typedOf = (rich) =>
     .replace(/×10\^/g, 'e')
     .replace(/\s/g, ' ');
 
-/** A record's answer as text for the clipboard, one value a line. */
-export function answerText(record, { items, lines }, wording) {
+/** A record's answer as text for the clipboard, one value a line. `copiedItems` stand in for a mere digest. */
+export function answerText(record, { items, copiedItems = items, lines }, wording) {
   const exact = record.kind === 'symbolic' && copyText(record, wording);
   if (exact) return exact;
-  const values = items
+  const values = copiedItems
     .filter(({ value }) => value !== null)
     .map(({ label, value }) => {
       const typed = value.plain ?? typedOf(value);
-      return label && items.length + lines.length > 1 ? `${typedOf(label)} = ${typed}` : typed;
+      return label && copiedItems.length + lines.length > 1 ? `${typedOf(label)} = ${typed}` : typed;
     });
   const formulas = lines.filter(({ kind }) => kind === 'equation').map((line) => typedOf(richOf(line)));
   return [...values, ...formulas].join('\n');

@@ -2,6 +2,7 @@ import { pointsOn, typed } from '../../../../dev/testing/points.js';
 import { faultyLinesIn, stepsIn, textsIn } from '../../../../dev/testing/readWorksheet.js';
 import { solve } from '../../../../dev/testing/solve.js';
 import { methods } from '../../../engine/methods/catalog.js';
+import { answerText } from '../../result/answerText.js';
 import { worksheetOf } from '../../worksheet.js';
 
 const IDS = methods.filter(({ inputKind }) => inputKind === 'data').map(({ id }) => id);
@@ -56,4 +57,14 @@ test('a coefficient that multiplies a power of a year shows the decimals that ma
     { degree: '2' },
   );
   expect(answer.lines[0].sides[1]).toBe('1333333.333333-1333.333333 x+0.3333333333 x^{2}');
+});
+
+test('a polynomial too long for the summary is copied as all its coefficients', () => {
+  const { run, answer } = written(
+    'lagrange',
+    pointsOn((x) => 2 ** x, 15),
+  );
+  const lines = answerText(run, answer).split('\n');
+  // Every forward difference of 2ˣ at 0 is 1, so the leading coefficient is 1/14!.
+  expect([lines.length, lines[0], lines[14]]).toEqual([15, 'a0 = 1.000000', 'a14 = 1.147075e-11']);
 });

@@ -18,12 +18,13 @@ const degreeIn = ({ run, ar }) => degreeOf(run.result.coefficients, ar);
 function summary(sheet) {
   const { run, t } = sheet;
   const degree = degreeIn(sheet);
+  const heading = t('interpolation.polynomial');
+  const coefficients = coefficientItems(run.result.coefficients.slice(0, degree + 1), sheet);
+  if (degree <= HIGHEST_LISTED_DEGREE) return { heading, items: coefficients };
   return {
-    heading: t('interpolation.polynomial'),
-    items:
-      degree > HIGHEST_LISTED_DEGREE
-        ? [{ label: t('interpolation.degree'), value: String(degree) }]
-        : coefficientItems(run.result.coefficients.slice(0, degree + 1), sheet),
+    heading,
+    items: [{ label: t('interpolation.degree'), value: String(degree) }],
+    copiedItems: coefficients,
   };
 }
 
