@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.xs,
     paddingTop: space.lg + 2,
     paddingBottom: space.sm + 2,
   },
