@@ -1,7 +1,7 @@
 import { isComplex } from '../../arithmetic/complex.js';
 import { convert } from '../../arithmetic/index.js';
 import { mapValues } from '../../lists.js';
-import { exponentOf } from '../../run/digits.js';
+import { exponentOf, placeHeldBy } from '../../run/digits.js';
 import { morePrecision } from '../../run/outcomes.js';
 import { noiseOf } from '../../run/roundingNoise.js';
 import { lastPlaceOf, roundedUp, shownNumber } from '../../run/shownNumber.js';
@@ -98,6 +98,12 @@ function withoutSignChange(site, isConverged, ar) {
   ];
 }
 
+/** Without a sign change no decimal is confirmed, but the slope still shows from where on they must be wrong. */
+function plausibleDecimals(site, ar) {
+  const distance = ar.mul(suggestedDistance(site, ar), ar.from(apparentMultiplicity(site) ?? 1));
+  return ar.isFinite(distance) && !ar.isZero(distance) ? placeHeldBy(distance, ar) : null;
+}
+
 function observedOrder({ steps, result }, ar) {
   const noise = noiseOf(result.root, ar, NOISE_ULPS);
   const moves = steps.map(({ values }) => values.move).filter((move) => move && ar.gt(move, noise));
@@ -115,7 +121,7 @@ function* warnIfBlurred(site, fine, problem, { ar, warn }) {
   warn({ key: 'roots.blurred', offer: morePrecision(ar) });
 }
 
-/** The closing check, with more digits than the run had. `facts.decimals` is how many of them hold. */
+/** The closing check, with more digits than the run had. Decimals past `facts.decimals` are in doubt. */
 export function* checkRoot(problem, run, work) {
   const { ar } = work;
   const { root, rootIm } = run.result;
@@ -136,6 +142,6 @@ export function* checkRoot(problem, run, work) {
       ...trust.map((notice) => ({ ...notice, facts: { ...notice.facts, name } })),
       ...(isConverged || decimals ? observedOrder(run, ar) : []),
     ],
-    facts: { decimals: signChange?.facts.count ?? null },
+    facts: { decimals: signChange?.facts.count ?? plausibleDecimals(fine, ar) },
   };
 }

@@ -14,8 +14,8 @@ function answer({ run: { status, result, facts }, t, cell }) {
     result.rootIm === undefined
       ? [{ label: null, value: cell(result.root, facts) }]
       : [
-          { label: t('roots.realPart'), value: cell(result.root) },
-          { label: t('roots.imaginaryPart'), value: cell(result.rootIm) },
+          { label: t('roots.realPart'), value: cell(result.root, facts) },
+          { label: t('roots.imaginaryPart'), value: cell(result.rootIm, facts) },
         ];
   return { heading: t(status === 'converged' ? 'roots.root' : 'run.lastEstimate'), items, lines: [] };
 }
