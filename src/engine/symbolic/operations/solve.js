@@ -1,5 +1,7 @@
-import { NO_REAL_VALUE, fallbackText } from '../answers.js';
-import { UNDEFINED, fromTree, sub, valueAt } from '../core/index.js';
+import { toText } from '../../expression/toText.js';
+import { isNumber, replaceVariables, sub, variable } from '../../expression/tree.js';
+import { NO_REAL_VALUE } from '../answers.js';
+import { UNDEFINED, fromTree, valueAt } from '../core/index.js';
 import { isComplexRoot, satisfiesAll, scanForRoots } from '../equations/check.js';
 import { solveSingle } from '../equations/single.js';
 import { solveSystem } from '../equations/system.js';
@@ -39,7 +41,9 @@ function fallback(problem) {
   const { crossings, nearest } = scanForRoots(sides, x);
   const start = crossings.sort((a, b) => Math.abs(a) - Math.abs(b))[0] ?? nearest;
   if (start === undefined) return null;
-  const f = fallbackText(sub(...sides.map((side) => fromTree(side))), x);
+  // The equation goes as it was typed, since cancelling could turn a hole into a root.
+  const difference = isNumber(sides[1], '0') ? sides[0] : sub(...sides);
+  const f = toText(replaceVariables(difference, () => variable('x')));
   const x0 = String(Number(Number(start.toFixed(9)).toPrecision(3)));
   return f.includes('!') ? null : { methodId: 'newton', inputs: { f, x0, tol: '1e-10' } };
 }

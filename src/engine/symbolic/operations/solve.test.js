@@ -62,6 +62,10 @@ test('an equation with only some exact roots is declined, and Newton starts besi
   expect(solve('x^6 + x^2 + x + 5 = 0').status).toBe('no_closed_form');
 });
 
+test("Newton's method is offered the equation with its holes", () => {
+  expect(solve('t (cos(t) - t)/t = 0').fallback.inputs.f).toBe('x*(cos(x) - x)/x');
+});
+
 test.each(['sin(pi x)/(x + 5)', 'sin(x)/(x - 20pi)', 'sin(x)/cos(x/40)', 'sin(x) sqrt((x - 100)(110 - x))'])(
   'the zeros of %s are not a whole family, and are not given as one',
   (text) => {
