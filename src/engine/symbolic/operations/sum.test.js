@@ -13,6 +13,7 @@ test.each(SUMS)('the sum of %s over %s is %s, by %s', (text, bounds, expected, r
 test.each([
   ['(x-7)^n', '0 inf', '\\lvert x-7\\rvert < 1'],
   ['r^n', '0 m', 'r\\ne 1'],
+  ['x^n/(2n)!', '0 inf', 'x\\ge 0'],
   ['n! x^n', '0 inf', 'x\\ne 0'],
 ])('the sum of %s over %s states its condition', (text, bounds, condition) => {
   expect(sumEntry(text, bounds).remarks).toEqual([

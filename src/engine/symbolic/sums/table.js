@@ -11,6 +11,7 @@ import {
   div,
   expand,
   isConstant,
+  isNonNegative,
   isOne,
   ln,
   looksNegative,
@@ -25,6 +26,7 @@ import {
   sub,
   symbol,
 } from '../core/index.js';
+import { written } from '../notation.js';
 import { eitherRoot } from '../polynomials/index.js';
 import { taylorCoefficients } from '../series/powerSeries.js';
 import { belowOne } from './terms.js';
@@ -39,6 +41,12 @@ const beta = (p) => mul(HALF, pow(div(PI, 2), p), coefficientIn(call('sec', y), 
 function asSquare(r) {
   const sign = looksNegative(r) ? -1 : 1;
   return [sign, isConstant(r) ? sqrt(mul(sign, r)) : eitherRoot(mul(sign, r))];
+}
+
+/** The condition, if one is needed, under which that z is real. */
+function withRealRoot(r) {
+  const square = looksNegative(r) ? neg(r) : r;
+  return isNonNegative(square) ? [] : [written.relation(square, '\\ge', 0)];
 }
 
 /** The series of rⁿ/nᵖ. */
@@ -75,8 +83,11 @@ export function overOddNumbers(r, p, n) {
     return p % 2 === 1 && entry(p === 1 ? 'arctangent-series' : 'alternating-odd', beta(p));
   if (p > 1 || !belowOne(r)) return null;
   return sign < 0
-    ? entry('arctangent-series', call('atan', z), belowOne(z))
-    : entry('odd-logarithm-series', div(ln(div(add(1, z), sub(1, z))), 2), belowOne(z));
+    ? entry('arctangent-series', call('atan', z), [...belowOne(z), ...withRealRoot(r)])
+    : entry('odd-logarithm-series', div(ln(div(add(1, z), sub(1, z))), 2), [
+        ...belowOne(z),
+        ...withRealRoot(r),
+      ]);
 }
 
 /** The series of (±1)ⁿ/(n² + a²). */
@@ -93,7 +104,13 @@ export function overFactorials(r, stride, parity, n) {
   const name = stride === 1 ? 'exp' : `${parity ? 'sin' : 'cos'}${sign > 0 ? 'h' : ''}`;
   const power = add(mul(stride, n), parity);
   const term = div(mul(pow(sign, n), pow(z, power)), call('factorial', power));
-  return { name: `${name}-series`, term, start: 0, value: call(name, z) };
+  return {
+    name: `${name}-series`,
+    term,
+    start: 0,
+    value: call(name, z),
+    conditions: stride === 1 ? [] : withRealRoot(r),
+  };
 }
 
 const FOURIER_SUMS = {
