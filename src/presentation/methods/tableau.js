@@ -3,6 +3,9 @@ import { add, div, number, sub } from '../../engine/expression/tree.js';
 import { listOf } from '../../engine/lists.js';
 import { operand } from '../worked.js';
 
+// Later entries of a row follow the same pattern, and show only their numbers.
+const ENTRIES_WITH_FORMULA = 4;
+
 /** Rows and columns count from 1. */
 export const entryName = (letter, row, column) => `${letter}_{${row},${column}}`;
 
@@ -17,7 +20,8 @@ export function extrapolationLines(letter, index, { run, worked }) {
       entry(index, column + 1),
     ];
     const tree = add(finer, div(sub(finer, coarser), number(4 ** (column + 1) - 1)));
-    return worked(better.name, tree, better.value, { isAnswer: column + 1 === index });
+    const formula = column < ENTRIES_WITH_FORMULA ? undefined : null;
+    return worked(better.name, tree, better.value, { formula, isAnswer: column + 1 === index });
   });
 }
 

@@ -13,7 +13,8 @@ const sheetFor = (id, A, b, more) =>
 const plainRows = ({ rows }) => rows.map((row) => row.map((cell) => cell.plain).join(' ')).join('; ');
 
 test('a row operation shows its multiplier, the marked matrix and the working of each new entry', () => {
-  const [multiplier, operation, matrix, ...entries] = sheetFor('gauss', '4 1; -1 5', '6 8').steps.at(1).lines;
+  const [multiplier, operation, ...entries] = sheetFor('gauss', '4 1; -1 5', '6 8').steps.at(1).lines;
+  const matrix = entries.pop();
   expect(multiplier.sides).toEqual(['m_{21}', '\\frac{a_{21}}{a_{11}}', '\\frac{-1}{4}', '-0.25']);
   expect(operation.sides.join('')).toBe('R_{2}\\leftarrow R_{2}+0.25\\,R_{1}');
   expect(matrix).toMatchObject({ divider: 2, markedRows: [1], boxed: [0, 0] });

@@ -44,9 +44,10 @@ function matrix({ kind, facts: { row, column } = {} }, sheet, index) {
   };
 }
 
-function operationLines(step, sheet, index) {
+/** The row operation, any `working` of its entries, and the matrix that it leaves. */
+function operationLines(step, sheet, index, working = []) {
   const sides = operationOf(step, sheet);
-  return [...(sides ? [equation(...sides)] : []), numbersLine(matrix(step, sheet, index), sheet)];
+  return [...(sides ? [equation(...sides)] : []), ...working, numbersLine(matrix(step, sheet, index), sheet)];
 }
 
 /** A line for each entry that the operation changed, right of the pivot. `treeAt(j)` is how it is found. */
@@ -101,14 +102,14 @@ const eliminate = {
     const before = rowsAfter(index, sheet);
     const a = (row, column) => entryOf('a', before, row, column);
     const m = operand(indexed('m', i, k), step.values.multiplier);
+    const reduced = (j) => sub(a(i, j), bracketedProduct(m, a(k, j), sheet.ar));
     return [
       sheet.worked(
         m.name,
         sheet.ar.eq(before[k][k], sheet.ar.one) ? a(i, k) : div(a(i, k), a(k, k)),
         m.value,
       ),
-      ...operationLines(step, sheet, index),
-      ...entryLines(step, before, (j) => sub(a(i, j), bracketedProduct(m, a(k, j), sheet.ar)), sheet),
+      ...operationLines(step, sheet, index, entryLines(step, before, reduced, sheet)),
     ];
   },
   sentence: ({ values: { multiplier }, facts }, { ar, say }) =>
@@ -126,7 +127,7 @@ const normalize = {
     const k = step.facts.row;
     const before = rowsAfter(index, sheet);
     const quotient = (j) => div(entryOf('a', before, k, j), entryOf('a', before, k, k));
-    return [...operationLines(step, sheet, index), ...entryLines(step, before, quotient, sheet)];
+    return operationLines(step, sheet, index, entryLines(step, before, quotient, sheet));
   },
   sentence: ({ values, facts }, { say }) => say('linear.step.normalize.sentence', values, counted(facts)),
 };

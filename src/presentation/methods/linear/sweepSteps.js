@@ -9,6 +9,9 @@ import { added } from '../trees.js';
 import { wordedStep } from '../wordedStep.js';
 import { entryOf, iterateName, iterateOf, normTex, numbersLine, rowTree, tupleTex } from './notation.js';
 
+// A larger system's formulas are written in the first iteration only, and then just their numbers.
+const LARGEST_RESTATED = 3;
+
 const arranged = ({ problem: { A, b }, run: { facts } }) => ({
   A: inOrder(A, facts.order),
   b: inOrder(b, facts.order),
@@ -60,8 +63,9 @@ const estimate = {
     const k = iterationAt(index, run);
     const previous = k === 1 ? problem.x0 : run.steps[index - 1].values.x;
     const sweep = { x: values.x, k, previous, before: k - 1 };
+    const formula = k > 1 && previous.length > LARGEST_RESTATED ? null : undefined;
     const components = values.x.map((value, i) =>
-      worked(iterateName(i, k), componentTree(i, sweep, sheet), value, { isAnswer: true }),
+      worked(iterateName(i, k), componentTree(i, sweep, sheet), value, { formula, isAnswer: true }),
     );
     if (facts.verdict === 'runaway') return components;
     const measures = [residualLine(values, k, sheet), moveLine(values, previous, k, sheet)];
