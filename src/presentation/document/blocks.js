@@ -8,7 +8,7 @@ const STEPS_AT_AN_END = { least: 1, most: 5 };
 const ROWS_AT_AN_END = { least: 2, most: 10 };
 const EVERYTHING = { least: Infinity, most: Infinity };
 
-const FIGURE = { height: 250, fontSize: 11, shares: [[0.8], [0.55, 0.41]] };
+const FIGURE = { height: 250, lowHeight: 185, fontSize: 11, shares: [[0.8], [0.55, 0.41]] };
 
 /** Yields `shown(i)` for the items at both ends, and `omitted(first, last)` once for those between. */
 function* bothEnds(count, { least, most }, shown, omitted) {
@@ -58,13 +58,12 @@ function* figureBlocks(plots, paper, decimalSep, t) {
     const figures = [];
     for (const [index, { sceneAt, caption }] of row.entries()) {
       const width = Math.floor(textAreaOf(paper).width * FIGURE.shares[row.length - 1][index]);
-      const svg = sceneSvg(sceneAt(null), {
-        width,
-        height: FIGURE.height,
-        fontSize: FIGURE.fontSize,
-        decimalSep,
-      });
-      figures.push({ svg, width, label: t('pdf.figure', { number: first + index + 1 }), caption });
+      const scene = sceneAt(null);
+      const drawn = (height) => sceneSvg(scene, { width, height, fontSize: FIGURE.fontSize, decimalSep });
+      const svg = drawn(FIGURE.height);
+      yield null;
+      const lowSvg = drawn(FIGURE.lowHeight);
+      figures.push({ svg, lowSvg, width, label: t('pdf.figure', { number: first + index + 1 }), caption });
       yield null;
     }
     yield { kind: 'figures', figures };

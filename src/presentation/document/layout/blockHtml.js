@@ -38,11 +38,6 @@ function summary({ answer, facts, tone, footnote }, set) {
   return boxed(inRow([headline, ...row]) + below);
 }
 
-function passage({ text, lines }, set) {
-  const isPair = lines.length === 2 && lines.every(({ kind }) => kind === 'equation');
-  return `<p>${set.rich(text)}</p><div class="centered${isPair ? ' abreast' : ''}">${set.lines(lines)}</div>`;
-}
-
 const BLOCKS = {
   title: ({ subject, date, title, byline }) =>
     `<div class="masthead overline"><span>${escapeHtml(subject)}</span><time>${escapeHtml(date)}</time></div>` +
@@ -53,7 +48,8 @@ const BLOCKS = {
 
   heading: ({ number, text }, { rich }) => `<h2 class="heading"><b>${number}</b> ${rich(text)}</h2>`,
 
-  passage,
+  passage: ({ text, lines }, set) =>
+    `<p>${set.rich(text)}</p><div class="centered">${set.lines(lines)}</div>`,
 
   facts: ({ facts }, set) => inRow(facts.map((each) => fact(each, set))),
 

@@ -15,27 +15,42 @@ h2.heading {
 }
 
 .paper .centered {
-  padding: 2pt 0;
-}
-
-.abreast {
   display: flex;
   flex-wrap: wrap;
   align-items: baseline;
   justify-content: center;
-  column-gap: 26pt;
+  column-gap: 30pt;
+  padding: 3pt 0 1pt;
 }
 
-.abreast > * {
-  min-width: 0;
+.abreast {
+  display: grid;
+  align-items: baseline;
 }
 
-.dense {
-  font-size: 8pt;
+.abreast.matrices,
+.paper .centered:has(.matrix) {
+  align-items: center;
 }
 
 .paper .line {
-  padding: 1pt 2px 1pt 0;
+  box-sizing: border-box;
+  max-width: 100%;
+  padding: 2pt 2px 2pt 0;
+}
+
+.step .line:not(.split) {
+  width: max-content;
+}
+
+.dense,
+.dense :is(.katex, .light) {
+  font-size: 8pt;
+}
+
+.dense .line,
+.paper .split .line {
+  padding-block: 1pt;
 }
 
 .paper .matrix {
@@ -49,6 +64,7 @@ h2.heading {
 /* Bold digits are wider, and would cost a split matrix a column in every block. */
 .columns .matrix table {
   font-size: 8.3pt;
+  line-height: 1.15;
 }
 
 .columns .matrix .marked {
@@ -92,6 +108,7 @@ p.lead {
 p.sentence {
   padding-top: 1pt;
   color: var(--softInk);
+  text-wrap: pretty;
 }
 
 .omission {
@@ -109,6 +126,7 @@ p.sentence {
 
 .figures > :only-child {
   margin: auto;
+  text-align: center;
 }
 
 .figures figure > svg {
@@ -119,6 +137,7 @@ p.sentence {
   margin-top: 4pt;
   color: var(--softInk);
   font-size: 8.5pt;
+  text-wrap: pretty;
 }
 
 .paper strong {

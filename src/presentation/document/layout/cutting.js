@@ -1,8 +1,12 @@
 // Cuts a block that is taller than a whole page, at the coarsest joint that will do.
-import { boxOf, staged } from './stage.js';
+import { boxOf, pieceOf, staged } from './stage.js';
 
-// From coarse to fine: whole lines and paragraphs, then an equation's terms, then a term's factors.
-const JOINTS = ['.columns, .line, .fact, p:not(.lead, .caption), h1', '.side > *', '.katex-base'];
+// From coarse to fine: whole lines and paragraphs, then a matrix's blocks or an equation's terms, then factors.
+const JOINTS = [
+  ':not(.columns) > .line, .fact, p:not(.lead, .caption), h1',
+  '.columns, .side > *',
+  '.katex-base',
+];
 // What the enclosing box's padding and border may add below the cut.
 const CLOSING_HEIGHT = 28;
 
@@ -62,5 +66,5 @@ export function cutBlock(html, room, { area, say }) {
       `${number.outerHTML}<p class="lead">${say('stepContinued')}</p>`,
     );
   head.after(tail);
-  return [head, tail].map((part) => ({ html: part.outerHTML, height: boxOf(part).height }));
+  return [head, tail].map(pieceOf);
 }

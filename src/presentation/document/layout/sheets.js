@@ -1,11 +1,12 @@
 import { escapeHtml } from '../../typeset/escapeHtml.js';
 import { createTypesetter } from '../../typeset/typesetter.js';
 import { textAreaOf } from '../paper.js';
+import { abridged } from './abridged.js';
 import { blockHtml, linesOf } from './blockHtml.js';
 import { cutBlock } from './cutting.js';
-import { fitLines, overflows } from './fitting.js';
+import { fitLines, overflows, setAbreast } from './fitting.js';
 import { paginate } from './paginate.js';
-import { boxOf, setStageFor, staged } from './stage.js';
+import { boxOf, pieceOf, setStageFor, staged } from './stage.js';
 import { tablePieces } from './tables.js';
 
 const HEADING_HEIGHT = 55;
@@ -34,12 +35,46 @@ function fittedElement(block, tools, look) {
   return needsLight ? fittedElement(block, { ...tools, set: tools.light }, look) : element;
 }
 
-function blockPiece(block, next, tools) {
-  let element = fittedElement(block, tools, 'block');
-  if (block.kind === 'step' && boxOf(element).height > tools.area.height - HEADING_HEIGHT)
-    element = fittedElement(block, tools, 'block dense');
-  const keepsWithNext = block.kind === 'heading' || next?.kind === 'table';
-  return { html: element.outerHTML, height: boxOf(element).height, keepsWithNext };
+/** A step in the fullest form that fits on a page. */
+function stepElement(step, room, tools) {
+  const forms = [
+    ['block', step.lines],
+    ['block dense', step.lines],
+    ['block dense', step.lines.flatMap((line) => abridged(line, tools.say))],
+  ];
+  let element;
+  for (const [look, lines] of forms) {
+    element = fittedElement({ ...step, lines }, tools, look);
+    setAbreast(element, lines);
+    if (boxOf(element).height <= room) break;
+  }
+  return element;
+}
+
+const withLowGraphs = (block) => ({
+  ...block,
+  figures: block.figures.map((figure) => ({ ...figure, svg: figure.lowSvg })),
+});
+
+function blockPiece(blocks, index, tools) {
+  const [previous, block, next, afterNext] = [-1, 0, 1, 2].map((offset) => blocks[index + offset]);
+  if (block.kind === 'step') {
+    const room = tools.area.height - (previous.kind === 'heading' ? HEADING_HEIGHT : 0);
+    return pieceOf(stepElement(block, room, tools));
+  }
+  // The check is too short for a page of its own, so it takes the last graph along.
+  const isBeforeCheck = block.kind === 'figures' && afterNext?.kind === 'passage';
+  const keepsWithNext = block.kind === 'heading' || next?.kind === 'table' || isBeforeCheck;
+  const measured = (form) => ({ ...pieceOf(fittedElement(form, tools, 'block')), keepsWithNext });
+  return { ...measured(block), low: block.figures && measured(withLowGraphs(block)) };
+}
+
+/** Graphs are drawn lower where that saves a page. */
+function* pagesOf(pieces, tools) {
+  const filled = (forms) => paginate(forms, tools.area.height, (html, room) => cutBlock(html, room, tools));
+  const roomy = yield* filled(pieces);
+  const snug = yield* filled(pieces.map((piece) => piece.low ?? piece));
+  return snug.length < roomy.length ? snug : roomy;
 }
 
 const sheetHtml = (content, title, pageNumber) =>
@@ -56,13 +91,11 @@ export function* sheetsOf(received, frame) {
   const pieces = [];
   for (const [index, block] of blocks.entries()) {
     if (block.kind === 'table') pieces.push(yield* tablePieces(block, tools));
-    else pieces.push(blockPiece(block, blocks[index + 1], block.kind === 'step' ? stepTools : tools));
+    else pieces.push(blockPiece(blocks, index, block.kind === 'step' ? stepTools : tools));
     yield { done: pieces.length, total: blocks.length };
   }
 
-  const pages = yield* paginate(pieces.flat(), tools.area.height, (html, room) =>
-    cutBlock(html, room, tools),
-  );
+  const pages = yield* pagesOf(pieces.flat(), tools);
   staged('');
   return pages.map((content, index) =>
     sheetHtml(content, frame.title, tools.say('page', { page: index + 1, total: pages.length })),

@@ -15,3 +15,5 @@ export function staged(html) {
 }
 
 export const boxOf = (element) => element.getBoundingClientRect();
+
+export const pieceOf = (element) => ({ html: element.outerHTML, height: boxOf(element).height });

@@ -1,0 +1,50 @@
+// Chooses which of a step's lines stand side by side. Each line has a `share`: its part of the step's width.
+const MOST_COLUMNS = 4;
+
+const isMatrix = ({ kind }) => kind === 'matrix';
+const widest = (lines) => Math.max(...lines.map(({ share }) => share));
+
+// Neighbours belong together by the first of these that enough of them have in common.
+const BONDS = [
+  { least: 2, of: isMatrix },
+  { least: 3, of: ({ sides }) => sides?.[0].replace(/[\d.{,}]/g, '') },
+  { least: 3, of: ({ sides, share }) => sides && share <= 1 / MOST_COLUMNS },
+  { least: 2, of: ({ sides, share }) => sides && share <= 1 / 2 },
+];
+
+function runsOf(lines, bondOf) {
+  const runs = [];
+  lines.map(bondOf).forEach((bond, index, bonds) => {
+    if (bond && bond === bonds[index - 1]) runs[runs.length - 1].push(lines[index]);
+    else runs.push([lines[index]]);
+  });
+  return runs;
+}
+
+function inEvenRows(lines) {
+  const most = Math.max(1, Math.min(MOST_COLUMNS, Math.floor(1 / widest(lines))));
+  const rowCount = Math.ceil(lines.length / most);
+  return { columns: Math.ceil(lines.length / rowCount), cells: lines.map((line) => [line]) };
+}
+
+/** A step that opens or closes with its only matrix has the working beside it, if there is room. */
+function besideMatrix(lines) {
+  const cut = isMatrix(lines[0]) ? 1 : lines.length - 1;
+  const cells = [lines.slice(0, cut), lines.slice(cut)];
+  const isApart = lines.filter(isMatrix).length === 1 && cells.some((cell) => cell.every(isMatrix));
+  return isApart && widest(cells[0]) + widest(cells[1]) <= 1 ? { columns: 2, cells } : null;
+}
+
+/** Gives grids, `{ columns, cells }`, which are read row by row. A cell is a list of lines. */
+export function gridsOf(lines) {
+  const beside = lines.length > 1 && besideMatrix(lines);
+  if (beside) return [beside];
+  const groups = [];
+  for (const { least, of } of BONDS) {
+    const taken = new Set(groups.flat());
+    groups.push(
+      ...runsOf(lines, (line) => !taken.has(line) && of(line)).filter((run) => run.length >= least),
+    );
+  }
+  return groups.map(inEvenRows).filter(({ columns }) => columns > 1);
+}
