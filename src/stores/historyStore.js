@@ -27,17 +27,21 @@ export function createHistoryStore(archive) {
     clear,
   }));
   const { getState: get, setState: set } = store;
+  const isInTrash = ({ id }) => get().trash.some((entry) => entry.id === id);
   let undoTimer;
 
+  // A row that was deleted while it was being written stays in the trash, as it was written.
   function show(entry) {
-    set(({ entries }) => ({ entries: newestFirst([entry, ...without(entry.id, entries)]) }));
+    const { entries, trash } = get();
+    if (isInTrash(entry)) set({ trash: [...without(entry.id, trash), entry] });
+    else set({ entries: newestFirst([entry, ...without(entry.id, entries)]) });
     return entry;
   }
 
   async function load() {
     try {
       const { entries, complete } = await archive.list((first) => set({ entries: newestFirst(first) }));
-      const kept = entries.filter(({ id }) => !get().trash.some((entry) => entry.id === id));
+      const kept = entries.filter((entry) => !isInTrash(entry));
       set({ entries: newestFirst(kept), status: complete ? 'ready' : 'failed' });
     } catch {
       set({ status: 'failed' });

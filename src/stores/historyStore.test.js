@@ -105,3 +105,14 @@ test('a failed delete keeps the row, and a failed undo can be tried again', asyn
   await history().undo();
   expect(history().entries).toEqual([entry]);
 });
+
+test('a rename that is still being written neither brings back a deleted row nor is lost by Undo', async () => {
+  const history = await launch(memoryStorage());
+  const { id } = await history().save(numbered(1, run));
+
+  await Promise.all([history().annotate(id, { title: 'Problem 4' }), history().remove(id)]);
+  expect(history().entries).toEqual([]);
+
+  await history().undo();
+  expect((await history().read(id)).title).toBe('Problem 4');
+});
