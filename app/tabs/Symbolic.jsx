@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import KeypadProvider from '@/Components/Forms/keypad/KeypadProvider';
 import { valuesOf } from '@/Components/Symbolic/requests';
 import SymbolicForm from '@/Components/Symbolic/SymbolicForm';
@@ -18,6 +18,10 @@ export default function Symbolic({ route: { params } }) {
   const solver = useSymbolicSolver();
   const hasDraft = useDraftStore(({ drafts }) => 'symbolic' in drafts);
   const [opened, setOpened] = useState({ count: 0 });
+
+  useEffect(() => {
+    if (params?.entry) useDraftStore.getState().keep('symbolic', valuesOf(params.entry));
+  }, [params]);
 
   // A tab stays mounted, so its form is opened afresh: for an entry, a new separator, or deleted data.
   if (opened.params !== params || opened.decimalSep !== decimalSep || (opened.hasDraft && !hasDraft)) {

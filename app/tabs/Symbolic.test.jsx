@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import SolverPage from '@/Components/Symbolic/SolverPage';
 import { solveSymbolic } from '@/engine/symbolic/solveSymbolic';
 import { resetPersistedStores } from '@/stores/persistedStore';
+import { useSettingsStore } from '@/stores/useSettingsStore';
 import { renderScreen } from '../../dev/testing/renderScreen';
 import { webViews } from '../../dev/testing/webView';
 import Symbolic from './Symbolic';
@@ -88,4 +89,20 @@ test('an expression goes along to another operation, and away with all data', as
   expect(typed()).toBe('x^4-1');
   await act(async () => resetPersistedStores());
   expect(typed()).toBe('x^3 sin(x)');
+});
+
+describe('an entry that is opened and not yet typed into', () => {
+  const params = { entry: { operation: 'factor', expression: 'x^2-0.25', options: {} } };
+
+  test('outlasts a change of separator', async () => {
+    await open({ params });
+    await act(async () => useSettingsStore.getState().change({ decimalSep: ',' }));
+    expect(typed()).toBe('x^2-0,25');
+  });
+
+  test('goes away with all data', async () => {
+    await open({ params });
+    await act(async () => resetPersistedStores());
+    expect(typed()).toBe('x^3 sin(x)');
+  });
 });
