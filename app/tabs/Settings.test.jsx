@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useDraftStore } from '@/stores/useDraftStore';
 import { useHistoryStore } from '@/stores/useHistoryStore';
+import { useRecordStore } from '@/stores/useRecordStore';
 import { exampleRun, numbered } from '../../dev/testing/records';
 import { press, renderScreen } from '../../dev/testing/renderScreen';
+import { entryOf } from '../../dev/testing/symbolic';
 import Settings from './Settings';
 
 jest.useFakeTimers({ advanceTimers: true });
@@ -46,4 +48,17 @@ test('a licence opens in full', async () => {
   await press('Licences');
   await press('katex');
   expect(screen.getByText(/Khan Academy.*Permission is hereby granted/s)).toBeOnTheScreen();
+});
+
+test('Delete all data forgets the notes on an answer that the Symbolic tab still holds', async () => {
+  const held = numbered(1, entryOf('derivative', 'x^3'));
+  const { open, annotate } = useRecordStore.getState();
+  open(held);
+  annotate({ notes: 'Private' });
+  await renderScreen(Settings);
+  await press('Delete all data');
+  await press('Delete all');
+
+  open(held);
+  expect(useRecordStore.getState().record.notes).toBe('');
 });
