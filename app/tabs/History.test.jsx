@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import SaveButton from '@/Components/History/SaveButton';
 import { Screen } from '@/Components/Kit';
 import { useHistoryStore } from '@/stores/useHistoryStore';
@@ -100,4 +100,17 @@ test('Save reports a failed write, works when tried again, and makes no duplicat
   await screen.findByRole('button', { name: 'Saved' });
   await press('Saved');
   expect(history().entries).toHaveLength(1);
+});
+
+test('notes that could not be written are written by the next Save', async () => {
+  await history().save(newton);
+  useRecordStore.getState().open(newton);
+  await renderScreen(() => <Screen footer={<SaveButton record={newton} />} />);
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('The disk is full'));
+  await act(async () => useRecordStore.getState().annotate({ notes: 'Ask about step 3' }));
+  expect(await screen.findByText('Could not save')).toBeOnTheScreen();
+
+  await press('Saved');
+  expect(await screen.findByText('Saved to History')).toBeOnTheScreen();
+  expect((await history().read(newton.id)).notes).toBe('Ask about step 3');
 });

@@ -8,8 +8,11 @@ import { useRecordStore } from '@/stores/useRecordStore';
 import { useTask } from './useTask';
 import { useWording } from './useWording';
 
-/** Gives a task (see useTask) whose `solve(inputs, precision)` runs the method and opens its Result. */
-export function useSolver(method) {
+/**
+ * Gives a task (see useTask) whose `solve(inputs, precision)` runs the method and opens its Result.
+ * With `keepsNotes`, the run takes over the notes of the record that it replaces.
+ */
+export function useSolver(method, { keepsNotes = false } = {}) {
   const navigation = useNavigation();
   const wording = useWording();
   const task = useTask();
@@ -21,7 +24,8 @@ export function useSolver(method) {
     const running = runMethod(method, inputs, { precision, decimalSep: wording.decimalSep });
     const outcome = await task.start((controls) => finishInSlices(running, controls));
     if (!outcome) return;
-    useRecordStore.getState().open(outcome.run, 'run');
+    const { record: replaced, open } = useRecordStore.getState();
+    open({ ...outcome.run, notes: keepsNotes ? replaced.notes : '' }, 'run');
     haptics.outcome(worksheetOf(useRecordStore.getState().record, wording).status.tone);
     navigation.navigate('Result');
   }

@@ -6,11 +6,11 @@ import { saveStateOf, useHistoryStore } from './useHistoryStore';
 export function recordOf(work, kind) {
   if (work.id) return work;
   const now = new Date().toISOString();
-  return { ...work, id: randomUUID(), kind, title: null, notes: '', createdAt: now, updatedAt: now };
+  return { title: null, notes: '', ...work, id: randomUUID(), kind, createdAt: now, updatedAt: now };
 }
 
 /** A screen may still hold a record that has since been given a title or notes somewhere else. */
-export function upToDate(record) {
+function upToDate(record) {
   const { title, notes, updatedAt } = [
     useRecordStore.getState().record,
     ...useHistoryStore.getState().entries,
@@ -18,6 +18,14 @@ export function upToDate(record) {
     .filter((copy) => copy?.id === record.id)
     .reduce((latest, copy) => (copy.updatedAt > latest.updatedAt ? copy : latest), record);
   return { ...record, title, notes, updatedAt };
+}
+
+/** Gives the record's entry in History, or undefined. One that is there may lack notes whose write failed. */
+export function saveRecord(held) {
+  const record = upToDate(held);
+  const history = useHistoryStore.getState();
+  const isSaved = saveStateOf(record.id)(history) === 'saved';
+  return isSaved ? history.annotate(record.id, { notes: record.notes }) : history.save(record);
 }
 
 /** The record that Result and PDF Preview show. Once it is saved, its title and notes are written through. */

@@ -2,17 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/Components/Kit';
 import { haptics } from '@/services/haptics';
 import { saveStateOf, useHistoryStore } from '@/stores/useHistoryStore';
-import { upToDate } from '@/stores/useRecordStore';
+import { saveRecord } from '@/stores/useRecordStore';
 import { showConfirmation } from '@/stores/useToastStore';
 
 /** Saves a record to History, and then says that it is there. It is a Button, or the control `as`. */
 export default function SaveButton({ record, as: Control = Button, ...props }) {
   const { t } = useTranslation();
   const state = useHistoryStore(saveStateOf(record.id));
-  const save = useHistoryStore((history) => history.save);
 
   async function press() {
-    const saved = await save(upToDate(record));
+    const saved = await saveRecord(record);
     haptics.outcome(saved ? 'good' : 'bad');
     if (saved) showConfirmation(t('history.savedToHistory'));
   }

@@ -10,10 +10,11 @@ export function useRework(record) {
   const navigation = useNavigation();
   const { decimalSep } = useWording();
   const method = methodById(record.methodId);
-  const task = useSolver(method);
+  const task = useSolver(method, { keepsNotes: true });
 
+  // The id opens the form afresh, even if it was last opened on an equal run.
   const openForm = ({ inputs, precision }) =>
-    navigation.popTo('MethodInput', { methodId: method.id, inputs, precision });
+    navigation.popTo('MethodInput', { methodId: method.id, inputs, precision, recordId: record.id });
 
   function edit() {
     if (method) openForm(record);
