@@ -40,13 +40,14 @@ function problemOf(own, sheet) {
   const { method, problem, ar, t, brief, comma } = sheet;
   const { points, at, degree } = problem;
   const { low, high } = extentOf(coordinatesOf(points).xs, ar);
+  const unpadded = { cell: (value) => sheet.cell(value, { isBrief: true }) };
   const details = { size: points.length, degree, range: `[${brief(low)}${comma}${brief(high)}]` };
   const task = t(`${method.category}.${method.id}.task`, details);
   return {
     brief: t(degree ? 'data.briefWithDegree' : 'data.brief', details),
     statement: at === null ? `${task}.` : t('data.andEvaluate', { task, at: brief(at) }),
     lines: [],
-    table: tableOf(t('data.pointTable'), points, pointColumns(sheet, own.numbering?.(sheet))),
+    table: tableOf(t('data.pointTable'), points, pointColumns(unpadded, own.numbering?.(sheet))),
   };
 }
 

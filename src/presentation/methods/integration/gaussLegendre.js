@@ -77,8 +77,10 @@ function partsAt(selected, sheet) {
 export const gaussLegendre = {
   ...integralPresenter,
   formulas: () => [
-    equation(INTEGRAL, '\\approx\\frac{b-a}{2}\\sum_{i=1}^{n}w_i\\,f(x_i)'),
-    equation('x_i', '\\frac{a+b}{2}+\\frac{b-a}{2}\\,t_i'),
+    equation(INTEGRAL, '\\approx r\\sum_{i=1}^{n}w_i\\,f(x_i)'),
+    equation('x_i', 'm+r\\,t_i'),
+    equation('m', '\\frac{a+b}{2}'),
+    equation('r', '\\frac{b-a}{2}'),
   ],
   steps,
   tables(sheet) {

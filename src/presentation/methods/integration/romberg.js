@@ -73,7 +73,9 @@ function partsAt(selected, sheet) {
 export const romberg = {
   ...integralPresenter,
   formulas: () => [
-    equation('R_{k,1}', '\\frac{R_{k-1,1}}{2}+h_k\\sum_{i=1}^{2^{k-2}}f(a+(2i-1)h_k)'),
+    equation('h_k', '\\frac{b-a}{2^{k-1}}'),
+    equation('S_k', '\\sum_{i=1}^{2^{k-2}}f(a+(2i-1)h_k)'),
+    equation('R_{k,1}', '\\frac{R_{k-1,1}}{2}+h_kS_k'),
     equation('R_{k,j+1}', 'R_{k,j}+\\frac{R_{k,j}-R_{k-1,j}}{4^j-1}'),
   ],
   steps: { estimate: { titleInLines: true, title: diagonalTitle('R'), lines, sentence } },
@@ -90,7 +92,7 @@ export const romberg = {
   plots: (sheet) => [
     panelPlot((selected) => partsAt(selected, sheet), sheet),
     ...(sheet.run.iterations > 2
-      ? [errorPlot((index) => [index + 1, sheet.run.steps[index].values.error], sheet)]
+      ? [errorPlot((index) => [index + 1, sheet.run.steps[index].values.error], sheet, 'k')]
       : []),
   ],
 };

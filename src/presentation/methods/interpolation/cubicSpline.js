@@ -1,9 +1,10 @@
 import { add, div, mul, number, sub, variable } from '../../../engine/expression/tree.js';
 import { recordedItems } from '../../../engine/run/recorded.js';
-import { equation, matrixLine } from '../../lines.js';
+import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
 import { eachItem, namesBetween, namesInPart } from '../data/steps.js';
 import { combination } from '../data/terms.js';
+import { numbersLine } from '../linear/notation.js';
 import { subscripted } from '../trees.js';
 import { wordedStep } from '../wordedStep.js';
 import { changeIn, splinePresenter } from './splinePresenter.js';
@@ -33,13 +34,14 @@ function equationLines({ below, u, above, v }, before, sheet) {
   ];
 }
 
-function systemLines(_, { run, ar, cell }) {
+function systemLines(_, sheet) {
+  const { run, ar } = sheet;
   const equations = recordedItems('equations', run.steps);
   const rows = equations.map(({ below, u, above, v }, row) => [
-    ...equations.map((__, column) => cell([below, u, above][column - row + 1] ?? ar.zero)),
-    cell(v),
+    ...equations.map((__, column) => [below, u, above][column - row + 1] ?? ar.zero),
+    v,
   ]);
-  return [matrixLine(rows, { divider: equations.length })];
+  return [numbersLine({ rows, divider: equations.length }, sheet)];
 }
 
 function sweepLines(row, index, { run, worked }) {

@@ -8,7 +8,7 @@ import { solutionTables, systemAnswer, systemProblem } from './system.js';
 const factorTable = ({ name, rows }, { t, cell }) =>
   tableOf(t('linear.table.matrix', { name }), rows, [
     ['$i$', (_, i) => String(i + 1)],
-    ...rows.map((_, j) => [`$j=${j + 1}$`, (row) => cell(row[j])]),
+    ...rows.map((_, j) => [`$j=${j + 1}$`, (row) => cell(row[j], { isBrief: name === 'P' })]),
   ]);
 
 const factorPresenter = (formulas) => ({

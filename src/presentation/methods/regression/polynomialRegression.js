@@ -1,12 +1,17 @@
 import { div, mul, sub } from '../../../engine/expression/tree.js';
+import { range } from '../../../engine/lists.js';
 import { recordedValues } from '../../../engine/run/recorded.js';
-import { equation, matrixLine } from '../../lines.js';
+import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
 import { eachItem, namesBetween, namesInPart } from '../data/steps.js';
+import { bracketedProduct, entryOf, indexed, numbersLine } from '../linear/notation.js';
 import { subscripted } from '../trees.js';
 import { wordedStep } from '../wordedStep.js';
 import { regressionPresenter } from './regressionPresenter.js';
 import { normalRows } from './sums.js';
+
+// Beyond this degree, the working of each entry would make one step longer than a page.
+const HIGHEST_WORKED_DEGREE = 3;
 
 const NORMAL_EQUATION = equation(
   'a_0\\sum x_i^k+a_1\\sum x_i^{k+1}+\\cdots+a_m\\sum x_i^{k+m}',
@@ -15,22 +20,24 @@ const NORMAL_EQUATION = equation(
 
 const step = (name, lines, details) => wordedStep(`regression.polynomial-regression.${name}`, lines, details);
 
-const augmented = (rows, { cell }, marks) =>
-  matrixLine(
-    rows.map((row) => row.map((entry) => cell(entry))),
-    { divider: rows.length, ...marks },
-  );
+const augmented = (rows, sheet, marks) => numbersLine({ rows, divider: rows.length, ...marks }, sheet);
 
 function eliminationLines({ values: { multipliers, rows }, facts: { column } }, sheet) {
-  const { run, worked } = sheet;
+  const { run, problem, ar, worked } = sheet;
   const before = recordedValues('eliminate', run.steps)[column - 1]?.rows ?? normalRows(sheet);
   const markedRows = multipliers.map((_, offset) => column + 1 + offset);
-  const entry = (row) => operand('s', before[row][column]);
+  const s = (i, j) => entryOf('s', before, i, j);
+  const w = (i) => subscripted('w', i + 1, multipliers[i - column - 1]);
+  const entryLines = (i) =>
+    range(column + 1, rows.length + 1).map((j) =>
+      worked(indexed('s', i, j), sub(s(i, j), bracketedProduct(w(i), s(column, j), ar)), rows[i][j], {
+        formula: null,
+      }),
+    );
   return [
-    ...markedRows.map((row, offset) =>
-      worked(`w_{${row + 1}}`, div(entry(row), entry(column)), multipliers[offset], { formula: null }),
-    ),
+    ...markedRows.map((i) => worked(w(i).name, div(s(i, column), s(column, column)), w(i).value)),
     equation('R_i', `\\leftarrow R_i-w_iR_{${column + 1}}`),
+    ...(problem.degree > HIGHEST_WORKED_DEGREE ? [] : markedRows.flatMap(entryLines)),
     augmented(rows, sheet, { markedRows, boxed: [column, column] }),
   ];
 }

@@ -26,7 +26,8 @@ export const muller = rootPresenter({
   startCount: START_COUNT,
   formulas: () => [
     equation('P(x)', 'a\\,(x-x_{n-1})^2+b\\,(x-x_{n-1})+c'),
-    equation('x_n', 'x_{n-1}-\\frac{2c}{b\\pm\\sqrt{b^2-4ac}}'),
+    equation('x_n', 'x_{n-1}-\\frac{2c}{b\\pm D}'),
+    equation('D', '\\sqrt{b^2-4ac}'),
   ],
   groundwork(values, sheet, n) {
     const heightAt = (index) =>
