@@ -74,7 +74,8 @@ const examples = methods.map((method) => [
 
 [...examples, ...Object.entries({ ...HARD_CASES, ...SYMBOLIC_CASES })].forEach(([name, request], index) => {
   test(`the PDF of ${name}`, async () => {
-    const { fonts } = await exportAndCheck(name, index % 2 ? inSpanishOnLetter(request) : request);
+    const { text, fonts } = await exportAndCheck(name, index % 2 ? inSpanishOnLetter(request) : request);
+    assert.ok(!/previouspage|páginaanterior/.test(text), 'a step is cut by a page break');
     assert.deepEqual(
       fonts.filter((font) => !/KaTeX|Lexend|PlusJakartaSans/.test(font)),
       [],

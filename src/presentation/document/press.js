@@ -11,6 +11,8 @@ const RELOADED = 'The page was loaded afresh, and has lost the document';
 const BLOCKS_IN_A_MESSAGE = 100;
 // About what 120 steps of RK4 hold. Beyond it, KaTeX's markup makes printing slow.
 const MOST_TEX_FOR_KATEX = 100_000;
+// Some 500 pages. Beyond it, small type saves hundreds of pages.
+const MOST_TEX_AT_FULL_SIZE = 1_000_000;
 
 const texLengthOf = ({ lines }) => lines.reduce((sum, { sides = [] }) => sum + sides.join('').length, 0);
 
@@ -35,6 +37,7 @@ function* sendDocument(post, worksheet, choices, wording) {
     language: wording.language,
     title: runningTitleOf(choices.title),
     isLight: sent.steps > LONG_RUN_STEPS || sent.tex > MOST_TEX_FOR_KATEX,
+    isDense: sent.tex > MOST_TEX_AT_FULL_SIZE,
     words: translatorFor(wording.language)('pdf.layout', { returnObjects: true }),
   };
 }

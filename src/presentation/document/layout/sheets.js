@@ -11,7 +11,8 @@ import { tablePieces } from './tables.js';
 
 const HEADING_HEIGHT = 55;
 
-const toolsFor = ({ paper, words }) => ({
+const toolsFor = ({ paper, words, isDense }) => ({
+  isDense,
   set: createTypesetter(),
   light: createTypesetter({ isLight: true }),
   area: textAreaOf(paper),
@@ -43,7 +44,7 @@ function stepElement(step, room, tools) {
     ['block dense', step.lines.flatMap((line) => abridged(line, tools.say))],
   ];
   let element;
-  for (const [look, lines] of forms) {
+  for (const [look, lines] of forms.slice(tools.isDense ? 1 : 0)) {
     element = fittedElement({ ...step, lines }, tools, look);
     setAbreast(element, lines);
     if (boxOf(element).height <= room) break;
