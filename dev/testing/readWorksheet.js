@@ -8,7 +8,7 @@ import { piecesOf } from '../../src/presentation/richText.js';
 
 export const stepsIn = ({ steps }) => listOf(steps.count, steps.at);
 export const rowsIn = (table) => listOf(table.rowCount, table.rowAt);
-export const linesIn = (worksheet) =>
+const linesIn = (worksheet) =>
   [worksheet.answer, worksheet.problem, worksheet.method, ...stepsIn(worksheet)].flatMap(
     (part) => part?.lines ?? [],
   );

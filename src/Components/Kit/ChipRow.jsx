@@ -27,10 +27,10 @@ function FadingEdge({ color, side }) {
 }
 
 /**
- * One choice among `options` (`{ value, label, icon? }`), in a row that scrolls inside the gutters and
+ * One choice among `options` (`{ value, label }`), in a row that scrolls inside the gutters and
  * fades into `ground`, the palette colour behind it.
  */
-export default function ChipRow({ label, options, value, onChange, ground = 'page', style }) {
+export default function ChipRow({ label, options, value, onChange, ground = 'page' }) {
   const { colors } = useTheme();
   const reducedMotion = useReducedMotion();
   const row = useRef(null);
@@ -46,7 +46,7 @@ export default function ChipRow({ label, options, value, onChange, ground = 'pag
   const place = (option, { x }) => setOffsets((placed) => ({ ...placed, [option.value]: x }));
 
   return (
-    <View style={style}>
+    <View>
       <ScrollView
         ref={row}
         horizontal
@@ -63,7 +63,6 @@ export default function ChipRow({ label, options, value, onChange, ground = 'pag
             key={option.value}
             role="radio"
             label={option.label}
-            icon={option.icon}
             selected={option.value === value}
             onLayout={({ nativeEvent }) => place(option, nativeEvent.layout)}
             onPress={() => onChange(option.value)}

@@ -5,16 +5,16 @@ import Pressable from './Pressable';
 import Text from './Text';
 
 /**
- * One choice among a few `options` (`{ value, label, spoken? }`); with `tabs`, the views of one screen.
+ * One choice among a few `options` (`{ value, label }`); with `tabs`, the views of one screen.
  * `label` names the group for a screen reader.
  */
-export default function Segmented({ label, options, value, onChange, tabs = false, style }) {
+export default function Segmented({ label, options, value, onChange, tabs = false }) {
   const styles = useStyles(makeStyles);
   // Segments are equally wide. With larger text each follows its label, onto further rows if need be.
   const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : 0;
 
   return (
-    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
+    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
         const chosen = option.value === value;
         const state = tabs
@@ -23,7 +23,6 @@ export default function Segmented({ label, options, value, onChange, tabs = fals
         return (
           <Pressable
             key={option.value}
-            aria-label={option.spoken}
             look={chosen ? 'card' : 'flat'}
             radius={radius.sm + 1}
             onPress={() => onChange(option.value)}

@@ -7,12 +7,12 @@ import Text from './Text';
 
 const ICONS = { good: 'check-bold', calm: 'flag-checkered', warning: 'alert', bad: 'close-thick' };
 
-export default function StatusPill({ tone, label, style }) {
+export default function StatusPill({ tone, label }) {
   const { colors } = useTheme();
   const color = TONE_COLORS[tone];
 
   return (
-    <View style={[styles.pill, { backgroundColor: colors[`${color}Tint`] }, style]}>
+    <View style={[styles.pill, { backgroundColor: colors[`${color}Tint`] }]}>
       <Icon name={ICONS[tone]} size={14} color={color} />
       <Text variant="label" color={color} style={styles.label}>
         {label}

@@ -5,13 +5,12 @@ import Icon from './Icon';
 import Text from './Text';
 
 /**
- * A TextInput with its label above and its `error` below; `invalid` alone only turns it red.
+ * A TextInput with its label above. It is red when `invalid`.
  * A label that is not a string needs an `aria-label` beside it.
  */
 export default function TextField({
   label,
-  error,
-  invalid = Boolean(error),
+  invalid = false,
   icon,
   trailing,
   onFocus,
@@ -62,11 +61,6 @@ export default function TextField({
         />
         {trailing}
       </View>
-      {Boolean(error) && (
-        <Text role="alert" aria-live="polite" variant="label" color="red">
-          {error}
-        </Text>
-      )}
     </View>
   );
 }

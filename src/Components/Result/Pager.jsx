@@ -25,7 +25,7 @@ function PageChoices({ count, current, rangeOf, onChoose }) {
 }
 
 /** Turns the pages of `count` items, or jumps to any, if there is more than one. `labelAt` names an item. */
-export default function Pager({ title, count, page, labelAt, onChange, style }) {
+export default function Pager({ title, count, page, labelAt, onChange }) {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
   if (pageCountOf(count) === 1) return null;
@@ -38,7 +38,7 @@ export default function Pager({ title, count, page, labelAt, onChange, style }) 
   };
 
   return (
-    <View style={[styles.pager, style]}>
+    <View style={styles.pager}>
       <IconButton
         icon="chevron-double-left"
         label={t('result.previousPage')}

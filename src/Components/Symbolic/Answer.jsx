@@ -6,13 +6,12 @@ import { useIsTyping } from '@/Components/Forms/keypad/keypadStore';
 import { RevealContext } from '@/Components/Forms/useReveal';
 import SaveButton from '@/Components/History/SaveButton';
 import { Button, Chip, Text } from '@/Components/Kit';
-import Pager from '@/Components/Result/Pager';
 import StepList from '@/Components/Result/steps/StepList';
+import StepPager from '@/Components/Result/steps/StepPager';
 import { useStepSelection } from '@/Components/Result/steps/useStepSelection';
 import SummaryCard from '@/Components/Result/summary/SummaryCard';
 import { useCopyAnswer } from '@/Components/Result/summary/useCopyAnswer';
 import { useWording } from '@/hooks/useWording';
-import { pageHolding } from '@/presentation/result/paging';
 import { worksheetOf } from '@/presentation/worksheet';
 import { useRecordStore } from '@/stores/useRecordStore';
 import { space } from '@/theme/tokens';
@@ -62,13 +61,7 @@ function Answer({ record }) {
         </SummaryCard>
       </View>
       {count > 0 && <StepList worksheet={worksheet} selection={selection} />}
-      <Pager
-        title={t('result.tabs.steps')}
-        count={count}
-        page={pageHolding(selection.selected, count)}
-        labelAt={(index) => index + 1}
-        onChange={(page) => selection.goTo(page.start)}
-      />
+      <StepPager count={count} selection={selection} />
     </>
   );
 }

@@ -4,8 +4,6 @@ export const blames = (error, row, column) =>
   (error.facts?.row ?? row + 1) === row + 1 &&
   (error.facts?.column ?? column + 1) === column + 1;
 
-export const upTo = (length) => Array.from({ length }, (_, index) => index);
-
 /** What one change put into a text, once their common start and end are set aside. */
 export function insertionOf(before, after) {
   const most = Math.min(before.length, after.length);

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '@/Components/Kit';
 import { RichText } from '@/Components/Math';
+import { listOf } from '@/engine/lists';
 import { placeInSystem, resized } from '@/engine/paste/placing';
-import { blames, upTo } from '../grids/cells';
+import { blames } from '../grids/cells';
 import Grid from '../grids/Grid';
 import GridCard from '../grids/GridCard';
 import { useEntry } from '../grids/useEntry';
@@ -42,7 +43,7 @@ export default function MatrixPart({ params, guide, values, errors, messages }) 
     ...cells.map((value, column) => cell('A', value, row, column)),
     ...(b ? [cell('b', b[row], row)] : []),
   ]);
-  const unknowns = upTo(size).map((index) => `$x_{${index + 1}}$`);
+  const unknowns = listOf(size, (index) => `$x_{${index + 1}}$`);
 
   const sizer = (
     <View style={styles.sizer}>

@@ -1,4 +1,4 @@
-import { upTo } from '../grids/cells';
+import { listOf } from '@/engine/lists';
 import ChoicePart from './ChoicePart';
 import FunctionPart from './FunctionPart';
 import MatrixPart from './MatrixPart';
@@ -24,7 +24,7 @@ const PARTS = {
 function inEvenRows({ Part, params }) {
   const rows = Part === NumbersPart ? Math.ceil(params.length / MOST_IN_A_ROW) : 1;
   const length = Math.ceil(params.length / rows);
-  return upTo(rows).map((row) => ({ Part, params: params.slice(row * length, (row + 1) * length) }));
+  return listOf(rows, (row) => ({ Part, params: params.slice(row * length, (row + 1) * length) }));
 }
 
 /** A method's form as `[{ Part, params }]`. Neighbours that one part shows go together. */

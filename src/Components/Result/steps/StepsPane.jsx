@@ -1,35 +1,23 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
-import { pageHolding } from '@/presentation/result/paging';
 import { space } from '@/theme/tokens';
-import Pager from '../Pager';
 import { usePane } from '../ResultScroll';
 import StepList from './StepList';
+import StepPager from './StepPager';
 
 /** While `hidden` it stays mounted, so that its page is not loaded again. */
 export default function StepsPane({ worksheet, selection, hidden }) {
-  const { t } = useTranslation();
   const { sight, reveal } = usePane();
   const [list, onListLayout] = useLayout();
   const [place, setPlace] = useState({ turn: 0 });
-  const { count } = worksheet.steps;
 
   const revealSelected = useEffectEvent(() => reveal(list.y + place.top, place.height));
   useEffect(() => {
     if (!hidden && place.turn > 0) revealSelected();
   }, [hidden, place.turn]);
 
-  const pager = (
-    <Pager
-      title={t('result.tabs.steps')}
-      count={count}
-      page={pageHolding(selection.selected, count)}
-      labelAt={(index) => index + 1}
-      onChange={(page) => selection.goTo(page.start)}
-    />
-  );
+  const pager = <StepPager count={worksheet.steps.count} selection={selection} />;
 
   return (
     <View collapsable={false} aria-hidden={hidden} inert={hidden} style={hidden && styles.hidden}>

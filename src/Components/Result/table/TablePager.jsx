@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Pager from '../Pager';
 import { usePane } from '../ResultScroll';
 
-export default function TablePager({ table, style }) {
+export default function TablePager({ table }) {
   const { t } = useTranslation();
   const { reveal, room } = usePane();
   // Rows are numbered from 0 or from 1, as the first column has them.
@@ -20,7 +20,6 @@ export default function TablePager({ table, style }) {
       page={table.page}
       labelAt={(index) => firstNumber + index}
       onChange={turnTo}
-      style={style}
     />
   );
 }
