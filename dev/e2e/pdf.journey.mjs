@@ -1,19 +1,13 @@
 import assert from 'node:assert/strict';
 import { pageTextsOf, squeezed } from '../pdf/poppler.mjs';
 import { printToPdf } from '../pdf/printing.mjs';
-import { fill } from './forms.mjs';
-import { assertAccessible, journey, openTab, see, tap } from './journey.mjs';
+import { solve } from './forms.mjs';
+import { assertAccessible, eventually, journey, openTab, see, tap } from './journey.mjs';
 import { touch } from './result.mjs';
 
 const PREVIEW = 'iframe[title="Pages of the PDF"]';
 const firstSheet = (page) => page.frameLocator(PREVIEW).locator('.sheet').first();
 const pageCountOf = async (page) => parseInt(await page.getByText(/^\d+ pages?$/).innerText());
-
-async function solve(page, method, inputs) {
-  await page.getByText(method, { exact: true }).click();
-  await fill(page, inputs);
-  await tap(page, 'Solve');
-}
 
 /** Taps Share, and gives the text of each page of what the print dialog was opened on. */
 async function share(page) {
@@ -94,8 +88,8 @@ journey('the pages zoom by pinch and by button', { hasTouch: true }, async (page
   const fitted = await width();
 
   await touch(page.locator(PREVIEW), (share) => [-1, 1].map((side) => [side * (40 + 20 * share), 0]));
-  assert.ok((await width()) > 1.3 * fitted);
+  await eventually(async () => assert.ok((await width()) > 1.3 * fitted));
   await tap(page, 'Zoom out');
   await page.getByRole('button', { name: 'Zoom out', disabled: true }).waitFor();
-  assert.ok(Math.abs((await width()) - fitted) < 1);
+  await eventually(async () => assert.ok(Math.abs((await width()) - fitted) < 1));
 });

@@ -1,17 +1,16 @@
 import assert from 'node:assert/strict';
 import { locales } from '../../content/locales/index.js';
 import { methods } from '../../src/engine/methods/catalog.js';
-import { field, fill, openMethod } from './forms.mjs';
-import { assertAccessible, journey, openTab, see, tap } from './journey.mjs';
+import { squeezed } from '../pdf/poppler.mjs';
+import { field, fill, openMethod, solve } from './forms.mjs';
+import { assertAccessible, eventually, journey, openTab, see, tap } from './journey.mjs';
 import { openCard, plotOf, stepsFrame, touch } from './result.mjs';
 
-const squeezed = async (locator) => (await locator.innerText()).replace(/[\s\u200b]/g, '');
+const textOf = async (locator) => squeezed(await locator.innerText());
 const numberOf = (shown) => Number(shown.replace('−', '-'));
 
-async function solve(page, name, texts = {}) {
-  await openMethod(page, name);
-  await fill(page, texts);
-  await tap(page, 'Solve');
+async function openResult(page, name, texts) {
+  await solve(page, name, texts);
   await openCard(page, 1).waitFor();
 }
 
@@ -22,15 +21,15 @@ const cellsOf = (A, b) =>
   ]);
 
 journey("acceptance 2: Newton's method finds the root of 2, with a formula in each step", async (page) => {
-  await solve(page, 'Newton-Raphson', { f: 'x^2-2', x0: '1', tol: '1e-8' });
+  await openResult(page, 'Newton-Raphson', { f: 'x^2-2', x0: '1', tol: '1e-8' });
   await see(page, 'Converged');
-  assert.equal(await squeezed(page.getByTestId('answer')), '1.414214');
+  assert.equal(await textOf(page.getByTestId('answer')), '1.414214');
 
   const estimates = ['1.500000', '1.416667', '1.414216', '1.414214', '1.414214'];
   for (const [n, estimate] of estimates.entries()) {
     if (n > 0) await tap(page, 'Next step');
     await see(page, `Step ${n + 1} of 5`);
-    const work = await squeezed(openCard(page, n + 1).locator('.work'));
+    const work = await textOf(openCard(page, n + 1).locator('.work'));
     assert.match(work, new RegExp(`x${n + 1}=x${n}−f′\\(x${n}\\)f\\(x${n}\\)=.*=${estimate}`));
   }
 
@@ -44,7 +43,7 @@ journey('acceptance 5: Gauss-Seidel solves a dominant system and lists its resid
     [1, 5, 2],
     [1, 2, 6],
   ];
-  await solve(page, 'Gauss-Seidel', { ...cellsOf(A, [6, 8, 9]), tol: '1e-6' });
+  await openResult(page, 'Gauss-Seidel', { ...cellsOf(A, [6, 8, 9]), tol: '1e-6' });
   await see(page, 'Converged');
   const x = (await page.getByTestId('answer').innerText()).match(/−?\d+\.\d+/g).map(numberOf);
   assert.deepEqual(
@@ -53,7 +52,8 @@ journey('acceptance 5: Gauss-Seidel solves a dominant system and lists its resid
   );
 
   await openTab(page, 'Table');
-  assert.match(await squeezed(page.getByTestId('table-head')), /∥b−Ax/);
+  assert.match(await textOf(page.getByTestId('table-head')), /∥b−Ax/);
+  await page.getByRole('row', { name: /^The answer/ }).waitFor();
   const residuals = await page
     .getByRole('row')
     .evaluateAll((rows) => rows.map((row) => row.ariaLabel.split(': ').at(-1)));
@@ -85,7 +85,7 @@ journey(
   { reducedMotion: 'reduce' },
   async (page) => {
     for (const { id, category } of methods) {
-      await solve(page, locales.en[category][id].name);
+      await openResult(page, locales.en[category][id].name);
       await see(page, /^(Converged|Completed)$/);
       await openCard(page, 1).locator('.katex, .matrix').first().waitFor();
       await openTab(page, 'Table');
@@ -100,11 +100,11 @@ journey(
 );
 
 journey('10,000 steps are reached by page, and only those in sight are drawn', async (page) => {
-  await solve(page, 'Euler', { f: '2', x0: '0', y0: '0', h: '0.001', xEnd: '10' });
+  await openResult(page, 'Euler', { f: '2', x0: '0', y0: '0', h: '0.001', xEnd: '10' });
   assert.ok((await stepsFrame(page).locator('.title .katex').count()) < 30);
   await page.getByRole('button', { name: 'Steps 1–100' }).first().click();
   await tap(page, '9901–10000', 'radio');
-  assert.match(await squeezed(openCard(page, 9901)), /19\.802000/);
+  assert.match(await textOf(openCard(page, 9901)), /19\.802000/);
 
   await openTab(page, 'Table');
   await page.getByRole('button', { name: 'Rows 0–99' }).first().click();
@@ -120,7 +120,7 @@ journey(
   'a graph leaves an upright drag to the page, and is resampled by a pinch',
   { hasTouch: true },
   async (page) => {
-    await solve(page, 'Newton-Raphson', { f: 'x^2-2', x0: '1' });
+    await openResult(page, 'Newton-Raphson', { f: 'x^2-2', x0: '1' });
     await openTab(page, 'Graph');
     const reset = page.getByRole('button', { name: 'Reset the view' });
     const scroller = await page.getByTestId('result-scroll').elementHandle();
@@ -138,9 +138,9 @@ journey(
     assert.ok(await reset.isDisabled());
 
     await touch(plotOf(page), (share) => [-1, 1].map((side) => [side * (20 + 120 * share), 0]));
-    assert.notEqual(await plotOf(page).textContent(), ticks);
+    await eventually(async () => assert.notEqual(await plotOf(page).textContent(), ticks));
     await reset.click();
-    assert.equal(await plotOf(page).textContent(), ticks);
+    await eventually(async () => assert.equal(await plotOf(page).textContent(), ticks));
   },
 );
 
@@ -149,7 +149,7 @@ for (const colorScheme of ['light', 'dark']) {
     `Result is accessible on a small ${colorScheme} phone`,
     { colorScheme, width: 320, height: 568 },
     async (page) => {
-      await solve(page, 'Jacobi');
+      await openResult(page, 'Jacobi');
       for (const tab of ['Table', 'Graph', 'Steps']) {
         await openTab(page, tab);
         await assertAccessible(page);

@@ -4,15 +4,19 @@ import { assertAccessible, journey, openTab, see, tap } from './journey.mjs';
 import { openCard, plotOf } from './result.mjs';
 
 const BETWEEN_TAPS_MS = 100;
+const MINUTE_MS = 60_000;
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
-/** The second tap falls on the same spot, whatever has come to be there. */
+/** The second tap falls on the same spot, whatever has come to be there. The app's clock times the two. */
 async function doubleTap(page, name) {
+  await button(page, name).hover();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + MINUTE_MS);
   await tap(page, name);
-  await page.waitForTimeout(BETWEEN_TAPS_MS);
+  await page.clock.runFor(BETWEEN_TAPS_MS);
   await page.mouse.down();
   await page.mouse.up();
+  await page.clock.resume();
 }
 
 function rotate(page) {
@@ -21,6 +25,8 @@ function rotate(page) {
 }
 
 journey('a double tap acts once', async (page) => {
+  await page.clock.install({ time: '2026-09-01T12:00' });
+  await page.reload();
   await openMethod(page, 'Newton-Raphson');
   await doubleTap(page, 'Solve');
   await doubleTap(page, 'Save');

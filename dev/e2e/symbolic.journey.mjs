@@ -9,11 +9,14 @@ async function solve(page, operation, texts) {
   await tap(page, 'Solve');
 }
 
-/** Makes the waiting worker spin for ever on its problem, since the calculator gives up on hard ones by itself. */
-async function jamWorker(page) {
-  await page.waitForTimeout(1000);
-  const worker = page.workers().at(-1) ?? (await page.waitForEvent('worker'));
-  await worker.evaluate('self.onmessage = () => { for (;;); }; null');
+/** Makes every worker spin for ever on x^13, since the calculator gives up on hard problems by itself. */
+function jamWorkers() {
+  const jam = "addEventListener('message', ({ data }) => { while (data.request.expression === 'x^13'); });";
+  window.Blob = class extends Blob {
+    constructor(script, options) {
+      super([jam, ...script], options);
+    }
+  };
 }
 
 journey(
@@ -43,13 +46,11 @@ journey('acceptance 9: a limit and a Taylor series', async (page) => {
 });
 
 journey('a stuck problem is cancelled or timed out, and the next one works', async (page) => {
-  await openTab(page, 'Symbolic');
-  await jamWorker(page);
+  await page.addInitScript(jamWorkers);
   await solve(page, 'Derivative', { expression: 'x^13' });
   await tap(page, 'Cancel');
   await solve(page, 'Derivative', { expression: 'x^7' });
   await seeMath(page, '7x6');
-  await jamWorker(page);
   await solve(page, 'Derivative', { expression: 'x^13' });
   await see(page, 'Took too long');
   await solve(page, 'Derivative', { expression: 'x^5' });
