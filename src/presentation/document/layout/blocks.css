@@ -1,5 +1,5 @@
 h2.heading {
-  margin: 14pt 0 6pt;
+  margin: 12pt 0 5pt;
   padding-bottom: 3pt;
   border-bottom: 1px solid var(--line);
   font: 11.5pt/1.4 var(--font-heading);
@@ -14,7 +14,7 @@ h2.heading {
   color: var(--accent);
 }
 
-.paper .centered {
+.centered:not(:empty) {
   display: flex;
   flex-wrap: wrap;
   align-items: baseline;
@@ -29,7 +29,7 @@ h2.heading {
 }
 
 .abreast.matrices,
-.paper .centered:has(.matrix) {
+.centered:has(.matrix) {
   align-items: center;
 }
 
