@@ -57,8 +57,10 @@ function* figureBlocks(plots, paper, decimalSep, t) {
     const row = plots.slice(first, first + 2);
     const figures = [];
     for (const [index, { sceneAt, caption }] of row.entries()) {
-      const width = Math.floor(textAreaOf(paper).width * FIGURE.shares[row.length - 1][index]);
       const scene = sceneAt(null);
+      // A large matrix needs the whole width for its entries to stay above 8 pt.
+      const share = scene.heat ? 1 : FIGURE.shares[row.length - 1][index];
+      const width = Math.floor(textAreaOf(paper).width * share);
       const drawn = (height) => sceneSvg(scene, { width, height, fontSize: FIGURE.fontSize, decimalSep });
       const svg = drawn(FIGURE.height);
       yield null;
