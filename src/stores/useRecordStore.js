@@ -37,5 +37,7 @@ export const useRecordStore = create((set, get) => ({
     const history = useHistoryStore.getState();
     set({ record });
     if (saveStateOf(record.id)(history) !== 'unsaved') history.annotate(record.id, changes);
+    // A result can be solved again, but its notes would be lost on leaving the screen.
+    else if (changes.notes) history.save(record);
   },
 }));
