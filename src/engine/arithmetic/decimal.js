@@ -1,9 +1,13 @@
 import { Decimal } from 'decimal.js';
-import { toDouble } from './decimalBridge.js';
+import { isOrdinary, toDouble } from './decimalBridge.js';
 import { decimalFunctions } from './decimalFunctions.js';
 
 // Past this exponent a value overflows to infinity, so 9^9^9 ends at once.
 const LARGEST_EXPONENT = 9999;
+
+// decimal.js copies a value to compare with it, yet the exponents alone settle most comparisons.
+const compare = (a, b) =>
+  a.e !== b.e && a.s === b.s && isOrdinary(a) && isOrdinary(b) ? (a.e - b.e) * a.s : a.cmp(b);
 
 export function decimalArithmetic(digits) {
   const Value = Decimal.clone({
@@ -36,10 +40,10 @@ export function decimalArithmetic(digits) {
     ...decimalFunctions(Value),
 
     sign: (a) => (a.isZero() ? 0 : a.s),
-    lt: (a, b) => a.lt(b),
-    le: (a, b) => a.lte(b),
-    gt: (a, b) => a.gt(b),
-    ge: (a, b) => a.gte(b),
+    lt: (a, b) => compare(a, b) < 0,
+    le: (a, b) => compare(a, b) <= 0,
+    gt: (a, b) => compare(a, b) > 0,
+    ge: (a, b) => compare(a, b) >= 0,
     eq: (a, b) => a.eq(b),
     isZero: (a) => a.isZero(),
     isFinite: (a) => a.isFinite(),
