@@ -12,15 +12,17 @@ const INSET = space.sm + 2 + size.border;
 // Heights of the picture together with the buttons above it.
 const LEAST_HEIGHT = { upright: 250, sideways: 160 };
 const GOOD_HEIGHT = 320;
+const TABS_HEIGHT = 64;
 
-/** Under the summary if it opens there and fits well, else within the whole screen. */
+/** Under the summary if it opens there and fits well, else under the tabs, else within the whole screen. */
 function useFit({ heat }) {
   const { width, room, roomNow } = usePane();
   const [covered] = useState(room - roomNow);
   const whole = room - INSET - space.md;
   const sideways = width > 2 * whole;
   const natural = heat ? (width * heat.rows.length) / heat.rows[0].length + space.xl : 1.35 * width;
-  const available = whole - covered >= Math.min(natural, GOOD_HEIGHT) ? whole - covered : whole;
+  const fitsWell = (height) => height >= Math.min(natural, GOOD_HEIGHT);
+  const available = [whole - covered, whole - TABS_HEIGHT].find(fitsWell) ?? whole;
   return { sideways, height: clamp(natural, LEAST_HEIGHT[sideways ? 'sideways' : 'upright'], available) };
 }
 
