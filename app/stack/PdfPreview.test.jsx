@@ -68,14 +68,14 @@ test('the pages follow each choice', async () => {
   expect(screen.getByText('2 pages')).toBeOnTheScreen();
 
   press('Name, course and notes');
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Ana');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Student 7');
   fireEvent.changeText(screen.getByLabelText('Notes'), 'Five steps.');
   press('Done');
   ['Inputs', 'Table', 'Graph'].forEach((part) => press(part, 'checkbox'));
   press('Summary', 'radio');
   const blocks = await layOut();
   expect(headingsOf(blocks)).toEqual(['Method', 'Check', 'Notes']);
-  expect(blocks[0].byline).toEqual(['Ana']);
+  expect(blocks[0].byline).toEqual(['Student 7']);
   expect(useRecordStore.getState().record.notes).toBe('Five steps.');
 });
 

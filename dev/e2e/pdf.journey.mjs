@@ -63,7 +63,7 @@ journey('the preview follows each choice, and name and paper outlive the app', a
 
   await page.getByLabel('Title').fill('Sheet <3>');
   await tap(page, 'Name, course and notes');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Ana Pérez');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Número 7');
   await page.getByRole('textbox', { name: 'Notes' }).fill('Costs $5.');
   await tap(page, 'Done');
   await tap(page, 'Letter paper. Change to A4');
@@ -71,14 +71,14 @@ journey('the preview follows each choice, and name and paper outlive the app', a
   await tap(page, 'Table', 'checkbox');
   await tap(page, 'Graph', 'checkbox');
   await firstSheet(page)
-    .filter({ hasText: /Sheet <3>Ana Pérez.*Costs \$5\..*Page 1 of 1/ })
+    .filter({ hasText: /Sheet <3>Número 7.*Costs \$5\..*Page 1 of 1/ })
     .waitFor();
 
   await page.reload();
   await solve(page, 'Secant', {});
   await tap(page, 'Export PDF');
   await see(page, 'A4');
-  await firstSheet(page).getByText('Ana Pérez').waitFor();
+  await firstSheet(page).getByText('Número 7').waitFor();
 });
 
 journey('the pages zoom by pinch and by button', { hasTouch: true }, async (page) => {
