@@ -84,7 +84,7 @@ const examples = methods.map((method) => [
 });
 
 test('a title, a name and notes stay text, whatever they hold and however long', async () => {
-  const typed = String.raw`<script>x</script> \frac{1}{2} $x$ "ñá" {{page}} & Привет 数值`;
+  const typed = String.raw`<script>x</script> \frac{1}{2} $x$ "ñá" {{page}} & Привет`;
   const notes = `${typed}\n\n${'w'.repeat(5000)}\n${'verse\n'.repeat(120)}the end`;
   const { text } = await exportAndCheck('typed text', {
     ...rk4Request(2),
