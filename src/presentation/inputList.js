@@ -29,7 +29,6 @@ export function inputListOf(sheet) {
       label: t('run.stats.precision'),
       value: t(`run.precision.${rounding}`, { digits, arithmetic: t(`run.arithmetic.long.${arithmetic}`) }),
     },
-    ...angleUnitOf(sheet),
   ];
 }
 

@@ -40,13 +40,14 @@ export function runWorksheet(run, wording) {
   const presenter = presenters[method.id];
   const word = (notice) => wordNotice(notice, { ...wording, precision: run.precision });
   const answer = run.result && presenter.answer(sheet);
+  const angleUnit = angleUnitOf(sheet);
   return {
     name: t(`${method.category}.${method.id}.name`),
     category: method.category,
     categoryName: t(`${method.category}.title`),
     status: statusOf(sheet),
     answer,
-    stats: [...statsOf(sheet, (run.result && presenter.stats?.(sheet)) ?? []), ...angleUnitOf(sheet)],
+    stats: [...statsOf(sheet, (run.result && presenter.stats?.(sheet)) ?? []), ...angleUnit],
     reason: run.reason && word(run.reason),
     warnings: [...run.warnings, ...shortOfDigits(answer, sheet)].map(word),
     check: run.check.length
@@ -55,7 +56,7 @@ export function runWorksheet(run, wording) {
           text: run.check.map((notice) => findingText(notice, run.precision, wording)).join(' '),
         }
       : null,
-    problem: { table: null, ...presenter.problem(sheet), inputs: inputListOf(sheet) },
+    problem: { table: null, ...presenter.problem(sheet), inputs: [...inputListOf(sheet), ...angleUnit] },
     method: {
       text: t(`${method.category}.${method.id}.idea`),
       lines: [...presenter.formulas(sheet), ...(presenter.workings?.(sheet) ?? [])],

@@ -15,6 +15,9 @@ export const signedNumber = (text) => (text[0] === '-' ? neg(number(text.slice(1
 export const isNumber = (tree, text) => tree.type === 'number' && tree.text === text;
 export const isEulersNumber = (tree) => tree.type === 'constant' && tree.name === 'e';
 
+/** What is zero where an equation holds. */
+export const leftMinusRight = (left, right) => (isNumber(right, '0') ? left : sub(left, right));
+
 const NO_RESULTS = [];
 
 /**

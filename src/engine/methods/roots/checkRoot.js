@@ -87,11 +87,10 @@ function apparentMultiplicity(site) {
   return Math.abs(estimate - Math.round(estimate)) < 0.2 && estimate > 0.5 ? Math.round(estimate) : null;
 }
 
-function withoutSignChange(site, isConverged, ar) {
+function withoutSignChange(site, multiplicity, isConverged, ar) {
   const values = { residual: convert(site.size(site.f.at(site.x)), site.ar, ar) };
   if (!ar.isFinite(values.residual)) return [{ key: 'roots.check.atEdge', isDoubt: true }];
   if (!isConverged) return [{ key: 'roots.check.unconfirmed', values, isDoubt: true }];
-  const multiplicity = apparentMultiplicity(site);
   return [
     { key: isComplex(site.x) ? 'roots.check.complex' : 'roots.check.noSignChange', values },
     ...(multiplicity ? [{ key: 'roots.check.multiplicity', facts: { count: multiplicity } }] : []),
@@ -99,8 +98,8 @@ function withoutSignChange(site, isConverged, ar) {
 }
 
 /** Without a sign change no decimal is confirmed, but the slope still shows from where on they must be wrong. */
-function plausibleDecimals(site, ar) {
-  const distance = ar.mul(suggestedDistance(site, ar), ar.from(apparentMultiplicity(site) ?? 1));
+function plausibleDecimals(site, multiplicity, ar) {
+  const distance = ar.mul(suggestedDistance(site, ar), ar.from(multiplicity ?? 1));
   return ar.isFinite(distance) && !ar.isZero(distance) ? placeHeldBy(distance, ar) : null;
 }
 
@@ -135,13 +134,14 @@ export function* checkRoot(problem, run, work) {
     ? yield* confirmedDecimals(fine, shownNumber(root, run.precision), run.precision)
     : null;
   const signChange = decimals ?? (isReal && isConverged ? yield* distantRoot(site, fine, problem) : null);
-  const trust = signChange ? [signChange] : withoutSignChange(fine, isConverged, ar);
+  const multiplicity = signChange ? null : apparentMultiplicity(fine);
+  const trust = signChange ? [signChange] : withoutSignChange(fine, multiplicity, isConverged, ar);
   const name = problem.g ? 'g(x)-x' : 'f';
   return {
     check: [
       ...trust.map((notice) => ({ ...notice, facts: { ...notice.facts, name } })),
       ...(isConverged || decimals ? observedOrder(run, ar) : []),
     ],
-    facts: { decimals: signChange?.facts.count ?? plausibleDecimals(fine, ar) },
+    facts: { decimals: signChange?.facts.count ?? plausibleDecimals(fine, multiplicity, ar) },
   };
 }

@@ -1,10 +1,10 @@
-import { isNumber, sub } from '../../expression/tree.js';
+import { leftMinusRight } from '../../expression/tree.js';
 import { EXACT_VALUE, expression, MAX_ITERATIONS, real, STOP, TOLERANCE } from '../../run/params.js';
 import { checkRoot } from './checkRoot.js';
 import { seekRoot } from './seekRoot.js';
 
 const FUNCTION = expression('f', {
-  sideOf: ({ left, right }) => (isNumber(right, '0') ? left : sub(left, right)),
+  sideOf: ({ left, right }) => leftMinusRight(left, right),
 });
 
 function undefinedStart(problem, name, starts, ar) {

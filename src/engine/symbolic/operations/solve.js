@@ -1,5 +1,5 @@
 import { toText } from '../../expression/toText.js';
-import { isNumber, replaceVariables, sub, variable } from '../../expression/tree.js';
+import { leftMinusRight, replaceVariables, variable } from '../../expression/tree.js';
 import { NO_REAL_VALUE } from '../answers.js';
 import { UNDEFINED, fromTree, valueAt } from '../core/index.js';
 import { isComplexRoot, satisfiesAll, scanForRoots } from '../equations/check.js';
@@ -42,8 +42,7 @@ function fallback(problem) {
   const start = crossings.sort((a, b) => Math.abs(a) - Math.abs(b))[0] ?? nearest;
   if (start === undefined) return null;
   // The equation goes as it was typed, since cancelling could turn a hole into a root.
-  const difference = isNumber(sides[1], '0') ? sides[0] : sub(...sides);
-  const f = toText(replaceVariables(difference, () => variable('x')));
+  const f = toText(replaceVariables(leftMinusRight(...sides), () => variable('x')));
   const x0 = String(Number(Number(start.toFixed(9)).toPrecision(3)));
   return f.includes('!') ? null : { methodId: 'newton', inputs: { f, x0, tol: '1e-10' } };
 }
