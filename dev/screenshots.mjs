@@ -1,16 +1,16 @@
 // Redraws the README's picture from a fresh web build: node dev/screenshots.mjs
 import { palettes } from '../src/theme/palettes.js';
 import { launchChromium } from './chromium.mjs';
+import { tap } from './e2e/actions.mjs';
 import { appUrl } from './e2e/appUrl.mjs';
+import { openMethod } from './e2e/forms.mjs';
 import { openApp } from './e2e/openApp.mjs';
 
 const SETTLING_MS = 1500;
 
-const openMethod = (page, name) => page.getByText(name, { exact: true }).click();
-
-async function press(page, name, role = 'button') {
+async function press(page, name, role) {
   await page.waitForTimeout(SETTLING_MS);
-  await page.getByRole(role, { name, exact: true }).click();
+  await tap(page, name, role);
 }
 
 async function solve(page, method) {

@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
 import { squeezed } from '../pdf/poppler.mjs';
-import { eventually, tap } from './journey.mjs';
+import { eventually, tap } from './actions.mjs';
 
-export const openMethod = (page, name) => page.getByText(name, { exact: true }).click();
+/** Searches first: the catalog is a virtual list, which need not hold a row that is far out of sight. */
+export async function openMethod(page, name) {
+  await page.getByRole('searchbox').fill(name);
+  await page.getByText(name, { exact: true }).click();
+}
 
 export const field = (page, name) => page.getByTestId(name).filter({ visible: true });
 

@@ -3,8 +3,9 @@ import { pageTextsOf, squeezed } from '../pdf/poppler.mjs';
 import { printToPdf } from '../pdf/printing.mjs';
 import { archiveIn, memoryStorage, storageHolding } from '../testing/memoryStorage.js';
 import { exampleRun, numbered } from '../testing/records.js';
+import { openTab, see, tap } from './actions.mjs';
 import { field, fill, solve } from './forms.mjs';
-import { journey, openTab, see, tap } from './journey.mjs';
+import { journey } from './journey.mjs';
 import { touch } from './result.mjs';
 
 const ROOT_OF_TWO = { f: 'x^2-2', x0: '1', tol: '1e-8' };

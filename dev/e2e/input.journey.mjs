@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { see, tap } from './actions.mjs';
 import { field, fill, openMethod, seeMath, tapKeys } from './forms.mjs';
-import { assertAccessible, journey, see, tap } from './journey.mjs';
+import { assertAccessible, journey } from './journey.mjs';
 
 const typed = (page, name) => field(page, name).inputValue();
 const copy = (page, text) => page.evaluate((copied) => navigator.clipboard.writeText(copied), text);

@@ -1,12 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { setTimeout as pause } from 'node:timers/promises';
 import axe from 'axe-core';
 import { launchChromium } from '../chromium.mjs';
 import { openApp } from './openApp.mjs';
-
-const PATIENCE_MS = 30_000;
-const RETRY_MS = 100;
 
 let launched;
 after(async () => (await launched)?.close());
@@ -30,31 +26,6 @@ export function journey(name, ...rest) {
     assert.ok(faults.length === 0, faults.join('\n'));
   });
 }
-
-/** Repeats `check` until its assertions hold, for what no locator can wait on. */
-export async function eventually(check, deadline = Date.now() + PATIENCE_MS) {
-  try {
-    await check();
-  } catch (error) {
-    if (Date.now() > deadline) throw error;
-    await pause(RETRY_MS);
-    await eventually(check, deadline);
-  }
-}
-
-/** Waits until the text shows on the screen in front; those behind it stay in the page. */
-export const see = (page, text) =>
-  page
-    .getByRole('main')
-    .or(page.getByRole('dialog'))
-    .getByText(text)
-    .filter({ visible: true })
-    .first()
-    .waitFor();
-
-export const tap = (page, name, role = 'button') => page.getByRole(role, { name, exact: true }).click();
-
-export const openTab = (page, name) => tap(page, name, 'tab');
 
 export async function assertAccessible(page) {
   // A sheet becomes a dialog only once it has faded in.

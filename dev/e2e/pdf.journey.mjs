@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { pageTextsOf, squeezed } from '../pdf/poppler.mjs';
 import { printToPdf } from '../pdf/printing.mjs';
+import { eventually, openTab, see, tap } from './actions.mjs';
 import { solve } from './forms.mjs';
-import { assertAccessible, eventually, journey, openTab, see, tap } from './journey.mjs';
+import { assertAccessible, journey } from './journey.mjs';
 import { touch } from './result.mjs';
 
 const PREVIEW = 'iframe[title="Pages of the PDF"]';

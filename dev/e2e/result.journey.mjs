@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { locales } from '../../content/locales/index.js';
 import { methods } from '../../src/engine/methods/catalog.js';
 import { squeezed } from '../pdf/poppler.mjs';
+import { eventually, openTab, see, tap } from './actions.mjs';
 import { field, fill, openMethod, solve } from './forms.mjs';
-import { assertAccessible, eventually, journey, openTab, see, tap } from './journey.mjs';
+import { assertAccessible, journey } from './journey.mjs';
 import { openCard, plotOf, stepsFrame, touch } from './result.mjs';
 
 const textOf = async (locator) => squeezed(await locator.innerText());

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { eventually, openTab, see, tap } from './actions.mjs';
 import { field, fill, openMethod, seeMath, tapKeys } from './forms.mjs';
-import { assertAccessible, journey, openTab, see, tap } from './journey.mjs';
+import { assertAccessible, journey } from './journey.mjs';
 import { openCard, plotOf } from './result.mjs';
 
 const BETWEEN_TAPS_MS = 100;
@@ -38,6 +39,19 @@ journey('a double tap acts once', async (page) => {
   await openTab(page, 'History');
   await see(page, 'Today');
   assert.equal(await button(page, 'Options for Newton-Raphson').count(), 1);
+});
+
+journey('a catalog that was left at launch still scrolls to its last method', async (page) => {
+  await openTab(page, 'Settings');
+  await openTab(page, 'Methods');
+  await page.getByText('Bisection', { exact: true }).hover();
+  const last = page.getByText('Power method', { exact: true });
+  await eventually(async () => {
+    await page.mouse.wheel(0, 400);
+    assert.equal(await last.count(), 1);
+  });
+  await last.click();
+  await button(page, 'Solve').waitFor();
 });
 
 journey('going back in mid-run drops the run and keeps what was typed', async (page) => {

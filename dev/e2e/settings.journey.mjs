@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import fixture from '../fixtures/storage-v1.json' with { type: 'json' };
+import { openTab, see, tap } from './actions.mjs';
 import { field, fill } from './forms.mjs';
-import { assertAccessible, journey, openTab, see, tap } from './journey.mjs';
+import { assertAccessible, journey } from './journey.mjs';
 
 const stored = Object.entries(fixture);
 

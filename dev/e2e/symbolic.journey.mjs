@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { openTab, see, tap } from './actions.mjs';
 import { field, fill, seeMath } from './forms.mjs';
-import { assertAccessible, journey, openTab, see, tap } from './journey.mjs';
+import { assertAccessible, journey } from './journey.mjs';
 
 async function solve(page, operation, texts) {
   await openTab(page, 'Symbolic');

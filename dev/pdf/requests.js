@@ -1,7 +1,7 @@
 // The problems that test and time the PDF, as requests for dev/export-pdf.mjs.
-const range = (count) => Array.from({ length: count }, (_, index) => index);
+import { listOf } from '../../src/engine/lists.js';
 const THIRTY_DIGITS = { arithmetic: 'hp64', displayDigits: 30 };
-const FIFTY_POINTS = range(50).map((i) => [String(i / 5), Math.sin(i / 5).toFixed(4)]);
+const FIFTY_POINTS = listOf(50, (i) => [String(i / 5), Math.sin(i / 5).toFixed(4)]);
 
 export const rk4Request = (steps, include) => ({
   method: 'rk4',
@@ -12,9 +12,9 @@ export const rk4Request = (steps, include) => ({
 export const LONGEST_JACOBI = {
   method: 'jacobi',
   inputs: {
-    A: range(10).map((i) => range(10).map((j) => (i === j ? '9.01' : '1'))),
-    b: range(10).map(String),
-    x0: range(10).map(() => '0'),
+    A: listOf(10, (i) => listOf(10, (j) => (i === j ? '9.01' : '1'))),
+    b: listOf(10, String),
+    x0: listOf(10, () => '0'),
     maxIter: '1000',
   },
   export: { include: { steps: 'all' } },
@@ -24,8 +24,8 @@ export const HARD_CASES = {
   'a 10×10 system at 30 digits': {
     method: 'gauss',
     inputs: {
-      A: range(10).map((i) => range(10).map((j) => `${((i + 2) ** (j + 2) % 23) - 11}/7`)),
-      b: range(10).map((i) => `${i + 1}/3`),
+      A: listOf(10, (i) => listOf(10, (j) => `${((i + 2) ** (j + 2) % 23) - 11}/7`)),
+      b: listOf(10, (i) => `${i + 1}/3`),
     },
     settings: THIRTY_DIGITS,
   },
@@ -45,9 +45,7 @@ export const HARD_CASES = {
   'a derivative longer than a page': {
     method: 'newton',
     inputs: {
-      f: `${range(60)
-        .map((i) => `sin(x/${i + 1})/(x^2+${i + 1})`)
-        .join('+')}-0.3`,
+      f: `${listOf(60, (i) => `sin(x/${i + 1})/(x^2+${i + 1})`).join('+')}-0.3`,
       x0: '1/7',
       maxIter: '1',
     },
