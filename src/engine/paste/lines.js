@@ -1,6 +1,7 @@
 const LINE_END = /\r\n|[\r\n\u2028\u2029]/;
-// Empty rows, code fences, the rules of a text table, Excel's "sep=" and the frame of a LaTeX matrix.
-const DECORATION = /^(?:[\s,;"|]*|```\w*|sep=.|\\(?:begin|end|hline).*|(?=.*[-=]{3})[\s|:+=-]+)$/;
+// Empty rows, code fences, the rules of a text table and Excel's "sep=".
+const DECORATION = /^(?:[\s,;"|]*|```\w*|sep=.|(?=.*[-=]{3})[\s|:+=-]+)$/;
+const LATEX_FRAME = /\${0,2}\\(?:(?:begin|end)\{\w+\}(?:\{[lcr| ]+\})?|hline)\${0,2}/g;
 const ASSIGNMENT = /^\w+ ?= ?/;
 const CALL = /^[\w.]+\((\[[^]*\])\)$/;
 const TUPLE = /\([^()]*(?:\([^()]*\)[^()]*)*\)/g;
@@ -32,6 +33,11 @@ function withLabel(text) {
 
 /** Cuts text into the lines `{ number, text, label? }` that hold something. Brackets may stand for line ends. */
 export const linesOf = (text) =>
-  rowTexts(text.replace(/[\ufeff\u200b-\u200f]/g, '').replace(/[“”]/g, '"'))
-    .map((row, index) => ({ number: index + 1, ...withLabel(row.replace(/\\\\ ?$/, '')) }))
+  rowTexts(
+    text
+      .replace(/[\ufeff\u200b-\u200f]/g, '')
+      .replace(/[“”]/g, '"')
+      .replace(LATEX_FRAME, ''),
+  )
+    .map((row, index) => ({ number: index + 1, ...withLabel(row.replace(/\\\\ *$/, '')) }))
     .filter((line) => !DECORATION.test(line.text.trim()));

@@ -23,7 +23,8 @@ function readAs(shapes, text, decimalSep) {
 }
 
 export function placeInSystem(text, { values, cell: [key] = ['A'], decimalSep }) {
-  const { into, rows, skipped } = readAs(key === 'A' ? ['matrix'] : ['column', 'matrix'], text, decimalSep);
+  const shapes = key === 'A' ? ['matrix'] : ['column', 'matrix'];
+  const { into, rows, skipped, hasBlanks } = readAs(shapes, text, decimalSep);
   const count = rows.length;
   if (into === 'column') {
     if (count !== values.A.length) refusePaste('columnLength', { count, expected: values.A.length });
@@ -34,7 +35,7 @@ export function placeInSystem(text, { values, cell: [key] = ['A'], decimalSep })
   const b = isSystem ? rows.map((row) => row[count]) : values.b;
   return {
     changes: resized({ ...values, A: rows, b }, count),
-    kind: isSystem ? 'system' : 'matrix',
+    kind: `${isSystem ? 'system' : 'matrix'}${hasBlanks ? 'WithBlanks' : ''}`,
     count,
     skipped,
   };

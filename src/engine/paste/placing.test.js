@@ -21,6 +21,15 @@ test('one more column is the right-hand side, where there is one', () => {
   expect(attempt(() => placeInSystem(text, { values: { A: system.A } })).error.key).toBe('paste.extraColumn');
 });
 
+test('blanks that became zeros are reported, and a spacer before b is not one', () => {
+  const kindOf = (text) => placeInSystem(text, { values: system }).kind;
+  expect(['9,\n,5', '9,,,7\n6,5,,4', '9,8,,7\n6,5,,4'].map(kindOf)).toEqual([
+    'matrixWithBlanks',
+    'systemWithBlanks',
+    'system',
+  ]);
+});
+
 test('a column fills the vector that it is pasted into, if it fits', () => {
   const into = { values: system, cell: ['x0', '1'] };
   expect(placeInSystem('7\n8', into).changes).toEqual({ x0: ['7', '8'] });

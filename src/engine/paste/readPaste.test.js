@@ -47,10 +47,32 @@ test.each([
   '{{4, -1}, {1/2, sqrt(3)}}',
   '4 -1;\n1/2 sqrt(3);',
   '\\begin{pmatrix}\n4 & -1 \\\\\n1/2 & sqrt(3)\n\\end{pmatrix}',
+  '$\\begin{bmatrix} 4 & -1 \\\\ 1/2 & sqrt(3) \\end{bmatrix}$',
+  '\\hline 4 & -1 \\\\ \\hline\n1/2 & sqrt(3) \\\\ \\hline',
 ])('reads the matrix %j', (text) => expect(flat(text, 'matrix')).toBe('4,-1 1/2,sqrt(3)'));
 
 test('a matrix may bring its right-hand side', () => {
   expect(flat('4 -1 | 2\n1 3 | 5', 'matrix')).toBe('4,-1,2 1,3,5');
+  expect(flat('4\t-1\t=\t2\n1\t3\t=\t5', 'matrix')).toBe('4,-1,2 1,3,5');
+  expect(flat('1 200 | 2\n1 300 | 5', 'matrix')).toBe('1,200,2 1,300,5');
+});
+
+test.each([
+  '\t1.5\t\r\n2\t\t\r\n\t\t-3\r\n',
+  ';1,5;\n2;;\n;;-3',
+  ',1.5,\n2,,\n,,-3',
+  '\tu\tv\tw\nR1\t\t1.5\t\nR2\t2\t\t\nR3\t\t\t-3',
+  '|   | 1.5 |   |\n| 2 |   |   |\n|   |   | -3 |',
+  '\\begin{pmatrix} & 1.5 & \\\\ 2 & & \\\\ & & -3 \\end{pmatrix}',
+])('reads the blanks of %j as zeros', (text) => expect(flat(text, 'matrix')).toBe('0,1.5,0 2,0,0 0,0,-3'));
+
+test.each([
+  ['4\t-1\n-1\t4\t-1\n\t-1\t4', 'ragged'],
+  ['1\t\t2\n\t\t\n3\t4\t5', 'blankLine'],
+  ['4,,,1\n1,,4,2\n1,,,3', 'blankLine'],
+  [',0,1\n0,4,-1\n1,1,3', 'numbered'],
+])('does not guess at the blanks of %j', (text, reason) => {
+  expect(refusal(text, 'matrix').key).toBe(`paste.${reason}`);
 });
 
 test.each(['b\n6\n-8\n9.5', '6\t-8\t9.5', '[6; -8; 9.5]'])('reads the column %j', (text) => {

@@ -61,11 +61,30 @@ function points(table, decimalSep) {
   return { rows: isY(first) && isX(second) ? pairs.map(([y, x]) => [x, y]) : pairs, unused, isSideways };
 }
 
+const isMatrixShape = (height, width) =>
+  height >= SIZE.min && height <= SIZE.max && (width === height || width === height + 1);
+
+const counts = (cells) =>
+  cells.length > 1 && cells.every((cell, index) => cell === String(+cells[0] + index));
+
+/** A blank corner beside 1, 2, 3 and above 1, 2, 3 more likely belongs to headings than to the matrix. */
+const isNumbered = ([top, ...rows]) =>
+  top.cells[0] === '' && counts(top.cells.slice(1)) && counts(rows.map((row) => row.cells[0]));
+
 function matrix(table, decimalSep) {
-  const rows = valuesOf(table.rows, decimalSep);
+  if (isNumbered(table.rows)) refusePaste('numbered');
+  const hasBlanks = table.rows.some((row) => row.cells.includes(''));
+  const filled = table.rows.map((row) => ({ ...row, cells: row.cells.map((cell) => cell || '0') }));
+  const rows = valuesOf(filled, decimalSep);
   const [height, width] = [rows.length, rows[0].length];
-  const fits = height >= SIZE.min && height <= SIZE.max && (width === height || width === height + 1);
-  return fits ? { rows } : refusePaste('notSquare', { height, width, ...SIZE });
+  // Where blanks are zeros, a wholly blank row or column may be zeros too.
+  const { dropped } = table;
+  const mayBeLarger =
+    dropped.rows + dropped.columns > 0 && isMatrixShape(height + dropped.rows, width + dropped.columns);
+  if (hasBlanks && mayBeLarger) refusePaste('blankLine');
+  return isMatrixShape(height, width)
+    ? { rows, hasBlanks }
+    : refusePaste('notSquare', { height, width, ...SIZE });
 }
 
 function column(table, decimalSep) {

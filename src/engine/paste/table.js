@@ -3,26 +3,37 @@ import { isValue } from './notation.js';
 import { refusePaste } from './refusePaste.js';
 
 // The first wins a tie, so a comma parts cells only when nothing else does.
-const DELIMITERS = ['\t', ';', ' ', ', ', ','];
+const DELIMITERS = ['\t', ';', '&', ' ', ', ', ','];
+// A value alone among blanks counts for less, so that "1,2;" stays two values.
+const LONE_FIT = 0.75;
+const BLANK_BETWEEN_BARS = /\|\s+(?=\|)/g;
 const WORD = /^(?!nan$|null$|none$|inf)[a-zà-ÿ]{3}/i;
 
 const tidy = (cell) =>
   cell
     .trim()
-    .replace(/^["']|["';]$|^\|$/g, '')
+    .replace(/^["']|["';]$|^[|=]$/g, '')
     .replace(/[−–—]/g, '-')
     .trim();
 
+const spaced = (text) =>
+  text
+    .replace(BLANK_BETWEEN_BARS, '|""')
+    .replace(/[\s|&]+/g, ' ')
+    .trim();
+
 function cut(line, delimiter) {
-  const text = delimiter === ' ' ? line.text.replace(/[\s|&]+/g, ' ').trim() : line.text;
+  const text = delimiter === ' ' ? spaced(line.text) : line.text;
   const cells = (Papa.parse(text, { delimiter }).data[0] ?? []).map(tidy);
   const values = cells.filter(isValue);
   const share = values.length / cells.filter(Boolean).length;
+  const hasNumber = values.some((value) => /\d/.test(value));
+  const loneFit = hasNumber && cells.length > 1 ? LONE_FIT : 0;
   return {
     ...line,
     cells,
-    fit: values.length > 1 && share > 0.5 ? share : 0,
-    hasNumber: values.some((value) => /\d/.test(value)),
+    fit: share > 0.5 ? (values.length > 1 ? share : loneFit) : 0,
+    hasNumber,
     isPhrase: delimiter === ' ' && WORD.test(cells[0]),
   };
 }
@@ -55,11 +66,20 @@ function takeLabels(rows) {
   return rows.map(({ cells: [label, ...cells], ...row }) => ({ ...row, label, cells }));
 }
 
-/** Finds the table in some lines: its `rows` of cells, and the `headings` that stand above them. */
+const gapsIn = (places) => Math.max(...places) - Math.min(...places) + 1 - places.length;
+
+/**
+ * Finds the table in some lines: its `rows` of cells, the `headings` that stand above them, and how many
+ * empty rows and columns were `dropped` from between its others.
+ */
 export function tableOf(lines) {
   const all = bestCut(lines);
   const first = firstDataRow(all);
   const body = all.slice(first);
-  const rows = takeLabels(keepColumns(body, (column) => body.some((row) => row.cells[column])));
-  return { headings: all.slice(0, first), rows };
+  const used = new Set(body.flatMap(({ cells }) => cells.flatMap((cell, column) => (cell ? column : []))));
+  return {
+    headings: all.slice(0, first),
+    rows: takeLabels(keepColumns(body, (column) => used.has(column))),
+    dropped: { rows: gapsIn(body.map((row) => row.number)), columns: gapsIn([...used]) },
+  };
 }
