@@ -74,18 +74,20 @@ export function lineWriters({ precision, decimalSep }) {
     const goal = tex(outcome);
     const back = (part) => ar.from(String(part));
     let numerals;
+    let fewest = 0;
     for (const extra of EXTRA_DECIMALS) {
+      if (extra < fewest) continue;
       numerals = numeralsOf(values, extra);
       // Operands that fill the arithmetic are added up in a finer one, as a reader's calculator would.
       const real = precision.digits + extra + NOISY_DIGITS < ar.digits ? ar : finerThan(ar);
       const printed = replaceVariables(tree, (node) => numerals.get(node.value));
-      const value = evaluate(printed, {
-        ar: needsComplex ? complexOver(real) : real,
-        angleUnit: precision.angleUnit,
-      });
+      const reader = needsComplex ? complexOver(real) : real;
+      const value = evaluate(printed, { ar: reader, angleUnit: precision.angleUnit });
       if (tex(needsComplex ? mapValues(value, back) : back(value)) === goal)
         return { numerals, addsUp: true };
       if (precision.digits + extra > ar.digits + 1) break;
+      // Operands that cancel altogether have yet to show any of the outcome's digits.
+      if (reader.isZero(value) || !reader.isFinite(value)) fewest = extra + precision.digits;
     }
     return { numerals, addsUp: false };
   }

@@ -8,13 +8,11 @@ const STEPS_IN_OVERVIEW = 2;
 
 /** A step's values as doubles. What lies off the real line becomes NaN, which no plot draws. */
 function onRealLine(value, ar) {
-  if (value === null) return NaN;
+  if (value === null || value === undefined) return NaN;
   if (Array.isArray(value)) return value.map((part) => onRealLine(part, ar));
   if (!isComplex(value)) return ar.toNumber(value);
   return ar.isZero(value.im) ? ar.toNumber(value.re) : NaN;
 }
-
-const doublesOf = ({ values }, ar) => mapValues(values, (value) => onRealLine(value, ar));
 
 /** The labelled places `[x, name]` on the axis that a step uses, each joined to the curve. */
 export const onAxis = (places) => [
@@ -51,31 +49,40 @@ function rootMark({ run, problem, ar, t }) {
   ];
 }
 
-/** `steps` holds the values of each step as doubles. */
-function functionScene(finder, steps, selected, sheet) {
-  const { run, problem, t, plotted } = sheet;
+const estimatePoints = ({ run, ar }) =>
+  recordedValues('estimate', run.steps).map(({ x, fx, gx }) => onRealLine([x, gx ?? fx], ar));
+
+function functionScene(finder, points, selected, sheet) {
+  const { run, problem, ar, t, plotted } = sheet;
+  const doublesAt = (index) => mapValues(run.steps[index].values, (value) => onRealLine(value, ar));
   const name = problem.g ? '$g(x)$' : '$f(x)$';
   const drawn =
-    selected === null ? [...steps.keys()].slice(0, finder.stepsInOverview ?? STEPS_IN_OVERVIEW) : [selected];
+    selected === null
+      ? [...run.steps.keys()].slice(0, finder.stepsInOverview ?? STEPS_IN_OVERVIEW)
+      : [selected];
   const framed =
     selected === null
-      ? [...drawn, ...(run.result ? [steps.length - 1] : [])]
+      ? [...drawn, ...(run.result ? [run.steps.length - 1] : [])]
       : [Math.max(selected - 1, 0), selected];
-  const places = framed.flatMap((index) => [steps[index].x, ...finder.placesOf(steps[index])]);
+  const places = framed.map(doublesAt).flatMap((values) => [values.x, ...finder.placesOf(values)]);
   const built = drawn.filter((index) => run.steps[index].kind !== 'start');
   const legend = t(`roots.${run.methodId}.construction`);
   return {
     x: {
-      domain: domainAround(places.some(Number.isFinite) ? places : finder.placesOf(steps[0]), 0.25),
+      domain: domainAround(places.some(Number.isFinite) ? places : finder.placesOf(doublesAt(0)), 0.25),
       label: '$x$',
     },
     y: { label: name, includeZero: !problem.g },
     marks: [
       ...(problem.g ? [{ kind: 'curve', tone: 'soft', dash: 'dotted', at: (x) => x, legend: '$y=x$' }] : []),
       { kind: 'curve', tone: 'blue', at: plotted(problem.g ?? problem.f), legend: name },
-      { kind: 'points', tone: 'soft', shape: 'circle', points: steps.map(({ x, fx, gx }) => [x, gx ?? fx]) },
+      { kind: 'points', tone: 'soft', shape: 'circle', points },
       ...built.flatMap((index) =>
-        finder.construction(steps[index], index + finder.startCount, index === built[0] ? legend : undefined),
+        finder.construction(
+          doublesAt(index),
+          index + finder.startCount,
+          index === built[0] ? legend : undefined,
+        ),
       ),
       ...rootMark(sheet),
     ],
@@ -108,13 +115,13 @@ export function rootPlots(finder, sheet) {
     followsStep: true,
     sceneAt,
   });
-  const steps = once(() => run.steps.map((step) => doublesOf(step, ar)));
+  const points = once(() => estimatePoints(sheet));
   const leavesRealLine = run.steps.some(
     ({ values: { x } }) => x !== undefined && isComplex(x) && !ar.isZero(x.im),
   );
   return [
     plot('function', t(`roots.${run.methodId}.caption`), (selected) =>
-      functionScene(finder, steps(), selected, sheet),
+      functionScene(finder, points(), selected, sheet),
     ),
     ...(leavesRealLine
       ? [
