@@ -53,6 +53,57 @@ test('a long run is checked by doubling h', () => {
   expect(run.finalError / (Math.E - 1.0001 ** 10000)).toBeCloseTo(1, 2);
 });
 
+// Each slope breaks at c, and comes with its integral over [0, 1].
+describe.each([
+  ['abs(x-c)', (c) => (c ** 2 + (1 - c) ** 2) / 2],
+  ['x+abs(x-c)/(x-c)', (c) => 1.5 - 2 * c],
+  ['sqrt(abs(x-c))', (c) => (c ** 1.5 + (1 - c) ** 1.5) / 1.5],
+  ['x^c', (c) => 1 / (1 + c)],
+])('on the rough slope %s', (slope, integral) => {
+  test.each(['euler', 'heun', 'rk4'])('the check of %s does not understate the error', (id) => {
+    const place = fc.integer({ min: 10, max: 90 }).map((hundredths) => hundredths / 101);
+    const holds = (c, count) => {
+      const { run } = solve(id, { ...GROWTH, f: slope.replace(/c/g, c), h: `1/${count}` });
+      expect(Math.abs(run.result.y - 1 - integral(c))).toBeLessThan(1.5 * run.finalError);
+    };
+    fc.assert(fc.property(place, fc.constantFrom(50, 600, 2000), holds), { seed: 3, numRuns: 12 });
+  });
+});
+
+test('the check counts the rounding of many steps', () => {
+  const { run } = solve('rk4', { ...GROWTH, f: '1', h: '0.0001' });
+  expect(run.finalError).toBeGreaterThan(Math.abs(run.result.y - 2));
+  expect(run.finalError).toBeLessThan(1e-11);
+});
+
+describe.each(['double', 'hp64'])('a solution given as exact, in %s,', (arithmetic) => {
+  const runWith = (inputs) => solve('heun', { ...GROWTH, h: '0.25', ...inputs }, { arithmetic }).run;
+
+  test.each([
+    [{ exact: 'e^x' }, Math.E],
+    [{ f: 'cos x', y0: '0', h: 'pi/4', xEnd: 'pi', exact: 'sin x' }, 0],
+    [{ x0: '1', y0: '2.718282', xEnd: '2', exact: 'e^x' }, Math.E ** 2],
+    [{ f: 'sqrt(x)', y0: '0', exact: '2x^1.5/3' }, 2 / 3],
+  ])('gives the true error of %j', (inputs, truth) => {
+    const run = runWith(inputs);
+    expect(run).toMatchObject({ warnings: [], check: [{ key: 'ode.check.exact' }] });
+    expect(Number(run.finalError)).toBeCloseTo(Math.abs(run.result.y - truth), 13);
+  });
+
+  test.each([
+    ['wrongStart', { exact: '2e^x' }],
+    ['wrongSlope', { exact: '1+x+x^2/2' }],
+    ['pole', { f: 'y^2', h: '0.4', xEnd: '1.2', exact: '1/(1-x)' }],
+    ['undefinedAt', { f: '-x/y', h: '0.4', xEnd: '1.2', exact: 'sqrt(1-x^2)' }],
+    ['rounded', { exact: '2.72^x' }],
+    ['elsewhere', { f: '1', y0: '0', xEnd: '2', exact: 'atan(tan x)' }],
+  ])('is doubted as %s', (fault, inputs) => {
+    const { warnings, facts, check } = runWith(inputs);
+    expect([warnings[0].key, facts.isExactInDoubt]).toEqual([`ode.given.${fault}`, true]);
+    expect(check[0].key).not.toBe('ode.check.exact');
+  });
+});
+
 test('stepping over the end of a solution gets a warning', () => {
   const { run } = solve('euler', { ...GROWTH, f: 'y^2', h: '0.5', xEnd: '1.5' });
   expect(run.warnings).toMatchObject([{ key: 'ode.mayNotReach' }]);

@@ -5,15 +5,16 @@ import { odeSteps, pointAt } from './steps.js';
 
 const trueError = ({ x, y }, { problem, ar, cell }) => cell(ar.abs(ar.sub(y, problem.exact.at(x))));
 
-function problem({ problem: { f, x0, y0, xEnd, exact }, say, brief, formulaTex, t }) {
+function problem({ run, problem: { f, x0, y0, xEnd, exact }, say, brief, formulaTex, t }) {
   const [slope, start] = [formulaTex(f.tree), `y(${brief(x0)})`];
+  const kind = t(run.facts.isExactInDoubt ? 'ode.given.subscript' : 'ode.exact');
   return {
     brief: `$y'=${slope}$, $${start}=${brief(y0)}$`,
     statement: say('ode.statement', { xEnd }),
     lines: [
       equation("y'", slope),
       equation(start, brief(y0)),
-      ...(exact ? [equation(`y_{\\text{${t('ode.exact')}}}`, formulaTex(exact.tree))] : []),
+      ...(exact ? [equation(`y_{\\text{${kind}}}`, formulaTex(exact.tree))] : []),
     ],
   };
 }
@@ -31,6 +32,7 @@ function table(stepper, sheet) {
     t,
     cell,
   } = sheet;
+  const { isExactInDoubt } = run.facts;
   const rows = { length: run.steps.length + 1, at: (i) => pointAt(i, sheet) };
   const columns = [
     ['$i$', (_, i) => String(i)],
@@ -40,8 +42,11 @@ function table(stepper, sheet) {
       `$${tex}$`,
       (_, i) => cell(run.steps[i]?.values[key]),
     ]),
-    exact && ['$y(x_i)$', ({ x }) => cell(exact.at(x))],
-    exact && [t('run.stats.trueError'), (point) => trueError(point, sheet)],
+    exact && [isExactInDoubt ? t('ode.given.column') : '$y(x_i)$', ({ x }) => cell(exact.at(x))],
+    exact && [
+      t(isExactInDoubt ? 'ode.given.difference' : 'run.stats.trueError'),
+      (point) => trueError(point, sheet),
+    ],
   ];
   return tableOf(t('ode.table'), rows, columns, run.result && run.steps.length);
 }
@@ -56,7 +61,7 @@ export const odePresenter = (stepper) => ({
   problem,
   answer,
   stats: (sheet) =>
-    sheet.problem.exact
+    sheet.problem.exact && !sheet.run.facts.isExactInDoubt
       ? [{ label: sheet.t('run.stats.trueError'), value: trueError(sheet.run.steps.at(-1).values, sheet) }]
       : [],
   steps: odeSteps(stepper),

@@ -18,15 +18,14 @@ function scene(points, selected, sheet) {
     t,
     plotted,
   } = sheet;
+  const legend = t(run.facts.isExactInDoubt ? 'ode.given.name' : 'ode.exact');
   const marked = selected === null ? [] : points.slice(selected, selected + 2);
   return {
     x: { domain: domainAround([points[0][0], points.at(-1)[0]], 0.06), label: '$x$' },
     y: { label: '$y$' },
     marks: [
       { kind: 'slopes', tone: 'soft', at: plotted(f) },
-      ...(exact
-        ? [{ kind: 'curve', tone: 'blue', dash: 'dashed', at: plotted(exact), legend: t('ode.exact') }]
-        : []),
+      ...(exact ? [{ kind: 'curve', tone: 'blue', dash: 'dashed', at: plotted(exact), legend }] : []),
       { kind: 'path', tone: 'accent', shape: 'circle', points, legend: t(`ode.${run.methodId}.name`) },
       {
         kind: 'points',
