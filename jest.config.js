@@ -22,12 +22,13 @@ const shared = {
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`, '/@react-native/babel-preset/'],
 };
 
-const onPhone = (platform) => ({
+const createPlatformProject = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/(app|src/(Components|hooks|services|stores|theme))/**/*.test.js?(x)'],
   setupFiles: ['<rootDir>/dev/testing/phoneSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/configureTestingLibrary.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
 });
 
@@ -44,7 +45,7 @@ export default {
       transform: { '\\.m?js$': 'babel-jest' },
       testMatch: ['<rootDir>/(src/engine|src/presentation|content|plugins|dev)/**/*.test.js'],
     },
-    onPhone('ios'),
-    onPhone('android'),
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
   ],
 };

@@ -3,7 +3,7 @@ import App from './App';
 
 test('the app starts, and changes language at once', async () => {
   render(<App />);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }, { timeout: 30_000 }));
+  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
   fireEvent.press(await screen.findByRole('radio', { name: 'Español' }));
   expect(await screen.findByRole('tab', { name: 'Ajustes' })).toBeSelected();
 });

@@ -14,7 +14,6 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const SHEETS = ['<section>one</section>', '<section>two</section>'];
-const PATIENTLY = { timeout: 20_000 };
 const folder = new Directory(Paths.cache, 'Print');
 
 function renderedFile() {
@@ -25,22 +24,22 @@ function renderedFile() {
 
 const press = (name, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
 
-/** Waits for the app to ask the page for `type`, and answers. Gives all that the app had sent. */
-async function answer(type, reply) {
-  const [page] = webViews;
-  await waitFor(() => expect(page.received.at(-1)?.type).toBe(type), PATIENTLY);
-  const sent = page.received.splice(0);
-  await page.say({ ...reply, job: sent.at(-1).job });
-  return sent;
+/** Waits for a WebView message of `type` and posts `reply`. Returns the messages received so far. */
+async function replyToMessage(type, reply) {
+  const [webView] = webViews;
+  await waitFor(() => expect(webView.received.at(-1)?.type).toBe(type));
+  const messages = webView.received.splice(0);
+  await webView.say({ ...reply, job: messages.at(-1).job });
+  return messages;
 }
 
 async function layOut() {
-  const sent = await answer('layOut', { type: 'laidOut', pageCount: SHEETS.length });
+  const sent = await replyToMessage('layOut', { type: 'laidOut', pageCount: SHEETS.length });
   return sent.flatMap(({ blocks = [] }) => blocks);
 }
 
 const headingsOf = (blocks) => blocks.filter(({ kind }) => kind === 'heading').map(({ text }) => text);
-const handOverSheets = () => answer('sheets', { type: 'sheets', sheets: SHEETS });
+const handOverSheets = () => replyToMessage('sheets', { type: 'sheets', sheets: SHEETS });
 
 async function open({ run } = solve('newton', { f: 'x^2-2', x0: '1', tol: '1e-8' })) {
   useRecordStore.getState().open(run, 'run');
@@ -147,7 +146,7 @@ test('a share sheet that does not open is reported', async () => {
 
 test('pages that cannot be laid out block Share until another try works', async () => {
   await open();
-  await answer('layOut', { type: 'failed', cause: 'Out of memory' });
+  await replyToMessage('layOut', { type: 'failed', cause: 'Out of memory' });
   expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
   press('Try again');
   await layOut();

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { squeezed } from '../pdf/poppler.mjs';
-import { eventually, tap } from './actions.mjs';
+import { tap, waitUntil } from './actions.mjs';
 
 /** Searches first: the catalog is a virtual list, which need not hold a row that is far out of sight. */
 export async function openMethod(page, name) {
@@ -27,7 +27,7 @@ export async function tapKeys(page, ...names) {
 
 /** Waits until the app or one of its typeset pages reads as `text`, in which spaces do not count. */
 export const seeMath = (page, text) =>
-  eventually(async () => {
+  waitUntil(async () => {
     const read = (frame) => frame.innerText('#root', { timeout: 1000 }).then(squeezed, () => '');
     const pages = await Promise.all(page.frames().map(read));
     const isShown = pages.some((shown) => shown.includes(squeezed(text)));

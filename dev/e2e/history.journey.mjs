@@ -3,7 +3,7 @@ import { pageTextsOf, squeezed } from '../pdf/poppler.mjs';
 import { printToPdf } from '../pdf/printing.mjs';
 import { archiveIn, memoryStorage, storageHolding } from '../testing/memoryStorage.js';
 import { exampleRun, numbered } from '../testing/records.js';
-import { openTab, see, tap } from './actions.mjs';
+import { openTab, pauseClock, reloadWithFakeClock, see, tap } from './actions.mjs';
 import { field, fill, solve } from './forms.mjs';
 import { journey } from './journey.mjs';
 import { touch } from './result.mjs';
@@ -80,16 +80,34 @@ journey(
   },
 );
 
-journey('one Undo brings back several, and is gone after five seconds', { stored }, async (page) => {
+async function openHistoryWithPausedClock(page) {
+  await reloadWithFakeClock(page);
   await openTab(page, 'History');
+  await row(page, 'Secant').hover();
+  await pauseClock(page);
+}
+
+journey('one Undo restores several deleted records', { stored }, async (page) => {
+  await openHistoryWithPausedClock(page);
   await deleteByMenu(page, 'Secant');
   await deleteByMenu(page, 'Bisection');
   await see(page, '2 items deleted');
   await tap(page, 'Undo');
-  await deleteByMenu(page, 'Secant');
-  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'detached' });
+  await page.clock.resume();
+  await row(page, 'Secant').waitFor();
   await row(page, 'Bisection').click();
   await see(page, /^Step 1 of/);
+});
+
+journey('the Undo button expires after 5000 ms', { stored }, async (page) => {
+  const undoButton = page.getByRole('button', { name: 'Undo' });
+  await openHistoryWithPausedClock(page);
+  await deleteByMenu(page, 'Secant');
+  await undoButton.waitFor();
+  await page.clock.runFor(4900);
+  assert.ok(await undoButton.isVisible());
+  await page.clock.runFor(100);
+  await undoButton.waitFor({ state: 'detached' });
 });
 
 journey(

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { pageTextsOf, squeezed } from '../pdf/poppler.mjs';
 import { printToPdf } from '../pdf/printing.mjs';
-import { eventually, openTab, see, tap } from './actions.mjs';
+import { openTab, see, tap, waitUntil } from './actions.mjs';
 import { solve } from './forms.mjs';
 import { assertAccessible, journey } from './journey.mjs';
 import { touch } from './result.mjs';
@@ -89,8 +89,8 @@ journey('the pages zoom by pinch and by button', { hasTouch: true }, async (page
   const fitted = await width();
 
   await touch(page.locator(PREVIEW), (share) => [-1, 1].map((side) => [side * (40 + 20 * share), 0]));
-  await eventually(async () => assert.ok((await width()) > 1.3 * fitted));
+  await waitUntil(async () => assert.ok((await width()) > 1.3 * fitted));
   await tap(page, 'Zoom out');
   await page.getByRole('button', { name: 'Zoom out', disabled: true }).waitFor();
-  await eventually(async () => assert.ok(Math.abs((await width()) - fitted) < 1));
+  await waitUntil(async () => assert.ok(Math.abs((await width()) - fitted) < 1));
 });

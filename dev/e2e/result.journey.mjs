@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { locales } from '../../content/locales/index.js';
 import { methods } from '../../src/engine/methods/catalog.js';
 import { squeezed } from '../pdf/poppler.mjs';
-import { eventually, openTab, see, tap } from './actions.mjs';
+import { openTab, see, tap, waitUntil } from './actions.mjs';
 import { field, fill, openMethod, solve } from './forms.mjs';
 import { assertAccessible, journey } from './journey.mjs';
 import { openCard, plotOf, stepsFrame, touch } from './result.mjs';
@@ -139,9 +139,9 @@ journey(
     assert.ok(await reset.isDisabled());
 
     await touch(plotOf(page), (share) => [-1, 1].map((side) => [side * (20 + 120 * share), 0]));
-    await eventually(async () => assert.notEqual(await plotOf(page).textContent(), ticks));
+    await waitUntil(async () => assert.notEqual(await plotOf(page).textContent(), ticks));
     await reset.click();
-    await eventually(async () => assert.equal(await plotOf(page).textContent(), ticks));
+    await waitUntil(async () => assert.equal(await plotOf(page).textContent(), ticks));
   },
 );
 

@@ -1,20 +1,19 @@
 import assert from 'node:assert/strict';
-import { eventually, openTab, see, tap } from './actions.mjs';
+import { openTab, pauseClock, reloadWithFakeClock, see, tap, waitUntil } from './actions.mjs';
 import { field, fill, openMethod, seeMath, tapKeys } from './forms.mjs';
 import { assertAccessible, journey } from './journey.mjs';
 import { openCard, plotOf } from './result.mjs';
 
-const BETWEEN_TAPS_MS = 100;
-const MINUTE_MS = 60_000;
+const TAP_INTERVAL_MS = 100;
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
-/** The second tap falls on the same spot, whatever has come to be there. The app's clock times the two. */
-async function doubleTap(page, name) {
+/** Taps button `name`, then the same coordinates after `TAP_INTERVAL_MS` of fake time. */
+async function doubleTapButton(page, name) {
   await button(page, name).hover();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + MINUTE_MS);
+  await pauseClock(page);
   await tap(page, name);
-  await page.clock.runFor(BETWEEN_TAPS_MS);
+  await page.clock.runFor(TAP_INTERVAL_MS);
   await page.mouse.down();
   await page.mouse.up();
   await page.clock.resume();
@@ -26,15 +25,14 @@ function rotate(page) {
 }
 
 journey('a double tap acts once', async (page) => {
-  await page.clock.install({ time: '2026-09-01T12:00' });
-  await page.reload();
+  await reloadWithFakeClock(page);
   await openMethod(page, 'Newton-Raphson');
-  await doubleTap(page, 'Solve');
-  await doubleTap(page, 'Save');
-  await doubleTap(page, 'Edit');
+  await doubleTapButton(page, 'Solve');
+  await doubleTapButton(page, 'Save');
+  await doubleTapButton(page, 'Edit');
   await tap(page, 'Solve');
   await see(page, 'Converged');
-  await doubleTap(page, 'Back');
+  await doubleTapButton(page, 'Back');
   await tap(page, 'Back');
   await openTab(page, 'History');
   await see(page, 'Today');
@@ -45,12 +43,12 @@ journey('a catalog that was left at launch still scrolls to its last method', as
   await openTab(page, 'Settings');
   await openTab(page, 'Methods');
   await page.getByText('Bisection', { exact: true }).hover();
-  const last = page.getByText('Power method', { exact: true });
-  await eventually(async () => {
+  const lastMethodRow = page.getByText('Power method', { exact: true });
+  await waitUntil(async () => {
     await page.mouse.wheel(0, 400);
-    assert.equal(await last.count(), 1);
+    assert.equal(await lastMethodRow.count(), 1);
   });
-  await last.click();
+  await lastMethodRow.click();
   await button(page, 'Solve').waitFor();
 });
 

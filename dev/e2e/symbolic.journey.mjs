@@ -29,8 +29,7 @@ journey(
     await seeMath(page, '3x2⋅sin(x)+x3⋅cos(x)');
     await seeMath(page, 'Product rule');
     await assertAccessible(page);
-    await tap(page, 'Copy');
-    await see(page, 'Answer copied');
+    await Promise.all([see(page, 'Answer copied'), tap(page, 'Copy')]);
     assert.match(
       await page.evaluate(() => navigator.clipboard.readText()),
       /^3\*x\^2\*sin\(x\) ?\+ ?x\^3\*cos\(x\)$/,
