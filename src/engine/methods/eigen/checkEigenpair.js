@@ -1,4 +1,5 @@
 import { convert } from '../../arithmetic/index.js';
+import { exponentOf } from '../../run/digits.js';
 import { shownNumber } from '../../run/shownNumber.js';
 import { accuracyOf } from '../linear/accuracy.js';
 import { finerSystem } from '../linear/finerSystem.js';
@@ -24,26 +25,34 @@ function warnOfStanding({ standing, radius }, { status, result }, fine, warn) {
   });
 }
 
-/** The residual, the digits that hold, and whether the eigenvalue is the dominant one. */
+/** The accuracy of `values` without a reference eigenpair: `decimals` marks every digit as unconfirmed. */
+const getUnconfirmedAccuracy = (values, ar) => ({
+  verdict: { key: 'eigen.check.unconfirmed', isDoubt: true },
+  decimals: values.map((value) => -1 - Math.max(0, exponentOf(value, ar))),
+});
+
+/** Reports the residual, the correct decimals of each value, and whether the eigenvalue is dominant. */
 export function* checkEigenpair({ A }, run, work) {
   const { ar, warn } = work;
   const { eigenvalue, eigenvector } = run.result;
-  const { fine, ...finer } = finerSystem({ A }, work);
-  const carry = (value) => convert(value, ar, fine);
-  const estimate = { eigenvalue: carry(eigenvalue), eigenvector: eigenvector.map(carry) };
-  const truth = yield* nearestPair(finer.A, estimate, fine);
-  const rank = yield* standingOf(truth.eigenvalue, finer.A, fine);
-  warnOfStanding(rank, run, fine, warn);
+  const { fine, A: fineMatrix } = finerSystem({ A }, work);
+  const convertToFine = (value) => convert(value, ar, fine);
+  const estimate = { eigenvalue: convertToFine(eigenvalue), eigenvector: eigenvector.map(convertToFine) };
+  const reference = yield* nearestPair(fineMatrix, estimate, fine);
+  const dominance = yield* standingOf(reference.eigenvalue, fineMatrix, fine);
+  warnOfStanding(dominance, run, fine, warn);
 
-  const stretched = eigenvector.map((entry) => ar.mul(eigenvalue, entry));
-  const residual = normOf(residualOf({ A, b: stretched }, eigenvector, ar), ar);
-  const truths = [truth.eigenvalue, ...scaledAt(placeOfLargest(eigenvector, ar), truth.eigenvector, fine)];
+  const scaledVector = eigenvector.map((entry) => ar.mul(eigenvalue, entry));
+  const residual = normOf(residualOf({ A, b: scaledVector }, eigenvector, ar), ar);
+  const values = [eigenvalue, ...eigenvector];
+  const referenceVector = scaledAt(placeOfLargest(eigenvector, ar), reference.eigenvector, fine);
+  const referenceValues = [reference.eigenvalue, ...referenceVector];
   yield;
   const { verdict, decimals } =
-    truth.isSharp && truths.every(fine.isFinite)
-      ? yield* accuracyOf([eigenvalue, ...eigenvector], truths, { ar, fine, precision: run.precision })
-      : { verdict: { key: 'eigen.check.unconfirmed', isDoubt: true }, decimals: [] };
-  const isDominant = run.status === 'converged' && rank.standing === 'dominant';
+    reference.isSharp && referenceValues.every(fine.isFinite)
+      ? yield* accuracyOf(values, referenceValues, { ar, fine, precision: run.precision })
+      : getUnconfirmedAccuracy(values, ar);
+  const isDominant = run.status === 'converged' && dominance.standing === 'dominant';
   return {
     check: [
       { key: 'eigen.check.residual', values: { residual } },

@@ -80,3 +80,10 @@ test('the spectrum sums to the trace of A, and its squares to that of A²', () =
   };
   fc.assert(fc.property(squares, agrees), SEEDED);
 });
+
+test('confirms no digit when inverse iteration finds no reference eigenpair', () => {
+  // The matrix is defective: its only eigenvalue is −1, and the error decreases like 1/k.
+  const { status, result, facts } = power('-2 -1; 1 0', { tol: '0.01' });
+  expect(Math.abs(result.eigenvalue + 1)).toBeGreaterThan(0.05);
+  expect([status, facts.decimals]).toEqual(['converged', [-1, -1, -1]]);
+});
