@@ -1,48 +1,61 @@
 import { roughly } from '../../run/shownNumber.js';
-import { estimateError, gapOf, shareOf, SMALL_SHARE } from './estimateError.js';
-import { judgeGiven } from './givenSolution.js';
+import { estimateError } from './estimateError.js';
+import { getDistance, NEGLIGIBLE_FRACTION, scaleMagnitude } from './referenceRuns.js';
+import { validateExactSolution } from './validateExactSolution.js';
 
-const VISIBLE_SHARE = '0.01';
-const LARGE_SHARE = '0.25';
+const SIGNIFICANT_FRACTION = '0.01';
+const LARGE_RELATIVE_ERROR = '0.25';
 
-function findingsOf(finding, { other, error, size }, ar) {
-  // A solution that merely ends at 0 is measured by its size on the way.
-  const scale = ar.max(ar.abs(other), shareOf(size, SMALL_SHARE, ar));
-  const isLarge = ar.gt(error, shareOf(scale, LARGE_SHARE, ar));
+function reportError(notice, { referenceY, error, maxMagnitude }, ar) {
+  // The lower limit keeps the relative error meaningful for a solution that ends at 0.
+  const scale = ar.max(ar.abs(referenceY), scaleMagnitude(maxMagnitude, NEGLIGIBLE_FRACTION, ar));
+  const isLarge = ar.gt(error, scaleMagnitude(scale, LARGE_RELATIVE_ERROR, ar));
   return {
-    check: isLarge ? [finding, { key: 'ode.check.large', isDoubt: true }] : [finding],
+    check: isLarge ? [notice, { key: 'ode.check.large', isDoubt: true }] : [notice],
     finalError: error,
   };
 }
 
-function byEstimate(estimate, { xEnd }, { ar, warn }) {
+function reportEstimate(estimate, { xEnd }, { ar, warn }) {
   if (!estimate) {
     warn({ key: 'ode.mayNotReach', values: { xEnd } });
     return { check: [{ key: 'ode.check.none', isDoubt: true }] };
   }
-  const { key, facts, other, error } = estimate;
-  return findingsOf({ key, facts, values: { other }, numerals: { error: roughly(error, ar) } }, estimate, ar);
+  const { key, facts, referenceY, error } = estimate;
+  const notice = { key, facts, values: { other: referenceY }, numerals: { error: roughly(error, ar) } };
+  return reportError(notice, estimate, ar);
 }
 
-/** Why the distance to a formula that fits the problem is still not the true error, if it is not. */
-function reservationAbout({ y, drift }, error, estimate, { xEnd }, ar) {
-  if (ar.gt(drift, shareOf(error, VISIBLE_SHARE, ar))) return { key: 'ode.given.rounded' };
-  const most = estimate && ar.add(ar.mul(estimate.error, ar.two), shareOf(estimate.size, VISIBLE_SHARE, ar));
-  return estimate && ar.gt(error, most) ? { key: 'ode.given.elsewhere', values: { x: xEnd, y } } : null;
+/** Returns a warning if `error`, the distance from a validated `exact` solution, may not be the true error. */
+function getTrueErrorWarning(exact, error, estimate, { xEnd }, ar) {
+  if (ar.gt(exact.uncertainty, scaleMagnitude(error, SIGNIFICANT_FRACTION, ar)))
+    return { key: 'ode.given.rounded' };
+  if (!estimate) return null;
+  const maxExpectedError = ar.add(
+    ar.mul(estimate.error, ar.two),
+    scaleMagnitude(estimate.maxMagnitude, SIGNIFICANT_FRACTION, ar),
+  );
+  return ar.gt(error, maxExpectedError)
+    ? { key: 'ode.given.elsewhere', values: { x: xEnd, y: exact.y } }
+    : null;
 }
 
 export function* checkOde(method, problem, run, work) {
   const { ar, warn } = work;
   const estimate = yield* estimateError(method, problem, run, ar);
-  if (!problem.exact) return byEstimate(estimate, problem, work);
+  if (!problem.exact) return reportEstimate(estimate, problem, work);
 
-  const given = yield* judgeGiven(problem, work);
-  const error = given.fault ? null : gapOf(run.result.y, given.y, ar);
-  const fault = given.fault ?? reservationAbout(given, error, estimate, problem, ar);
-  if (fault) {
-    warn({ ...fault, hint: { key: 'ode.given.hint' } });
-    return { ...byEstimate(estimate, problem, work), facts: { isExactInDoubt: true } };
+  const exact = yield* validateExactSolution(problem, work);
+  const error = exact.warning ? null : getDistance(run.result.y, exact.y, ar);
+  const warning = exact.warning ?? getTrueErrorWarning(exact, error, estimate, problem, ar);
+  if (warning) {
+    warn({ ...warning, hint: { key: 'ode.given.hint' } });
+    return { ...reportEstimate(estimate, problem, work), facts: { isExactInDoubt: true } };
   }
-  const finding = { key: 'ode.check.exact', values: { x: problem.xEnd, y: given.y, error } };
-  return findingsOf(finding, { other: given.y, error, size: estimate?.size ?? problem.y0 }, ar);
+  const notice = { key: 'ode.check.exact', values: { x: problem.xEnd, y: exact.y, error } };
+  return reportError(
+    notice,
+    { referenceY: exact.y, error, maxMagnitude: estimate?.maxMagnitude ?? problem.y0 },
+    ar,
+  );
 }

@@ -1,77 +1,63 @@
-import { noiseOf } from '../../run/roundingNoise.js';
-import { march } from './march.js';
-import { rk4 } from './rk4.js';
+import { double } from '../../arithmetic/double.js';
+import { knownPart } from '../../run/digits.js';
+import { stepPlan } from './march.js';
+import { estimateFromReferenceRuns, getDistance, getRoundingBound, integrateOde } from './referenceRuns.js';
 
-const LONG_RUN = 500;
-// Twice h, and two steps whose nodes fall between those of h.
-const RATIOS = [2, 2 * Math.E, 3 * Math.PI];
-const FINE_STEPS = { min: 40, max: 3000 };
-const FEWEST_PARTS = 4;
-export const SMALL_SHARE = '0.001';
-const AGREEING_SHARE = '0.1';
+// A double-precision quantity is significant when it exceeds the rounding error by this factor.
+const ROUNDING_MARGIN = 50;
 
-export const shareOf = (value, share, ar) => ar.mul(ar.abs(value), ar.from(share));
-export const gapOf = (one, other, ar) => ar.abs(ar.sub(one, other));
+const convertProblemToDouble = ({ f, x0, y0, h, xEnd }, { toNumber }) => ({
+  f: f.over(double),
+  x0: toNumber(x0),
+  y0: toNumber(y0),
+  h: toNumber(h),
+  xEnd: toNumber(xEnd),
+});
 
-/** A run with another step: its last `y`, if it gets there, and the largest `size` on the way. */
-function* runAt(h, stepper, problem, ar) {
-  let size = ar.abs(problem.y0);
-  const visit = (values) => (size = ar.max(size, ar.abs(values.y)));
-  const { y } = yield* march(stepper, { ...problem, h }, ar, { visit, isCheck: true });
-  return { y, size };
-}
+/**
+ * Estimates the error of a high-precision `solution` in double, since an estimate needs only two digits.
+ * Returns `{ isConclusive, estimate }`. Repeating the run in double measures whether double is precise enough.
+ */
+function* estimateInDouble(method, problem, solution, ar) {
+  const { stepCount } = solution;
+  const doubleProblem = convertProblemToDouble(problem, ar);
+  if (stepPlan(doubleProblem, double).count !== stepCount) return { isConclusive: false };
+  const repeated = yield* integrateOde(method.stepper, doubleProblem, double);
+  if (!repeated) return { isConclusive: false };
 
-/** What the rounding of `count` steps adds up to. No other run shows an error smaller than this. */
-const roundingOf = (size, count, ar) => noiseOf(size, ar, 1 + count / 4);
-
-// Longer steps cost less than the run, where refining a long run would cost several. They tell the error only
-// where the method shows its order, which a rough slope prevents, so all of them must tell the same.
-function* byDoubling({ order, stepper }, problem, { result: { y }, iterations: count }, ar) {
-  const ratios = RATIOS.map((ratio) => ar.from(ratio));
-  const runs = [];
-  for (const ratio of ratios) runs.push(yield* runAt(ar.mul(problem.h, ratio), stepper, problem, ar));
-  if (runs.some((run) => run.y === undefined)) return null;
-  const [first, ...others] = ratios.map((ratio, index) =>
-    ar.div(ar.sub(runs[index].y, y), ar.sub(ar.pow(ratio, ar.from(order)), ar.one)),
+  const deviation = getDistance(solution.y, ar.from(repeated.y), ar);
+  const getBound = (magnitude) => ar.from(getRoundingBound(magnitude, stepCount, double));
+  // A decaying solution keeps its relative precision. One that cancels to 0 has the rounding error of its largest |y|.
+  const keepsRelativePrecision = ar.lt(deviation, getBound(repeated.y));
+  const roundingBound = getBound(keepsRelativePrecision ? repeated.y : repeated.maxMagnitude);
+  const isSignificant = (value, noise) => ar.gt(value, ar.mul(noise, ar.from(ROUNDING_MARGIN)));
+  const estimate = yield* estimateFromReferenceRuns(
+    method,
+    doubleProblem,
+    { y: repeated.y, stepCount },
+    double,
   );
-  const [{ y: other, size }] = runs;
-  const [error, rounding] = [ar.abs(first), roundingOf(y, count, ar)];
-  const slack = ar.add(shareOf(error, AGREEING_SHARE, ar), ar.div(rounding, ar.from(2 ** (order - 1))));
-  const showsOrder = others.every((estimate) => ar.le(gapOf(first, estimate, ar), slack));
-  if (!showsOrder || ar.gt(error, shareOf(size, SMALL_SHARE, ar))) return null;
-  return ar.gt(error, rounding)
-    ? { key: 'ode.check.doubled', other, error, size, facts: { order } }
-    : { key: 'ode.check.rounding', other, error: ar.add(error, rounding), size };
+  if (!estimate) return { isConclusive: !isSignificant(deviation, roundingBound), estimate: null };
+
+  const roundingError = ar.max(deviation, roundingBound);
+  const error = ar.from(estimate.error);
+  return {
+    isConclusive: isSignificant(error, roundingError),
+    estimate: {
+      ...estimate,
+      error,
+      referenceY: knownPart(ar.from(estimate.referenceY), roundingError, ar),
+      maxMagnitude: ar.from(estimate.maxMagnitude),
+    },
+  };
 }
 
-// One finer run proves nothing: it may be unstable too, or step over a pole. Two in a row must agree. A rough
-// slope costs them their order, so the whole gap between them stays in doubt, and that doubt at best halves.
-function* byRefining(problem, { result: { y }, iterations: count }, ar) {
-  const h = ar.min(problem.h, ar.sub(problem.xEnd, problem.x0));
-  const fineRun = (parts) => runAt(ar.div(h, ar.from(parts)), rk4.stepper, problem, ar);
-  let parts = Math.ceil(FINE_STEPS.min / count);
-  let coarser = (yield* fineRun(parts)).y;
-  let doubt = ar.zero;
-  let bound;
-  do {
-    parts *= 2;
-    const { y: other, size } = yield* fineRun(parts);
-    const gap = coarser === undefined || other === undefined ? null : gapOf(other, coarser, ar);
-    [coarser, bound] = [other, null];
-    if (gap === null || ar.gt(gap, shareOf(size, SMALL_SHARE, ar))) continue;
-    const [error, rounding] = [gapOf(y, other, ar), roundingOf(size, parts * count, ar)];
-    const estimate = { key: 'ode.check.refined', other, error, size, facts: { parts } };
-    const blur = ar.max(gap, roundingOf(other, parts * count, ar));
-    if (ar.le(blur, shareOf(error, AGREEING_SHARE, ar))) return estimate;
-    doubt = ar.max(ar.max(gap, rounding), ar.div(doubt, ar.two));
-    bound = { ...estimate, key: 'ode.check.bounded', error: ar.add(error, doubt) };
-    if (ar.le(gap, rounding)) break;
-  } while (parts < FEWEST_PARTS || 2 * parts * count <= FINE_STEPS.max);
-  return bound;
-}
-
-/** The error of a run's last y, from other runs: `{ key, facts, other, error, size }`, or null if they cannot tell. */
+/** Estimates the error of the final y of `run`. The return value is that of `estimateFromReferenceRuns`. */
 export function* estimateError(method, problem, run, ar) {
-  const doubled = run.iterations > LONG_RUN && (yield* byDoubling(method, problem, run, ar));
-  return doubled || (yield* byRefining(problem, run, ar));
+  const solution = { y: run.result.y, stepCount: run.iterations };
+  if (ar !== double) {
+    const { isConclusive, estimate } = yield* estimateInDouble(method, problem, solution, ar);
+    if (isConclusive) return estimate;
+  }
+  return yield* estimateFromReferenceRuns(method, problem, solution, ar);
 }
