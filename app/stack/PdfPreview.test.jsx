@@ -161,6 +161,23 @@ test('a preview that the system killed gets its pages back', async () => {
   expect(await layOut()).toEqual(blocks);
 });
 
+test('a WebView reload while the share sheet is open does not restart the export', async () => {
+  let closeShareSheet;
+  shareAsync.mockReturnValue(new Promise((resolve) => (closeShareSheet = resolve)));
+  await open();
+  await layOut();
+  press('Share');
+  await handOverSheets();
+
+  act(() => webViews[0].props.onRenderProcessGone());
+  await webViews[0].say({ type: 'ready' });
+  await layOut();
+  await act(async () => closeShareSheet());
+
+  expect(webViews[0].received).not.toContainEqual(expect.objectContaining({ type: 'sheets' }));
+  expect(screen.getByRole('button', { name: 'Share' })).not.toBeBusy();
+});
+
 test('10,000 steps start as First and last, and all of them are refused at once', async () => {
   await open(solve('rk4', { f: 'y', x0: '0', y0: '1', h: '0.0001', xEnd: '1' }));
   expect((await layOut()).filter(({ kind }) => kind === 'step')).toHaveLength(10);

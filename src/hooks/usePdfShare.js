@@ -2,35 +2,51 @@ import { useEffect, useState } from 'react';
 import { haptics } from '@/services/haptics';
 import { renderPdf } from '@/services/pdfFiles';
 
-// The system cannot be stopped once it is rendering, so a cancelled file is discarded when it arrives.
-async function renderAndShare(document, signal, onRendered) {
+/** Returns the rendered PDF, or null if `signal` was aborted. */
+async function renderDocument(document, signal) {
   const html = await document.html();
-  if (signal.aborted) return;
+  if (signal.aborted) return null;
   const pdf = await renderPdf({ ...document, html });
-  if (signal.aborted) return pdf.discard();
-  onRendered();
-  await pdf.share();
+  if (!signal.aborted) return pdf;
+  // The native renderer cannot be interrupted, so an aborted file is deleted once it exists.
+  pdf.discard();
+  return null;
 }
 
 /**
- * Shares the laid-out `document`, waiting for it if it is not there yet. Leaving the screen cancels.
- * `phase` is 'idle', 'rendering' (which can be cancelled), 'sharing' (the sheet is open) or 'failed'.
+ * Renders and shares `document`, waiting for it while it is undefined. Unmounting cancels the rendering.
+ * `phase` is 'idle', 'rendering' (cancellable), 'sharing' (the share sheet is open) or 'failed'.
  */
 export function usePdfShare(document) {
   const [phase, setPhase] = useState('idle');
-  const isBusy = phase === 'rendering' || phase === 'sharing';
 
   useEffect(() => {
-    if (!isBusy || !document) return;
-    const cancelled = new AbortController();
-    const enter = (next) => () => cancelled.signal.aborted || setPhase(next);
-    renderAndShare(document, cancelled.signal, enter('sharing')).then(enter('idle'), enter('failed'));
-    return () => cancelled.abort();
-  }, [isBusy, document]);
+    // `document` also changes during 'sharing', when the system terminates the preview's WebView process.
+    if (phase !== 'rendering' || !document) return;
+    const controller = new AbortController();
+
+    async function sharePdf(pdf) {
+      if (!pdf) return;
+      setPhase('sharing');
+      try {
+        await pdf.share();
+        setPhase('idle');
+      } catch {
+        setPhase('failed');
+      }
+    }
+    function handleRenderError() {
+      if (!controller.signal.aborted) setPhase('failed');
+    }
+
+    renderDocument(document, controller.signal).then(sharePdf, handleRenderError);
+    return () => controller.abort();
+  }, [phase, document]);
 
   useEffect(() => {
     if (phase === 'failed') haptics.outcome('bad');
   }, [phase]);
 
+  const isBusy = phase === 'rendering' || phase === 'sharing';
   return { phase, isBusy, start: () => setPhase('rendering'), cancel: () => setPhase('idle') };
 }
