@@ -15,7 +15,7 @@ export default function HtmlPage({ ref, page, title, content, scrolls = false, o
   const { language } = useWording();
   const { fontScale } = useWindowDimensions();
   const frame = useRef(null);
-  const [loads, setLoads] = useState(0);
+  const [loadCount, setLoadCount] = useState(0);
   const [height, setHeight] = useState(null);
   const html = useMemo(() => pageHtml(page), [page]);
 
@@ -23,23 +23,24 @@ export default function HtmlPage({ ref, page, title, content, scrolls = false, o
   useImperativeHandle(ref, () => ({ send }), [send]);
 
   useEffect(() => {
-    if (loads > 0) send({ type: 'look', colors, fontScale, language, title });
-  }, [send, loads, colors, fontScale, language, title]);
+    if (loadCount > 0) send({ type: 'look', colors, fontScale, language, title });
+  }, [send, loadCount, colors, fontScale, language, title]);
 
   useEffect(() => {
-    if (loads > 0 && content !== undefined) send({ type: 'content', content });
-  }, [send, loads, content, language]);
+    if (loadCount > 0 && content !== undefined) send({ type: 'content', content });
+  }, [send, loadCount, content, language]);
 
-  function receive(text) {
+  function handleMessage(text) {
     const message = JSON.parse(text);
-    if (message.type === 'ready') setLoads((count) => count + 1);
+    if (message.type === 'ready') setLoadCount((count) => count + 1);
     if (message.type === 'height') setHeight(message.height);
     if (message.type) onMessage?.(message);
   }
 
+  // A collapsable View is unflattened when `style` sets an opacity, which detaches and reattaches the WebView.
   return (
-    <View style={[style, height !== null && { height }]} {...props}>
-      <PageFrame ref={frame} html={html} title={title} scrolls={scrolls} onText={receive} />
+    <View collapsable={false} style={[style, height !== null && { height }]} {...props}>
+      <PageFrame ref={frame} html={html} title={title} scrolls={scrolls} onText={handleMessage} />
     </View>
   );
 }

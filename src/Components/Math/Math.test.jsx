@@ -50,6 +50,26 @@ describe('MathView', () => {
     expect(contentsOf(webViews[0])).toEqual([equation('x')]);
   });
 
+  test('does not let the WebView manage the status bar style', () => {
+    render(<MathView lines={equation('x')} />);
+
+    expect(webViews[0].props.autoManageStatusBarEnabled).toBe(false);
+  });
+
+  test('passes the same dataDetectorTypes array on every render', () => {
+    render(<MathView lines={equation('x')} />);
+    const { dataDetectorTypes } = webViews[0].props;
+    screen.rerender(<MathView lines={equation('x^2')} />);
+
+    expect(webViews[0].props.dataDetectorTypes).toBe(dataDetectorTypes);
+  });
+
+  test('excludes the parent of the WebView from view flattening', () => {
+    render(<MathView testID="math" lines={equation('x')} />);
+
+    expect(screen.getByTestId('math')).toHaveProp('collapsable', false);
+  });
+
   test('loads its own page and nothing else', () => {
     render(<MathView lines={equation('x')} />);
     const { onShouldStartLoadWithRequest, source } = webViews[0].props;

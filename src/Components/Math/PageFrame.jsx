@@ -2,44 +2,49 @@ import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-// An address outside this list would be opened in the browser, so all are let through to be refused below.
-const EVERY_ORIGIN = ['*'];
+// A URL outside `originWhitelist` opens in the browser, so every origin is allowed and `isOwnPage` rejects it.
+const ALL_ORIGINS = ['*'];
 const isOwnPage = ({ url }) => url === 'about:blank';
 
-/** Shows `html` and carries text to and from it. When the system kills the page, it is loaded afresh. */
+// On iOS, WebView logs a warning on each render in which this array has a new identity.
+const DATA_DETECTOR_TYPES = ['none'];
+
+/** Renders `html` in a WebView and exchanges strings with it. Remounts when the WebView's process terminates. */
 export default function PageFrame({ ref, html, scrolls, onText }) {
   const webView = useRef(null);
-  const [life, setLife] = useState(0);
+  const [remountCount, setRemountCount] = useState(0);
   const source = useMemo(() => ({ html }), [html]);
-  const revive = () => setLife((count) => count + 1);
+  const remountWebView = () => setRemountCount((count) => count + 1);
   useImperativeHandle(ref, () => ({ post: (text) => webView.current?.postMessage(text) }), []);
 
   return (
     <WebView
-      key={life}
+      key={remountCount}
       ref={webView}
       source={source}
-      originWhitelist={EVERY_ORIGIN}
+      originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={isOwnPage}
       onMessage={({ nativeEvent }) => onText(nativeEvent.data)}
-      onContentProcessDidTerminate={revive}
-      onRenderProcessGone={revive}
+      onContentProcessDidTerminate={remountWebView}
+      onRenderProcessGone={remountWebView}
       scrollEnabled={scrolls}
       nestedScrollEnabled={scrolls}
       showsVerticalScrollIndicator={scrolls}
       bounces={false}
       overScrollMode="never"
       automaticallyAdjustContentInsets={false}
-      dataDetectorTypes={['none']}
+      // By default, iOS restores the status bar style of mount time whenever a window such as the keyboard opens.
+      autoManageStatusBarEnabled={false}
+      dataDetectorTypes={DATA_DETECTOR_TYPES}
       setBuiltInZoomControls={false}
-      // The page applies the system's text size itself, and Android must not apply it again.
+      // The page applies `fontScale` itself, so Android must not apply it again.
       textZoom={100}
       minimumFontSize={1}
-      style={styles.clear}
+      style={styles.transparent}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  clear: { backgroundColor: 'transparent' },
+  transparent: { backgroundColor: 'transparent' },
 });
