@@ -1,4 +1,5 @@
 import { parseExpression } from '../../../engine/expression/parse.js';
+import { add } from '../../../engine/expression/tree.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
 import { trueErrorStats } from '../exactValue.js';
@@ -10,6 +11,10 @@ export function heightLine(name, { x, fx, limit }, { problem, evaluated, brief }
   if (limit === undefined) return evaluated('f', problem.f, { x: operand(name, x) }, fx);
   return equation(`\\lim_{x\\to ${brief(x)}}f(x)`, brief(fx));
 }
+
+/** Formats a long sum from its first two terms and its last. `formatTree` converts a tree to TeX. */
+export const formatAbridgedSum = ([first, second, last], formatTree) =>
+  `${formatTree(add(first, second))}+\\dots+${formatTree(last)}`.replace('+-', '-');
 
 /** Adds to a sentence that a limit stood in for f, if it did at one of the nodes. */
 export function withLimitNote(sentence, nodes, { say }) {

@@ -5,7 +5,13 @@ import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
 import { once } from '../scenes.js';
 import { added } from '../trees.js';
-import { heightLine, INTEGRAL, integralPresenter, withLimitNote } from './integralPresenter.js';
+import {
+  formatAbridgedSum,
+  heightLine,
+  INTEGRAL,
+  integralPresenter,
+  withLimitNote,
+} from './integralPresenter.js';
 import { nodeTable } from './nodeTable.js';
 import { panelPlot, panelThrough, pointOf } from './plots.js';
 
@@ -30,14 +36,18 @@ function indicesWeighing(weight, sheet) {
   return range(0, n + 1).filter((i) => weightAt(i, n, pattern) === weight);
 }
 
-function sumLine({ values, facts }, sheet) {
+function buildSumLine({ values, facts }, sheet) {
   const { worked, formulaTex, filledTex, brief } = sheet;
   const [name, indices] = [`S_${facts.weight}`, indicesWeighing(facts.weight, sheet)];
-  const termsAt = (some) => added(some.map((i) => operand(`f(x_{${i}})`, nodesOf(sheet).at(i).fx)));
-  if (indices.length <= MOST_TERMS_WRITTEN) return worked(name, termsAt(indices), values.sum);
-  const shortened = (write) =>
-    `${write(termsAt(indices.slice(0, 2)))}+\\dots+${write(termsAt(indices.slice(-1)))}`.replace('+-', '-');
-  return equation(name, shortened(formulaTex), shortened(filledTex), brief(values.sum));
+  const createTerm = (index) => operand(`f(x_{${index}})`, nodesOf(sheet).at(index).fx);
+  if (indices.length <= MOST_TERMS_WRITTEN) return worked(name, added(indices.map(createTerm)), values.sum);
+  const terms = [indices[0], indices[1], indices.at(-1)].map(createTerm);
+  return equation(
+    name,
+    formatAbridgedSum(terms, formulaTex),
+    formatAbridgedSum(terms, filledTex),
+    brief(values.sum),
+  );
 }
 
 function totalLine({ values }, sheet) {
@@ -86,7 +96,7 @@ const steps = {
   sum: {
     titleInLines: true,
     title: ({ values, facts }, { tex }) => `$S_${facts.weight}=${tex(values.sum)}$`,
-    lines: (step, sheet) => [sumLine(step, sheet)],
+    lines: (step, sheet) => [buildSumLine(step, sheet)],
     sentence: ({ facts: { weight } }, sheet) =>
       sheet.t('integration.sum', { weight, count: indicesWeighing(weight, sheet).length }),
   },

@@ -7,17 +7,35 @@ import { againstTolerance, errorPlot, withVerdict } from '../iterative.js';
 import { diagonalTitle, entryName, extrapolationLines, tableauColumns } from '../tableau.js';
 import { tableOf } from '../tables.js';
 import { added } from '../trees.js';
-import { heightLine, integralPresenter, withLimitNote } from './integralPresenter.js';
+import { formatAbridgedSum, heightLine, integralPresenter, withLimitNote } from './integralPresenter.js';
 import { panelPlot, panelThrough, pointOf } from './plots.js';
 
 // More trapezoids than this cannot be told from the curve.
 const MOST_DRAWN = 256;
 const TWO = number(2);
 
-function sumLines({ nodes, sum }, k, sheet) {
+/** The line for Sₖ in a row whose nodes the run does not store: its first two terms and its last. */
+function buildAbridgedSumLine({ h, sum }, k, { problem: { f, a }, ar, brief, formulaTex, filledTex }) {
+  const termCount = 2 ** (k - 2);
+  const terms = [1, 2, termCount].map((index) => {
+    const x = ar.add(a, ar.mul(ar.from(2 * index - 1), h));
+    return operand(`f(${brief(x)})`, f.at(x));
+  });
+  // Where f is undefined, the engine summed its limit, which is not stored.
+  const hasAllValues = terms.every(({ value }) => ar.isFinite(value));
+  return equation(
+    `S_{${k}}`,
+    `\\sum_{i=1}^{${termCount}}f(a+(2i-1)h_{${k}})`,
+    formatAbridgedSum(terms, formulaTex),
+    ...(hasAllValues ? [formatAbridgedSum(terms, filledTex)] : []),
+    brief(sum),
+  );
+}
+
+function buildSumLines(values, k, sheet) {
+  const { nodes, sum } = values;
   const { worked, brief } = sheet;
-  if (!nodes.length)
-    return [equation(`S_{${k}}`, `\\sum_{i=1}^{${2 ** (k - 2)}}f(a+(2i-1)h_{${k}})`, brief(sum))];
+  if (!nodes.length) return [buildAbridgedSumLine(values, k, sheet)];
   const terms = nodes.map(({ x, fx }) => operand(`f(${brief(x)})`, fx));
   return [
     ...nodes.map((node) => heightLine(brief(node.x), node, sheet)),
@@ -35,7 +53,7 @@ function lines({ values }, sheet, index) {
   const trapezoid = k === 1 ? mul(div(h, TWO), sum) : add(div(entry(k - 1, 1), TWO), mul(h, sum));
   const opening = [
     worked(h.name, k === 1 ? length : div(length, number(2 ** index)), h.value),
-    ...sumLines(values, k, sheet),
+    ...buildSumLines(values, k, sheet),
     worked(entryName('R', k, 1), trapezoid, values.row[0], { isAnswer: k === 1 }),
   ];
   if (k === 1) return opening;
