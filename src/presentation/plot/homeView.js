@@ -1,4 +1,5 @@
 import { listOf } from '../../engine/lists.js';
+import { getVisibleRange } from './marks.js';
 import { isDrawable } from './view.js';
 
 const SAMPLES = 160;
@@ -36,25 +37,26 @@ function topOf(at, [from, to]) {
   return isPole ? quantile(0.1) + (quantile(0.1) - quantile(0.9)) / 2 : samples[0].y;
 }
 
-function heightsOf(mark, [left, right], height) {
-  const inView = (points) => points.filter(([x]) => x >= left && x <= right).map(([, y]) => height(y));
+function getYValues(mark, [left, right], scaleY) {
+  const getVisibleYValues = (points) =>
+    points.filter(([x]) => x >= left && x <= right).map(([, y]) => scaleY(y));
   switch (mark.kind) {
     case 'curve': {
-      const range = [Math.max(left, mark.from ?? left), Math.min(right, mark.to ?? right)];
-      if (range[0] >= range[1]) return [];
-      return [topOf((x) => height(mark.at(x)), range), -topOf((x) => -height(mark.at(x)), range)];
+      const range = getVisibleRange(mark, [left, right]);
+      if (!range) return [];
+      return [topOf((x) => scaleY(mark.at(x)), range), -topOf((x) => -scaleY(mark.at(x)), range)];
     }
     case 'path':
     case 'points':
-      return inView(mark.points);
+      return getVisibleYValues(mark.points);
     case 'segments':
-      return inView(mark.segments.flat());
+      return getVisibleYValues(mark.segments.flat());
     case 'level':
-      return [height(mark.y)];
+      return [scaleY(mark.y)];
     case 'panels': {
       const stride = Math.ceil(mark.panels.length / SAMPLES);
-      const some = mark.panels.filter((_, i) => i % stride === 0);
-      return [0, ...some.flatMap(({ from, to, at }) => [at(from), at((from + to) / 2), at(to)])];
+      const sampledPanels = mark.panels.filter((_, i) => i % stride === 0);
+      return [0, ...sampledPanels.flatMap(({ from, to, at }) => [at(from), at((from + to) / 2), at(to)])];
     }
     default:
       return [];
@@ -64,7 +66,7 @@ function heightsOf(mark, [left, right], height) {
 function fittedRange({ y, marks }, xRange) {
   let [low, high] = y.includeZero && !y.log ? [0, 0] : [Infinity, -Infinity];
   for (const mark of marks) {
-    for (const value of heightsOf(mark, xRange, heightOn(y))) {
+    for (const value of getYValues(mark, xRange, heightOn(y))) {
       if (!Number.isFinite(value)) continue;
       low = Math.min(low, value);
       high = Math.max(high, value);

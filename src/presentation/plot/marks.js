@@ -17,10 +17,15 @@ function sampled(at, [from, to], { frame, x, y }) {
   return left < right ? sampleCurve(pixelAt, left, right) : [];
 }
 
-function curve(mark, color, canvas) {
-  const [left, right] = canvas.x.domain();
-  const range = [Math.max(left, mark.from ?? left), Math.min(right, mark.to ?? right)];
-  const obstacles = range[0] < range[1] ? clip(sampled(mark.at, range, canvas), canvas.frame) : [];
+/** Returns the intersection of a curve's x range with `[left, right]`, or null if it is empty. */
+export function getVisibleRange({ from, to }, [left, right]) {
+  const range = [Math.max(left, from ?? left), Math.min(right, to ?? right)];
+  return range[0] < range[1] ? range : null;
+}
+
+function paintCurve(mark, color, canvas) {
+  const range = getVisibleRange(mark, canvas.view.x);
+  const obstacles = range ? clip(sampled(mark.at, range, canvas), canvas.frame) : [];
   const width = mark.dash ? 2 : 2.5;
   return { elements: [strokeOf(obstacles, color, { width, dash: mark.dash })], obstacles };
 }
@@ -136,4 +141,4 @@ function slopes(mark, color, { frame, x, view }) {
   return { elements: [strokeOf(clip(dashes, frame), color, { width: 1.25, opacity: 0.6 })] };
 }
 
-export const PAINTERS = { curve, path, points, segments, band, level, panels, slopes };
+export const PAINTERS = { curve: paintCurve, path, points, segments, band, level, panels, slopes };
