@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { see, tap } from './actions.mjs';
 import { field, fill, openMethod, seeMath, tapKeys } from './forms.mjs';
 import { assertAccessible, journey } from './journey.mjs';
+import { waitUntilUnobscured } from './visibility.mjs';
 
 const typed = (page, name) => field(page, name).inputValue();
 const copy = (page, text) => page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
@@ -74,18 +75,24 @@ for (const [width, height] of [
       await openMethod(page, 'Newton-Raphson');
       await field(page, 'f').click();
       await tapKeys(page, ...Array(4).fill('Next field'));
-      for (const control of [
-        field(page, 'exact'),
-        page.getByRole('button', { name: 'Solve', exact: true }),
-      ]) {
-        await page.waitForFunction(
-          (element) => {
-            const { left, right, top, bottom } = element.getBoundingClientRect();
-            return [top + 2, bottom - 2].every((y) =>
-              element.contains(document.elementFromPoint((left + right) / 2, y)),
-            );
-          },
-          await control.elementHandle(),
+      await waitUntilUnobscured(field(page, 'exact'));
+      await waitUntilUnobscured(page.getByRole('button', { name: 'Solve', exact: true }));
+    },
+  );
+
+  journey(
+    `every key is a 44-point touch target at ${width} by ${height}`,
+    { width, height },
+    async (page) => {
+      await openMethod(page, 'Newton-Raphson');
+      await field(page, 'f').click();
+      const keys = page.getByRole('group', { name: 'Math keypad' }).getByRole('button');
+      await keys.first().waitFor();
+      for (const key of await keys.all()) {
+        const bounds = await key.boundingBox();
+        assert.ok(
+          bounds.width >= 44 && bounds.height >= 44,
+          `Key size is ${bounds.width} by ${bounds.height}.`,
         );
       }
     },

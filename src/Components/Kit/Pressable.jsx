@@ -13,12 +13,14 @@ const LOOKS = {
 };
 
 /**
- * The one control that is pressed: a face that sinks onto its edge, `depth` points below.
- * `style` places the control, and `faceStyle` lays out what is on it.
+ * The base of every pressable control. Its face translates down by `depth` points while pressed.
+ * `style` positions the control and `faceStyle` lays out its children. `horizontalInset` narrows the
+ * background on each side without reducing the touch target.
  */
 export default function Pressable({
   look = 'card',
   depth = 2,
+  horizontalInset = 0,
   radius = radii.md,
   disabled = false,
   onPress,
@@ -30,21 +32,21 @@ export default function Pressable({
   ...props
 }) {
   const { colors } = useTheme();
-  const sunk = useSharedValue(0);
-  const sinking = useAnimatedStyle(() => ({ transform: [{ translateY: sunk.get() }] }));
-  const raised = LOOKS[look];
-  const layer = (top, fill) => [
+  const pressOffset = useSharedValue(0);
+  const pressStyle = useAnimatedStyle(() => ({ transform: [{ translateY: pressOffset.get() }] }));
+  const background = LOOKS[look];
+  const getLayerStyle = (top, fill) => [
     styles.layer,
-    { top, bottom: depth - top, borderRadius: radius },
-    { borderColor: colors[raised.edge], backgroundColor: colors[fill] },
+    { top, bottom: depth - top, left: horizontalInset, right: horizontalInset, borderRadius: radius },
+    { borderColor: colors[background.edge], backgroundColor: colors[fill] },
   ];
 
   // withSpring jumps straight to its end when the system asks for reduced motion.
-  const sinkTo = (points, then) => (event) => {
-    sunk.set(withSpring(points, spring));
-    then?.(event);
+  const createOffsetHandler = (offset, callback) => (event) => {
+    pressOffset.set(withSpring(offset, spring));
+    callback?.(event);
   };
-  const press = (event) => {
+  const handlePress = (event) => {
     haptics.press();
     onPress?.(event);
   };
@@ -53,17 +55,17 @@ export default function Pressable({
     <NativePressable
       role="button"
       disabled={disabled}
-      onPress={press}
-      onPressIn={sinkTo(depth, onPressIn)}
-      onPressOut={sinkTo(0, onPressOut)}
+      onPress={handlePress}
+      onPressIn={createOffsetHandler(depth, onPressIn)}
+      onPressOut={createOffsetHandler(0, onPressOut)}
       needsOffscreenAlphaCompositing={disabled}
       style={[styles.control, { borderRadius: radius }, disabled && styles.disabled, style]}
       {...props}
     >
-      {raised && <View style={layer(depth, raised.edge)} />}
-      {raised && <Animated.View style={[layer(0, raised.fill), sinking]} />}
+      {background && <View style={getLayerStyle(depth, background.edge)} />}
+      {background && <Animated.View style={[getLayerStyle(0, background.fill), pressStyle]} />}
       <Animated.View
-        style={[styles.face, { minHeight: size.target - depth, marginBottom: depth }, faceStyle, sinking]}
+        style={[styles.face, { minHeight: size.target - depth, marginBottom: depth }, faceStyle, pressStyle]}
       >
         {children}
       </Animated.View>
@@ -73,8 +75,8 @@ export default function Pressable({
 
 const styles = StyleSheet.create({
   control: { justifyContent: 'center' },
-  // Painted behind the content: on a phone, a face with flexGrow would swell the control to all the room there is.
-  layer: { position: 'absolute', left: 0, right: 0, borderWidth: size.border },
+  // Absolutely positioned behind the content: in Yoga, a face with flexGrow would expand the control to fill its parent.
+  layer: { position: 'absolute', borderWidth: size.border },
   face: {
     flexDirection: 'row',
     alignItems: 'center',

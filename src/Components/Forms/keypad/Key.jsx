@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, Pressable } from '@/Components/Kit';
 import { RichText } from '@/Components/Math';
 import { runsOf } from '@/presentation/typeset/runs';
-import { radius } from '@/theme/tokens';
+import { radius, space } from '@/theme/tokens';
 
 const REPEAT_MS = 90;
 
@@ -16,30 +16,30 @@ function sizeOf(label) {
 
 export default function Key({ definition: { id, label, icon, spoken, look = 'page', repeats }, onPress }) {
   const { t } = useTranslation();
-  const meaning = spoken ?? t(`form.keys.${id}`);
-  // Voice control finds a key by what is written on it.
-  const written = icon
+  const description = spoken ?? t(`form.keys.${id}`);
+  // Voice control finds a key by its visible text.
+  const visibleText = icon
     ? ''
     : runsOf(label)
         .map((run) => run.text)
         .join('');
-  const repeating = useRef(null);
-  const stop = () => clearInterval(repeating.current);
-  const repeat = () => {
-    repeating.current = setInterval(onPress, REPEAT_MS);
+  const repeatTimerRef = useRef(null);
+  const stopRepeat = () => clearInterval(repeatTimerRef.current);
+  const startRepeat = () => {
+    repeatTimerRef.current = setInterval(onPress, REPEAT_MS);
   };
-  useEffect(() => stop, []);
+  useEffect(() => stopRepeat, []);
 
   return (
     <Pressable
-      aria-label={written.length > 1 ? `${written}: ${meaning}` : meaning}
+      aria-label={visibleText.length > 1 ? `${visibleText}: ${description}` : description}
       tabIndex={-1}
       look={look}
       radius={radius.sm}
-      hitSlop={2}
+      horizontalInset={space.xs / 2}
       onPress={onPress}
-      onLongPress={repeats ? repeat : undefined}
-      onPressOut={stop}
+      onLongPress={repeats ? startRepeat : undefined}
+      onPressOut={stopRepeat}
       style={styles.key}
     >
       {icon ? (

@@ -43,8 +43,9 @@ const styles = StyleSheet.create({
     maxWidth: size.content,
     alignSelf: 'center',
     gap: space.xs,
-    padding: 6,
-    paddingTop: 0,
+    paddingHorizontal: space.xs,
+    paddingBottom: 6,
   },
-  row: { flexDirection: 'row', gap: space.xs },
+  // No gap between touch targets: seven 44-point keys must fit in 320 points.
+  row: { flexDirection: 'row' },
 });
