@@ -6,6 +6,7 @@ import { openTab, see, tap, waitUntil } from './actions.mjs';
 import { field, fill, openMethod, solve } from './forms.mjs';
 import { assertAccessible, journey } from './journey.mjs';
 import { openCard, plotOf, stepsFrame, touch } from './result.mjs';
+import { waitUntilUnobscured } from './visibility.mjs';
 
 const textOf = async (locator) => squeezed(await locator.innerText());
 const numberOf = (shown) => Number(shown.replace('−', '-'));
@@ -117,33 +118,54 @@ journey('10,000 steps are reached by page, and only those in sight are drawn', a
   assert.ok((await page.getByTestId('table-head').boundingBox()).y > 0);
 });
 
-journey(
-  'a graph leaves an upright drag to the page, and is resampled by a pinch',
-  { hasTouch: true },
-  async (page) => {
-    await openResult(page, 'Newton-Raphson', { f: 'x^2-2', x0: '1' });
-    await openTab(page, 'Graph');
-    const reset = page.getByRole('button', { name: 'Reset the view' });
-    const scroller = await page.getByTestId('result-scroll').elementHandle();
-    const untilRoomBelow = (hasRoom) =>
-      page.waitForFunction(
-        ([box, isWanted]) => box.scrollHeight - box.clientHeight - box.scrollTop > 40 === isWanted,
-        [scroller, hasRoom],
-      );
-    await untilRoomBelow(false);
-    await plotOf(page).hover();
-    const ticks = await plotOf(page).textContent();
+async function openNewtonGraph(page) {
+  await openResult(page, 'Newton-Raphson', { f: 'x^2-2', x0: '1' });
+  await openTab(page, 'Graph');
+  await plotOf(page).locator('text').first().waitFor();
+  await waitUntilUnobscured(plotOf(page));
+}
 
-    await touch(plotOf(page), (share) => [[0, 90 * share]]);
-    await untilRoomBelow(true);
-    assert.ok(await reset.isDisabled());
+journey('a vertical drag on a graph scrolls the page and does not pan', { hasTouch: true }, async (page) => {
+  await openNewtonGraph(page);
+  const scrollView = page.getByTestId('result-scroll');
+  const getScrollOffset = () => scrollView.evaluate((element) => element.scrollTop);
+  await scrollView.evaluate((element) => {
+    element.scrollTop = element.scrollHeight;
+  });
+  const initialOffset = await getScrollOffset();
 
-    await touch(plotOf(page), (share) => [-1, 1].map((side) => [side * (20 + 120 * share), 0]));
-    await waitUntil(async () => assert.notEqual(await plotOf(page).textContent(), ticks));
-    await reset.click();
-    await waitUntil(async () => assert.equal(await plotOf(page).textContent(), ticks));
-  },
-);
+  await touch(plotOf(page), (progress) => [[0, 90 * progress]]);
+
+  await waitUntil(async () => assert.ok((await getScrollOffset()) < initialOffset - 40));
+  assert.ok(await page.getByRole('button', { name: 'Reset the view' }).isDisabled());
+});
+
+journey('a pinch zooms a graph until the view is reset', { hasTouch: true }, async (page) => {
+  await openNewtonGraph(page);
+  const initialTicks = await plotOf(page).textContent();
+
+  await touch(plotOf(page), (progress) => [-1, 1].map((direction) => [direction * (20 + 120 * progress), 0]));
+  await waitUntil(async () => assert.notEqual(await plotOf(page).textContent(), initialTicks));
+
+  await tap(page, 'Reset the view');
+  await waitUntil(async () => assert.equal(await plotOf(page).textContent(), initialTicks));
+});
+
+for (const [width, height] of [
+  [320, 568],
+  [568, 320],
+]) {
+  journey(
+    `the tabs stay visible above a whole graph at ${width} by ${height}`,
+    { width, height },
+    async (page) => {
+      await openResult(page, 'Runge-Kutta 4');
+      await openTab(page, 'Graph');
+      await waitUntilUnobscured(plotOf(page));
+      await waitUntilUnobscured(page.getByRole('tab', { name: 'Steps' }));
+    },
+  );
+}
 
 for (const colorScheme of ['light', 'dark']) {
   journey(

@@ -1,63 +1,80 @@
 import { use, useEffect } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/Components/Kit';
+import { useIsCompactLandscape } from '@/hooks/useIsCompactLandscape';
 import { size } from '@/theme/tokens';
 import KeypadPanel from './keypad/KeypadPanel';
 import { KeypadContext, useIsTyping, useKeypad } from './keypad/keypadStore';
 import { RevealContext, useReveal } from './useReveal';
 
-// Below this height the keypad would leave no room above itself, so it stands beside the form.
-const SHORT_WINDOW = 520;
-const SIDE_WIDTH = 324;
+const SIDE_KEYPAD_WIDTH = 324;
 
 /**
- * A Screen of fields inside a KeypadProvider. The focused field and the `submit` button stay in sight with
- * the keypad or the keyboard open. `order` lists the fields' names as Next walks them.
+ * A Screen of fields inside a KeypadProvider. The focused field and the `submit` button stay visible with
+ * the keypad or the keyboard open. `order` lists the fields' names in focus order.
  */
-export default function FormScreen({ title, order, submit, footer = submit, floating, children, ...screen }) {
+export default function FormScreen({
+  title,
+  order,
+  submit,
+  footer = submit,
+  floating,
+  children,
+  ...screenProps
+}) {
   const keypad = use(KeypadContext);
   const isTyping = useIsTyping();
   const usesSystemKeyboard = useKeypad((state) => state.usesSystemKeyboard);
   const { reveal, scrollProps } = useReveal();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const isBeside = isTyping && height < SHORT_WINDOW && width > SHORT_WINDOW;
+  const hasSideKeypad = useIsCompactLandscape() && isTyping;
 
   useEffect(() => keypad.setState({ order }), [keypad, order]);
   useEffect(
-    () => keypad.subscribe(({ active }, before) => active !== before.active && reveal(active?.anchor)),
+    () => keypad.subscribe(({ active }, previous) => active !== previous.active && reveal(active?.anchor)),
     [keypad, reveal],
   );
 
-  function onLayout(event) {
+  function handleLayout(event) {
     scrollProps.onLayout(event);
     reveal(keypad.getState().active?.anchor);
   }
-  const below = { paddingBottom: usesSystemKeyboard ? 0 : insets.bottom };
-  const beside = { width: SIDE_WIDTH + insets.right, paddingTop: insets.top, paddingRight: insets.right };
+  const bottomKeypadInsets = { paddingBottom: usesSystemKeyboard ? 0 : insets.bottom };
+  const sideKeypadInsets = {
+    width: SIDE_KEYPAD_WIDTH + insets.right,
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+  };
 
   return (
     <View style={styles.row}>
-      <SafeAreaInsetsContext value={isTyping ? { ...insets, [isBeside ? 'right' : 'bottom']: 0 } : insets}>
+      <SafeAreaInsetsContext
+        value={isTyping ? { ...insets, [hasSideKeypad ? 'right' : 'bottom']: 0 } : insets}
+      >
         <Screen
-          {...screen}
-          title={isBeside ? null : title}
-          scrollProps={{ ...scrollProps, onLayout }}
+          {...screenProps}
+          title={hasSideKeypad ? null : title}
+          scrollProps={{ ...scrollProps, onLayout: handleLayout }}
           floating={!isTyping && floating}
           footer={!isTyping && footer}
-          dock={isTyping && !isBeside && <KeypadPanel style={[styles.below, below]}>{submit}</KeypadPanel>}
+          dock={
+            isTyping &&
+            !hasSideKeypad && (
+              <KeypadPanel style={[styles.bottomKeypad, bottomKeypadInsets]}>{submit}</KeypadPanel>
+            )
+          }
         >
           <RevealContext value={reveal}>{children}</RevealContext>
         </Screen>
       </SafeAreaInsetsContext>
-      {isBeside && <KeypadPanel style={[styles.beside, beside]}>{submit}</KeypadPanel>}
+      {hasSideKeypad && <KeypadPanel style={[styles.sideKeypad, sideKeypadInsets]}>{submit}</KeypadPanel>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  below: { borderTopWidth: size.border },
-  beside: { borderLeftWidth: size.border },
+  bottomKeypad: { borderTopWidth: size.border },
+  sideKeypad: { justifyContent: 'center', borderLeftWidth: size.border },
 });

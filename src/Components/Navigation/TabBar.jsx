@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Column, Icon, Pressable, Text } from '@/Components/Kit';
+import { useIsCompactLandscape } from '@/hooks/useIsCompactLandscape';
 import { useStyles } from '@/hooks/useTheme';
 
 const ICONS = {
@@ -10,16 +11,12 @@ const ICONS = {
   Settings: 'tune-variant',
 };
 
-// On a phone held sideways the label stands beside its icon, to leave height for the screen.
-const SHORT_WINDOW = 480;
-
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
-  const { width, height } = useWindowDimensions();
-  const sideways = height < SHORT_WINDOW && width > height;
+  const isCompactLandscape = useIsCompactLandscape();
 
-  const open = (route) => {
+  const openTab = (route) => {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     navigation.navigate(route.name, route.params);
   };
@@ -35,23 +32,23 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
     >
       <Column role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
-          const selected = index === state.index;
+          const isSelected = index === state.index;
           return (
             <Pressable
               key={route.key}
               role="tab"
-              aria-selected={selected}
+              aria-selected={isSelected}
               look="flat"
-              onPress={() => open(route)}
+              onPress={() => openTab(route)}
               style={styles.tab}
-              faceStyle={sideways ? styles.beside : styles.stacked}
+              faceStyle={isCompactLandscape ? styles.landscapeFace : styles.portraitFace}
             >
-              <View collapsable={false} style={[styles.pill, selected && styles.selected]}>
-                <Icon name={ICONS[route.name]} color={selected ? 'onAccent' : 'softInk'} />
+              <View collapsable={false} style={[styles.pill, isSelected && styles.selected]}>
+                <Icon name={ICONS[route.name]} color={isSelected ? 'onAccent' : 'softInk'} />
               </View>
               <Text
                 variant="tab"
-                color={selected ? 'accent' : 'softInk'}
+                color={isSelected ? 'accent' : 'softInk'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.2}
               >
@@ -70,8 +67,8 @@ const makeStyles = ({ colors, radius, size, space }) =>
     bar: { borderTopWidth: size.border, borderTopColor: colors.line, backgroundColor: colors.page },
     tabs: { flexDirection: 'row', paddingHorizontal: space.xs },
     tab: { flex: 1 },
-    stacked: { flexDirection: 'column', gap: 2, paddingTop: 6, paddingBottom: space.xs },
-    beside: { gap: space.xs + 2 },
+    portraitFace: { flexDirection: 'column', gap: 2, paddingTop: 6, paddingBottom: space.xs },
+    landscapeFace: { gap: space.xs + 2 },
     pill: { width: 54, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm },
     selected: { backgroundColor: colors.accent },
   });

@@ -1,31 +1,37 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactLandscape } from '@/hooks/useIsCompactLandscape';
 import { useLayout } from '@/hooks/useLayout';
 import { size, space } from '@/theme/tokens';
 
-/** A picture that fills its parent under a `heading` and `buttons`, or beside them when `sideways`. */
-export default function PlotPanel({ heading, buttons, sideways, children }) {
-  const [tools, onToolsLayout] = useLayout();
-  const isWrapped = !sideways && tools.height > 2 * size.target;
+/** Fills its parent with a plot and a toolbar of `heading` and `buttons`: above it, or beside it in landscape. */
+export default function PlotPanel({ heading, buttons, children }) {
+  const isCompactLandscape = useIsCompactLandscape();
+  const [toolbarLayout, onToolbarLayout] = useLayout();
+  const isToolbarWrapped = !isCompactLandscape && toolbarLayout.height > 2 * size.target;
 
   return (
-    <View style={[styles.panel, sideways && styles.sideways]}>
-      <View onLayout={onToolsLayout} style={[styles.tools, sideways && styles.aside]}>
-        <View style={styles.heading}>{heading}</View>
+    <View style={[styles.panel, isCompactLandscape && styles.landscapePanel]}>
+      <View
+        onLayout={onToolbarLayout}
+        style={[styles.toolbar, isCompactLandscape && styles.landscapeToolbar]}
+      >
+        <View style={[styles.heading, isCompactLandscape && styles.landscapeHeading]}>{heading}</View>
         <View style={styles.buttons}>{buttons}</View>
       </View>
-      <View style={[styles.picture, isWrapped && styles.tucked]}>{children}</View>
+      <View style={[styles.plot, isToolbarWrapped && styles.overlappingPlot]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { flex: 1, gap: space.sm },
-  sideways: { flexDirection: 'row-reverse' },
-  tools: { zIndex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
-  aside: { width: '34%', alignContent: 'space-between', alignItems: 'flex-start' },
+  landscapePanel: { flexDirection: 'row-reverse' },
+  toolbar: { zIndex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  landscapeToolbar: { width: '34%', alignContent: 'space-between', alignItems: 'flex-start' },
   heading: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center' },
+  landscapeHeading: { width: '100%' },
   buttons: { flexDirection: 'row', gap: space.xs },
-  picture: { flex: 1 },
-  // Buttons on a row of their own share it with the title of the y axis.
-  tucked: { marginTop: -space.xl - space.xs },
+  plot: { flex: 1 },
+  // Wrapped buttons share their row with the title of the y axis.
+  overlappingPlot: { marginTop: -space.xl - space.xs },
 });

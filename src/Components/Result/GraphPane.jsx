@@ -4,35 +4,35 @@ import { StyleSheet, View } from 'react-native';
 import { Card, ChipRow, Text } from '@/Components/Kit';
 import { RichText } from '@/Components/Math';
 import { Plot, PlotPanel, ZoomablePlot } from '@/Components/Plot';
+import { useIsCompactLandscape } from '@/hooks/useIsCompactLandscape';
 import { clamp } from '@/presentation/plot/polylines';
 import { size, space } from '@/theme/tokens';
-import { usePane, useRevealOnOpening } from './ResultScroll';
+import { usePane, useScrollIntoViewOnMount } from './ResultScroll';
 
 const INSET = space.sm + 2 + size.border;
-// Heights of the picture together with the buttons above it.
-const LEAST_HEIGHT = { upright: 250, sideways: 160 };
-const GOOD_HEIGHT = 320;
-const TABS_HEIGHT = 64;
+// Heights of the plot including its toolbar.
+const MIN_HEIGHT = { portrait: 250, landscape: 160 };
+const MIN_HEIGHT_BELOW_SUMMARY = 320;
 
-/** Under the summary if it opens there and fits well, else under the tabs, else within the whole screen. */
-function useFit({ heat }) {
-  const { width, room, roomNow } = usePane();
-  const [covered] = useState(room - roomNow);
-  const whole = room - INSET - space.md;
-  const sideways = width > 2 * whole;
-  const natural = heat ? (width * heat.rows.length) / heat.rows[0].length + space.xl : 1.35 * width;
-  const fitsWell = (height) => height >= Math.min(natural, GOOD_HEIGHT);
-  const available = [whole - covered, whole - TABS_HEIGHT].find(fitsWell) ?? whole;
-  return { sideways, height: clamp(natural, LEAST_HEIGHT[sideways ? 'sideways' : 'upright'], available) };
+/** Fits the plot below the summary if enough of the pane is visible on mount, otherwise below the sticky header. */
+function usePlotHeight({ heat }) {
+  const { width, maxVisibleHeight, visibleHeight } = usePane();
+  const [initialSummaryHeight] = useState(maxVisibleHeight - visibleHeight);
+  const minHeight = useIsCompactLandscape() ? MIN_HEIGHT.landscape : MIN_HEIGHT.portrait;
+  const preferredHeight = heat ? (width * heat.rows.length) / heat.rows[0].length + space.xl : 1.35 * width;
+  const heightBelowHeader = maxVisibleHeight - INSET - space.sm;
+  const heightBelowSummary = heightBelowHeader - initialSummaryHeight;
+  const fitsBelowSummary = heightBelowSummary >= Math.min(preferredHeight, MIN_HEIGHT_BELOW_SUMMARY);
+  return clamp(preferredHeight, minHeight, fitsBelowSummary ? heightBelowSummary : heightBelowHeader);
 }
 
-export default function GraphPane({ worksheet: { plots, steps }, choice, onChoose, step }) {
+export default function GraphPane({ worksheet: { plots, steps }, plotIndex, onSelectPlot, stepIndex }) {
   const { t } = useTranslation();
-  const plot = plots[choice];
-  const shownStep = plot.followsStep && steps.count > 0 ? step : null;
-  const scene = useMemo(() => plot.sceneAt(shownStep), [plot, shownStep]);
-  const { sideways, height } = useFit(scene);
-  useRevealOnOpening(height + INSET);
+  const plot = plots[plotIndex];
+  const plottedStepIndex = plot.followsStep && steps.count > 0 ? stepIndex : null;
+  const scene = useMemo(() => plot.sceneAt(plottedStepIndex), [plot, plottedStepIndex]);
+  const height = usePlotHeight(scene);
+  useScrollIntoViewOnMount(height + INSET);
 
   const options = plots.map(({ title }, value) => ({ value, label: title }));
   const heading =
@@ -41,11 +41,11 @@ export default function GraphPane({ worksheet: { plots, steps }, choice, onChoos
         ground="card"
         label={t('result.tabs.graph')}
         options={options}
-        value={choice}
-        onChange={onChoose}
+        value={plotIndex}
+        onChange={onSelectPlot}
       />
     ) : (
-      <Text variant="heading" style={styles.words}>
+      <Text variant="heading" style={styles.text}>
         {plot.title}
       </Text>
     );
@@ -54,25 +54,19 @@ export default function GraphPane({ worksheet: { plots, steps }, choice, onChoos
     <Card style={styles.card}>
       <View style={{ height }}>
         {scene.heat ? (
-          <PlotPanel heading={heading} sideways={sideways}>
+          <PlotPanel heading={heading}>
             <Plot scene={scene} label={plot.title} height="100%" />
           </PlotPanel>
         ) : (
-          <ZoomablePlot
-            key={plot.id}
-            scene={scene}
-            label={plot.title}
-            heading={heading}
-            sideways={sideways}
-          />
+          <ZoomablePlot key={plot.id} scene={scene} label={plot.title} heading={heading} />
         )}
       </View>
-      {shownStep !== null && (
-        <RichText variant="strong" style={styles.words}>
-          {steps.titleAt(shownStep)}
+      {plottedStepIndex !== null && (
+        <RichText variant="strong" style={styles.text}>
+          {steps.titleAt(plottedStepIndex)}
         </RichText>
       )}
-      <RichText variant="caption" color="softInk" style={styles.words}>
+      <RichText variant="caption" color="softInk" style={styles.text}>
         {plot.caption}
       </RichText>
     </Card>
@@ -81,5 +75,5 @@ export default function GraphPane({ worksheet: { plots, steps }, choice, onChoos
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, padding: INSET - size.border },
-  words: { paddingHorizontal: space.xs },
+  text: { paddingHorizontal: space.xs },
 });

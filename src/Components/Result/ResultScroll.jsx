@@ -1,108 +1,117 @@
 import { createContext, use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { columnStyle } from '@/Components/Kit';
+import { useIsCompactLandscape } from '@/hooks/useIsCompactLandscape';
 import { useLayout } from '@/hooks/useLayout';
 import { useStyles } from '@/hooks/useTheme';
 import { space } from '@/theme/tokens';
 
-// Panes learn of the scrolling in strides of this many points, and draw one stride beyond what shows.
-const STRIDE = 320;
-const SETTLING_MS = 60;
-const LEAST_HEIGHT_FOR_PINNED_TABS = 660;
+// Panes receive the scroll offset rounded to this many points, and render this far beyond the viewport.
+const OVERSCAN = 320;
+const LAYOUT_DELAY_MS = 60;
 
-const Pane = createContext(null);
+const PaneContext = createContext(null);
 
 /**
- * What a pane knows of the page, in points from its own top: its `width`, the `room` that it has once the
- * summary has scrolled away, its `roomNow`, the span that is in `sight`, and `reveal(top, height)`.
+ * The pane's geometry, in points from its top edge:
+ * - `width`, and `maxVisibleHeight` once the summary has scrolled off screen
+ * - `visibleHeight` at the current scroll offset
+ * - `renderWindow`, the `{ top, bottom }` range to render
+ * - `scrollIntoView(top, height)`
  */
-export const usePane = () => use(Pane);
+export const usePane = () => use(PaneContext);
 
-/** Brings the first `height` points of a pane into view when it opens. */
-export function useRevealOnOpening(height) {
-  const { reveal } = usePane();
-  const revealStart = useEffectEvent(() => reveal(0, height));
+/** Scrolls the first `height` points of a pane into view when it mounts. */
+export function useScrollIntoViewOnMount(height) {
+  const { scrollIntoView } = usePane();
+  const scrollToPaneTop = useEffectEvent(() => scrollIntoView(0, height));
   useEffect(() => {
-    // The bar changes with the pane, and is measured first.
-    const timer = setTimeout(() => revealStart(), SETTLING_MS);
+    // The sticky header changes with the pane and must be measured first.
+    const timer = setTimeout(() => scrollToPaneTop(), LAYOUT_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 }
 
 /**
- * The only thing on Result that scrolls up and down, so that no WebView or list competes for a drag.
- * The summary scrolls away; the `bar` stays, and on a tall screen so do the `tabs`.
+ * The only vertical scroll view on Result, so that no WebView or list competes for a drag.
+ * `summary` scrolls off screen; `tabs`, the pane's `controls` and `tableHeader` form the sticky header.
  */
-export default function ResultScroll({ summary, tabs, bar, children }) {
+export default function ResultScroll({ summary, tabs, controls, tableHeader, children }) {
   const styles = useStyles(makeStyles);
-  const { height, fontScale } = useWindowDimensions();
-  const scroller = useRef(null);
-  const offset = useRef(0);
-  const [strides, setStrides] = useState(0);
-  const [viewport, onViewportLayout] = useLayout();
-  const [top, onTopLayout] = useLayout();
-  const [head, onHeadLayout] = useLayout();
-  const [pinned, onPinnedLayout] = useLayout();
-  const pinsTabs = height / fontScale >= LEAST_HEIGHT_FOR_PINNED_TABS;
-  const room = viewport.height - pinned.height;
-  const pastSummary = head.height + space.sm;
-  const depth = strides * STRIDE - top.height;
+  const { height: windowHeight } = useWindowDimensions();
+  const isCompactLandscape = useIsCompactLandscape();
+  const scrollViewRef = useRef(null);
+  const offsetRef = useRef(0);
+  const [roundedOffset, setRoundedOffset] = useState(0);
+  const [viewportLayout, onViewportLayout] = useLayout();
+  const [summaryLayout, onSummaryLayout] = useLayout();
+  const [headerLayout, onHeaderLayout] = useLayout();
+  const maxVisibleHeight = viewportLayout.height - headerLayout.height;
+  const paneOffset = roundedOffset - summaryLayout.height;
 
-  function follow({ nativeEvent }) {
-    offset.current = nativeEvent.contentOffset.y;
-    setStrides(Math.round(offset.current / STRIDE));
+  function handleScroll({ nativeEvent }) {
+    offsetRef.current = nativeEvent.contentOffset.y;
+    setRoundedOffset(OVERSCAN * Math.round(offsetRef.current / OVERSCAN));
   }
 
-  // Having to scroll at all, it rests with the tabs or the bar at the top, which then stay under the thumb.
-  function reveal(start, extent) {
-    const highest = top.height + start;
-    const lowest = Math.min(highest, highest + extent + space.sm - room);
-    if (offset.current >= lowest && offset.current <= highest) return;
-    const y = lowest <= pastSummary ? pastSummary : Math.max(top.height, lowest);
+  function scrollIntoView(top, height) {
+    const maxOffset = summaryLayout.height + top;
+    const minOffset = Math.min(maxOffset, maxOffset + height + space.sm - maxVisibleHeight);
+    if (offsetRef.current >= minOffset && offsetRef.current <= maxOffset) return;
+    // Scrolling past the whole summary docks the header, so its buttons do not move on the next tap.
+    const y = Math.max(summaryLayout.height, minOffset);
     requestAnimationFrame(() =>
-      scroller.current?.scrollTo({ y, animated: Math.abs(y - offset.current) < height }),
+      scrollViewRef.current?.scrollTo({ y, animated: Math.abs(y - offsetRef.current) < windowHeight }),
     );
   }
 
-  const sight = { top: depth - STRIDE, bottom: depth + height + STRIDE };
-  const pane = { width: top.width, room, roomNow: room + Math.min(0, depth), sight, reveal };
+  const pane = {
+    width: summaryLayout.width,
+    maxVisibleHeight,
+    visibleHeight: maxVisibleHeight + Math.min(0, paneOffset),
+    renderWindow: { top: paneOffset - OVERSCAN, bottom: paneOffset + windowHeight + OVERSCAN },
+    scrollIntoView,
+  };
 
   return (
-    <Pane value={pane}>
+    <PaneContext value={pane}>
       <ScrollView
-        ref={scroller}
+        ref={scrollViewRef}
         testID="result-scroll"
         stickyHeaderIndices={[1]}
         onLayout={onViewportLayout}
-        onScroll={follow}
+        onScroll={handleScroll}
         scrollEventThrottle={16}
-        style={styles.scroller}
-        contentContainerStyle={[columnStyle, { minHeight: pastSummary + viewport.height }]}
+        style={styles.scrollView}
+        contentContainerStyle={[columnStyle, { minHeight: summaryLayout.height + viewportLayout.height }]}
       >
-        <View onLayout={onTopLayout} style={styles.top}>
-          <View onLayout={onHeadLayout} style={styles.summary}>
-            {summary}
-          </View>
-          {!pinsTabs && tabs}
+        <View onLayout={onSummaryLayout} style={styles.summary}>
+          {summary}
         </View>
         <View>
-          <View onLayout={onPinnedLayout} style={styles.pinned}>
-            {pinsTabs && tabs}
-            <View>{bar}</View>
+          <View onLayout={onHeaderLayout} style={styles.header}>
+            <View style={[styles.toolbar, isCompactLandscape && styles.landscapeToolbar]}>
+              {tabs && <View style={isCompactLandscape && styles.landscapeTabs}>{tabs}</View>}
+              {controls && <View style={isCompactLandscape && styles.landscapeControls}>{controls}</View>}
+            </View>
+            {tableHeader}
           </View>
         </View>
         <View style={styles.pane}>{children}</View>
       </ScrollView>
-    </Pane>
+    </PaneContext>
   );
 }
 
 const makeStyles = ({ colors }) =>
   StyleSheet.create({
-    // A browser would shift the page to keep an old pane's content in place.
-    scroller: { overflowAnchor: 'none' },
-    top: { gap: space.md, paddingVertical: space.xs },
-    summary: { gap: space.md },
-    pinned: { gap: space.sm + 2, paddingTop: space.sm, backgroundColor: colors.page },
+    // Scroll anchoring in a browser would change the offset when the pane is replaced.
+    scrollView: { overflowAnchor: 'none' },
+    summary: { gap: space.md, paddingTop: space.xs, paddingBottom: space.sm },
+    header: { backgroundColor: colors.page },
+    toolbar: { columnGap: space.lg, rowGap: space.sm, paddingTop: 2, paddingBottom: space.sm },
+    landscapeToolbar: { flexDirection: 'row', alignItems: 'center' },
+    landscapeTabs: { width: '46%' },
+    landscapeControls: { flex: 1 },
     pane: { paddingBottom: space.lg },
   });

@@ -32,7 +32,7 @@ export default function Stepper({ count, selection: { selected, goTo } }) {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingBottom: space.sm + 2 },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   progress: { flex: 1, gap: 2 },
   position: { textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

@@ -8,11 +8,11 @@ import StepPager from './StepPager';
 
 /** While `hidden` it stays mounted, so that its page is not loaded again. */
 export default function StepsPane({ worksheet, selection, hidden }) {
-  const { sight, reveal } = usePane();
+  const { renderWindow, scrollIntoView } = usePane();
   const [list, onListLayout] = useLayout();
   const [place, setPlace] = useState({ turn: 0 });
 
-  const revealSelected = useEffectEvent(() => reveal(list.y + place.top, place.height));
+  const revealSelected = useEffectEvent(() => scrollIntoView(list.y + place.top, place.height));
   useEffect(() => {
     if (!hidden && place.turn > 0) revealSelected();
   }, [hidden, place.turn]);
@@ -27,7 +27,7 @@ export default function StepsPane({ worksheet, selection, hidden }) {
           withProblem
           worksheet={worksheet}
           selection={selection}
-          reach={hidden ? 0 : sight.bottom}
+          reach={hidden ? 0 : renderWindow.bottom}
           onPlaced={setPlace}
           onLayout={onListLayout}
         />

@@ -16,7 +16,7 @@ export default function TableBody({ table }) {
   const { t } = useTranslation();
   const { language } = useWording();
   const styles = useStyles(makeStyles);
-  const { width, sight } = usePane();
+  const { width, renderWindow } = usePane();
   const { em, rowHeight, fixed, fixedWidth, moving, movingWidth } = useColumns(table);
   const { rows, page, answerRow, scrollX } = table;
   const [screensAcross, setScreensAcross] = useState(0);
@@ -41,8 +41,8 @@ export default function TableBody({ table }) {
     [table, language],
   );
   const positions = indicesOf({
-    start: Math.max(0, Math.floor(sight.top / rowHeight)),
-    end: Math.min(rows.length, Math.ceil(sight.bottom / rowHeight)),
+    start: Math.max(0, Math.floor(renderWindow.top / rowHeight)),
+    end: Math.min(rows.length, Math.ceil(renderWindow.bottom / rowHeight)),
   });
 
   const isAnswer = (position) => page.start + position === answerRow;

@@ -4,13 +4,13 @@ import { usePane } from '../ResultScroll';
 
 export default function TablePager({ table }) {
   const { t } = useTranslation();
-  const { reveal, room } = usePane();
+  const { scrollIntoView, maxVisibleHeight } = usePane();
   // Rows are numbered from 0 or from 1, as the first column has them.
   const firstNumber = table.rows[0]?.[0] === String(table.page.start) ? 0 : 1;
 
   const turnTo = (page) => {
     table.turnTo(page);
-    reveal(0, room);
+    scrollIntoView(0, maxVisibleHeight);
   };
 
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/tokens';
-import { useRevealOnOpening } from '../ResultScroll';
+import { useScrollIntoViewOnMount } from '../ResultScroll';
 import TableBody from './TableBody';
 import TablePager from './TablePager';
 import { useColumns } from './useTable';
@@ -9,7 +9,7 @@ const ROWS_AT_A_GLANCE = 4;
 
 export default function TablePane({ table }) {
   const { rowHeight } = useColumns(table);
-  useRevealOnOpening(Math.min(table.rows.length, ROWS_AT_A_GLANCE) * rowHeight);
+  useScrollIntoViewOnMount(Math.min(table.rows.length, ROWS_AT_A_GLANCE) * rowHeight);
 
   return (
     <View style={styles.pane}>

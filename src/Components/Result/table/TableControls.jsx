@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '@/Components/Kit';
 import { RichText } from '@/Components/Math';
+import { space } from '@/theme/tokens';
 import TablePager from './TablePager';
 
-/** Which of the tables, and which page of it, where there is a choice. */
-export default function TableChoices({ tables, table }) {
+/** Selects one of `tables`, and a page of the selected `table`. */
+export default function TableControls({ tables, table }) {
   const { t } = useTranslation();
   const options = tables.map(({ title }, value) => ({ value, label: <RichText>{title}</RichText> }));
 
   return (
-    <>
+    <View style={styles.controls}>
       {tables.length > 1 && (
         <ChipRow
           label={t('result.tabs.table')}
@@ -19,6 +21,10 @@ export default function TableChoices({ tables, table }) {
         />
       )}
       <TablePager table={table} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: space.sm },
+});
