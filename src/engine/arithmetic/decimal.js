@@ -9,7 +9,17 @@ const LARGEST_EXPONENT = 9999;
 const compare = (a, b) =>
   a.e !== b.e && a.s === b.s && isOrdinary(a) && isOrdinary(b) ? (a.e - b.e) * a.s : a.cmp(b);
 
-export function decimalArithmetic(digits) {
+function isMagnitudeBelow(value, ratio, reference) {
+  // A product's exponent is the sum of its factors' exponents, or one more, so most cases need no multiplication.
+  if (isOrdinary(value) && isOrdinary(ratio) && isOrdinary(reference)) {
+    const productExponent = ratio.e + reference.e;
+    if (value.e < productExponent) return true;
+    if (value.e > productExponent + 1) return false;
+  }
+  return value.abs().lt(reference.abs().times(ratio));
+}
+
+export function createDecimalArithmetic(digits) {
   const Value = Decimal.clone({
     precision: digits,
     rounding: Decimal.ROUND_HALF_EVEN,
@@ -34,8 +44,8 @@ export function decimalArithmetic(digits) {
     neg: (a) => a.neg(),
     abs: (a) => (a.isNegative() ? a.neg() : a),
     round: (a) => a.round(),
-    max: (a, b) => (a.gte(b) || a.isNaN() ? a : b),
-    min: (a, b) => (a.lte(b) || a.isNaN() ? a : b),
+    max: (a, b) => (compare(a, b) >= 0 || a.isNaN() ? a : b),
+    min: (a, b) => (compare(a, b) <= 0 || a.isNaN() ? a : b),
 
     ...decimalFunctions(Value),
 
@@ -45,6 +55,7 @@ export function decimalArithmetic(digits) {
     gt: (a, b) => compare(a, b) > 0,
     ge: (a, b) => compare(a, b) >= 0,
     eq: (a, b) => a.eq(b),
+    isMagnitudeBelow,
     isZero: (a) => a.isZero(),
     isFinite: (a) => a.isFinite(),
     isInteger: (a) => a.isInteger(),

@@ -1,5 +1,5 @@
 import { roundingTo, tenTo } from './decimalBridge.js';
-import { EXPONENT_OF_OVERFLOW, decimalPowers, exponential } from './decimalPowers.js';
+import { EXPONENT_OF_OVERFLOW, createDecimalPowers, exponential } from './decimalPowers.js';
 
 // Taking whole turns off an angle needs as many digits of π as the angle has. Well past doubles, it is undefined.
 const LARGEST_ANGLE_EXPONENT = 400;
@@ -45,7 +45,7 @@ function hyperbolicArctangent(fixed, a) {
 export function decimalFunctions(Value) {
   const { precision } = Value;
   const rounded = roundingTo(Value);
-  const powers = decimalPowers(Value, rounded);
+  const powers = createDecimalPowers(Value, rounded);
   const notANumber = new Value(NaN);
   const smallestDivisor = tenTo(precision + SPARE_DIGITS);
 

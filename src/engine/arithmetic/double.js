@@ -49,6 +49,9 @@ export const double = {
   gt: (a, b) => a > b,
   ge: (a, b) => a >= b,
   eq: (a, b) => a === b,
+  /** Whether |value| < ratio·|reference|, for ratio ≥ 0. */
+  isMagnitudeBelow: (value, ratio, reference) =>
+    (value < 0 ? -value : value) < ratio * (reference < 0 ? -reference : reference),
   isZero: (a) => a === 0,
   isFinite: Number.isFinite,
   isInteger: Number.isInteger,

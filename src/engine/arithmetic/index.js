@@ -1,4 +1,4 @@
-import { decimalArithmetic } from './decimal.js';
+import { createDecimalArithmetic } from './decimal.js';
 import { double } from './double.js';
 
 export const ARITHMETICS = ['double', 'hp32', 'hp64'];
@@ -7,7 +7,7 @@ export const ARITHMETICS = ['double', 'hp32', 'hp64'];
 const DECIMAL_DIGITS = { hp32: 32, hp64: 64, hp96: 96 };
 const made = { double };
 
-export const arithmeticOf = (name) => (made[name] ??= decimalArithmetic(DECIMAL_DIGITS[name]));
+export const arithmeticOf = (name) => (made[name] ??= createDecimalArithmetic(DECIMAL_DIGITS[name]));
 
 /** The name of the next arithmetic that a student can choose, if there is one. */
 export const nextArithmetic = (name) => ARITHMETICS.find((_, index) => ARITHMETICS[index - 1] === name);

@@ -7,8 +7,9 @@ export const TIGHT_ULPS = 4;
 export const noiseOf = (size, ar, ulps = NOISE_ULPS) =>
   ar.mul(ar.abs(size), ar.mul(ar.epsilon, ar.from(ulps)));
 
-/** Whether a value is no more than what rounding leaves of terms of this size. */
-export const isNoise = (value, size, ar, ulps) =>
-  ar.isZero(value) || (ar.isFinite(size) && ar.lt(ar.abs(value), noiseOf(size, ar, ulps)));
+/** Whether `value` is within `ulps` rounding errors of terms whose magnitude is `magnitude`. */
+export const isNoise = (value, magnitude, ar, ulps = NOISE_ULPS) =>
+  ar.isZero(value) ||
+  (ar.isFinite(magnitude) && ar.isMagnitudeBelow(value, ar.mul(ar.epsilon, ar.from(ulps)), magnitude));
 
 export const zeroIfNoise = (value, size, ar, ulps) => (isNoise(value, size, ar, ulps) ? ar.zero : value);

@@ -1,5 +1,5 @@
 // The value of a constant, with as many digits as its cancellations call for.
-import { decimalArithmetic } from '../../arithmetic/decimal.js';
+import { createDecimalArithmetic } from '../../arithmetic/decimal.js';
 import { convert } from '../../arithmetic/index.js';
 import { isCall, isNumber, isPower } from './expr.js';
 import { valueAt, valueIn } from './numeric.js';
@@ -9,7 +9,7 @@ const SPARE_DIGITS = 16;
 const MOST_DRIFT = 1e-6;
 
 const arithmetics = {};
-const withDigits = (digits) => (arithmetics[digits] ??= decimalArithmetic(digits));
+const withDigits = (digits) => (arithmetics[digits] ??= createDecimalArithmetic(digits));
 
 const tensOf = (e) => Math.abs(Math.log10(Math.abs(valueAt(e)))) || 0;
 
