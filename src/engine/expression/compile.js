@@ -6,6 +6,8 @@ import { NEEDS_X, NEEDS_Y, planOf } from './plan.js';
 const WORTH_REMEMBERING = 3;
 // Closures for more operations than this could nest deeper than the call stack.
 const MOST_NESTED = 500;
+// The slowest operation, a complex power at 96 digits, takes about 2 ms on Hermes.
+const OPERATIONS_PER_YIELD = 8;
 
 /**
  * A part's closure, or its value if it is constant. It remembers its result where several parts use it, or
@@ -26,18 +28,39 @@ function link(part, userNeeds, ar) {
   return (part.run = run);
 }
 
-const stepByStep = (steps, whole) => (x, y) => {
-  const valueOf = (part) => (part.operate || !part.needs ? part.value : part.needs === NEEDS_X ? x : y);
-  for (const step of steps) step.value = step.operate(valueOf(step.left), step.right && valueOf(step.right));
-  return whole.value;
+const getPartValue = (part, x, y) =>
+  part.operate || !part.needs ? part.value : part.needs === NEEDS_X ? x : y;
+
+function executeStep(step, x, y) {
+  step.value = step.operate(getPartValue(step.left, x, y), step.right && getPartValue(step.right, x, y));
+}
+
+const createInterpreter = (steps, root) => (x, y) => {
+  for (const step of steps) executeStep(step, x, y);
+  return root.value;
 };
 
 /** Turns a tree into a function of at most two `variables`. Any others take their values from `at`. */
 export function compile(tree, { ar, variables = [], at, angleUnit }) {
   const { whole, steps } = planOf(tree, angleUnit === 'deg' ? inDegrees(ar) : ar, variables, at);
   if (!whole.needs) return () => whole.value;
-  if (steps.length > MOST_NESTED) return stepByStep(steps, whole);
+  if (steps.length > MOST_NESTED) return createInterpreter(steps, whole);
   return link(whole, variables.length > 1 ? NEEDS_X | NEEDS_Y : NEEDS_X, ar);
+}
+
+/**
+ * Compiles a tree of one variable to a function that returns a task, which yields between operations.
+ * The tasks of one function share their intermediate values, so they must not be interleaved.
+ */
+export function compileTask(tree, { ar, variables, angleUnit }) {
+  const { whole: root, steps } = planOf(tree, angleUnit === 'deg' ? inDegrees(ar) : ar, variables);
+  return function* (x) {
+    for (let index = 0; index < steps.length; index++) {
+      if (index % OPERATIONS_PER_YIELD === 0) yield;
+      executeStep(steps[index], x);
+    }
+    return getPartValue(root, x);
+  };
 }
 
 export const evaluate = (tree, { ar, at, angleUnit }) =>

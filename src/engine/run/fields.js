@@ -1,7 +1,7 @@
 import { evaluate } from '../expression/compile.js';
 import { refuse } from '../expression/inputError.js';
 import { parseEquation, parseExpression } from '../expression/parse.js';
-import { functionOf } from './functionOf.js';
+import { createFunction } from './createFunction.js';
 import { undefinedCause } from './undefinedCause.js';
 
 const PERCENT = /%\s*$/;
@@ -57,7 +57,11 @@ export function readFunction(text, { variables, sideOf }, { ar, angleUnit, decim
   const equation = parseEquation(text, { variables, decimalSep });
   if (equation.right && !sideOf)
     refuse('misplaced', { position: text.lastIndexOf('='), facts: { symbol: '=' } });
-  const read = functionOf(equation.right ? sideOf(equation) : equation.left, { ar, variables, angleUnit });
+  const read = createFunction(equation.right ? sideOf(equation) : equation.left, {
+    ar,
+    variables,
+    angleUnit,
+  });
   read.hint = equation.hint;
   return read;
 }

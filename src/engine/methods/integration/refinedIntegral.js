@@ -1,4 +1,4 @@
-import { finelyAt } from '../../run/functionOf.js';
+import { finelyAt } from '../../run/createFunction.js';
 import { changeOfInterval, gaussPoints } from './gaussRules.js';
 import { singularWithin } from './singularPoints.js';
 

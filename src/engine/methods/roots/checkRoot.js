@@ -7,13 +7,13 @@ import { noiseOf } from '../../run/roundingNoise.js';
 import { lastPlaceOf, roundedUp, shownNumber } from '../../run/shownNumber.js';
 import { holdsRoot } from './crossing.js';
 import {
+  computeNewtonStep,
   crossesWithin,
+  estimateRootDistance,
   finerSite,
   scaleAt,
   showsRootFinely,
   siteOf,
-  suggestedDistance,
-  tangentStep,
 } from './rootSite.js';
 import { distancesAt } from './stallGuard.js';
 
@@ -41,54 +41,55 @@ function* shownAsRoot(site, shown, { rounding }) {
   return (yield* holdsRoot(site, low, high)) ? { low, high } : null;
 }
 
-function* confirmedDecimals(site, shown, precision) {
+function* confirmDecimals(site, displayedRoot, precision) {
   const { x, ar } = site;
-  const whole = yield* shownAsRoot(site, shown, precision);
-  if (whole) {
-    const key = shown.includes('e') ? 'roots.check.allDigits' : 'roots.check.allDecimals';
-    return { key, numerals: mapValues(whole, ar.toText), facts: { count: lastPlaceOf(shown) } };
+  const displayedDecimals = lastPlaceOf(displayedRoot);
+  const displayedInterval = yield* shownAsRoot(site, displayedRoot, precision);
+  if (displayedInterval) {
+    const key = displayedRoot.includes('e') ? 'roots.check.allDigits' : 'roots.check.allDecimals';
+    return { key, numerals: mapValues(displayedInterval, ar.toText), facts: { count: displayedDecimals } };
   }
-  const suggested = -exponentOf(tangentStep(site, x), ar);
-  const first = Math.min(lastPlaceOf(shown), Math.max(suggested || 0, 1));
-  for (let count = first; count >= Math.max(0, first - PLACES_TRIED); count--) {
-    yield;
+  const estimatedDecimals = -exponentOf(yield* computeNewtonStep(site, x), ar);
+  const maxDecimals = Math.min(displayedDecimals, Math.max(estimatedDecimals || 0, 1));
+  for (let count = maxDecimals; count >= Math.max(0, maxDecimals - PLACES_TRIED); count--) {
     const unit = ar.from(`1e${-count}`);
-    const found = yield* roundingToRoot(site, ar.mul(ar.round(ar.div(x, unit)), unit), count);
-    if (found)
-      return { key: 'roots.check.someDecimals', numerals: mapValues(found, ar.toText), facts: { count } };
+    const interval = yield* roundingToRoot(site, ar.mul(ar.round(ar.div(x, unit)), unit), count);
+    if (interval)
+      return { key: 'roots.check.someDecimals', numerals: mapValues(interval, ar.toText), facts: { count } };
   }
   return null;
 }
 
-// A loose tolerance can stop a slow method so far from its root that not one decimal holds.
-function* distantRoot(site, fine, problem) {
+// A large tolerance can stop a slowly converging method so far from its root that no decimal is correct.
+function* findDistantRoot(site, fineSite, problem) {
   const { ar } = site;
-  const { tolerance, reach } = distancesAt(site, problem);
-  const suggested = suggestedDistance(fine, ar);
-  const furthest = ar.mul(ar.min(reach, suggested), ar.from(TANGENT_STEPS_SEARCHED));
-  for (let span = ar.min(tolerance, suggested); ar.lt(span, furthest); span = ar.mul(span, ar.two)) {
-    yield;
-    const distance = roundedUp(span, ar);
-    if (yield* crossesWithin(fine, convert(distance, ar, fine.ar)))
+  const { tolerance, reach: trustedDistance } = distancesAt(site, problem);
+  const estimatedDistance = yield* estimateRootDistance(fineSite, ar);
+  const minRadius = ar.min(tolerance, estimatedDistance);
+  const maxRadius = ar.mul(ar.min(trustedDistance, estimatedDistance), ar.from(TANGENT_STEPS_SEARCHED));
+  for (let radius = minRadius; ar.lt(radius, maxRadius); radius = ar.mul(radius, ar.two)) {
+    const distance = roundedUp(radius, ar);
+    if (yield* crossesWithin(fineSite, convert(distance, ar, fineSite.ar)))
       return { key: 'roots.check.distant', values: { distance }, facts: { count: 0 }, isDoubt: true };
   }
   return null;
 }
 
-// Near a root of multiplicity m, f/f′ has the slope 1/m. It is measured a little way off, where f is not noise.
-function apparentMultiplicity(site) {
+// Near a root of multiplicity m, f/f′ has the slope 1/m. It is sampled at x ± offset, where f exceeds rounding noise.
+function* estimateMultiplicity(site) {
   const { x, numbers } = site;
   const offset = numbers.mul(scaleAt(site), numbers.from('1e-5'));
-  const rise = numbers.sub(
-    tangentStep(site, numbers.add(x, offset)),
-    tangentStep(site, numbers.sub(x, offset)),
+  const stepDifference = numbers.sub(
+    yield* computeNewtonStep(site, numbers.add(x, offset)),
+    yield* computeNewtonStep(site, numbers.sub(x, offset)),
   );
-  const estimate = numbers.toNumber(numbers.div(numbers.add(offset, offset), rise));
+  const estimate = numbers.toNumber(numbers.div(numbers.add(offset, offset), stepDifference));
   return Math.abs(estimate - Math.round(estimate)) < 0.2 && estimate > 0.5 ? Math.round(estimate) : null;
 }
 
-function withoutSignChange(site, multiplicity, isConverged, ar) {
-  const values = { residual: convert(site.size(site.f.at(site.x)), site.ar, ar) };
+/** The notices for an estimate with no sign change nearby. */
+function* createResidualNotices(site, multiplicity, isConverged, ar) {
+  const values = { residual: convert(site.size(yield* site.f.evaluateAt(site.x)), site.ar, ar) };
   if (!ar.isFinite(values.residual)) return [{ key: 'roots.check.atEdge', isDoubt: true }];
   if (!isConverged) return [{ key: 'roots.check.unconfirmed', values, isDoubt: true }];
   return [
@@ -97,9 +98,9 @@ function withoutSignChange(site, multiplicity, isConverged, ar) {
   ];
 }
 
-/** Without a sign change no decimal is confirmed, but the slope still shows from where on they must be wrong. */
-function plausibleDecimals(site, multiplicity, ar) {
-  const distance = ar.mul(suggestedDistance(site, ar), ar.from(multiplicity ?? 1));
+/** An upper bound on the number of correct decimals, from the Newton step. Without a sign change none is confirmed. */
+function* estimateCorrectDecimals(site, multiplicity, ar) {
+  const distance = ar.mul(yield* estimateRootDistance(site, ar), ar.from(multiplicity ?? 1));
   return ar.isFinite(distance) && !ar.isZero(distance) ? placeHeldBy(distance, ar) : null;
 }
 
@@ -131,17 +132,17 @@ export function* checkRoot(problem, run, work) {
   yield;
   const isReal = !isComplex(fine.x);
   const decimals = isReal
-    ? yield* confirmedDecimals(fine, shownNumber(root, run.precision), run.precision)
+    ? yield* confirmDecimals(fine, shownNumber(root, run.precision), run.precision)
     : null;
-  const signChange = decimals ?? (isReal && isConverged ? yield* distantRoot(site, fine, problem) : null);
-  const multiplicity = signChange ? null : apparentMultiplicity(fine);
-  const trust = signChange ? [signChange] : withoutSignChange(fine, multiplicity, isConverged, ar);
+  const signChange = decimals ?? (isReal && isConverged ? yield* findDistantRoot(site, fine, problem) : null);
+  const multiplicity = signChange ? null : yield* estimateMultiplicity(fine);
+  const trust = signChange ? [signChange] : yield* createResidualNotices(fine, multiplicity, isConverged, ar);
   const name = problem.g ? 'g(x)-x' : 'f';
   return {
     check: [
       ...trust.map((notice) => ({ ...notice, facts: { ...notice.facts, name } })),
       ...(isConverged || decimals ? observedOrder(run, ar) : []),
     ],
-    facts: { decimals: signChange?.facts.count ?? plausibleDecimals(fine, multiplicity, ar) },
+    facts: { decimals: signChange?.facts.count ?? (yield* estimateCorrectDecimals(fine, multiplicity, ar)) },
   };
 }

@@ -1,4 +1,4 @@
-import { finelyAt } from '../../run/functionOf.js';
+import { finelyAt } from '../../run/createFunction.js';
 import { noiseOf } from '../../run/roundingNoise.js';
 
 // Off the middle, so that a cut does not land on a pole at a round number.
@@ -10,19 +10,20 @@ const NARROWEST_START_ULPS = 1e8;
 const riseOf = ({ fa, fb }, ar) => ar.abs(ar.sub(fb, fa));
 const between = (from, to, share, ar) => ar.add(from, ar.mul(share, ar.sub(to, from)));
 
-/** The bracket from a to b, if f has opposite signs at its ends. */
-function bracketOf(f, a, b, ar) {
-  const [fa, fb] = [f.at(a), f.at(b)];
+/** The bracket from `a` to `b`, or null unless f has opposite signs at those endpoints. */
+function* createBracket(f, a, b, ar) {
+  const fa = yield* f.evaluateAt(a);
+  const fb = yield* f.evaluateAt(b);
   return ar.sign(fa) * ar.sign(fb) < 0 ? { a, b, fa, fb } : null;
 }
 
 const sizeOf = ({ a, b }, ar) => ar.max(ar.abs(a), ar.abs(b));
 
-// A bracket that has already shrunk to the arithmetic's resolution leaves no room to watch f.
-function widened(f, bracket, ar) {
+// A bracket as narrow as the arithmetic's resolution cannot be subdivided.
+function* widenBracket(f, bracket, ar) {
   const margin = noiseOf(sizeOf(bracket, ar), ar, NARROWEST_START_ULPS);
   if (ar.gt(ar.sub(bracket.b, bracket.a), margin)) return bracket;
-  return bracketOf(f, ar.sub(bracket.a, margin), ar.add(bracket.b, margin), ar) ?? bracket;
+  return (yield* createBracket(f, ar.sub(bracket.a, margin), ar.add(bracket.b, margin), ar)) ?? bracket;
 }
 
 // Around a multiple root rounding makes f leap about, but with more digits those leaps are gone.
@@ -45,7 +46,7 @@ function judge(f, brackets, ar) {
  */
 export function* crossingIn(f, start, ar) {
   const share = ar.from(CUT);
-  const brackets = [widened(f, start, ar)];
+  const brackets = [yield* widenBracket(f, start, ar)];
   for (let straightCuts = 0; ;) {
     const bracket = brackets.at(-1);
     const { a, b, fa, fb } = bracket;
@@ -65,6 +66,6 @@ export function* crossingIn(f, start, ar) {
 
 /** Whether f changes sign from a to b by passing through 0. */
 export function* holdsRoot({ f, ar }, a, b) {
-  const bracket = bracketOf(f, a, b, ar);
+  const bracket = yield* createBracket(f, a, b, ar);
   return bracket !== null && (yield* crossingIn(f, bracket, ar)).kind === 'root';
 }

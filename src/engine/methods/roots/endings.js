@@ -3,21 +3,22 @@ import { converged, diverged, failed, morePrecision, outOfIterations } from '../
 import { zeroIfNoise } from '../../run/roundingNoise.js';
 import { warnIfTooFine } from '../../run/stopTest.js';
 import { crossingIn } from './crossing.js';
-import { finerSite, showsRootFinely, siteOf, suggestedDistance } from './rootSite.js';
+import { finerSite, showsRootFinely, siteOf, estimateRootDistance } from './rootSite.js';
 import { distancesAt } from './stallGuard.js';
 
 const NOISE_ULPS = 100;
 const HIGHEST_MULTIPLICITY = 10;
 
-// A real root that was reached through complex estimates keeps a speck of an imaginary part.
-function* withoutSpeck(x, { problem, ar }) {
+// A real root that was reached through complex estimates retains a negligible imaginary part.
+function* dropNegligibleImaginary(x, { problem, ar }) {
   if (!isComplex(x) || ar.isZero(x.im)) return x;
   const realSite = siteOf(problem.f, x.re, ar);
-  const fine = finerSite(siteOf(problem.f, x, ar));
-  const unsettled = ar.mul(suggestedDistance(fine, ar), ar.from(HIGHEST_MULTIPLICITY));
-  const doubt = ar.max(distancesAt(realSite, problem).tolerance, unsettled);
-  const isSpeck = ar.lt(ar.abs(x.im), doubt) && (yield* showsRootFinely(realSite, doubt, doubt));
-  return isSpeck ? x.re : x;
+  const fineSite = finerSite(siteOf(problem.f, x, ar));
+  const errorBound = ar.mul(yield* estimateRootDistance(fineSite, ar), ar.from(HIGHEST_MULTIPLICITY));
+  const uncertainty = ar.max(distancesAt(realSite, problem).tolerance, errorBound);
+  const isNegligible =
+    ar.lt(ar.abs(x.im), uncertainty) && (yield* showsRootFinely(realSite, uncertainty, uncertainty));
+  return isNegligible ? x.re : x;
 }
 
 function resultOf(x, { ar, size }) {
@@ -69,7 +70,10 @@ export function* endOf(verdict, values, iterations, search, work) {
   const finalError = verdict === 'zero' ? search.ar.zero : values.error;
   if (!SUCCESSES.includes(verdict))
     return outOfIterations(resultOf(values.x, search), { iterations, finalError });
-  return converged(resultOf(yield* withoutSpeck(values.x, search), search), { iterations, finalError });
+  return converged(resultOf(yield* dropNegligibleImaginary(values.x, search), search), {
+    iterations,
+    finalError,
+  });
 }
 
 export function endAtStart(x, index, { ar, record }) {

@@ -24,12 +24,16 @@ export function finerSite({ f, x, ar }) {
   return siteOf(f.over(fine), isComplex(x) ? { re: carry(x.re), im: carry(x.im) } : carry(x), fine);
 }
 
-/** f/f′: how far the slope at x suggests that the root is. */
-export const tangentStep = ({ f, numbers }, x, fx = f.at(x)) =>
-  numbers.isZero(fx) ? fx : numbers.div(fx, f.derivative().at(x));
+/** The Newton step f/f′ at `x`, which estimates the signed distance to a simple root. `knownFx` is optional. */
+export function* computeNewtonStep({ f, numbers }, x, knownFx) {
+  const fx = knownFx ?? (yield* f.evaluateAt(x));
+  return numbers.isZero(fx) ? fx : numbers.div(fx, yield* f.derivative().evaluateAt(x));
+}
 
-/** |f/f′| at a site, as a number of the arithmetic `ar`. */
-export const suggestedDistance = (site, ar) => convert(site.size(tangentStep(site, site.x)), site.ar, ar);
+/** |f/f′| at `site`, converted to the arithmetic `ar`. */
+export function* estimateRootDistance(site, ar) {
+  return convert(site.size(yield* computeNewtonStep(site, site.x)), site.ar, ar);
+}
 
 /** The length by which distances from a site are measured. */
 export const scaleAt = ({ x, numbers }) => numbers.add(numbers.abs(x), numbers.one);
@@ -48,20 +52,22 @@ export function isTrueZero(site) {
   return !someNode(f.tree, canFade) && fine.numbers.isZero(fine.f.at(fine.x));
 }
 
-function* tangentsLeadToRoot(site, reach) {
+/** Whether Newton's iteration from `site` converges without moving further than `maxDistance`. */
+function* isNewtonConvergent(site, maxDistance) {
   const { ar, numbers, size } = site;
   let { x } = site;
-  let step = tangentStep(site, x);
-  const goal = ar.div(size(step), ar.from(CLEAR_SHRINKING));
-  for (let count = 0; count < MOST_TANGENTS; count++) {
-    if (numbers.isZero(step)) return numbers.isZero(site.f.at(x)) && isTrueZero({ ...site, x });
-    if (count > 0 && ar.le(size(step), goal)) return true;
+  let step = yield* computeNewtonStep(site, x);
+  const targetStep = ar.div(size(step), ar.from(CLEAR_SHRINKING));
+  for (let iteration = 0; iteration < MOST_TANGENTS; iteration++) {
+    if (numbers.isZero(step))
+      return numbers.isZero(yield* site.f.evaluateAt(x)) && isTrueZero({ ...site, x });
+    if (iteration > 0 && ar.le(size(step), targetStep)) return true;
     x = numbers.sub(x, step);
-    if (!ar.le(size(numbers.sub(x, site.x)), reach)) return false;
+    if (!ar.le(size(numbers.sub(x, site.x)), maxDistance)) return false;
     yield;
-    const next = tangentStep(site, x);
-    if (!ar.lt(size(next), size(step))) return false;
-    step = next;
+    const nextStep = yield* computeNewtonStep(site, x);
+    if (!ar.lt(size(nextStep), size(step))) return false;
+    step = nextStep;
   }
   return false;
 }
@@ -72,14 +78,14 @@ export function* crossesWithin(site, span) {
   return (yield* holdsRoot(site, ar.sub(x, span), x)) || (yield* holdsRoot(site, x, ar.add(x, span)));
 }
 
-/** Whether a root shows within `reach` of the site. */
-export function* showsRootWithin(site, reach, tolerance) {
+/** Whether a root can be detected within `maxDistance` of `site`. */
+export function* hasRootWithin(site, maxDistance, tolerance) {
   const { x, ar } = site;
-  if (yield* tangentsLeadToRoot(site, reach)) return true;
+  if (yield* isNewtonConvergent(site, maxDistance)) return true;
   if (isComplex(x)) return false;
-  // Tangents are no guide where f is vertical at its root, or where they only follow rounding noise.
-  const suggested = ar.mul(ar.two, ar.abs(tangentStep(site, x)));
-  return yield* crossesWithin(site, ar.lt(suggested, reach) ? ar.max(suggested, tolerance) : reach);
+  // Newton's iteration fails where f′ is infinite at the root, or where f is dominated by rounding noise.
+  const radius = ar.mul(ar.two, ar.abs(yield* computeNewtonStep(site, x)));
+  return yield* crossesWithin(site, ar.lt(radius, maxDistance) ? ar.max(radius, tolerance) : maxDistance);
 }
 
 /** The same question with more digits. Right on a double root even those hold only noise, so it also steps off. */
@@ -87,8 +93,8 @@ export function* showsRootFinely(site, reach, tolerance) {
   const fine = finerSite(site);
   const { x, ar, numbers } = fine;
   const distances = [reach, tolerance].map((distance) => convert(distance, site.ar, ar));
-  if (yield* showsRootWithin(fine, ...distances)) return true;
+  if (yield* hasRootWithin(fine, ...distances)) return true;
   const offset = ar.mul(ar.sqrt(ar.epsilon), ar.from(NOISE_WIDTHS));
   const beside = numbers.add(x, numbers.mul(scaleAt(fine), numbers.from(ar.toText(offset))));
-  return ar.lt(offset, distances[1]) && (yield* showsRootWithin({ ...fine, x: beside }, ...distances));
+  return ar.lt(offset, distances[1]) && (yield* hasRootWithin({ ...fine, x: beside }, ...distances));
 }

@@ -2,7 +2,7 @@ import { isComplex } from '../../arithmetic/complex.js';
 import { convert } from '../../arithmetic/index.js';
 import { noiseOf } from '../../run/roundingNoise.js';
 import { toleratedDistance, TRUSTED_TOLERANCES } from '../../run/stopTest.js';
-import { CLEAR_SHRINKING, finerSite, showsRootFinely, showsRootWithin, tangentStep } from './rootSite.js';
+import { CLEAR_SHRINKING, computeNewtonStep, finerSite, hasRootWithin, showsRootFinely } from './rootSite.js';
 
 const NOISY_SHARE = '0.01';
 
@@ -12,15 +12,15 @@ export function distancesAt({ x, size, ar }, problem) {
   return { tolerance, reach: ar.mul(tolerance, ar.from(TRUSTED_TOLERANCES)) };
 }
 
-// The usual end of a fast method, known from one more slope: f has just collapsed, and so will the step.
-function isPlainlyClosing(site, { fx, move }, lastHeight, tolerance) {
+// The common case, which costs one evaluation of f′: both the residual and the next step have dropped sharply.
+function* isConvergingFast(site, { fx, move }, previousResidual, tolerance) {
   const { ar, size } = site;
-  const height = isComplex(site.x) ? fx : (fx.re ?? fx);
-  if (move === null || lastHeight === null) return false;
-  const isFarBelow = (small, large) => ar.le(ar.mul(small, ar.from(CLEAR_SHRINKING)), large);
+  const residual = isComplex(site.x) ? fx : (fx.re ?? fx);
+  if (move === null || previousResidual === null) return false;
+  const isMuchSmaller = (value, reference) => ar.le(ar.mul(value, ar.from(CLEAR_SHRINKING)), reference);
   return (
-    isFarBelow(size(height), lastHeight) &&
-    isFarBelow(size(tangentStep(site, site.x, height)), ar.min(move, tolerance))
+    isMuchSmaller(size(residual), previousResidual) &&
+    isMuchSmaller(size(yield* computeNewtonStep(site, site.x, residual)), ar.min(move, tolerance))
   );
 }
 
@@ -30,12 +30,12 @@ function isPlainlyClosing(site, { fx, move }, lastHeight, tolerance) {
  */
 export function* stallAt(site, problem, { values, lastHeight, nextMove, bracketWidth }) {
   const { tolerance, reach } = distancesAt(site, problem);
-  if (isPlainlyClosing(site, values, lastHeight, tolerance)) return null;
+  if (yield* isConvergingFast(site, values, lastHeight, tolerance)) return null;
   const next = values.move === null ? null : nextMove();
   const isGrowing = next !== null && site.ar.gt(next, values.move);
   const within = isGrowing ? tolerance : reach;
   if (bracketWidth && site.ar.le(bracketWidth, within)) return null;
-  if (yield* showsRootWithin(site, within, tolerance)) return null;
+  if (yield* hasRootWithin(site, within, tolerance)) return null;
   if (yield* showsRootFinely(site, within, tolerance)) return null;
   return isGrowing ? 'growing' : 'far';
 }

@@ -2,7 +2,7 @@
 import { double } from '../../../arithmetic/double.js';
 import { arithmeticOf } from '../../../arithmetic/index.js';
 import { adaptiveGauss, refinedIntegral } from '../../../methods/integration/refinedIntegral.js';
-import { functionOf } from '../../../run/functionOf.js';
+import { createFunction } from '../../../run/createFunction.js';
 import { finish } from '../../../run/tasks.js';
 import { treeOf, valueIn } from '../../core/index.js';
 
@@ -12,7 +12,7 @@ const MOST_SPLITS = { plain: 1500, careful: 20 };
 
 /** `{ value, bulk }` between two doubles, where bulk is about ∫|f|; nothing when it does not settle. */
 export function estimate(integrand, x, [a, b]) {
-  const f = functionOf(treeOf(integrand), { ar: double, variables: [x.name] });
+  const f = createFunction(treeOf(integrand), { ar: double, variables: [x.name] });
   const isEnough = ({ doubt, bulk }) => doubt <= AIM * bulk;
   const settled = (task) => [finish(task)].find(({ doubt, bulk }) => doubt <= TOLERANCE * bulk);
   // f is known to be real, so NaN is only ∞/∞ far out in a tail. More digits are slow, and come second.
