@@ -1,30 +1,10 @@
 import { convert, finerThan } from '../../arithmetic/index.js';
 import { morePrecision } from '../../run/outcomes.js';
-import { noiseOf, zeroIfNoise } from '../../run/roundingNoise.js';
-import { limitAt } from '../limitAt.js';
+import { noiseOf } from '../../run/roundingNoise.js';
+import { computeExactDerivative } from './exactDerivative.js';
 import { quotientOf } from './quotient.js';
 
 const HARMLESS_ULPS = 1e4;
-const CLOSE_BY = '1e-9';
-
-// A function that turns quickly only shows its limit from close by.
-function* limitOf(f, x, ar) {
-  const { value } = yield* limitAt(f, x, ar);
-  return value ?? (yield* limitAt(f, x, ar, { room: ar.from(CLOSE_BY) })).value;
-}
-
-// The limit of f′ from both sides, since its formula alone gives |x| the slope 0 at its corner.
-function* exactDerivative({ ar, problem: { f, x0 } }) {
-  if ((yield* limitOf(f, x0, ar)) === undefined) return null;
-  const slope = yield* limitOf(f.derivative(), x0, ar);
-  if (slope === undefined) return null;
-  const direct = f.derivative().at(x0);
-  yield;
-  const bend = f.derivative().derivative().at(x0);
-  return ar.isFinite(direct)
-    ? zeroIfNoise(direct, ar.isFinite(bend) ? ar.mul(bend, x0) : ar.zero, ar)
-    : slope;
-}
 
 /** Gives the larger `height` in the quotient, and how much `noise` rounding can have put into the quotient. */
 function roundingIn(problem, offsets, slope, ar) {
@@ -54,7 +34,7 @@ function roundingTakesOver(problem, offsets, { exact, error }, { digits }, ar) {
 export function* checkDerivative(problem, offsets, { result, precision }, { ar, warn, finer }) {
   yield;
   const fine = finer();
-  const truth = yield* exactDerivative(fine);
+  const truth = yield* computeExactDerivative(fine);
   if (truth === null) {
     warn({ key: 'differentiation.noDerivative', values: { x: problem.x0 } });
     return { check: [{ key: 'differentiation.check.none', isDoubt: true }] };

@@ -55,3 +55,14 @@ test('rounding inside f counts too', () => {
     'differentiation.tinyStep',
   ]);
 });
+
+test.each([
+  ['x + sign(x - sin x)', '0'],
+  ['x + sqrt(sin(x)^2)', 'pi'],
+  ['x + sqrt(1 + cos x)', 'pi'],
+  ['atan(tan x)', 'pi/2'],
+  ['tan x', 'pi/2'],
+  ['1/(x^2 - 2)', 'sqrt(2)'],
+])('%s has no derivative at %s, although rounding hides the singularity', (f, x0) => {
+  expect(warningsOf('central-difference', { f, x0, h: '0.1' })).toEqual(['differentiation.noDerivative']);
+});
