@@ -13,7 +13,7 @@ const shapesOf = (operate) => ({
   ff: (f, g) => (x, y) => operate(f(x, y), g(x, y)),
 });
 
-const INLINED = new Map()
+const INLINED_DOUBLE_OPERATIONS = new Map()
   .set(double.add, {
     cx: (c) => (x) => c + x,
     xc: (_, c) => (x) => x + c,
@@ -41,16 +41,23 @@ const INLINED = new Map()
     cf: (c, g) => (x, y) => c / g(x, y),
     fc: (f, c) => (x, y) => f(x, y) / c,
     ff: (f, g) => (x, y) => f(x, y) / g(x, y),
+  })
+  .set(double.pow, {
+    ...shapesOf(double.pow),
+    // double.pow differs from the ** operator only for the exponent 0.
+    xc: (_, c) => (c === 0 ? (x) => double.pow(x, c) : (x) => x ** c),
   });
 
-export function unary(operate, f) {
-  if (operate === double.neg) return f === first ? operate : (x, y) => -f(x, y);
-  return f === first ? (x) => operate(x) : (x, y) => operate(f(x, y));
+export const createSquareOperation = ({ mul }) => (mul === double.mul ? (a) => a * a : (a) => mul(a, a));
+
+export function createUnaryClosure(operate, operand) {
+  if (operand === first) return operate;
+  return operate === double.neg ? (x, y) => -operand(x, y) : (x, y) => operate(operand(x, y));
 }
 
 /** Each operand is a closure or a constant, and at least one is a closure. */
 export function binary(operate, left, right) {
-  const shapes = INLINED.get(operate) ?? shapesOf(operate);
+  const shapes = INLINED_DOUBLE_OPERATIONS.get(operate) ?? shapesOf(operate);
   if (typeof left !== 'function') return (right === first ? shapes.cx : shapes.cf)(left, right);
   if (typeof right !== 'function') return (left === first ? shapes.xc : shapes.fc)(left, right);
   return shapes.ff(left, right);

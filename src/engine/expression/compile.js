@@ -1,5 +1,5 @@
 import { inDegrees } from '../arithmetic/degrees.js';
-import { binary, first, remembering, rememberingAtX, second, unary } from './closures.js';
+import { binary, createUnaryClosure, first, remembering, rememberingAtX, second } from './closures.js';
 import { NEEDS_X, NEEDS_Y, planOf } from './plan.js';
 
 // In double, fewer operations than this are done again sooner than looked up.
@@ -19,7 +19,9 @@ function link(part, userNeeds, ar) {
   if (!operate) return needs === NEEDS_X ? first : second;
   if (part.run) return part.run;
   const left = link(part.left, needs, ar);
-  let run = part.right ? binary(operate, left, link(part.right, needs, ar)) : unary(operate, left);
+  let run = part.right
+    ? binary(operate, left, link(part.right, needs, ar))
+    : createUnaryClosure(operate, left);
   const isDouble = typeof ar.one === 'number';
   if (!isDouble || part.cost >= WORTH_REMEMBERING) {
     if (needs === NEEDS_X && userNeeds !== NEEDS_X) run = rememberingAtX(run, isDouble ? null : ar.eq);

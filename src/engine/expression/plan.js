@@ -1,3 +1,4 @@
+import { createSquareOperation } from './closures.js';
 import { functionIn } from './functions.js';
 import { smallFractionOf } from './smallFraction.js';
 import { foldTree, isEulersNumber } from './tree.js';
@@ -40,20 +41,20 @@ const realPower = (ar, keepsSign) => (base, exponent) => {
   return keepsSign ? ar.neg(size) : size;
 };
 
-function power(ar, node, base, exponent) {
+function planPower(ar, node, base, exponent) {
   if (isEulersNumber(node.args[0])) return apply('exp', ar.exp, exponent);
-  const { top, bottom } = smallFractionOf(node.args[1]) ?? {};
-  if (top === 2 && bottom === 1) return apply('square', (a) => ar.mul(a, a), base);
-  // No arithmetic holds 1/3, so only a true root makes 1000^(1/3) exactly 10.
-  const root = top === 1 && ((bottom === 2 && 'sqrt') || (bottom === 3 && 'cbrt'));
-  if (root) return apply(root, ar[root], base);
-  const isOddRoot = bottom > 1 && bottom % 2 === 1;
-  return apply('pow', isOddRoot ? realPower(ar, top % 2 !== 0) : ar.pow, base, exponent);
+  const { top: numerator, bottom: denominator } = smallFractionOf(node.args[1]) ?? {};
+  if (numerator === 2 && denominator === 1) return apply('square', createSquareOperation(ar), base);
+  // No arithmetic represents 1/3 exactly, so only cbrt makes 1000^(1/3) exactly 10.
+  const rootName = numerator === 1 && ((denominator === 2 && 'sqrt') || (denominator === 3 && 'cbrt'));
+  if (rootName) return apply(rootName, ar[rootName], base);
+  const isOddRoot = denominator > 1 && denominator % 2 === 1;
+  return apply('pow', isOddRoot ? realPower(ar, numerator % 2 !== 0) : ar.pow, base, exponent);
 }
 
 function branchOf(ar, node, left, right) {
   const { type, name } = node;
-  if (type === 'pow') return power(ar, node, left, right);
+  if (type === 'pow') return planPower(ar, node, left, right);
   return type === 'call'
     ? apply(name, functionIn(ar, name), left, right)
     : apply(type, ar[type], left, right);

@@ -2,7 +2,7 @@ import { diverged } from '../../run/outcomes.js';
 import { integer } from '../../run/params.js';
 import { zeroIfNoise } from '../../run/roundingNoise.js';
 import { changeOfInterval, gaussPoints } from './gaussRules.js';
-import { samplerOf, sampleWithCare } from './integrand.js';
+import { createSampler, sampleWithCare } from './integrand.js';
 import { quadrature, summed } from './quadrature.js';
 
 export const gaussLegendre = quadrature({
@@ -10,7 +10,7 @@ export const gaussLegendre = quadrature({
   further: [integer('n', { min: 2, max: 5, default: '3' })],
   *solve(problem, { ar, record }) {
     const { middle, half } = changeOfInterval(problem.a, problem.b, ar);
-    const sample = yield* samplerOf(problem, ar);
+    const sample = yield* createSampler(problem, ar);
     record('interval', { middle, half });
     let [sum, bulk] = [ar.zero, ar.zero];
     for (const { t, weight } of gaussPoints(problem.n, ar)) {

@@ -1,6 +1,6 @@
 import { isNoise, zeroIfNoise } from '../../run/roundingNoise.js';
 import { limitAt } from '../limitAt.js';
-import { singularPoints, singularWithin } from './singularPoints.js';
+import { singularPoints, createSingularityTest } from './singularPoints.js';
 
 // Rounding can leave a node this near, in parts of the interval's ends, to the singular point that it means.
 const SAME_PLACE = 1e-14;
@@ -41,17 +41,17 @@ export function* sampleWithCare(problem, x, ar) {
   return { reason: { key: 'integration.undefinedAt', values: { x }, hint: problem.f.whyUndefined(x) } };
 }
 
-/** Gives `sample(x)` for a rule's nodes: `{ x, fx }`, or null at a node that must be sampled with care. */
-export function* samplerOf(problem, ar) {
+/** Returns `sample(x)`, whose result is `{ x, fx }`, or null at a node that requires `sampleWithCare`. */
+export function* createSampler(problem, ar) {
   const { f } = problem;
   const { isFinite, abs, gt } = ar;
-  const small = ar.from(SUSPICIOUSLY_SMALL);
-  const isSingular = yield* singularWithin(nearness(problem, ar), problem, ar);
+  const noiseThreshold = ar.from(SUSPICIOUSLY_SMALL);
+  const isSingular = yield* createSingularityTest(nearness(problem, ar), problem, ar);
   return (x) => {
     const fx = f.at(x);
-    if (!isFinite(fx) || isSingular(x)) return null;
-    // The rounding of π alone makes sin π about 10⁻¹⁶.
-    if (gt(abs(fx), small)) return { x, fx };
+    if (!isFinite(fx) || isSingular?.(x)) return null;
+    if (gt(abs(fx), noiseThreshold)) return { x, fx };
+    // The rounding error of x alone can make fx nonzero: sin π evaluates to about 10⁻¹⁶.
     return { x, fx: zeroIfNoise(fx, ar.mul(x, f.derivative().at(x)), ar) };
   };
 }

@@ -4,11 +4,11 @@ import { integer } from '../../run/params.js';
 import { zeroIfNoise } from '../../run/roundingNoise.js';
 import { strideIn } from '../../run/tasks.js';
 import { evenGrid } from '../evenGrid.js';
-import { samplerOf, sampleWithCare } from './integrand.js';
+import { createSampler, sampleWithCare } from './integrand.js';
 import { quadrature, summed } from './quadrature.js';
 
-// The largest partial sum tells noise from a true total, and need not be taken at every node.
-const BULK_SAMPLING = 13;
+// The largest partial sum sets the total's noise threshold. Measuring it at every 13th node is sufficient.
+const MAGNITUDE_STRIDE = 13;
 const SUBINTERVALS = integer('n', { min: 1, max: 10000, default: '6' });
 
 /** Each rule is `factor`·h times a weighted sum. The ends weigh 1, and inner node i weighs `pattern[i mod span]`. */
@@ -37,31 +37,46 @@ function* applyRule({ factor, pattern }, problem, { ar, record }) {
   const { a, b, n } = problem;
   const { add, abs, mul, from } = ar;
   const h = ar.div(ar.sub(b, a), from(n));
-  const nodeAt = evenGrid({ start: a, h, count: n, end: b }, ar);
-  const sample = yield* samplerOf(problem, ar);
+  const getAbscissa = evenGrid({ start: a, h, count: n, end: b }, ar);
+  const sampleNode = yield* createSampler(problem, ar);
   const stride = strideIn(ar);
   record('width', { h });
 
   const weights = distinctWeights(n, pattern);
-  const sums = Array(Math.max(...weights) + 1).fill(ar.zero);
-  let bulk = ar.zero;
+  const sumsByWeight = Array(Math.max(...weights) + 1).fill(ar.zero);
+  let maxPartialSum = ar.zero;
+  let nextMagnitudeIndex = 0;
+  let nextYieldIndex = 0;
   for (let i = 0; i <= n; i++) {
-    const node = sample(nodeAt(i)) ?? (yield* sampleWithCare(problem, nodeAt(i), ar));
-    if (node.reason) return diverged(node.reason);
+    let node = sampleNode(getAbscissa(i));
+    if (!node) {
+      node = yield* sampleWithCare(problem, getAbscissa(i), ar);
+      if (node.reason) return diverged(node.reason);
+    }
     record('node', node);
     const weight = weightAt(i, n, pattern);
-    sums[weight] = add(sums[weight], node.fx);
-    if (i < BULK_SAMPLING || i % BULK_SAMPLING === 0) bulk = ar.max(bulk, abs(sums[weight]));
-    if (i % stride === 0) yield { done: i, total: n };
+    const partialSum = add(sumsByWeight[weight], node.fx);
+    sumsByWeight[weight] = partialSum;
+    if (i === nextMagnitudeIndex) {
+      maxPartialSum = ar.max(maxPartialSum, abs(partialSum));
+      nextMagnitudeIndex += i < MAGNITUDE_STRIDE ? 1 : MAGNITUDE_STRIDE;
+    }
+    if (i === nextYieldIndex) {
+      yield { done: i, total: n };
+      nextYieldIndex += stride;
+    }
   }
 
   let total = ar.zero;
   for (const weight of weights) {
-    const sum = zeroIfNoise(sums[weight], weight === 1 ? ar.zero : bulk, ar);
+    const sum = zeroIfNoise(sumsByWeight[weight], weight === 1 ? ar.zero : maxPartialSum, ar);
     record('sum', { sum }, { weight });
     total = add(total, mul(from(weight), sum));
   }
-  const value = ar.div(mul(mul(from(factor[0]), h), zeroIfNoise(total, bulk, ar, 64)), from(factor[1]));
+  const value = ar.div(
+    mul(mul(from(factor[0]), h), zeroIfNoise(total, maxPartialSum, ar, 64)),
+    from(factor[1]),
+  );
   record('total', { value });
   return summed(value, ar);
 }

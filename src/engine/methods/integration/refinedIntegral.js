@@ -1,16 +1,17 @@
 import { finelyAt } from '../../run/createFunction.js';
 import { changeOfInterval, gaussPoints } from './gaussRules.js';
-import { singularWithin } from './singularPoints.js';
+import { createSingularityTest } from './singularPoints.js';
 
 // Uneven, so that no period of f can line up with the panels.
 const FIRST_CUTS = [0, 0.113, 0.241, 0.359, 0.487, 0.619, 0.743, 0.877, 1];
 const CANCELLING_SHARE = 0.05;
 
-// Beside a hole, as in (1 − cos x)/x², f loses its digits, and splitting panels there would only chase the noise.
-function* carefulHeights(problem, ar) {
+// Near a removable singularity, as in (1 − cos x)/x², cancellation makes f noisy, and subdivision would not converge.
+function* createAccurateIntegrand(problem, ar) {
   const { f, a, b } = problem;
-  const mayCancel = yield* singularWithin(CANCELLING_SHARE * ar.toNumber(ar.abs(ar.sub(b, a))), problem, ar);
-  return (x) => (mayCancel(x) ? finelyAt(f, x, ar) : f.at(x));
+  const radius = CANCELLING_SHARE * ar.toNumber(ar.abs(ar.sub(b, a)));
+  const isNearSingularity = yield* createSingularityTest(radius, problem, ar);
+  return (x) => (isNearSingularity?.(x) ? finelyAt(f, x, ar) : f.at(x));
 }
 
 /**
@@ -62,5 +63,5 @@ export function* adaptiveGauss(heightAt, { a, b }, ar, { isEnough, mostSplits })
 
 /** The same for a problem's f, with more digits beside its holes. */
 export function* refinedIntegral(problem, ar, limits) {
-  return yield* adaptiveGauss(yield* carefulHeights(problem, ar), problem, ar, limits);
+  return yield* adaptiveGauss(yield* createAccurateIntegrand(problem, ar), problem, ar, limits);
 }

@@ -5,7 +5,7 @@ import { TRUSTED_TOLERANCES, warnIfTooFine } from '../../run/stopTest.js';
 import { strideIn } from '../../run/tasks.js';
 import { evenGrid } from '../evenGrid.js';
 import { extrapolatedRow } from '../extrapolation.js';
-import { poleWithin, samplerOf, sampleWithCare, unboundedAt } from './integrand.js';
+import { poleWithin, createSampler, sampleWithCare, unboundedAt } from './integrand.js';
 import { OVERFLOW, quadrature } from './quadrature.js';
 import { refinedIntegral } from './refinedIntegral.js';
 
@@ -56,7 +56,7 @@ export const romberg = quadrature({
   further: [TOLERANCE, MAX_ITERATIONS],
   *solve(problem, work) {
     const { ar, record } = work;
-    const sample = yield* samplerOf(problem, ar);
+    const sample = yield* createSampler(problem, ar);
     const pole = yield* poleWithin(problem, ar);
     const lastRow = Math.min(problem.maxIter, pole === null ? MOST_ROWS : ROWS_BESIDE_A_POLE);
     for (let k = 1, above = []; ; k++) {

@@ -2,7 +2,6 @@
 import { double } from '../../arithmetic/double.js';
 import { smallFractionOf } from '../../expression/smallFraction.js';
 import { call, foldTree, number, sub } from '../../expression/tree.js';
-import { listOf } from '../../lists.js';
 
 const CELLS = 64;
 const HALVINGS = 60;
@@ -57,18 +56,29 @@ function bottomsOf(part, from, to) {
   return [signAt, () => outerSign].map((sign) => bottomOf(part, sign, from, to));
 }
 
-function* zerosOf(part, from, to) {
-  const placeOf = (index) => from + ((to - from) * Math.min(Math.max(index, 0), CELLS)) / CELLS;
-  const sizes = listOf(CELLS + 1, (index) => Math.abs(part.at(placeOf(index))));
-  const zeros = [];
+/** The pronounced local minima of |part| on the grid, each with the largest magnitude within two cells of it. */
+function findLocalMinima(part, getAbscissa) {
+  const magnitudes = [];
+  for (let index = 0; index <= CELLS; index++) magnitudes[index] = Math.abs(part.at(getAbscissa(index)));
+  const minima = [];
   for (let index = 0; index <= CELLS; index++) {
-    const size = sizes[index];
-    if (sizes[index - 1] < size || sizes[index + 1] <= size) continue;
-    const rim = Math.max(...sizes.slice(Math.max(index - 2, 0), index + 3));
-    if (!(size < DIP * rim)) continue;
+    const magnitude = magnitudes[index];
+    if (index > 0 && magnitudes[index - 1] < magnitude) continue;
+    if (index < CELLS && magnitudes[index + 1] <= magnitude) continue;
+    const neighborMax = Math.max(...magnitudes.slice(Math.max(index - 2, 0), index + 3));
+    if (magnitude < DIP * neighborMax) minima.push({ index, neighborMax });
+  }
+  return minima;
+}
+
+function* findZeros(part, start, end) {
+  const getAbscissa = (index) => start + ((end - start) * index) / CELLS;
+  const zeros = [];
+  for (const { index, neighborMax } of findLocalMinima(part, getAbscissa)) {
     yield;
-    const bottoms = bottomsOf(part, placeOf(index - 1), placeOf(index + 1));
-    zeros.push(...bottoms.filter((x) => Math.abs(part.at(x)) <= VANISHING * rim));
+    const low = getAbscissa(Math.max(index - 1, 0));
+    const high = getAbscissa(Math.min(index + 1, CELLS));
+    zeros.push(...bottomsOf(part, low, high).filter((x) => Math.abs(part.at(x)) <= VANISHING * neighborMax));
   }
   return zeros;
 }
@@ -78,15 +88,18 @@ export function* singularPoints({ f, a, b }, ar) {
   const [from, to] = [ar.min(a, b), ar.max(a, b)].map(ar.toNumber);
   const places = new Set();
   for (const tree of criticalParts(f.tree)) {
-    for (const zero of yield* zerosOf(f.over(double).withTree(tree), from, to)) places.add(zero);
+    for (const zero of yield* findZeros(f.over(double).withTree(tree), from, to)) places.add(zero);
     yield;
   }
   return [...places];
 }
 
-/** Gives the test of whether x lies within `distance` of one of those places. */
-export function* singularWithin(distance, problem, ar) {
-  const places = yield* singularPoints(problem, ar);
-  const isNear = (x) => places.some((place) => Math.abs(place - x) <= distance);
-  return (x) => places.length > 0 && isNear(ar.toNumber(x));
+/** Returns a predicate for whether x is within `distance` of a singular point, or null if there are none. */
+export function* createSingularityTest(distance, problem, ar) {
+  const points = yield* singularPoints(problem, ar);
+  if (points.length === 0) return null;
+  return (x) => {
+    const xAsDouble = ar.toNumber(x);
+    return points.some((point) => Math.abs(point - xAsDouble) <= distance);
+  };
 }
