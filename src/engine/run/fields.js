@@ -1,3 +1,4 @@
+import { double } from '../arithmetic/double.js';
 import { evaluate } from '../expression/compile.js';
 import { refuse } from '../expression/inputError.js';
 import { parseEquation, parseExpression } from '../expression/parse.js';
@@ -5,14 +6,17 @@ import { createFunction } from './createFunction.js';
 import { undefinedCause } from './undefinedCause.js';
 
 const PERCENT = /%\s*$/;
+const MAX_PLAIN_NUMBER_LENGTH = 99;
 
-// Most cells hold a plain number, which needs no parser. JavaScript would also read "", "0x10" and " 1".
-export const isPlainNumber = (text) =>
-  text !== '' &&
-  text.length < 100 &&
-  Number.isFinite(+text) &&
-  !(text[0] === '0' && text[1] > '9') &&
-  text.trim() === text;
+/** The value of a plain decimal number such as "-1.5e3", which needs no parser. Returns null for other `text`. */
+export function readPlainNumber(text, ar) {
+  const value = +text;
+  if (!double.isFinite(value) || text === '' || text.length > MAX_PLAIN_NUMBER_LENGTH) return null;
+  // JavaScript also converts "0x10" and " 1".
+  const hasRadixPrefix = text[0] === '0' && text[1] > '9';
+  if (hasRadixPrefix || text.trim() !== text) return null;
+  return ar === double ? value : ar.from(text);
+}
 
 export const isBlank = (text) => text.trim() === '';
 
@@ -21,7 +25,8 @@ export const splitPercent = (text) => ({ amount: text.replace(PERCENT, ''), isPe
 
 /** The value of a constant expression. `setting` is `{ ar, angleUnit, decimalSep }`. */
 export function readConstant(text, setting) {
-  if (isPlainNumber(text)) return setting.ar.from(text);
+  const plainNumber = readPlainNumber(text, setting.ar);
+  if (plainNumber !== null) return plainNumber;
   const tree = parseExpression(text, setting);
   const value = evaluate(tree, setting);
   return setting.ar.isFinite(value) ? value : refuse('notANumber', { hint: undefinedCause(tree, setting) });

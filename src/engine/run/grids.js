@@ -1,15 +1,20 @@
 import { attempt, InputError, refuse } from '../expression/inputError.js';
-import { isBlank, isPlainNumber, readConstant } from './fields.js';
+import { isBlank, readConstant, readPlainNumber } from './fields.js';
 
 const BLANK_IS_ZERO = { matrix: true, vector: true };
 
-/** `place` names the kind of grid; `row` and `column` count from 0. */
-function readCell(text, setting, place, row, column) {
-  if (isPlainNumber(text)) return setting.ar.from(text);
-  if (place in BLANK_IS_ZERO && isBlank(text)) return setting.ar.zero;
+/** `gridKind` is "matrix", "vector", "x" or "y". `row` and `column` are zero-based indices. */
+function readCell(text, setting, gridKind, row, column) {
+  const plainNumber = readPlainNumber(text, setting.ar);
+  if (plainNumber !== null) return plainNumber;
+  if (gridKind in BLANK_IS_ZERO && isBlank(text)) return setting.ar.zero;
   const { value, error } = attempt(() => readConstant(text, setting));
   if (!error) return value;
-  throw new InputError({ ...error, place, facts: { ...error.facts, row: row + 1, column: column + 1 } });
+  throw new InputError({
+    ...error,
+    place: gridKind,
+    facts: { ...error.facts, row: row + 1, column: column + 1 },
+  });
 }
 
 export function readMatrix(rows, { min, max }, setting) {

@@ -3,7 +3,7 @@ import { isNoise, TIGHT_ULPS } from '../../run/roundingNoise.js';
 import { finish } from '../../run/tasks.js';
 import { directMethod } from './directMethod.js';
 import { columnOf, identity, transposed } from './matrices.js';
-import { noiseFilter } from './noiseFilter.js';
+import { createNoiseFilter } from './noiseFilter.js';
 import { substituteBack, substituteForward } from './substitution.js';
 
 /** Gives `{ L }`, or the first leading minor that is not positive and its `size`. */
@@ -11,7 +11,7 @@ function* factorize(A, filter, { ar, record }) {
   const L = identity(A.length, ar);
   function remainder(i, k) {
     const known = range(0, k).map((s) => ar.mul(L[i][s], L[k][s]));
-    return filter.remainder(A[i][k], known, k, i, k);
+    return filter.subtractTerms(A[i][k], known, k, i, k);
   }
 
   let minor = ar.one;
@@ -43,7 +43,7 @@ function requireSymmetry({ A }, ar) {
 }
 
 function requirePositiveMinors(system, ar) {
-  const { L, minor, size } = finish(factorize(system.A, noiseFilter(system, ar), { ar, record() {} }));
+  const { L, minor, size } = finish(factorize(system.A, createNoiseFilter(system, ar), { ar, record() {} }));
   if (L) return null;
   return {
     key: 'linear.notDefinite',
@@ -58,7 +58,7 @@ export const cholesky = directMethod({
   id: 'cholesky',
   validate: (system, ar) => requireSymmetry(system, ar) ?? requirePositiveMinors(system, ar),
   *solve(system, work) {
-    const filter = noiseFilter(system, work.ar);
+    const filter = createNoiseFilter(system, work.ar);
     const { L } = yield* factorize(system.A, filter, work);
     work.record('factors', {});
     const y = yield* substituteForward(L, system.b, filter, work);

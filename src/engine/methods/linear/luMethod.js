@@ -1,7 +1,7 @@
 import { range } from '../../lists.js';
 import { directMethod } from './directMethod.js';
 import { identity, inOrder, swap } from './matrices.js';
-import { noiseFilter } from './noiseFilter.js';
+import { createNoiseFilter } from './noiseFilter.js';
 import { pivotInOrder } from './pivoting.js';
 import { substituteBack, substituteForward } from './substitution.js';
 
@@ -15,7 +15,7 @@ function* factorize(A, share, filter, { ar, record }) {
   const [L, U, order] = [identity(n, ar), identity(n, ar), range(0, n)];
   function remainder(i, j, k) {
     const known = range(0, k).map((s) => ar.mul(L[i][s], U[s][j]));
-    return filter.remainder(A[order[i]][j], known, k, i, j);
+    return filter.subtractTerms(A[order[i]][j], known, k, i, j);
   }
 
   for (let k = 0; k < n; k++) {
@@ -52,7 +52,7 @@ export const luMethod = (id, share) =>
   directMethod({
     id,
     *solve(system, work) {
-      const filter = noiseFilter(system, work.ar);
+      const filter = createNoiseFilter(system, work.ar);
       const factors = yield* factorize(system.A, share, filter, work);
       if (!factors) return null;
       const { L, U, order } = factors;

@@ -34,32 +34,35 @@ function sizeBehindLastPivot(block, ar) {
 }
 
 /**
- * Tells a small number from a zero that rounding has blurred, whatever the scale of the rows and columns.
- * Each number of a direct method is the entry (i, j) of [A | b] once some columns are cleared, and so the last
- * pivot of a block of the typed system, whose rounding error can be bounded.
+ * Distinguishes a small value from a zero with rounding error, independently of row and column scaling.
+ * Each value in a direct method is entry (i, j) of [A | b] after `eliminatedCount` columns are eliminated. It is
+ * therefore the last pivot of a submatrix of the input, whose rounding error can be bounded.
  */
-export function noiseFilter({ A, b }, ar) {
-  const { abs, mul, lt } = ar;
-  const deep = ar.from(DEEP_CANCELLATION);
-  const typed = augmented(A, b);
+export function createNoiseFilter({ A, b }, ar) {
+  const { isMagnitudeBelow } = ar;
+  const cancellationRatio = ar.from(DEEP_CANCELLATION);
+  const inputRows = augmented(A, b);
 
-  function blockBehind(cleared, i, j) {
-    const last = i < cleared ? unitRow(i, A.length + 1, ar) : typed[i];
-    return [...typed.slice(0, cleared), last].map((row) => [...row.slice(0, cleared), row[j]]);
+  function getSubmatrix(eliminatedCount, i, j) {
+    const lastRow = i < eliminatedCount ? unitRow(i, A.length + 1, ar) : inputRows[i];
+    return [...inputRows.slice(0, eliminatedCount), lastRow].map((row) => [
+      ...row.slice(0, eliminatedCount),
+      row[j],
+    ]);
   }
 
-  /** `value`, or 0 if it is only noise. `term` is the largest of the terms that made it. */
-  function clean(value, term, cleared, i, j) {
-    if (!lt(abs(value), mul(abs(term), deep))) return value;
-    if (isNoise(value, term, ar, TIGHT_ULPS)) return ar.zero;
-    return zeroIfNoise(value, sizeBehindLastPivot(blockBehind(cleared, i, j), ar), ar, TIGHT_ULPS);
+  /** Returns `value`, or 0 if it is rounding noise. `largestTerm` is the largest term of the sum that produced it. */
+  function removeNoise(value, largestTerm, eliminatedCount, i, j) {
+    if (!isMagnitudeBelow(value, cancellationRatio, largestTerm)) return value;
+    if (isNoise(value, largestTerm, ar, TIGHT_ULPS)) return ar.zero;
+    return zeroIfNoise(value, sizeBehindLastPivot(getSubmatrix(eliminatedCount, i, j), ar), ar, TIGHT_ULPS);
   }
 
   return {
-    clean,
-    /** `first` less the sum of `terms`, cleaned. */
-    remainder: (first, terms, cleared, i, j) =>
-      clean(ar.sub(first, sumOf(terms, ar)), normOf(terms, ar), cleared, i, j),
-    swapRows: (i, k) => swap(typed, i, k),
+    removeNoise,
+    /** `minuend` − Σ`terms`, or 0 if that is rounding noise. */
+    subtractTerms: (minuend, terms, eliminatedCount, i, j) =>
+      removeNoise(ar.sub(minuend, sumOf(terms, ar)), normOf(terms, ar), eliminatedCount, i, j),
+    swapRows: (i, k) => swap(inputRows, i, k),
   };
 }

@@ -1,12 +1,12 @@
 import { augmented, columnOf, swap } from './matrices.js';
-import { noiseFilter } from './noiseFilter.js';
+import { createNoiseFilter } from './noiseFilter.js';
 
 /** The augmented matrix and the three operations on its rows. A step keeps only the row that it changed. */
 export function rowOperations(system, { ar, record }) {
   const { sub, mul, div, isZero } = ar;
   const rows = augmented(system.A, system.b);
-  const filter = noiseFilter(system, ar);
-  const { clean } = filter;
+  const filter = createNoiseFilter(system, ar);
+  const { removeNoise } = filter;
 
   /** Brings the row that `choose` picks to place k. False when the column has no pivot. */
   function pivot(k, choose) {
@@ -36,7 +36,7 @@ export function rowOperations(system, { ar, record }) {
     entries[k] = ar.zero;
     for (let j = k + 1; j < entries.length; j++) {
       const taken = mul(multiplier, pivotRow[j]);
-      entries[j] = clean(sub(entries[j], taken), taken, k + 1, i, j);
+      entries[j] = removeNoise(sub(entries[j], taken), taken, k + 1, i, j);
     }
     rows[i] = entries;
     record('eliminate', { multiplier, entries }, { row: i, column: k });

@@ -3,7 +3,7 @@ export function* substituteForward(L, b, filter, { ar, record }) {
   const y = [];
   for (let i = 0; i < b.length; i++) {
     const known = y.map((entry, j) => ar.mul(L[i][j], entry));
-    y[i] = ar.div(filter.remainder(b[i], known, i, i, b.length), L[i][i]);
+    y[i] = ar.div(filter.subtractTerms(b[i], known, i, i, b.length), L[i][i]);
     record('forward', { value: y[i] }, { row: i });
     yield;
   }
@@ -27,7 +27,7 @@ export function* substituteBack(U, y, filter, { ar, record }) {
     }
     const size = div(largest, U[i][i]);
     computed[i] = div(rest, U[i][i]);
-    x[i] = filter.clean(computed[i], size, n, i, n);
+    x[i] = filter.removeNoise(computed[i], size, n, i, n);
     sizes[i] = ar.isZero(x[i]) && !ar.isZero(rest) ? size : x[i];
     record('back', { value: x[i] }, { row: i });
     yield;
