@@ -1,7 +1,7 @@
 import { leftMinusRight } from '../../expression/tree.js';
 import { EXACT_VALUE, expression, MAX_ITERATIONS, real, STOP, TOLERANCE } from '../../run/params.js';
 import { checkRoot } from './checkRoot.js';
-import { seekRoot } from './seekRoot.js';
+import { findRoot } from './findRoot.js';
 
 const FUNCTION = expression('f', {
   sideOf: ({ left, right }) => leftMinusRight(left, right),
@@ -45,7 +45,7 @@ export function rootFinder(definition) {
     minPoints: null,
     validate: (problem, ar) =>
       undefinedStart(problem, typed.key, starts, ar) ?? finder.validate(problem, ar, starts),
-    solve: (problem, work) => seekRoot(finder, { ...problem, f: equationOf(problem) }, work),
+    solve: (problem, work) => findRoot(finder, { ...problem, f: equationOf(problem) }, work),
     check: (problem, run, work) => checkRoot({ ...problem, f: equationOf(problem) }, run, work),
   };
 }

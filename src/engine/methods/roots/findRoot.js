@@ -48,35 +48,42 @@ function* verdictOn(values, { lastHeight, isLast }, search) {
   return !finder.keepsBracket && ar.isZero(move) ? 'stuck' : stall;
 }
 
-/** Takes a root finder's estimates one by one, and records each with its verdict, until one ends the run. */
-export function* seekRoot(finder, problem, work) {
+/** Records each estimate of `finder` with its verdict, until a verdict or `problem.maxIter` ends the run. */
+export function* findRoot(finder, problem, work) {
   const { ar } = work;
   const { f, stop, maxIter } = problem;
   const isRoot = (x) => ar.isZero(f.at(x)) && isTrueZero(siteOf(f, x, ar));
-  const start = finder.starts.findIndex((key) => isRoot(problem[key]));
-  if (start >= 0) return endAtStart(problem[finder.starts[start]], start, work);
+  const rootIndex = finder.starts.findIndex((key) => isRoot(problem[key]));
+  if (rootIndex >= 0) return endAtStart(problem[finder.starts[rootIndex]], rootIndex, work);
+  yield;
 
   const numbers = finder.numbersOver?.(ar) ?? ar;
-  const size = numbers.modulus ?? ar.abs;
+  const getMagnitude = numbers.modulus ?? ar.abs;
   const estimates = peekable(finder.estimates(problem, ar));
-  const search = { finder, problem, ar, numbers, size, estimates, runaway: ar.from(RUNAWAY) };
+  const search = { finder, problem, ar, numbers, size: getMagnitude, estimates, runaway: ar.from(RUNAWAY) };
   const stride = strideIn(ar);
-  let last = null;
+  let previous = null;
   for (let iteration = 1; ; iteration++) {
     const { done, value: values } = estimates.take();
+    // The first estimate also compiles the derivatives, and its verdict computes the second estimate.
+    if (iteration === 1) yield;
     if (done) return endAtObstacle(values, iteration - 1, search, work);
-    const from = values.from ?? last?.x;
-    values.move = from === undefined ? null : size(numbers.sub(values.x, from));
+    const previousX = values.from ?? previous?.x;
+    values.move = previousX === undefined ? null : getMagnitude(numbers.sub(values.x, previousX));
     values.error = errorUnder(
       stop,
-      { move: values.move, size: size(values.x), residual: size(values.fx) },
+      { move: values.move, size: getMagnitude(values.x), residual: getMagnitude(values.fx) },
       ar,
     );
     const isLast = iteration === maxIter;
-    const verdict = yield* verdictOn(values, { lastHeight: last && size(last.fx), isLast }, search);
+    const verdict = yield* verdictOn(
+      values,
+      { lastHeight: previous && getMagnitude(previous.fx), isLast },
+      search,
+    );
     work.record('estimate', values, { verdict });
     if (endsRun(verdict) || isLast) return yield* endOf(verdict, values, iteration, search, work);
-    last = values;
+    previous = values;
     if (iteration % stride === 0 || verdict !== 'above') yield { done: iteration, total: maxIter };
   }
 }
