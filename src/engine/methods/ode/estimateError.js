@@ -3,7 +3,7 @@ import { knownPart } from '../../run/digits.js';
 import { stepPlan } from './march.js';
 import { estimateFromReferenceRuns, getDistance, getRoundingBound, integrateOde } from './referenceRuns.js';
 
-// A double-precision quantity is significant when it exceeds the rounding error by this factor.
+// An estimate made in double is used only if it exceeds the rounding error of double by this factor.
 const ROUNDING_MARGIN = 50;
 
 const convertProblemToDouble = ({ f, x0, y0, h, xEnd }, { toNumber }) => ({
@@ -15,49 +15,37 @@ const convertProblemToDouble = ({ f, x0, y0, h, xEnd }, { toNumber }) => ({
 });
 
 /**
- * Estimates the error of a high-precision `solution` in double, since an estimate needs only two digits.
- * Returns `{ isConclusive, estimate }`. Repeating the run in double measures whether double is precise enough.
+ * Estimates the error of a high-precision `solution` in double, since an estimate needs only two digits. Returns null
+ * if double is not precise enough, which is measured by repeating the run in double.
  */
-function* estimateInDouble(method, problem, solution, ar) {
-  const { stepCount } = solution;
+function* estimateInDouble(method, problem, { y, stepCount }, ar) {
   const doubleProblem = convertProblemToDouble(problem, ar);
-  if (stepPlan(doubleProblem, double).count !== stepCount) return { isConclusive: false };
+  if (stepPlan(doubleProblem, double).count !== stepCount) return null;
   const repeated = yield* integrateOde(method.stepper, doubleProblem, double);
-  if (!repeated) return { isConclusive: false };
+  if (!repeated) return null;
+  const doubleSolution = { y: repeated.y, stepCount };
+  const estimate = yield* estimateFromReferenceRuns(method, doubleProblem, doubleSolution, double);
+  if (!estimate) return null;
 
-  const deviation = getDistance(solution.y, ar.from(repeated.y), ar);
+  const deviation = getDistance(y, ar.from(repeated.y), ar);
   const getBound = (magnitude) => ar.from(getRoundingBound(magnitude, stepCount, double));
   // A decaying solution keeps its relative precision. One that cancels to 0 has the rounding error of its largest |y|.
   const keepsRelativePrecision = ar.lt(deviation, getBound(repeated.y));
   const roundingBound = getBound(keepsRelativePrecision ? repeated.y : repeated.maxMagnitude);
-  const isSignificant = (value, noise) => ar.gt(value, ar.mul(noise, ar.from(ROUNDING_MARGIN)));
-  const estimate = yield* estimateFromReferenceRuns(
-    method,
-    doubleProblem,
-    { y: repeated.y, stepCount },
-    double,
-  );
-  if (!estimate) return { isConclusive: !isSignificant(deviation, roundingBound), estimate: null };
-
   const roundingError = ar.max(deviation, roundingBound);
   const error = ar.from(estimate.error);
+  if (ar.le(error, ar.mul(roundingError, ar.from(ROUNDING_MARGIN)))) return null;
   return {
-    isConclusive: isSignificant(error, roundingError),
-    estimate: {
-      ...estimate,
-      error,
-      referenceY: knownPart(ar.from(estimate.referenceY), roundingError, ar),
-      maxMagnitude: ar.from(estimate.maxMagnitude),
-    },
+    ...estimate,
+    error,
+    referenceY: knownPart(ar.from(estimate.referenceY), roundingError, ar),
+    maxMagnitude: ar.from(estimate.maxMagnitude),
   };
 }
 
 /** Estimates the error of the final y of `run`. The return value is that of `estimateFromReferenceRuns`. */
 export function* estimateError(method, problem, run, ar) {
   const solution = { y: run.result.y, stepCount: run.iterations };
-  if (ar !== double) {
-    const { isConclusive, estimate } = yield* estimateInDouble(method, problem, solution, ar);
-    if (isConclusive) return estimate;
-  }
-  return yield* estimateFromReferenceRuns(method, problem, solution, ar);
+  const doubleEstimate = ar === double ? null : yield* estimateInDouble(method, problem, solution, ar);
+  return doubleEstimate ?? (yield* estimateFromReferenceRuns(method, problem, solution, ar));
 }
