@@ -2,7 +2,7 @@ import { isComplex } from '../../arithmetic/complex.js';
 import { convert } from '../../arithmetic/index.js';
 import { mapValues } from '../../lists.js';
 import { exponentOf, placeHeldBy } from '../../run/digits.js';
-import { morePrecision } from '../../run/outcomes.js';
+import { failed, morePrecision } from '../../run/outcomes.js';
 import { noiseOf } from '../../run/roundingNoise.js';
 import { lastPlaceOf, roundedUp, shownNumber } from '../../run/shownNumber.js';
 import { holdsRoot } from './crossing.js';
@@ -20,6 +20,7 @@ import { distancesAt } from './stallGuard.js';
 const PLACES_TRIED = 6;
 const TANGENT_STEPS_SEARCHED = 20;
 const NOISE_ULPS = 1000;
+const ASYMPTOTE_SAMPLE_FRACTIONS = ['0.01', '0.1', '1'];
 // Any other order only says that the steps have not settled yet.
 const SETTLED_ORDERS = { min: 0.8, max: 3.3 };
 
@@ -50,7 +51,8 @@ function* confirmDecimals(site, displayedRoot, precision) {
     return { key, numerals: mapValues(displayedInterval, ar.toText), facts: { count: displayedDecimals } };
   }
   const estimatedDecimals = -exponentOf(yield* computeNewtonStep(site, x), ar);
-  const maxDecimals = Math.min(displayedDecimals, Math.max(estimatedDecimals || 0, 1));
+  // The last displayed digit failed above. Under truncation, x could still round as the root does at that digit.
+  const maxDecimals = Math.min(displayedDecimals - 1, Math.max(estimatedDecimals || 0, 1));
   for (let count = maxDecimals; count >= Math.max(0, maxDecimals - PLACES_TRIED); count--) {
     const unit = ar.from(`1e${-count}`);
     const interval = yield* roundingToRoot(site, ar.mul(ar.round(ar.div(x, unit)), unit), count);
@@ -69,8 +71,11 @@ function* findDistantRoot(site, fineSite, problem) {
   const maxRadius = ar.mul(ar.min(trustedDistance, estimatedDistance), ar.from(TANGENT_STEPS_SEARCHED));
   for (let radius = minRadius; ar.lt(radius, maxRadius); radius = ar.mul(radius, ar.two)) {
     const distance = roundedUp(radius, ar);
-    if (yield* crossesWithin(fineSite, convert(distance, ar, fineSite.ar)))
-      return { key: 'roots.check.distant', values: { distance }, facts: { count: 0 }, isDoubt: true };
+    if (yield* crossesWithin(fineSite, convert(distance, ar, fineSite.ar))) {
+      // A negative count also marks digits left of the decimal point as unconfirmed.
+      const count = Math.min(0, placeHeldBy(distance, ar));
+      return { key: 'roots.check.distant', values: { distance }, facts: { count }, isDoubt: true };
+    }
   }
   return null;
 }
@@ -98,9 +103,18 @@ function* createResidualNotices(site, multiplicity, isConverged, ar) {
   ];
 }
 
+/** Whether x is so near a multiple root at 0 that f(x) cancels to 0, which makes the Newton step 0 as well. */
+function* isUnresolvedFromZero({ f, x, ar, numbers, size: getMagnitude }, multiplicity) {
+  if (!multiplicity || ar.ge(ar.pow(getMagnitude(x), ar.from(multiplicity)), noiseOf(ar.one, ar)))
+    return false;
+  return numbers.isZero(yield* f.evaluateAt(x)) && numbers.isZero(yield* f.evaluateAt(numbers.zero));
+}
+
 /** An upper bound on the number of correct decimals, from the Newton step. Without a sign change none is confirmed. */
 function* estimateCorrectDecimals(site, multiplicity, ar) {
-  const distance = ar.mul(yield* estimateRootDistance(site, ar), ar.from(multiplicity ?? 1));
+  const distance = (yield* isUnresolvedFromZero(site, multiplicity))
+    ? convert(site.size(site.x), site.ar, ar)
+    : ar.mul(yield* estimateRootDistance(site, ar), ar.from(multiplicity ?? 1));
   return ar.isFinite(distance) && !ar.isZero(distance) ? placeHeldBy(distance, ar) : null;
 }
 
@@ -113,36 +127,66 @@ function observedOrder({ steps, result }, ar) {
   return isSettled ? [{ key: 'roots.check.order', numerals: { order: order.toFixed(2) } }] : [];
 }
 
-function* warnIfBlurred(site, fine, problem, { ar, warn }) {
-  const { reach, tolerance } = distancesAt(site, problem);
-  const residual = fine.f.at(fine.x);
-  if (!fine.numbers.isFinite(residual) || !site.numbers.isZero(site.f.at(site.x))) return;
-  if (yield* showsRootFinely(site, reach, tolerance)) return;
-  warn({ key: 'roots.blurred', offer: morePrecision(ar) });
+/** Whether rounding made f exactly 0 at `site`, although no root lies within the trusted distance. */
+function* isSpuriousZero(site, fineSite, problem) {
+  if (!site.numbers.isZero(site.f.at(site.x)) || !fineSite.numbers.isFinite(fineSite.f.at(fineSite.x)))
+    return false;
+  const { reach: searchRadius, tolerance } = distancesAt(site, problem);
+  return !(yield* showsRootFinely(site, searchRadius, tolerance));
 }
 
-/** The closing check, with more digits than the run had. Decimals past `facts.decimals` are in doubt. */
-export function* checkRoot(problem, run, work) {
-  const { ar } = work;
+/** Whether |f| stays below |f(x)| far along the Newton direction. Past a root, |f| would increase again. */
+function* isOnAsymptote(site) {
+  const { f, x, ar, numbers, size: getMagnitude } = site;
+  const fx = yield* f.evaluateAt(x);
+  const step = yield* computeNewtonStep(site, x, fx);
+  const maxOffset = numbers.mul(numbers.div(step, numbers.abs(step)), scaleAt(site));
+  for (const fraction of ASYMPTOTE_SAMPLE_FRACTIONS) {
+    const sample = yield* f.evaluateAt(numbers.sub(x, numbers.mul(maxOffset, numbers.from(fraction))));
+    if (!ar.lt(getMagnitude(sample), getMagnitude(fx))) return false;
+  }
+  return true;
+}
+
+/** Turns a run that stopped on an asymptote of f into a failure, and corrects the verdict of its last step. */
+function rejectAsymptote({ steps }, { x, ar }) {
+  const lastStep = steps.at(-1);
+  const correctedStep = { ...lastStep, facts: { ...lastStep.facts, verdict: 'vanished' } };
+  return failed(
+    { key: 'roots.vanished', values: { x }, offer: morePrecision(ar) },
+    { result: null, finalError: null, steps: [...steps.slice(0, -1), correctedStep] },
+  );
+}
+
+/** Runs the closing check in a finer arithmetic than the run's. Digits after `facts.decimals` are unconfirmed. */
+export function* checkRoot(problem, run, { ar, warn }) {
   const { root, rootIm } = run.result;
   const isConverged = run.status === 'converged';
   const site = siteOf(problem.f, rootIm === undefined ? root : { re: root, im: rootIm }, ar);
-  const fine = finerSite(site);
-  if (isConverged) yield* warnIfBlurred(site, fine, problem, work);
+  const fineSite = finerSite(site);
+  if (isConverged && (yield* isSpuriousZero(site, fineSite, problem))) {
+    if (run.iterations > 0 && (yield* isOnAsymptote(fineSite))) return rejectAsymptote(run, site);
+    warn({ key: 'roots.blurred', offer: morePrecision(ar) });
+  }
   yield;
-  const isReal = !isComplex(fine.x);
-  const decimals = isReal
-    ? yield* confirmDecimals(fine, shownNumber(root, run.precision), run.precision)
+  const isReal = !isComplex(fineSite.x);
+  const confirmation = isReal
+    ? yield* confirmDecimals(fineSite, shownNumber(root, run.precision), run.precision)
     : null;
-  const signChange = decimals ?? (isReal && isConverged ? yield* findDistantRoot(site, fine, problem) : null);
-  const multiplicity = signChange ? null : yield* estimateMultiplicity(fine);
-  const trust = signChange ? [signChange] : yield* createResidualNotices(fine, multiplicity, isConverged, ar);
+  const signChange =
+    confirmation ?? (isReal && isConverged ? yield* findDistantRoot(site, fineSite, problem) : null);
+  const multiplicity = signChange ? null : yield* estimateMultiplicity(fineSite);
+  const notices = signChange
+    ? [signChange]
+    : yield* createResidualNotices(fineSite, multiplicity, isConverged, ar);
   const name = problem.g ? 'g(x)-x' : 'f';
   return {
     check: [
-      ...trust.map((notice) => ({ ...notice, facts: { ...notice.facts, name } })),
-      ...(isConverged || decimals ? observedOrder(run, ar) : []),
+      ...notices.map((notice) => ({ ...notice, facts: { ...notice.facts, name } })),
+      ...(isConverged || confirmation ? observedOrder(run, ar) : []),
     ],
-    facts: { decimals: signChange?.facts.count ?? (yield* estimateCorrectDecimals(fine, multiplicity, ar)) },
+    facts: {
+      decimals: signChange?.facts.count ?? (yield* estimateCorrectDecimals(fineSite, multiplicity, ar)),
+    },
   };
 }

@@ -52,12 +52,13 @@ export function isTrueZero(site) {
   return !someNode(f.tree, canFade) && fine.numbers.isZero(fine.f.at(fine.x));
 }
 
-/** Whether Newton's iteration from `site` converges without moving further than `maxDistance`. */
-function* isNewtonConvergent(site, maxDistance) {
+/** Whether Newton's iteration from `site` converges to `tolerance` without moving further than `maxDistance`. */
+function* isNewtonConvergent(site, maxDistance, tolerance) {
   const { ar, numbers, size } = site;
   let { x } = site;
   let step = yield* computeNewtonStep(site, x);
-  const targetStep = ar.div(size(step), ar.from(CLEAR_SHRINKING));
+  // A relative decrease alone is not enough: near a stationary point the first step is arbitrarily large.
+  const targetStep = ar.min(ar.div(size(step), ar.from(CLEAR_SHRINKING)), tolerance);
   for (let iteration = 0; iteration < MOST_TANGENTS; iteration++) {
     if (numbers.isZero(step))
       return numbers.isZero(yield* site.f.evaluateAt(x)) && isTrueZero({ ...site, x });
@@ -81,7 +82,7 @@ export function* crossesWithin(site, span) {
 /** Whether a root can be detected within `maxDistance` of `site`. */
 export function* hasRootWithin(site, maxDistance, tolerance) {
   const { x, ar } = site;
-  if (yield* isNewtonConvergent(site, maxDistance)) return true;
+  if (yield* isNewtonConvergent(site, maxDistance, tolerance)) return true;
   if (isComplex(x)) return false;
   // Newton's iteration fails where f′ is infinite at the root, or where f is dominated by rounding noise.
   const radius = ar.mul(ar.two, ar.abs(yield* computeNewtonStep(site, x)));
