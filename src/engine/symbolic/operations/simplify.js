@@ -1,6 +1,6 @@
 import { solved } from '../answers.js';
 import { askAlgebrite } from '../core/algebrite.js';
-import { agree, isCall, lengthOf, same, somePart, withinEffort } from '../core/index.js';
+import { agree, div, lengthOf, same, substitute, symbolsOf, withinEffort } from '../core/index.js';
 import { positiveLettersOf } from '../domain.js';
 import { keepsValue, lostConditions } from '../simplify/equivalence.js';
 import { cancelFactors } from '../simplify/fractionRules.js';
@@ -11,9 +11,13 @@ import { precededBy, step, stepThrough } from '../steps.js';
 const CANCELLING_EFFORT = 200_000;
 const MOST_GROWTH = 5;
 
-function lastResort(e) {
+const hasRedundantLetter = (e) => symbolsOf(e).some((x) => agree(e, substitute(e, x, div(x, 2))));
+
+// Algebrite can take longer than the worker's timeout on an expression that is already simple. It is asked only
+// when sampling shows that a shorter form exists.
+function simplifyWithAlgebrite(e) {
   const isBetter = (answer) => lengthOf(answer) + 2 < lengthOf(e) && agree(e, answer);
-  const value = lengthOf(e) > 5 && somePart(e, isCall) && askAlgebrite('simplify', [e], isBetter);
+  const value = hasRedundantLetter(e) && askAlgebrite('simplify', [e], isBetter);
   return value
     ? { value, steps: [step('algebra.library', e, value)] }
     : { value: e, steps: [step('algebra.already-simple', null, e)] };
@@ -31,7 +35,7 @@ function inLowestTerms({ value, steps }) {
 function solve({ typed }) {
   const first = workOut(typed, { bound: positiveLettersOf(typed) });
   const found = precededBy(first.steps, inLowestTerms(simplifyWithSteps(first.value)));
-  const { value, steps } = found.steps.length ? found : lastResort(first.value);
+  const { value, steps } = found.steps.length ? found : simplifyWithAlgebrite(first.value);
   return solved(value, steps, { remarks: lostConditions(typed, value) });
 }
 
