@@ -31,6 +31,8 @@ export const written = {
   limit: (f, x, point, side = 'both') => node('limit', [f, x, point], { side }),
   sigma: (f, index, bounds) => node('sigma', [f, index, ...bounds]),
   equation: (...sides) => node('relation', sides, { sign: '=' }),
+  /** An equation whose sides are deduplicated by their TeX when the step is stored. */
+  chain: (forms) => node('relation', forms, { sign: '=', isChain: true }),
   /** `sign` is TeX, such as "<", "\\le" or "\\ne". */
   relation: (left, sign, right) => node('relation', [left, right], { sign }),
   system: (equations) => node('system', equations),

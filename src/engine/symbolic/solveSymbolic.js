@@ -3,8 +3,10 @@ import { NO_REAL_VALUE, declined, refused } from './answers.js';
 import {
   UNDEFINED,
   cancelsToZero,
+  clearCaches,
   fromTree,
   isConstant,
+  isNumber,
   isReciprocal,
   isZero,
   preciseValueOf,
@@ -12,6 +14,7 @@ import {
   symbol,
   texOf,
   textOf,
+  valueIn,
   withinEffort,
 } from './core/index.js';
 import { DECIMALS_ARITHMETIC, blankEntry } from './entry.js';
@@ -57,17 +60,19 @@ function verifiedAnswer(problem) {
     : { fallback: operation.fallback?.(problem), ...given };
 }
 
-function decimalOf(real) {
-  const { ar, value } = preciseValueOf(real) ?? {};
+function toDecimalText(real) {
   const stored = arithmeticOf(DECIMALS_ARITHMETIC);
+  // A rational has no cancellation, so it needs no extra digits.
+  if (isNumber(real)) return stored.toText(valueIn(stored, real));
+  const { ar, value } = preciseValueOf(real) ?? {};
   return ar?.isFinite(value) ? stored.toText(convert(value, ar, stored)) : null;
 }
 
 /** `decimal` of a finite constant, with `imaginary` beside it when it is complex. */
 function decimalsOf(value) {
   if (!isConstant(value)) return { decimal: null };
-  if (isReal(value)) return { decimal: decimalOf(value) };
-  const [decimal, imaginary] = complexParts(value).map(decimalOf);
+  if (isReal(value)) return { decimal: toDecimalText(value) };
+  const [decimal, imaginary] = complexParts(value).map(toDecimalText);
   return decimal && imaginary ? { decimal, imaginary } : { decimal: null };
 }
 
@@ -102,6 +107,7 @@ function storedAnswer({ status, outcome = null, steps, remarks = [], reason, fal
 export function solveSymbolic(request, context) {
   const { problem, errors } = readSymbolicProblem(request, context);
   if (errors) return { status: 'invalid', errors };
+  clearCaches();
   const answer = withinEffort(MOST_EFFORT, () => storedAnswer(verifiedAnswer(exactProblem(problem))));
   return {
     ...blankEntry(request, context),

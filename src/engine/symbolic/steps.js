@@ -12,19 +12,18 @@ export const step = (rule, before, after, parts = {}, work = []) => ({ rule, bef
 export const remark = (key, parts = {}) => ({ key, parts });
 
 /** A step shown as a chain a = b = c. Forms that are missing, or would be printed alike, are left out. */
-export function stepThrough(rule, forms, parts, work) {
-  const shown = withoutRepeats(forms.filter(Boolean));
-  return step(rule, null, written.equation(...shown), parts, work);
-}
+export const stepThrough = (rule, forms, parts, work) =>
+  step(rule, null, written.chain(forms.filter(Boolean)), parts, work);
 
-function storedLine(shown) {
+function serializeLine(shown) {
   if (shown.type !== 'relation') return [texOf(shown)];
+  if (shown.isChain) return [...new Set(shown.args.map(texOf))];
   return shown.args.map((side, index) => (index && shown.sign !== '=' ? `${shown.sign} ` : '') + texOf(side));
 }
 
 function storedSide(shown) {
   if (shown === null) return null;
-  return Array.isArray(shown) || shown.type === 'relation' ? [shown].flat().map(storedLine) : texOf(shown);
+  return Array.isArray(shown) || shown.type === 'relation' ? [shown].flat().map(serializeLine) : texOf(shown);
 }
 
 const storedParts = (parts) =>
@@ -41,7 +40,7 @@ export const storedStep = ({ rule, before, after, parts, work }) => ({
   before: storedSide(before),
   after: storedSide(after),
   parts: storedParts(parts),
-  work: work.map(storedLine),
+  work: work.map(serializeLine),
 });
 
 export const storedRemark = ({ key, parts }) => ({ key, parts: storedParts(parts) });

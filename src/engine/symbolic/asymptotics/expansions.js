@@ -31,8 +31,8 @@ import {
   growthOf,
   inScaleOrder,
   logOf,
+  multiplyScales,
   scalePower,
-  scaleProduct,
   stuck,
 } from './scales.js';
 
@@ -81,9 +81,9 @@ export function expansionArithmetic(x, count) {
     if (isNothing(a) || isNothing(b)) return single(ZERO);
     return trimmed(
       a.terms.flatMap((u) =>
-        b.terms.map((v) => ({ c: mul(u.c, v.c), scale: scaleProduct(u.scale, v.scale) })),
+        b.terms.map((v) => ({ c: mul(u.c, v.c), scale: multiplyScales(u.scale, v.scale) })),
       ),
-      [a.error && scaleProduct(a.error, sizeOf(b)), b.error && scaleProduct(b.error, sizeOf(a))],
+      [a.error && multiplyScales(a.error, sizeOf(b)), b.error && multiplyScales(b.error, sizeOf(a))],
     );
   }
 

@@ -42,7 +42,12 @@ export function inScaleOrder(terms) {
   return groups.map(({ scale, parts }) => ({ c: collectedSum(parts), scale })).filter(({ c }) => !isZero(c));
 }
 
-export const scaleProduct = (a, b) => ({ log: inScaleOrder([...logOf(a), ...logOf(b)]) });
+export function multiplyScales(a, b) {
+  if (!logOf(a).length) return b;
+  if (!logOf(b).length) return a;
+  return { log: inScaleOrder([...logOf(a), ...logOf(b)]) };
+}
+
 export const scalePower = (a, p) => ({ log: logOf(a).map(({ c, scale }) => ({ c: mul(c, p), scale })) });
 /** 1 for a scale that tends to ∞, −1 for one that tends to 0, and 0 for the constant one. */
 export const growthOf = (scale) => compareScales(scale, UNIT);

@@ -104,12 +104,3 @@ export function freshSymbol(preferred, ...taken) {
   const names = taken.flatMap(symbolsOf).map(({ name }) => name);
   return symbol([...preferred, ...'uvwtszpqrmUVWTSZ'].find((name) => !names.includes(name)));
 }
-
-/** `work`, done only once for each Expr or tree. */
-export function remembered(work) {
-  const results = new WeakMap();
-  return (e) => {
-    if (!results.has(e)) results.set(e, work(e));
-    return results.get(e);
-  };
-}

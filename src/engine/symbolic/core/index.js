@@ -5,6 +5,7 @@ export * from './derivative.js';
 export * from './effort.js';
 export * from './expr.js';
 export * from './letterSamples.js';
+export * from './memoize.js';
 export * from './numeric.js';
 export * from './order.js';
 export * from './precise.js';

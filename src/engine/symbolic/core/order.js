@@ -11,8 +11,8 @@ import {
   isNumber,
   isSum,
   partsOf,
-  remembered,
 } from './expr.js';
+import { memoize } from './memoize.js';
 import { valueAt } from './numeric.js';
 import { isReciprocal } from './shapes.js';
 
@@ -87,7 +87,7 @@ function termRank(term) {
   ];
 }
 
-export const inTermOrder = sortedBy(remembered(termRank));
+export const inTermOrder = sortedBy(memoize(termRank));
 
 /** Whether `e` leads with a minus sign. Of e and −e, exactly one does. */
 export const looksNegative = (e) => coefficientOf(isSum(e) ? inTermOrder(e.args)[0] : e).n < 0n;

@@ -14,12 +14,12 @@ import {
   isInteger,
   isNumber,
   isOne,
-  remembered,
   same,
   splitCoefficient,
   termsOf,
 } from './expr.js';
 import { magnitude } from './integers.js';
+import { memoize } from './memoize.js';
 import { inFactorOrder, looksNegative, writtenTermsOf } from './order.js';
 
 const ROOTS = { '1/2': 'sqrt', '1/3': 'cbrt' };
@@ -121,17 +121,18 @@ function exprTree(e) {
   return e.kind === 'sum' ? joinTerms(writtenTermsOf(e).map(treeOf)) : termTree(e);
 }
 
-function forShown(work) {
-  const once = remembered(work);
-  return (shown) => once(exprOf(shown));
+/** Memoizes `print`, and lets it take a whole number as well. */
+function memoizePrinter(print) {
+  const printCached = memoize(print);
+  return (shown) => printCached(exprOf(shown));
 }
 
 /** The tree that a textbook would write for an Expr, a whole number, or notation that holds them. */
-export const treeOf = forShown((shown) => (shown.type ? writtenTree(shown) : exprTree(shown)));
+export const treeOf = memoizePrinter((shown) => (shown.type ? writtenTree(shown) : exprTree(shown)));
 
 export const textOf = (shown) => toText(treeOf(shown));
-export const texOf = forShown((shown) => notationTex(treeOf(shown)));
+export const texOf = memoizePrinter((shown) => notationTex(treeOf(shown)));
 /** How long it is when written, which is how "simpler" is judged. */
-export const lengthOf = forShown((shown) => tree.sizeOf(treeOf(shown)));
+export const lengthOf = memoizePrinter((shown) => tree.sizeOf(treeOf(shown)));
 /** `shown` with `value` written in place of x, and nothing worked out. */
 export const writtenAt = (shown, x, value) => tree.substitute(treeOf(shown), { [x.name]: treeOf(value) });

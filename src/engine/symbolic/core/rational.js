@@ -11,7 +11,8 @@ export const raised = ({ n, d }, count) =>
     ? num(integerPower(d, -count), integerPower(n, -count))
     : num(integerPower(n, count), integerPower(d, count));
 
-export function ofDecimal(text) {
+export function parseDecimal(text) {
+  if (/^\d+$/.test(text)) return num(text);
   const [mantissa, exponent = 0] = text.split('e');
   const [whole, decimals = ''] = mantissa.split('.');
   return times(num(whole + decimals), raised(num(10), BigInt(exponent) - BigInt(decimals.length)));

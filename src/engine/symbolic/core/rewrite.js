@@ -21,7 +21,8 @@ import {
   symbol,
   termsOf,
 } from './expr.js';
-import { ofDecimal } from './rational.js';
+import { memoize } from './memoize.js';
+import { parseDecimal } from './rational.js';
 
 const MOST_TERMS = 1000;
 const CONSTANTS = { pi: PI, e: E, i: I, inf: INF };
@@ -31,7 +32,7 @@ const BUILDERS = { sum: add, product: mul, power: pow };
 /** The Expr of a parsed tree. `bound` gives Exprs for some of its variables. */
 export const fromTree = (tree, bound = {}) =>
   foldTree(tree, ({ type, name, text }, args) => {
-    if (type === 'number') return ofDecimal(text);
+    if (type === 'number') return parseDecimal(text);
     if (type === 'constant') return CONSTANTS[name];
     if (type === 'variable') return bound[name] ?? symbol(name);
     if (type !== 'call') return OPERATORS[type](...args);
@@ -92,7 +93,7 @@ export function multiplyOut(e) {
 }
 
 /** Multiplies out every product and whole positive power of sums. */
-export const expand = (e) => rewrite(e, multiplyOut);
+export const expand = memoize((e) => multiplyOut(mapArgs(e, expand)));
 
 /** f where each u inside |u| or sign(u) has the sign `signOf(u)`; those for which that gives nothing stay. */
 export const withSigns = (f, signOf) =>

@@ -2,7 +2,8 @@ import { arithmeticOf, convert } from '../../arithmetic/index.js';
 import { differentiate } from '../../expression/differentiate.js';
 import { variablesOf } from '../../expression/tree.js';
 import { listOf } from '../../lists.js';
-import { remembered, symbolsOf } from './expr.js';
+import { symbolsOf } from './expr.js';
+import { memoize } from './memoize.js';
 import { samplerOf, valueIn } from './numeric.js';
 import { treeOf } from './print.js';
 
@@ -17,7 +18,7 @@ const ENOUGH_POINTS = 4;
 
 const namesOf = (e) => (e.type ? variablesOf(e) : symbolsOf(e).map(({ name }) => name));
 
-const sampler = remembered(samplerOf);
+const getSampler = memoize(samplerOf);
 
 function preciseValues(expressions, at, arithmetic) {
   const ar = arithmeticOf(arithmetic);
@@ -32,7 +33,7 @@ function isClose(a, b) {
 
 /** Whether two values match at a point of doubles; null where the first is not real, or rounding hides the answer. */
 export function agreeAt(reference, candidate, at) {
-  const [expected, found] = [reference, candidate].map((e) => sampler(e)(at));
+  const [expected, found] = [reference, candidate].map((e) => getSampler(e)(at));
   if (Number.isFinite(expected) && Math.abs(expected - found) < 1e-11 * Math.abs(expected)) return true;
   if (Number.isNaN(expected) && Object.keys(at).length) return null;
   const [a, b] = preciseValues([reference, candidate], at, 'hp64');
@@ -91,6 +92,6 @@ export function agreeSomewhere(a, b, options) {
 
 /** Whether `slope` is the derivative of f wherever f is real, by the numerical side's own differentiation. */
 export function isDerivative(f, slope, x) {
-  const where = (at) => !Number.isNaN(sampler(f)(at));
+  const where = (at) => !Number.isNaN(getSampler(f)(at));
   return agree(differentiate(treeOf(f), x.name), slope, { letters: namesOf(f), where });
 }

@@ -25,6 +25,7 @@ import {
   same,
   splitConstant,
   sub,
+  termsOf,
   writtenTermsOf,
 } from '../core/index.js';
 import { written } from '../notation.js';
@@ -52,16 +53,14 @@ function monomialRule(f, x) {
     : direct('power-rule', mul(c, n, pow(x, sub(n, 1))), { n });
 }
 
+/** Whether every term of f is a constant times a constant power of x. */
+export const isSumOfPowers = (f, x) => termsOf(f).every((term) => !has(term, x) || monomialRule(term, x));
+
 // Inside a larger problem, a polynomial is not worth a step for each term.
-function termByTermRule(f, x, isInner) {
-  const isShort = isInner && isSum(f) && f.args.every((term) => !has(term, x) || monomialRule(term, x));
-  return (
-    isShort &&
-    direct(
-      'term-by-term',
-      add(...f.args.map((term) => (has(term, x) ? monomialRule(term, x).build() : ZERO))),
-    )
-  );
+function differentiateTermByTerm(f, x, isInner) {
+  if (!isInner || !isSum(f) || !isSumOfPowers(f, x)) return null;
+  const derivatives = f.args.map((term) => (has(term, x) ? monomialRule(term, x).build() : ZERO));
+  return direct('term-by-term', add(...derivatives));
 }
 
 function constantMultipleRule(f, x) {
@@ -160,7 +159,7 @@ const constantRule = (f, x) => !has(f, x) && direct('constant-rule', ZERO, { x }
 export const DERIVATIVE_RULES = [
   constantRule,
   monomialRule,
-  termByTermRule,
+  differentiateTermByTerm,
   sumRule,
   baseLogarithmRule,
   constantMultipleRule,

@@ -46,18 +46,19 @@ import { continued } from './writing.js';
 
 const HIGHEST_FACTORED_DEGREE = 12;
 
-export function cancelling(f, at) {
-  if (formOf(f, at) !== FORMS.zeroOverZero || isInfinite(at.point)) return null;
+export function cancelCommonFactor(f, at) {
+  // Without a sum, building f has already cancelled every common factor.
+  if (!somePart(f, isSum) || formOf(f, at) !== FORMS.zeroOverZero || isInfinite(at.point)) return null;
   if (somePart(f, (e) => isPower(e) && Math.abs(valueAt(e.args[1])) > HIGHEST_FACTORED_DEGREE)) return null;
-  const steady = mul(...f.args.filter((factor) => !vanishes(factor, at) && !blowsUp(factor, at)));
-  const parts = withoutCommonFactor(...fractionOf(div(f, steady)));
-  const [top, bottom, common] = looksNegative(parts[2]) ? parts.map(neg) : parts;
+  const regularPart = mul(...f.args.filter((factor) => !vanishes(factor, at) && !blowsUp(factor, at)));
+  const parts = withoutCommonFactor(...fractionOf(div(f, regularPart)));
+  const [numerator, denominator, common] = looksNegative(parts[2]) ? parts.map(neg) : parts;
   if (!vanishes(common, at)) return null;
-  const sides = fractionOf(steady).map((side, index) => {
-    const [c, rest] = splitCoefficient(mul(side, [top, bottom][index]));
-    return written.product(c, common, rest);
+  const sides = fractionOf(regularPart).map((side, index) => {
+    const [coefficient, rest] = splitCoefficient(mul(side, [numerator, denominator][index]));
+    return written.product(coefficient, common, rest);
   });
-  return continued('cancel', f, at, mul(steady, top, pow(bottom, -1)), {
+  return continued('cancel', f, at, mul(regularPart, numerator, pow(denominator, -1)), {
     forms: [written.div(...sides)],
     parts: { common },
   });

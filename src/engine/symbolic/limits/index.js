@@ -4,7 +4,7 @@ import { written } from '../notation.js';
 import { firstResult } from '../results.js';
 import { precededBy, step, stepText } from '../steps.js';
 import {
-  cancelling,
+  cancelCommonFactor,
   cancellingFactorials,
   conjugate,
   highestPower,
@@ -34,7 +34,7 @@ const RULES = [
   singleLogarithm,
   singleFraction,
   conjugate,
-  cancelling,
+  cancelCommonFactor,
   standardLimits,
   growthOrders,
   dominantTerms,
@@ -88,11 +88,10 @@ export const realApproaches = (f, x, point, side, conditions = []) =>
 
 /**
  * The limit of f as x tends to a point from the "left", the "right" or "both" sides, as `{ value, steps }`.
- * The value is an Expr, INF or MINUS_INF, or null when there is no limit. Gives null when it cannot tell.
- * `conditions` are those of the typed form, which may be real on fewer sides than f.
+ * The value is an Expr, INF or MINUS_INF, or null when there is no limit. Returns null when undecided.
+ * Pass `sides` when the typed form is real along fewer approaches than f.
  */
-export function limitOf(f, x, point, side = 'both', conditions = []) {
-  const sides = realApproaches(f, x, point, side, conditions);
+export function findLimit(f, x, point, side = 'both', sides = realApproaches(f, x, point, side)) {
   if (sides.length !== 1) return sides.length ? fromBothSides(f, sides) : null;
   const [only] = sides;
   const narrowing = step(`limits.domain-${only.side}`, written.limit(f, x, point), lim(f, only), { point });

@@ -7,16 +7,17 @@ import {
   isDerivative,
   isZero,
   lengthOf,
+  lettersOf,
   withinEffort,
 } from '../core/index.js';
-import { DERIVATIVE_RULES } from '../derivatives/rules.js';
+import { DERIVATIVE_RULES, isSumOfPowers } from '../derivatives/rules.js';
 import { isSequence } from '../limits/waveRules.js';
 import { written } from '../notation.js';
 import { firstResult } from '../results.js';
 import { lostConditions } from '../simplify/equivalence.js';
 import { simplifyWithSteps } from '../simplify/index.js';
 import { workOut } from '../simplify/workOut.js';
-import { remark, step, stepThrough } from '../steps.js';
+import { precededBy, remark, step, stepThrough } from '../steps.js';
 
 // Beyond these, a further derivative is one step: its rules have all been shown by then.
 const DETAILED = { orders: 3, length: 40 };
@@ -25,21 +26,25 @@ const LONGEST = 6000;
 /** `{ value, steps }`, with each rule before the ones that it calls for. */
 function differentiateByRules(f, x) {
   const steps = [];
-  const known = new Map();
-  function slopeOf(g) {
-    if (!known.has(g.key)) {
+  const cache = new Map();
+  function differentiatePart(g) {
+    if (!cache.has(g.key)) {
       const { name, parts, inner, write, build } = firstResult(DERIVATIVE_RULES, g, x, g !== f);
       const pending = inner.map((part) => written.derivative(part, x));
-      steps.push(step(`algebra.${name}`, written.derivative(g, x), write(...pending), parts));
-      const slopes = inner.map(slopeOf);
-      known.set(g.key, build(...slopes));
-      const forms = [written.derivative(g, x), write(...slopes), known.get(g.key)];
-      if (g === f && inner.length) steps.push(stepThrough('algebra.assemble', forms));
+      const before = written.derivative(g, x);
+      steps.push(step(`algebra.${name}`, before, write(...pending), parts));
+      const derivatives = inner.map(differentiatePart);
+      cache.set(g.key, build(...derivatives));
+      if (g === f && inner.length)
+        steps.push(stepThrough('algebra.assemble', [before, write(...derivatives), cache.get(g.key)]));
     }
-    return known.get(g.key);
+    return cache.get(g.key);
   }
-  const tidy = simplifyWithSteps(slopeOf(f));
-  return { value: tidy.value, steps: [...steps, ...tidy.steps] };
+  const value = differentiatePart(f);
+  // A textbook leaves the derivative of a sum of powers as the power rule gives it.
+  return isSumOfPowers(f, x) && !lettersOf(x, f).length
+    ? { value, steps }
+    : precededBy(steps, simplifyWithSteps(value));
 }
 
 // Multiplying out lets like terms meet, which keeps high derivatives from doubling in length each time.

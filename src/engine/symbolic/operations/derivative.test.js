@@ -35,6 +35,7 @@ test.each([
   ['ln(x + sqrt(x^2 + 1))', '1', '1/sqrt(x^2 + 1)'],
   ['x^x', '1', 'x^x*(ln(x) + 1)'],
   ['x abs(x)', '1', '2*abs(x)'],
+  ['x^3 + 3x^2 + 3x', '1', '3*x^2 + 6*x + 3'],
   ['x^20', '20', '2432902008176640000'],
   ['sin(2x)', '19', '-524288*cos(2*x)'],
 ])('the derivative of %s of order %s is tidy', (text, order, exact) => {

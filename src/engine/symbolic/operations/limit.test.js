@@ -4,7 +4,7 @@ import { expr } from '../../../../dev/testing/symbolic.js';
 import { approachOf } from '../asymptotics/index.js';
 import { add, call, div, mul, num, pow, sub, symbol, valueAt } from '../core/index.js';
 import { approaches } from '../limits/check.js';
-import { limitOf } from '../limits/index.js';
+import { findLimit } from '../limits/index.js';
 import { polynomialOf } from '../polynomials/index.js';
 
 const SEEDED = { seed: 6, numRuns: 30 };
@@ -36,7 +36,7 @@ test('a quotient of powers of x − a has the limit that their orders give', () 
       const [top, bottom] = [mul(add(c, gap), pow(gap, above)), add(pow(gap, below), pow(gap, below + 2))];
       const pole = (below - above) % 2 ? null : expr(c > 0 ? 'inf' : '-inf');
       const expected = above < below ? pole : num(above === below ? c : 0);
-      expect(limitOf(div(top, bottom), x, num(a)).value?.key).toBe(expected?.key);
+      expect(findLimit(div(top, bottom), x, num(a)).value?.key).toBe(expected?.key);
     }),
     SEEDED,
   );
@@ -51,7 +51,7 @@ test('a difference quotient tends to the slope', () => {
         const inner = (at) => coefficients.reduce((total, c, k) => total + c * at ** k, 0);
         const slope = (Math[name](inner(1e-6)) - Math[name](inner(-1e-6))) / 2e-6;
         const f = call(name, polynomialOf(coefficients, x));
-        const { value } = limitOf(div(sub(f, call(name, coefficients[0])), x), x, num(0));
+        const { value } = findLimit(div(sub(f, call(name, coefficients[0])), x), x, num(0));
         expect(valueAt(value)).toBeCloseTo(slope, 4);
       },
     ),

@@ -4,7 +4,7 @@ import { concluded, declined, refused } from '../answers.js';
 import { INF, MINUS_INF, same, symbolsOf } from '../core/index.js';
 import { written } from '../notation.js';
 import { remark, withoutRepeats } from '../steps.js';
-import { addsUp, partialSumsOf } from '../sums/check.js';
+import { addsUp, createAccumulator } from '../sums/check.js';
 import { forwardParts, sumOf } from '../sums/index.js';
 import { termCount } from '../sums/terms.js';
 import { tidySum } from '../sums/tidy.js';
@@ -18,7 +18,7 @@ const ESTIMATE_DIGITS = 10;
 /** What can still be said of a sum for which no rule worked. */
 function reasonFor(f, over) {
   if (symbolsOf(f).length > 1) return dependsOnLetters(f, over.n, over.from, over.to)[0];
-  const total = termCount(over) <= MOST_ESTIMATED && partialSumsOf(double, f, over)(termCount(over));
+  const total = termCount(over) <= MOST_ESTIMATED && createAccumulator(double, f, over)(termCount(over));
   if (!Number.isFinite(total)) return total ? remark('symbolic.reasons.tooLarge') : null;
   const size = number(String(Number(Math.abs(total).toPrecision(ESTIMATE_DIGITS))));
   return remark('sums.onlyDecimal', { total: total < 0 ? written.neg(size) : size });

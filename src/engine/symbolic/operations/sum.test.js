@@ -36,6 +36,12 @@ test('a long sum with no short form is given as a decimal', () => {
   expect(sumEntry('1/n', '1 100000').reason.parts.total).toEqual(['12.09014613']);
 });
 
+test.each([1, 2, 7, 20])('the sum of n^%i from -3 to 40 equals its terms added as BigInts', (degree) => {
+  let expected = 0n;
+  for (let n = -3n; n <= 40n; n++) expected += n ** BigInt(degree);
+  expect(sumEntry(`n^${degree}`, '-3 40').exact).toBe(String(expected));
+});
+
 test('a formula for the sum up to m agrees with adding the terms', () => {
   const small = fc.integer({ min: 1, max: 4 });
   const shape = fc.constantFrom('(n+A)^B', 'n^A*(-1/B)^n', '1/((n+A)(n+A+B))', 'A^n+B*n', 'ln((n+A)/(n+B))');

@@ -10,11 +10,10 @@ import {
   isSum,
   isZero,
   looksNegative,
+  memoize,
   mul,
   neg,
   pow,
-  remembered,
-  same,
   splitCoefficient,
 } from '../core/index.js';
 import { commonMeasure } from '../core/rational.js';
@@ -36,15 +35,11 @@ function splitLinear(sum) {
 }
 
 /** `[number, ...irreducible factors]`, none of which leads with a minus sign. */
-const splitSum = remembered((sum) => {
+const factorSum = memoize((sum) => {
   const isLinear = sum.args.every((term) => !splitCoefficient(term)[1].args.length);
-  const [number, ...parts] = isLinear ? splitLinear(sum) : splitInKernels(sum);
-  const upright = parts.map((part) => (looksNegative(part) ? neg(part) : part));
-  // A sum that does not split is handed back itself, so that it is remembered next time.
-  return [
-    mul(number, (-1) ** parts.filter(looksNegative).length),
-    ...upright.map((part) => (same(part, sum) ? sum : part)),
-  ];
+  const [number, ...factors] = isLinear ? splitLinear(sum) : splitInKernels(sum);
+  const normalized = factors.map((factor) => (looksNegative(factor) ? neg(factor) : factor));
+  return [mul(number, (-1) ** factors.filter(looksNegative).length), ...normalized];
 });
 
 /** `{ coefficient, factors: [[base, count]] }` of a polynomial in any kernels, irreducible over the rationals. */
@@ -58,7 +53,7 @@ export function factorList(e) {
     else if (!isInteger(exponent) || exponent.n < 0n) include(factor, 1);
     else if (!isSum(base)) include(base, Number(exponent.n));
     else {
-      const [number, ...parts] = splitSum(base);
+      const [number, ...parts] = factorSum(base);
       coefficient = mul(coefficient, pow(number, exponent));
       parts.forEach((part) => include(part, Number(exponent.n)));
     }

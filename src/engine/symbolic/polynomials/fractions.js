@@ -10,14 +10,17 @@ import {
   factorsOf,
   isInteger,
   isNumber,
+  isPower,
   isProduct,
   isSum,
   looksNegative,
+  memoize,
   mul,
   neg,
   num,
   pow,
   signOf,
+  somePart,
   splitCoefficient,
   sub,
 } from '../core/index.js';
@@ -56,28 +59,34 @@ function commonMultiple(products) {
   return [num(whole), ...[...highest.values()].map(({ factor }) => factor)];
 }
 
-// Factors are kept in lists, because a product would multiply 2·(x + 1) out and hide the factor x + 1.
-function factorsAboveAndBelow(e) {
+const hasDenominator = (e) => e.d > 1n || (isPower(e) && coefficientOf(e.args[1]).n < 0n);
+
+/**
+ * `[numerator factors, denominator factors]` of `e` as a single fraction. They are lists because a product would
+ * multiply 2·(x + 1) out and hide the factor x + 1.
+ */
+const getFractionFactors = memoize((e) => {
+  if (!somePart(e, hasDenominator)) return [factorsOf(e), []];
   if (isSum(e) || isProduct(e)) {
-    const parts = e.args.map(factorsAboveAndBelow);
-    if (isProduct(e)) return [0, 1].map((side) => parts.flatMap((part) => part[side]));
-    const common = commonMultiple(parts.map(([, below]) => below));
-    const terms = parts.map(([above, below]) =>
-      mul(...above, ...common, ...below.map((factor) => pow(factor, -1))),
+    const fractions = e.args.map(getFractionFactors);
+    if (isProduct(e)) return [0, 1].map((side) => fractions.flatMap((fraction) => fraction[side]));
+    const common = commonMultiple(fractions.map(([, denominator]) => denominator));
+    const terms = fractions.map(([numerator, denominator]) =>
+      mul(...numerator, ...common, ...denominator.map((factor) => pow(factor, -1))),
     );
     return [[add(...terms)], common];
   }
   const [base, exponent] = asPower(e);
   if (!isSum(base) || !isInteger(exponent)) return fractionOf(e).map((side) => [side]);
   const count = exponent.n < 0n ? neg(exponent) : exponent;
-  const sides = factorsAboveAndBelow(base).map((side) =>
+  const sides = getFractionFactors(base).map((side) =>
     side.flatMap((factor) => factorsOf(pow(factor, count))),
   );
   return exponent.n < 0n ? sides.reverse() : sides;
-}
+});
 
 /** `[numerator, denominator]` of `e` as a single fraction, with nothing multiplied out or cancelled. */
-export const together = (e) => factorsAboveAndBelow(e).map((factors) => mul(...factors));
+export const together = (e) => getFractionFactors(e).map((factors) => mul(...factors));
 
 /** a/b when b divides a as a polynomial in their kernels, else null. */
 export function exactQuotient(a, b) {
@@ -109,7 +118,7 @@ const powersOf = ({ coefficient, factors }, sign) =>
 
 /** `e` as one fraction with both sides factored, and so in lowest terms. */
 export function factored(e) {
-  const [above, below] = factorsAboveAndBelow(e);
+  const [above, below] = getFractionFactors(e);
   return mul(
     ...above.flatMap((part) => powersOf(factorList(part), 1)),
     ...below.flatMap((part) => powersOf(factorList(part), -1)),

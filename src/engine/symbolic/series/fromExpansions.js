@@ -1,6 +1,6 @@
 import { termExpr } from '../asymptotics/expand.js';
 import { expansionOf, knownGrowth } from '../asymptotics/index.js';
-import { iteratedLogarithm, logOf, scalePower, scaleProduct } from '../asymptotics/scales.js';
+import { iteratedLogarithm, logOf, multiplyScales, scalePower } from '../asymptotics/scales.js';
 import { ONE, TooLarge, ZERO, div, has, isInteger, mul, neg, pow, same, valueAt } from '../core/index.js';
 import { realApproaches } from '../limits/index.js';
 
@@ -12,7 +12,7 @@ function coefficientsAlong(f, at, order) {
   const { terms, error } = expansionOf(f, at, 2 * order + 2);
   const powerOfGap = (k) => scalePower(iteratedLogarithm(0), -k);
   const orderOf = (scale) => (knownGrowth(scale) === 0 ? ZERO : neg(logOf(scale)[0].c));
-  const isBeyond = (scale, k) => knownGrowth(scaleProduct(scale, powerOfGap(-k))) === -1;
+  const isBeyond = (scale, k) => knownGrowth(multiplyScales(scale, powerOfGap(-k))) === -1;
   if (!terms) return null;
   const coefficients = new Array(order + 1).fill(ZERO);
   for (const { c, scale } of terms.filter((term) => !isBeyond(term.scale, FLAT_BEYOND))) {

@@ -5,22 +5,27 @@ import {
   hasSquareRoot,
   isCall,
   isConstant,
+  isReciprocal,
+  isRoot,
   isSum,
   lengthOf,
   partsOf,
+  somePart,
+  splitCoefficient,
   withinEffort,
 } from '../core/index.js';
+import { fractionOf } from '../polynomials/index.js';
 import { stepThrough } from '../steps.js';
 import { FRACTION_RULES } from './fractionRules.js';
 import { LOGARITHM_RULES } from './logarithmRules.js';
 import { POWER_RULES } from './powerRules.js';
 import { TRIGONOMETRIC_RULES } from './trigonometricRules.js';
 
-// A rule is `{ name, apply(e), needs?(part), cost? }`. It gives an Expr, `{ result, through, parts }` or nothing.
-const ALGEBRAIC_RULES = [...FRACTION_RULES, ...POWER_RULES, ...LOGARITHM_RULES];
-const ALL_RULES = [...ALGEBRAIC_RULES, ...TRIGONOMETRIC_RULES];
-// Identities seldom shorten a long expression, and are slow on one.
-const rulesFor = ({ score }) => (score > 70 ? ALGEBRAIC_RULES : ALL_RULES);
+// A rule is `{ name, apply(e), needs(part), cost? }`. It gives an Expr, `{ result, through, parts }` or nothing.
+const ALGEBRAIC_IDENTITIES = [...POWER_RULES, ...LOGARITHM_RULES];
+const ALL_IDENTITIES = [...ALGEBRAIC_IDENTITIES, ...TRIGONOMETRIC_RULES];
+// Trigonometric identities seldom shorten a long expression, and are slow on one.
+const MAX_TRIGONOMETRIC_SCORE = 70;
 
 const USUAL_COST = 0.1;
 // Of two paths to one form, the one through shorter forms is taken.
@@ -41,36 +46,57 @@ function formOf(value, steps, cost) {
   return { value, steps, cost, parts, score: lengthOf(value) + cost + BLEMISH_COST * blemishes.length };
 }
 
-function advance(form, { name, apply, needs, cost = USUAL_COST }, seen) {
-  if (needs && !form.parts.some(needs)) return [];
+/** The form that a rule leads to, or null if it does not apply or `seen` has a path that is as cheap. */
+function applyRule(form, { name, needs, apply, cost = USUAL_COST }, seen) {
+  if (!form.parts.some(needs)) return null;
   const outcome = withinEffort(EFFORT.rule, () => apply(form.value));
   const { result, through = [], parts, work } = outcome?.kind ? { result: outcome } : outcome || {};
-  if (!result || result === UNDEFINED || seen.get(result.key) <= form.cost + cost) return [];
+  if (!result || result === UNDEFINED || seen.get(result.key) <= form.cost + cost) return null;
   seen.set(result.key, form.cost + cost);
-  const taken = [`algebra.${name}`, [form.value, ...through, result], parts, work];
-  return [formOf(result, [...form.steps, taken], form.cost + cost + DETOUR_COST * lengthOf(result))];
+  const stepArgs = [`algebra.${name}`, [form.value, ...through, result], parts, work];
+  return formOf(result, [...form.steps, stepArgs], form.cost + cost + DETOUR_COST * lengthOf(result));
 }
 
-function bestForm(e) {
+const isSimpleFraction = (e) =>
+  !fractionOf(e).some((side) => somePart(side, (part) => isReciprocal(part) || isRoot(part)));
+
+const compareScores = (a, b) => a.score - b.score;
+
+function getNextForms(form, seen) {
+  const applyRules = (rules) => rules.map((rule) => applyRule(form, rule, seen)).filter(Boolean);
+  const rearranged = applyRules(FRACTION_RULES);
+  const rewritten = applyRules(form.score > MAX_TRIGONOMETRIC_SCORE ? ALGEBRAIC_IDENTITIES : ALL_IDENTITIES);
+  if (rewritten.length || !isSimpleFraction(form.value)) return [...rearranged, ...rewritten];
+  // With no identity to use, each useful form of a simple fraction is one rule away: the search can be greedy.
+  const [best] = rearranged.sort(compareScores);
+  return best?.score < form.score ? [best] : [];
+}
+
+/** Whether `e` is a number times a letter, or times one function of a letter: no rule shortens that. */
+const isMinimal = (e) => lengthOf(splitCoefficient(e)[1]) < 3;
+
+function findBestForm(e) {
   let best = formOf(e, [], 0);
   const seen = new Map([[e.key, 0]]);
   withinEffort(EFFORT.search, () => {
     let forms = [best];
-    for (let idle = 0; forms.length && idle < ROUNDS_WITHOUT_GAIN && best.score >= 3; idle++) {
+    let idleRounds = 0;
+    while (forms.length && idleRounds < ROUNDS_WITHOUT_GAIN && !isMinimal(best.value)) {
       forms = forms
-        .flatMap((form) => rulesFor(form).flatMap((rule) => advance(form, rule, seen)))
-        .sort((a, b) => a.score - b.score)
+        .flatMap((form) => getNextForms(form, seen))
+        .sort(compareScores)
         .slice(0, FORMS_KEPT);
-      if (forms[0]?.score < best.score) [best, idle] = [forms[0], -1];
+      if (forms[0]?.score < best.score) [best, idleRounds] = [forms[0], 0];
+      else idleRounds++;
     }
   });
   return best;
 }
 
 /** The shortest form found, which equals `e` wherever `e` is real. */
-export const simplify = (e) => bestForm(e).value;
+export const simplify = (e) => findBestForm(e).value;
 
 export function simplifyWithSteps(e) {
-  const { value, steps } = bestForm(e);
-  return { value, steps: steps.map((taken) => stepThrough(...taken)) };
+  const { value, steps } = findBestForm(e);
+  return { value, steps: steps.map((stepArgs) => stepThrough(...stepArgs)) };
 }

@@ -12,12 +12,16 @@ import {
   has,
   isCall,
   isInteger,
+  isOne,
   isPower,
+  isProduct,
+  isReciprocal,
   isSum,
   neg,
   partsOf,
   pow,
   rewrite,
+  somePart,
   splitCoefficient,
   sub,
   termsOf,
@@ -74,6 +78,15 @@ const toHyperbolic = (e) =>
       add(call('cosh', part.args[1]), call('sinh', part.args[1])),
   );
 
+const hasScaledAngle = (e) => isTrigonometric(e) && !isOne(coefficientOf(e.args[0]));
+const isTrigonometricDivisor = (e) => isReciprocal(e) && isTrigonometric(e.args[0]);
+
+/** Whether multiplying `e` out can give a product of two sines or cosines. */
+function isSinusoidProduct(e) {
+  if (isPower(e)) return e.args[1].n !== -1n && somePart(e.args[0], isWave);
+  return isProduct(e) && e.args.filter((factor) => somePart(factor, isWave)).length > 1;
+}
+
 export const TRIGONOMETRIC_RULES = [
   ...TRIGONOMETRIC.map(pythagoreanRule),
   { name: 'to-sines-and-cosines', needs: (e) => isTrigonometric(e) && !isWave(e), apply: toSinesAndCosines },
@@ -82,15 +95,15 @@ export const TRIGONOMETRIC_RULES = [
     needs: (e) => isTrigonometric(e) && isSum(e.args[0]),
     apply: (e) => rewrite(e, splitAngleSum),
   },
-  { name: 'multiple-angle', needs: isTrigonometric, apply: toCommonAngle },
+  { name: 'multiple-angle', needs: hasScaledAngle, apply: toCommonAngle },
   ...['sin', 'cos'].map((square) => ({
     name: 'multiple-angle',
     needs: isOneAndCosine,
     apply: halveAngles(square),
     cost: 2.5,
   })),
-  { name: 'to-ratios', needs: isTrigonometric, apply: (e) => add(...termsOf(e).map(termToRatios)) },
-  { name: 'join-angles', needs: isWave, apply: (e) => eachSide(e, productsToSums), cost: 0.6 },
+  { name: 'to-ratios', needs: isTrigonometricDivisor, apply: (e) => add(...termsOf(e).map(termToRatios)) },
+  { name: 'join-angles', needs: isSinusoidProduct, apply: (e) => eachSide(e, productsToSums), cost: 0.6 },
   { name: 'hyperbolic-definition', needs: (e) => isCall(e, ...HYPERBOLIC), apply: toExponentials },
   { name: 'hyperbolic-definition', needs: isPowerOfE, apply: toHyperbolic, cost: 7.5 },
   { name: 'complementary-angles', needs: hasComplement, apply: (e) => rewrite(e, toComplement) },

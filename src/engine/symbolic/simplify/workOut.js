@@ -1,5 +1,5 @@
 // Building an Expr simplifies silently. This builds one from the typed tree piece by piece, and names each change.
-import { foldTree, variable } from '../../expression/tree.js';
+import { variable } from '../../expression/tree.js';
 import {
   E,
   add,
@@ -27,15 +27,23 @@ function chainOf(tree, goesOn) {
   return [[tree, false], ...operands];
 }
 
-const SPELLED_OUT = { exp: 'e', sqrt: ['1', '2'], cbrt: ['1', '3'] };
+// exp(u) is compared as e^u, and a root as a fractional power.
+const IMPLIED_TOKENS = { exp: ['e'], sqrt: ['1', '2'], cbrt: ['1', '3'] };
 
-// Two forms with the same numbers, letters and functions differ only in order, which is not worth a step.
-function inventoryOf(shown) {
-  const itemsOf = ({ text, name }, inner) => [text ?? SPELLED_OUT[name] ?? name ?? [], ...inner].flat();
-  return String(foldTree(treeOf(shown), itemsOf).sort());
+/** The numbers, letters and function names of `shown`, sorted and joined. */
+function getSortedTokens(shown) {
+  const tokens = [];
+  const stack = [treeOf(shown)];
+  while (stack.length) {
+    const { text, name, args = [] } = stack.pop();
+    if (text || name) tokens.push(...(IMPLIED_TOKENS[name] ?? [text ?? name]));
+    stack.push(...args);
+  }
+  return tokens.sort().join();
 }
 
-export const differsInWriting = (a, b) => inventoryOf(a) !== inventoryOf(b);
+/** Two forms with the same tokens differ only in order, which is not worth a step. */
+export const differsInWriting = (a, b) => getSortedTokens(a) !== getSortedTokens(b);
 
 function isChanged(before, value) {
   if (before.type === 'neg') return isSum(value);

@@ -1,6 +1,7 @@
 // The numerical check of a sum: its terms are added up.
 import { double } from '../../arithmetic/double.js';
 import { arithmeticOf } from '../../arithmetic/index.js';
+import { compile } from '../../expression/compile.js';
 import { rangeThrough } from '../../lists.js';
 import {
   ZERO,
@@ -12,6 +13,7 @@ import {
   rewrite,
   sampleIn,
   signOf,
+  treeOf,
   valueAt,
   valueIn,
 } from '../core/index.js';
@@ -39,21 +41,22 @@ function extrapolations(values) {
   return [last, ...extrapolations(next)];
 }
 
-/** A function that gives the sum of the first `count` terms, for rising counts. */
-export function partialSumsOf(ar, f, { n, from }, letters = {}) {
+/** Returns a function from `count` to the sum of the first `count` terms. Counts must not decrease. */
+export function createAccumulator(ar, f, { n, from }, letters = {}) {
   const at = sampleIn(ar, letters);
-  const first = valueIn(ar, from, at);
-  let [total, done] = [ar.zero, 0];
+  const evaluateTerm = compile(treeOf(f), { ar, variables: [n.name], at });
+  const firstIndex = valueIn(ar, from, at);
+  let [total, addedCount] = [ar.zero, 0];
   return (count) => {
-    for (; done < count; done++)
-      total = ar.add(total, valueIn(ar, f, { ...at, [n.name]: ar.add(first, ar.from(done)) }));
+    for (; addedCount < count; addedCount++)
+      total = ar.add(total, evaluateTerm(ar.add(firstIndex, ar.from(addedCount))));
     return total;
   };
 }
 
 /** Whether the partial sums at doubling counts extrapolate to a value that passes `isRight`. */
 function extrapolates(ar, f, over, letters, isRight) {
-  const upTo = partialSumsOf(ar, f, over, letters);
+  const upTo = createAccumulator(ar, f, over, letters);
   const sums = [];
   for (let round = 0; round <= DOUBLINGS[ar.name]; round++) {
     const sum = ar.toNumber(upTo(FIRST_CHECKPOINT * 2 ** round));
@@ -66,7 +69,7 @@ function extrapolates(ar, f, over, letters, isRight) {
 
 /** A bell-shaped average of partial sums, which settles those that swing about their limit. */
 function fadedSum(f, over, letters) {
-  const upTo = partialSumsOf(double, f, over, letters);
+  const upTo = createAccumulator(double, f, over, letters);
   const weights = rangeThrough(-BELL_REACH, BELL_REACH).map((k) => Math.exp(-(((5 * k) / BELL_REACH) ** 2)));
   return weights.reduce((total, weight, k) => total + weight * upTo(k), 0) / weights.reduce((a, b) => a + b);
 }
@@ -77,7 +80,7 @@ function finiteEstimate(ar, f, over, tail, letters) {
   const added = tail ? Math.min(count, TERMS_BEFORE_TAIL) : count;
   const at = sampleIn(ar, letters);
   const tailAt = (index) => valueIn(ar, tail, { ...at, [over.n.name]: valueIn(ar, index, at) });
-  const head = partialSumsOf(ar, f, over, letters)(added);
+  const head = createAccumulator(ar, f, over, letters)(added);
   if (added === count) return head;
   return ar.sub(
     ar.add(head, tailAt(add(over.from, added))),

@@ -1,7 +1,13 @@
 // The tests of convergence.
 import { termExpr } from '../asymptotics/expand.js';
 import { knownGrowth, leadingTerm, signAlong, tendencyOf, vanishes } from '../asymptotics/index.js';
-import { compareScales, iteratedLogarithm, logOf, scalePower, scaleProduct } from '../asymptotics/scales.js';
+import {
+  compareScales,
+  iteratedLogarithm,
+  logOf,
+  multiplyScales,
+  scalePower,
+} from '../asymptotics/scales.js';
 import {
   INF,
   MINUS_ONE,
@@ -127,7 +133,7 @@ export function comparisonTest(f, { n }) {
   const lead = leadingTerm(size, at);
   for (const p of lead ? powersToTry(lead.scale) : []) {
     const [model, converges] = [pow(n, neg(p)), exceedsOne(p)];
-    const growth = knownGrowth(scaleProduct(lead.scale, scalePower(iteratedLogarithm(0), p)));
+    const growth = knownGrowth(multiplyScales(lead.scale, scalePower(iteratedLogarithm(0), p)));
     if (growth === null || (converges ? growth > 0 : growth < 0 || !signAlong(f, at))) continue;
     const [quotient, limit] = [written.div(size, model), tendencyOf(div(size, model), at)];
     const parts = { model, p };

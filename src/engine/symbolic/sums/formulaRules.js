@@ -11,6 +11,7 @@ import {
   isOne,
   isZero,
   mul,
+  num,
   pow,
   same,
   sub,
@@ -18,9 +19,9 @@ import {
   writtenAt,
 } from '../core/index.js';
 import { written } from '../notation.js';
-import { coefficientsOf, factored, isPolynomial } from '../polynomials/index.js';
+import { coefficientsOf, factored, polynomialOf } from '../polynomials/index.js';
 import { verdict } from './convergence.js';
-import { hypergeometricTail } from './tails.js';
+import { MAX_DEGREE } from './tails.js';
 import { belowOne, isEndless, sigma, splitRatio, summed } from './terms.js';
 
 /** T(from) − T(to + 1), where T is taken to vanish at ∞. */
@@ -42,37 +43,45 @@ export function constantTerm(f, over) {
   });
 }
 
-export function powerSums(f, over) {
+/** 1ᵖ + 2ᵖ + … + mᵖ, from the recurrence Sₚ(m) = p·∫Sₚ₋₁ + c·m, where c makes Sₚ(1) = 1. */
+function getPowerSum(degree, m) {
+  let coefficients = [ONE];
+  for (let p = 1; p <= degree; p++) {
+    const integrated = coefficients.map((c, index) => mul(c, num(p, index + 2)));
+    coefficients = [sub(1, add(...integrated)), ...integrated];
+  }
+  return polynomialOf([ZERO, ...coefficients], m);
+}
+
+export function sumPolynomial(f, over) {
   const { n, from, to } = over;
-  const tail = isPolynomial(f, n) && hypergeometricTail(f, n);
-  if (!tail) return null;
+  const coefficients = coefficientsOf(f, n);
+  if (!coefficients || coefficients.length > MAX_DEGREE + 1) return null;
   const m = to.kind === 'symbol' ? to : freshSymbol('nm', f, n);
-  const used = coefficientsOf(f, n)
-    .map((c, degree) => ({ c, power: pow(n, degree) }))
-    .filter(({ c }) => !isZero(c))
+  const terms = coefficients
+    .map((coefficient, degree) => ({ coefficient, degree }))
+    .filter(({ coefficient }) => !isZero(coefficient))
+    .map(({ coefficient, degree }) => ({
+      coefficient,
+      power: pow(n, degree),
+      formula: factored(getPowerSum(degree, n)),
+    }))
     .reverse();
-  const whole = { n, from: ONE, to: m };
-  const formulas = used.map(({ power }) =>
-    factored(sumFromTail(same(power, f) ? tail : hypergeometricTail(power, n), whole)),
+  const partialSum = add(...terms.map(({ coefficient, formula }) => mul(coefficient, formula)));
+  const skipped = substitute(partialSum, n, sub(from, 1));
+  const writeAtUpperBound = (formula) => (isNumber(to) ? writtenAt : substitute)(formula, n, to);
+  const total = written.sum(
+    ...terms.map(({ coefficient, formula }) => written.product(coefficient, writeAtUpperBound(formula))),
   );
-  const work = used.map(({ power }, index) => written.equation(sigma(power, whole), formulas[index]));
-  const upTo = (end) =>
-    written.sum(
-      ...used.map(({ c }, index) =>
-        written.product(
-          c,
-          isNumber(end) ? writtenAt(formulas[index], m, end) : substitute(formulas[index], m, end),
-        ),
-      ),
-    );
-  const skipped = sumFromTail(tail, { ...whole, to: sub(from, 1) });
-  const form = isZero(skipped) ? upTo(to) : written.sub(upTo(to), skipped);
-  const isListed = isOne(from) && same(m, to) && same(f, used[0].power);
-  const name = isOne(from) || isZero(skipped) ? 'power-sums' : 'power-sums-moved';
-  return summed(name, f, over, factored(sumFromTail(tail, over)), {
-    forms: [form],
-    work: isListed ? [] : work,
-    tail,
+  const work = terms.map(({ power, formula }) =>
+    written.equation(sigma(power, { n, from: ONE, to: m }), substitute(formula, n, m)),
+  );
+  const isStandardFormula = isOne(from) && same(m, to) && terms.some(({ power }) => same(f, power));
+  const name = isZero(skipped) ? 'power-sums' : 'power-sums-moved';
+  return summed(name, f, over, factored(sub(substitute(partialSum, n, to), skipped)), {
+    forms: [isZero(skipped) ? total : written.sub(total, factored(skipped))],
+    work: isStandardFormula ? [] : work,
+    tail: sub(f, partialSum),
     parts: { from, before: sub(from, 1) },
   });
 }

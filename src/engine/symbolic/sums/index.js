@@ -24,7 +24,7 @@ import {
   termTest,
 } from './convergence.js';
 import { addedUp, binomialTheorem, fewTerms } from './finiteRules.js';
-import { constantTerm, geometric, powerSums } from './formulaRules.js';
+import { constantTerm, geometric, sumPolynomial } from './formulaRules.js';
 import { fractionByFraction, harmonicFractions } from './fractionRules.js';
 import { knownSeries, loweredFactorials } from './knownRules.js';
 import { addedTogether, inPairs, linearity, rationalInPairs } from './linearity.js';
@@ -36,7 +36,7 @@ const RULE_EFFORT = 2_500_000;
 const FINITE_RULES = [
   fewTerms,
   constantTerm,
-  powerSums,
+  sumPolynomial,
   geometric,
   weightedGeometric,
   telescoping,

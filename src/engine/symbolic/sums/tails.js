@@ -43,7 +43,7 @@ import { shortest, unrollFactorials } from '../simplify/index.js';
 import { shifted, splitRatio } from './terms.js';
 
 const LONGEST_SHIFT = 30;
-const HIGHEST_DEGREE = 20;
+export const MAX_DEGREE = 20;
 
 /** Gosper's method, for a polynomial times powers, factorials and a denominator. */
 export function hypergeometricTail(f, n) {
@@ -52,7 +52,7 @@ export function hypergeometricTail(f, n) {
   const { ratio, rest } = splitRatio(kernel, n);
   const [top, bottom] = lowestTerms(unrollFactorials(div(shifted(rest, n, 1), rest)));
   let left = coefficientsOf(polynomial, n);
-  if (![top, bottom].every((side) => isPolynomial(side, n)) || left.length > HIGHEST_DEGREE + 1) return null;
+  if (![top, bottom].every((side) => isPolynomial(side, n)) || left.length > MAX_DEGREE + 1) return null;
   const below = shifted(bottom, n, -1);
   const terms = [];
   // The unknown polynomial X solves below·X(n) − ratio·top·X(n + 1) = polynomial, from its highest power down.

@@ -11,7 +11,7 @@ import {
   sub,
   substitute,
 } from '../core/index.js';
-import { limitOf } from '../limits/index.js';
+import { findLimit } from '../limits/index.js';
 import { written } from '../notation.js';
 import { isPolynomial } from '../polynomials/index.js';
 import { applied, precededBy, step } from '../steps.js';
@@ -83,7 +83,7 @@ export function telescoping(f, over) {
   if (!difference || !isEndless(over)) return difference && collapsed(f, difference, over);
   const last = freshSymbol('NM', f, n, from);
   const { value, steps, tail } = collapsed(f, difference, { ...over, to: last }) || {};
-  const total = value && limitOf(value, last, INF)?.value;
+  const total = value && findLimit(value, last, INF)?.value;
   if (!total) return null;
   const limit = written.limit(value, last, INF);
   if (isInfinite(total))

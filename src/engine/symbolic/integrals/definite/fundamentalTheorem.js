@@ -11,7 +11,7 @@ import {
   valueAt,
   writtenAt,
 } from '../../core/index.js';
-import { ofDecimal } from '../../core/rational.js';
+import { parseDecimal } from '../../core/rational.js';
 import { written } from '../../notation.js';
 import { precededBy, step, stepThrough } from '../../steps.js';
 import { isPeriodic } from '../shapes.js';
@@ -35,7 +35,7 @@ function isBorneOut(F, { f, x, bounds }, isOpen) {
   const [from, to] = [Math.max(a, centre - reach), Math.min(b, centre + reach)];
   const [lead, trail] = isOpen.map((open) => (open ? CHECKED_MARGIN : ROUNDING_MARGIN) * (to - from));
   const ends = [from + lead, to - trail];
-  const [low, high] = ends.map((end) => writtenAt(F, x, ofDecimal(String(end))));
+  const [low, high] = ends.map((end) => writtenAt(F, x, parseDecimal(String(end))));
   return bearsOut(estimate(f, x, ends), preciseValue(written.sub(high, low)));
 }
 
