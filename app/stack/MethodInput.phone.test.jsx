@@ -30,6 +30,15 @@ onlyOn('android')('a cell leaves drags to the grid until a tap has focused it', 
   expect(screen.queryByTestId('cover A.1.0')).toBeNull();
 });
 
+onlyOn('ios')('the system keyboard is a type without smart punctuation', async () => {
+  await renderScreen(MethodInput, { params: { methodId: 'newton' } });
+  fireEvent(screen.getByTestId('f'), 'focus');
+  fireEvent.press(screen.getByLabelText('System keyboard'));
+  expect(screen.getByTestId('f')).toHaveProp('keyboardType', 'ascii-capable');
+  // inputMode would override keyboardType.
+  expect(screen.getByTestId('f')).not.toHaveProp('inputMode');
+});
+
 onlyOn('ios')('VoiceOver is told of a fault', async () => {
   await renderScreen(MethodInput, { params: { methodId: 'newton', inputs: { f: '2y', x0: '1' } } });
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Unknown symbol 'y'");

@@ -64,7 +64,7 @@ test('the keypad types at the caret, whatever the phone reports on the way', asy
   });
   expect(webViews[0].received.at(-1).content.lines[0].sides[1]).toContain('\\sin');
   await press('System keyboard');
-  expect(field('f').props.inputMode).toBe('text');
+  expect(field('f').props.inputMode).not.toBe('none');
 });
 
 test('a fault waits for a pause in the typing, and being unfinished is none', async () => {

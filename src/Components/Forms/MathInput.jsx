@@ -1,12 +1,19 @@
 import { use, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton, TextField } from '@/Components/Kit';
 import { AnchorContext } from './InSight';
 import { clear } from './keypad/editing';
 import { KeypadContext, useKeypad } from './keypad/keypadStore';
 import { useCaret } from './keypad/useCaret';
 import { RevealContext } from './useReveal';
+
+const KEYPAD_PROPS = { inputMode: 'none' };
+// The default iOS keyboard replaces "--" with an em dash, which parses as a single minus sign.
+const SYSTEM_KEYBOARD_PROPS = Platform.select({
+  ios: { keyboardType: 'ascii-capable', showSoftInputOnFocus: true },
+  default: { inputMode: 'text' },
+});
 
 const selectAll = ({ text }) => ({ text, start: 0, end: text.length });
 
@@ -50,12 +57,12 @@ export default function MathInput({
   );
   useEffect(() => register(field), [register, field]);
 
-  function startAfresh() {
+  function clearField() {
     field.focus();
     field.edit(clear);
   }
   const clearButton = !replaces && value !== '' && (
-    <IconButton look="flat" icon="close" color="softInk" label={t('form.keys.clear')} onPress={startAfresh} />
+    <IconButton look="flat" icon="close" color="softInk" label={t('form.keys.clear')} onPress={clearField} />
   );
 
   return (
@@ -65,7 +72,7 @@ export default function MathInput({
         testID={name}
         value={value}
         selection={selection}
-        inputMode={usesSystemKeyboard ? 'text' : 'none'}
+        {...(usesSystemKeyboard ? SYSTEM_KEYBOARD_PROPS : KEYPAD_PROPS)}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
