@@ -10,18 +10,23 @@ export default function ExamplesChip({ examples, onPick }) {
   const { t } = useTranslation();
   const { open, ...sheet } = useSheet();
 
-  function pick(example) {
+  function pickExample(example) {
     sheet.onClose();
     onPick(example);
   }
 
   return (
     <>
-      <Chip icon="book-open-outline" label={t('form.examples')} onPress={open} />
+      <Chip icon="book-open-outline" label={t('form.examples')} onPress={open} style={styles.chip} />
       <Sheet title={t('form.examples')} {...sheet}>
         {examples.map((example) => (
-          <Pressable key={example.title} depth={4} onPress={() => pick(example)} faceStyle={styles.example}>
-            <View style={styles.words}>
+          <Pressable
+            key={example.title}
+            depth={4}
+            onPress={() => pickExample(example)}
+            faceStyle={styles.example}
+          >
+            <View style={styles.text}>
               <RichText variant="heading">{example.title}</RichText>
               {example.note && <RichText color="softInk">{example.note}</RichText>}
             </View>
@@ -34,6 +39,8 @@ export default function ExamplesChip({ examples, onPick }) {
 }
 
 const styles = StyleSheet.create({
+  // Yoga gives a row's only flexible child a basis of 0, so the button beside this chip would never wrap.
+  chip: { flexShrink: 1 },
   example: { gap: space.sm, padding: space.md },
-  words: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2 },
 });
