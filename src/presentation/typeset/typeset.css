@@ -122,8 +122,10 @@ sub {
   font-weight: bold;
 }
 
+/* WebKit misplaces the left border of an inline box that has a negative margin. */
 .pivot {
-  margin: 0 -0.2em;
+  display: inline-block;
+  margin: -1px -0.2em;
   padding: 0 calc(0.2em - 1px);
   border: 1px solid;
 }
