@@ -1,4 +1,5 @@
 import { finelyAt } from '../../run/createFunction.js';
+import { strideIn } from '../../run/tasks.js';
 import { changeOfInterval, gaussPoints } from './gaussRules.js';
 import { createSingularityTest } from './singularPoints.js';
 
@@ -15,53 +16,61 @@ function* createAccurateIntegrand(problem, ar) {
 }
 
 /**
- * The integral by adaptive 5-point Gauss, whose nodes lie off every rule's grid. It splits its worst panel until
- * `isEnough({ value, doubt, bulk })`, where bulk is about ∫|f|, or `mostSplits` times. Gives those three, or
- * `{ gapAt }` on meeting a place where f has no value.
+ * Adaptive 5-point Gauss-Legendre quadrature, whose nodes lie on no Newton-Cotes grid. It bisects the panel with
+ * the largest error until `isEnough({ value, doubt, bulk })` or for `mostSplits` bisections, where `doubt` is the
+ * error estimate and `bulk` approximates ∫|f|. Returns those totals, or `{ gapAt }`, an x where f is undefined.
  */
-export function* adaptiveGauss(heightAt, { a, b }, ar, { isEnough, mostSplits }) {
+export function* integrateAdaptively(evaluateIntegrand, { a, b }, ar, { isEnough, mostSplits }) {
   const { add, sub, mul, abs } = ar;
   const points = gaussPoints(5, ar);
-  let gapAt;
+  const stride = strideIn(ar);
+  let evaluationCount = 0;
+  let undefinedX = null;
 
-  function* gauss(from, to) {
-    const { middle, half } = changeOfInterval(from, to, ar);
+  function* integrateInterval(start, end) {
+    const { middle, half: halfWidth } = changeOfInterval(start, end, ar);
     let sum = ar.zero;
     for (const { t, weight } of points) {
-      const x = add(middle, mul(half, t));
-      sum = add(sum, mul(weight, heightAt(x)));
-      if (!ar.isFinite(sum)) gapAt ??= x;
+      const x = add(middle, mul(halfWidth, t));
+      sum = add(sum, mul(weight, evaluateIntegrand(x)));
+      if (!ar.isFinite(sum)) undefinedX ??= x;
+      if (++evaluationCount % stride === 0) yield;
     }
-    yield;
-    return { from, middle, to, value: mul(half, sum) };
+    return { start, middle, end, value: mul(halfWidth, sum) };
   }
 
-  function* halved({ from, middle, to, value: whole }) {
-    const halves = [yield* gauss(from, middle), yield* gauss(middle, to)];
+  function* createPanel({ start, middle, end, value: coarseValue }) {
+    const halves = [yield* integrateInterval(start, middle), yield* integrateInterval(middle, end)];
     const value = add(halves[0].value, halves[1].value);
-    return { halves, value, doubt: abs(sub(value, whole)), bulk: abs(value) };
+    return { halves, value, doubt: abs(sub(value, coarseValue)), bulk: abs(value) };
   }
 
+  // Sorted by ascending error estimate.
   const panels = [];
   const totals = { value: ar.zero, doubt: ar.zero, bulk: ar.zero };
-  function* take(piece) {
-    const panel = yield* halved(piece);
-    const worse = panels.findIndex(({ doubt }) => ar.gt(doubt, panel.doubt));
-    panels.splice(worse < 0 ? panels.length : worse, 0, panel);
+  function* insertPanel(interval) {
+    const panel = yield* createPanel(interval);
+    const insertionIndex = panels.findIndex(({ doubt }) => ar.gt(doubt, panel.doubt));
+    panels.splice(insertionIndex < 0 ? panels.length : insertionIndex, 0, panel);
     for (const key in totals) totals[key] = add(totals[key], panel[key]);
   }
 
-  const cuts = FIRST_CUTS.map((share) => add(a, mul(sub(b, a), ar.from(share))));
-  for (let index = 1; index < cuts.length; index++) yield* take(yield* gauss(cuts[index - 1], cuts[index]));
-  for (let splits = 0; splits < mostSplits && gapAt === undefined && !isEnough(totals); splits++) {
-    const worst = panels.pop();
-    for (const key in totals) totals[key] = sub(totals[key], worst[key]);
-    for (const half of worst.halves) yield* take(half);
+  const breakpoints = FIRST_CUTS.map((fraction) => add(a, mul(sub(b, a), ar.from(fraction))));
+  for (let index = 1; index < breakpoints.length; index++)
+    yield* insertPanel(yield* integrateInterval(breakpoints[index - 1], breakpoints[index]));
+  for (
+    let splitCount = 0;
+    splitCount < mostSplits && undefinedX === null && !isEnough(totals);
+    splitCount++
+  ) {
+    const worstPanel = panels.pop();
+    for (const key in totals) totals[key] = sub(totals[key], worstPanel[key]);
+    for (const half of worstPanel.halves) yield* insertPanel(half);
   }
-  return gapAt === undefined ? { ...totals, doubt: abs(totals.doubt) } : { gapAt };
+  return undefinedX === null ? { ...totals, doubt: abs(totals.doubt) } : { gapAt: undefinedX };
 }
 
 /** The same for a problem's f, with more digits beside its holes. */
 export function* refinedIntegral(problem, ar, limits) {
-  return yield* adaptiveGauss(yield* createAccurateIntegrand(problem, ar), problem, ar, limits);
+  return yield* integrateAdaptively(yield* createAccurateIntegrand(problem, ar), problem, ar, limits);
 }

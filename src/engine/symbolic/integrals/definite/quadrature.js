@@ -1,7 +1,7 @@
 // Definite integrals by numbers: to check an exact value, and to offer Romberg's method when there is none.
 import { double } from '../../../arithmetic/double.js';
 import { arithmeticOf } from '../../../arithmetic/index.js';
-import { adaptiveGauss, refinedIntegral } from '../../../methods/integration/refinedIntegral.js';
+import { integrateAdaptively, refinedIntegral } from '../../../methods/integration/refinedIntegral.js';
 import { createFunction } from '../../../run/createFunction.js';
 import { finish } from '../../../run/tasks.js';
 import { treeOf, valueIn } from '../../core/index.js';
@@ -18,7 +18,7 @@ export function estimate(integrand, x, [a, b]) {
   // f is known to be real, so NaN is only ∞/∞ far out in a tail. More digits are slow, and come second.
   const heightAt = (point) => f.at(point) || 0;
   return (
-    settled(adaptiveGauss(heightAt, { a, b }, double, { isEnough, mostSplits: MOST_SPLITS.plain })) ??
+    settled(integrateAdaptively(heightAt, { a, b }, double, { isEnough, mostSplits: MOST_SPLITS.plain })) ??
     settled(refinedIntegral({ f, a, b }, double, { isEnough, mostSplits: MOST_SPLITS.careful }))
   );
 }
