@@ -52,6 +52,7 @@ test.each([
   ['cos(x) - x', 'x', '-sin(x) - 1'],
   ['e^(-2x)', 'x', '-2*e^(-2*x)'],
   ['0.5x^2.5', 'x', '1.25*x^1.5'],
+  ['x^2 (x^3 - 3)', 'x', '2*(x*(x^3 - 3)) + 3*x^4'],
   ['x y + x', 'y', 'x'],
   ['pi', 'x', '0'],
 ])('the derivative of %s in %s is written %s', (text, name, expected) => {

@@ -40,27 +40,42 @@ function coefficientAndRest(tree) {
   return tree.type === 'mul' && smallFractionOf(tree.args[0]) ? tree.args : [ONE, tree];
 }
 
-// The derivative of xⁿ·ln x holds xⁿ/x.
-function quotient(top, bottom) {
-  const [base, exponent] = top.type === 'pow' ? top.args : [top, ONE];
-  const cancels = base.type === 'variable' && base.name === bottom.name && smallFractionOf(exponent);
-  return cancels ? raised(base, minus(exponent, ONE)) : div(top, bottom);
+const getBaseAndExponent = (tree) => (tree.type === 'pow' ? tree.args : [tree, ONE]);
+
+// Cancels xⁿ/x, which occurs in the derivative of xⁿ·ln x.
+function buildQuotient(numerator, denominator) {
+  const [base, exponent] = getBaseAndExponent(numerator);
+  const canCancel = base.type === 'variable' && base.name === denominator.name && smallFractionOf(exponent);
+  return canCancel ? raised(base, minus(exponent, ONE)) : div(numerator, denominator);
 }
 
-function product(left, right) {
+const isNaturalNumber = (tree) => isWhole(tree) && smallFractionOf(tree).top > 0;
+
+/** Returns xᵐ⁺ⁿ for xᵐ·xⁿ, or null. Other than for natural exponents, merging could change the domain. */
+function mergePowers(left, right) {
+  const [leftBase, leftExponent] = getBaseAndExponent(left);
+  const [rightBase, rightExponent] = getBaseAndExponent(right);
+  if (leftBase.type !== 'variable' || rightBase.type !== 'variable' || leftBase.name !== rightBase.name)
+    return null;
+  if (!isNaturalNumber(leftExponent) || !isNaturalNumber(rightExponent)) return null;
+  return raised(leftBase, plus(leftExponent, rightExponent));
+}
+
+function buildProduct(left, right) {
   if (isOne(left)) return right;
   if (isOne(right)) return left;
-  return isReciprocal(right) && left.type !== 'div' ? quotient(left, right.args[1]) : mul(left, right);
+  if (isReciprocal(right) && left.type !== 'div') return buildQuotient(left, right.args[1]);
+  return mergePowers(left, right) ?? mul(left, right);
 }
 
 export function times(left, right) {
   if (isZero(left) || isZero(right)) return ZERO;
-  if (isOne(left) || isOne(right)) return product(left, right);
+  if (isOne(left) || isOne(right)) return buildProduct(left, right);
   if (isNegated(left)) return negated(times(left.args[0], right));
   if (isNegated(right)) return negated(times(left, right.args[0]));
   const first = coefficientAndRest(left);
   const second = coefficientAndRest(right);
-  return product(folded(product(first[0], second[0])), product(first[1], second[1]));
+  return buildProduct(folded(buildProduct(first[0], second[0])), buildProduct(first[1], second[1]));
 }
 
 export function over(top, bottom) {
