@@ -6,6 +6,7 @@ import { failed, morePrecision } from '../../run/outcomes.js';
 import { noiseOf } from '../../run/roundingNoise.js';
 import { lastPlaceOf, roundedUp, shownNumber } from '../../run/shownNumber.js';
 import { holdsRoot } from './crossing.js';
+import { findRemovableDiscontinuity } from './removableDiscontinuity.js';
 import {
   computeNewtonStep,
   crossesWithin,
@@ -148,14 +149,11 @@ function* isOnAsymptote(site) {
   return true;
 }
 
-/** Turns a run that stopped on an asymptote of f into a failure, and corrects the verdict of its last step. */
-function rejectAsymptote({ steps }, { x, ar }) {
+/** Fails a run with `reason` where f only tends to 0, and corrects the verdict of its last step. */
+function rejectEstimate({ steps }, reason) {
   const lastStep = steps.at(-1);
   const correctedStep = { ...lastStep, facts: { ...lastStep.facts, verdict: 'vanished' } };
-  return failed(
-    { key: 'roots.vanished', values: { x }, offer: morePrecision(ar) },
-    { result: null, finalError: null, steps: [...steps.slice(0, -1), correctedStep] },
-  );
+  return failed(reason, { result: null, finalError: null, steps: [...steps.slice(0, -1), correctedStep] });
 }
 
 /** Runs the closing check in a finer arithmetic than the run's. Digits after `facts.decimals` are unconfirmed. */
@@ -165,11 +163,17 @@ export function* checkRoot(problem, run, { ar, warn }) {
   const site = siteOf(problem.f, rootIm === undefined ? root : { re: root, im: rootIm }, ar);
   const fineSite = finerSite(site);
   if (isConverged && (yield* isSpuriousZero(site, fineSite, problem))) {
-    if (run.iterations > 0 && (yield* isOnAsymptote(fineSite))) return rejectAsymptote(run, site);
+    if (run.iterations > 0 && (yield* isOnAsymptote(fineSite)))
+      return rejectEstimate(run, { key: 'roots.vanished', values: { x: site.x }, offer: morePrecision(ar) });
     warn({ key: 'roots.blurred', offer: morePrecision(ar) });
   }
   yield;
   const isReal = !isComplex(fineSite.x);
+  if (isConverged && isReal) {
+    const discontinuity = yield* findRemovableDiscontinuity(site, fineSite, problem);
+    if (discontinuity !== null)
+      return rejectEstimate(run, { key: 'roots.removableDiscontinuity', values: { x: discontinuity } });
+  }
   const confirmation = isReal
     ? yield* confirmDecimals(fineSite, shownNumber(root, run.precision), run.precision)
     : null;

@@ -30,6 +30,28 @@ test.each([
   expect(run.steps.at(-1).facts.verdict).toBe('vanished');
 });
 
+test.each([
+  ['modified-newton', { f: 'x*ln(x)', x0: '0.1' }, 0],
+  ['newton', { f: '(1-cos(x))/x', x0: '0.9', tol: '0.001' }, 0],
+  ['bisection', { f: '(x^2-3x+2.25)/(x-1.5)', a: '0.2', b: '3' }, 1.5],
+  ['fixed-point', { g: '(x^2-4)/(2x-4)', x0: '3' }, 2],
+])('%s fails at the removable discontinuity of %j', (methodId, inputs, expectedPoint) => {
+  const { run } = solve(methodId, inputs);
+  expect(run).toMatchObject({
+    status: 'failed',
+    result: null,
+    reason: { key: 'roots.removableDiscontinuity', values: { x: expect.closeTo(expectedPoint, 12) } },
+  });
+});
+
+test.each([
+  ['ln(x)+16', Math.exp(-16)],
+  ['x*(ln(x)+16)', Math.exp(-16)],
+])('converges to the root of %s that is within the tolerance of an undefined point', (f, expectedRoot) => {
+  const { run } = solve('newton', { f, x0: '1.2e-7', tol: '1e-6' });
+  expect(run).toMatchObject({ status: 'converged', result: { root: expect.closeTo(expectedRoot, 8) } });
+});
+
 test('converges with a warning where cancellation makes f exactly 0 near a triple root', () => {
   const { run } = solve('bisection', { f: 'x^3-3x^2+3x-1', a: '0.3', b: '4', tol: '1e-12' });
   expect(run).toMatchObject({ status: 'converged', warnings: [{ key: 'roots.blurred' }] });
