@@ -1,6 +1,6 @@
 import { someNode } from '../../expression/tree.js';
 import { zeroIfNoise } from '../../run/roundingNoise.js';
-import { limitAt } from '../limitAt.js';
+import { computeLimit } from '../computeLimit.js';
 
 const RETRY_RADIUS = '1e-9';
 // At 32 digits or more, a one-sided difference with this relative step has about 15 correct digits.
@@ -24,8 +24,8 @@ function* isSlopeConfirmed(f, x0, slope, ar) {
 
 /** The two-sided limit of `f` at `x`, or undefined. A rapidly varying `f` needs the smaller `RETRY_RADIUS`. */
 function* findLimit(f, x, ar) {
-  const { value } = yield* limitAt(f, x, ar);
-  return value ?? (yield* limitAt(f, x, ar, { room: ar.from(RETRY_RADIUS) })).value;
+  const { value } = yield* computeLimit(f, x, ar);
+  return value ?? (yield* computeLimit(f, x, ar, { maxRadius: ar.from(RETRY_RADIUS) })).value;
 }
 
 /**

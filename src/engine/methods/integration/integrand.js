@@ -1,5 +1,5 @@
 import { isNoise, zeroIfNoise } from '../../run/roundingNoise.js';
-import { limitAt } from '../limitAt.js';
+import { computeLimit } from '../computeLimit.js';
 import { singularPoints, createSingularityTest } from './singularPoints.js';
 
 // Rounding can leave a node this near, in parts of the interval's ends, to the singular point that it means.
@@ -12,7 +12,12 @@ function limitWithin(problem, x, ar) {
   const { f, a, b } = problem;
   const hasRoomUpTo = (end) => ar.toNumber(ar.abs(ar.sub(end, x))) > nearness(problem, ar);
   const sides = [hasRoomUpTo(ar.min(a, b)) && -1, hasRoomUpTo(ar.max(a, b)) && 1].filter(Boolean);
-  return limitAt(f, x, ar, sides.length ? { sides, room: ar.min(ar.abs(ar.sub(b, a)), ar.one) } : {});
+  return computeLimit(
+    f,
+    x,
+    ar,
+    sides.length ? { sides, maxRadius: ar.min(ar.abs(ar.sub(b, a)), ar.one) } : {},
+  );
 }
 
 export const unboundedAt = (x) => ({
