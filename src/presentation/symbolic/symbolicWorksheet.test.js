@@ -18,7 +18,7 @@ const SPANISH = { language: 'es', decimalSep: ',' };
 const FURTHER_PROBLEMS = {
   simplify: `2*3+abs(-2x) | e^(2ln(x))+ln(8) | sin(pi/6)+cos(-x) | (2x)^2 x | sqrt(x^2+2x+1) | sqrt(3+2sqrt(2)) | x+1
     | 1/(1+sqrt(2)) | (x^2-1)/sqrt(1-x^2) | 2^x*3^x | 4^x/2^x | (n+1)!/n! | abs(x y)/abs(y) | tan(x)cos(x) | sin(x)/cos(x)
-    | 2sin(x)cos(x) | cosh(x)+sinh(x) | asin(x)+acos(x) | x^3+3x^2+3x+1 | 1/(1+1/x) | 1/sqrt(2)`,
+    | 2sin(x)cos(x) | cosh(x)+sinh(x) | asin(x)+acos(x) | x^3+3x^2+3x+1 | 1/(1+1/x) | 1/sqrt(2) | -1/(x-1)`,
   expand: '(x+1)^2 | (a+b+c)^2 | (a+b+c)^3 | (x-1)(x+1) | 0.5(x+1) | ln(x y) | sin(2x) | x',
   factor:
     'x^6-1 | x^2+2x+1 | x^3+3x^2+3x+1 | 2x^2+3x+1 | ax+ay+bx+by | x^4+4 | x^5+x+1 | x^2+1 | 12 | 1000000007',

@@ -92,12 +92,14 @@ export const inTermOrder = sortedBy(memoize(termRank));
 /** Whether `e` leads with a minus sign. Of e and −e, exactly one does. */
 export const looksNegative = (e) => coefficientOf(isSum(e) ? inTermOrder(e.args)[0] : e).n < 0n;
 
-const functionsIn = (term) => String(partsOf(term, isCall).map(({ key }) => key));
+const isTranscendental = (e) => isCall(e) || !isConstant(asPower(e)[1]);
+const getFunctionKeys = (term) => String(partsOf(term, isTranscendental).map(({ key }) => key));
 
 /** A sum leads with a positive term, as 1 − x² does, but a longer polynomial or a complex number keeps its order. */
 export function writtenTermsOf(sum) {
   const terms = inTermOrder(sum.args);
   const lead = terms.findIndex((term) => !looksNegative(term));
-  const turns = lead > 0 && (terms.length === 2 || functionsIn(terms[lead]) !== functionsIn(terms[lead - 1]));
+  const turns =
+    lead > 0 && (terms.length === 2 || getFunctionKeys(terms[lead]) !== getFunctionKeys(terms[lead - 1]));
   return turns && !has(sum, I) ? [...terms.slice(lead), ...terms.slice(0, lead)] : terms;
 }

@@ -54,11 +54,11 @@ function monomialRule(f, x) {
 }
 
 /** Whether every term of f is a constant times a constant power of x. */
-export const isSumOfPowers = (f, x) => termsOf(f).every((term) => !has(term, x) || monomialRule(term, x));
+export const isSumOfMonomials = (f, x) => termsOf(f).every((term) => !has(term, x) || monomialRule(term, x));
 
 // Inside a larger problem, a polynomial is not worth a step for each term.
 function differentiateTermByTerm(f, x, isInner) {
-  if (!isInner || !isSum(f) || !isSumOfPowers(f, x)) return null;
+  if (!isInner || !isSum(f) || !isSumOfMonomials(f, x)) return null;
   const derivatives = f.args.map((term) => (has(term, x) ? monomialRule(term, x).build() : ZERO));
   return direct('term-by-term', add(...derivatives));
 }

@@ -75,7 +75,7 @@ function takeLogarithmsRule({ e, x }) {
     return null;
   const sides = inDomain(e, x, (sum) => {
     const [positive, negative] = [1, -1].map((sign) => termsOf(sum).find((term) => signOf(term) === sign));
-    return positive && negative && [positive, neg(negative)].map(splitLogarithm);
+    return positive && negative && [splitLogarithm(positive), splitLogarithm(neg(negative))];
   });
   return sides && { name: 'take-logarithms', branches: [sides] };
 }

@@ -1,19 +1,23 @@
 import {
+  ONE,
   ZERO,
   asPower,
   bothSigns,
   div,
   expand,
   has,
+  isNumber,
   isOne,
   isSum,
   isZero,
   looksNegative,
   mul,
   neg,
+  num,
   same,
   signOf,
 } from '../core/index.js';
+import { commonMeasure } from '../core/rational.js';
 import { factorWithSteps, writtenFactors } from '../factoring/factorWithSteps.js';
 import { written } from '../notation.js';
 import { coefficientsOf, eitherRoot, linearIn, polynomialOf, strideOf } from '../polynomials/index.js';
@@ -66,7 +70,24 @@ function purePower(p, equation) {
   };
 }
 
-function byFactors(p, equation) {
+/** Applies a root formula to integer coefficients, which keeps nested fractions out of its steps. */
+function solveWithClearedDenominators(p, equation, previousSteps) {
+  const { x } = equation;
+  const multiplier = p.every(isNumber) ? num(commonMeasure(p).d) : ONE;
+  const scaled = p.map((coefficient) => mul(multiplier, coefficient));
+  const solution = byFormula(scaled, equation);
+  if (!solution || isOne(multiplier)) return solution;
+  const [before, after] = [p, scaled].map((coefficients) =>
+    written.equation(writtenPolynomial(coefficients, x), 0),
+  );
+  return {
+    before: after,
+    ...solution,
+    steps: [...previousSteps, step('equations.multiply', before, after, { by: multiplier })],
+  };
+}
+
+function factorAndSolve(p, equation) {
   const { e, x, left, right, shown } = equation;
   const degree = p.length - 1;
   const isPure = isSum(e) && !isZero(p[0]) && strideOf(p) === degree;
@@ -87,7 +108,7 @@ function byFactors(p, equation) {
       divisors: [leading(p)],
     };
   }
-  const solution = isPure ? purePower(p, equation) : byFormula(p, equation);
+  const solution = isPure ? purePower(p, equation) : solveWithClearedDenominators(p, equation, steps);
   return solution && { steps, ...solution };
 }
 
@@ -100,5 +121,5 @@ export function polynomialRule(equation) {
     return p.length === 2
       ? linear(has(equation.right, equation.x) ? upright(p) : p, equation)
       : withoutUnknown(p);
-  return !equation.isInSystem && (squareOfLinear(equation) ?? byFactors(upright(p), equation));
+  return !equation.isInSystem && (squareOfLinear(equation) ?? factorAndSolve(upright(p), equation));
 }

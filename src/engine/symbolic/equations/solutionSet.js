@@ -2,7 +2,7 @@ import { concluded } from '../answers.js';
 import { ZERO } from '../core/index.js';
 import { nonZeroFactors } from '../domain.js';
 import { written } from '../notation.js';
-import { differsInWriting } from '../simplify/workOut.js';
+import { differsInWriting } from '../simplify/buildWithSteps.js';
 import { remark, step } from '../steps.js';
 
 /** Each solution is a list of `{ unknown, value, shown? }`. */

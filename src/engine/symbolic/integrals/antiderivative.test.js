@@ -34,6 +34,8 @@ test.each([
   ['sqrt(9-x^2)/x^2', 'sin-substitution', '-sqrt(9-x^2)/x-asin(x/3)'],
   ['sqrt(x^2+1)', 'tan-substitution', 'x sqrt(x^2+1)/2+ln(x+sqrt(x^2+1))/2'],
   ['1/(x^2sqrt(x^2-9))', 'sec-substitution', 'sqrt(x^2-9)/(9x)'],
+  ['1/(x sqrt(x^2+4x+1))', 'table', '-ln(abs((2x+1+sqrt(x^2+4x+1))/x))'],
+  ['1/(x sqrt(x^2+2x-1))', 'table', 'atan((x-1)/sqrt(x^2+2x-1))'],
   ['e^(-abs(x))', 'join-cases', 'sign(x)(1-e^(-abs(x)))'],
   ['1/sqrt(a^2-x^2)', 'arcsine', 'asin(x/abs(a))'],
 ])('∫ %s dx comes by %s', (integrand, rule, expected) => {

@@ -21,6 +21,7 @@ import { written } from '../notation.js';
 import { everyResult } from '../results.js';
 import { step } from '../steps.js';
 import { absoluteValue } from './absoluteValue.js';
+import { integrateOverLinearTimesRoot } from './linearTimesRoot.js';
 import { byPartialFractions, realPartialFractions } from './partialFractions.js';
 import { byParts, cancellingParts, cyclicParts, partsOnDenominator, repeatedParts } from './parts.js';
 import { writtenIntegral } from './plans.js';
@@ -73,6 +74,7 @@ const RULES = [
   splitNumerator,
   perfectSquares,
   absoluteValue,
+  integrateOverLinearTimesRoot,
   completeSquare,
   lowerPower,
   realPartialFractions,

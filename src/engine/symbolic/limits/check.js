@@ -1,6 +1,7 @@
 // The numerical check of a limit: values taken ever nearer to the point must close in on it.
 import { double } from '../../arithmetic/double.js';
 import { arithmeticOf } from '../../arithmetic/index.js';
+import { rangeThrough } from '../../lists.js';
 import { stirling } from '../asymptotics/expand.js';
 import {
   abs,
@@ -21,23 +22,31 @@ import {
   valueIn,
 } from '../core/index.js';
 import { written } from '../notation.js';
+import { wavesOf } from './waveRules.js';
 
 const DISTANCES = [3, 7, 20, 50, 140, 601, 1e4, 1e5, 1e6, 1e8, 1e11, 1e15, 1e30, 1e100, 1e300];
 const CLOSE = 1e-5;
 const SHRINKING = 0.95;
+// The error of an oscillating function is taken as its maximum over these multiples of each distance.
+const ENVELOPE_MULTIPLES = rangeThrough(1, 12);
 
-function* gapsOf(ar, f, value, { x, point, direction }, letters) {
+/** Yields the relative error of f against the limit `value` at each distance where f has a value. */
+function* generateErrors(ar, f, value, { x, point, direction }, letters, multiples = [1]) {
   const at = sampleIn(ar, letters);
-  const target = valueAt(value, letters);
-  for (const distance of DISTANCES) {
-    // Any nearer, and x could not be told from the point.
-    if (!isInfinite(point) && !isZero(point) && distance > 10 ** (ar.digits - 3)) return;
+  const expected = valueAt(value, letters);
+  function getError(distance) {
     const t = ar.from(direction * distance);
-    const near = isInfinite(point) ? t : ar.add(valueIn(ar, point, at), ar.div(ar.one, t));
-    const found = ar.toNumber(valueIn(ar, f, { ...at, [x.name]: near }));
-    if (isInfinite(value) && found)
-      yield Math.sign(found) === Math.sign(target) ? 1 / Math.abs(found) : Infinity;
-    else if (Number.isFinite(found - target)) yield Math.abs(found - target) / (Math.abs(target) || 1);
+    const sample = isInfinite(point) ? t : ar.add(valueIn(ar, point, at), ar.div(ar.one, t));
+    const actual = ar.toNumber(valueIn(ar, f, { ...at, [x.name]: sample }));
+    if (isInfinite(value) && actual)
+      return Math.sign(actual) === Math.sign(expected) ? 1 / Math.abs(actual) : Infinity;
+    return Number.isFinite(actual - expected) ? Math.abs(actual - expected) / (Math.abs(expected) || 1) : NaN;
+  }
+  for (const distance of DISTANCES) {
+    // Any nearer, and x would round to the point.
+    if (!isInfinite(point) && !isZero(point) && distance > 10 ** (ar.digits - 3)) return;
+    const error = Math.max(...multiples.map((multiple) => getError(multiple * distance)));
+    if (!Number.isNaN(error)) yield error;
   }
 }
 
@@ -64,15 +73,22 @@ function signPart(e) {
   return call('sign', e);
 }
 
-/** Whether the values of f along an approach bear out the limit `value`. Values for its letters may be `given`. */
-export function approaches(f, approach, value, given) {
+/** Whether samples of f along an approach converge to `value`. `givenSamples` may fix the values of its letters. */
+export function verifyLimit(f, approach, value, givenSamples) {
   const isReal = (letters) =>
-    !Object.keys(letters).length || !gapsOf(double, f, value, approach, letters).next().done;
-  const samples = given ?? letterSamples(approach.x, [f, approach.point], isReal);
+    !Object.keys(letters).length || !generateErrors(double, f, value, approach, letters).next().done;
+  const samples = givenSamples ?? letterSamples(approach.x, [f, approach.point], isReal);
   const forms = [f, treeOf(written.mul(signPart(f), written.call('exp', logarithmOfSize(f))))];
-  const bearsOut = (letters) =>
+  const hasVanishingError = (letters) =>
     [double, arithmeticOf('hp64')].some((ar) =>
-      forms.some((form) => closesIn(gapsOf(ar, form, value, approach, letters))),
+      forms.some((form) => closesIn(generateErrors(ar, form, value, approach, letters))),
     );
-  return samples.length > 0 && samples.every(bearsOut);
+  // The error of sin(x)/ln(x) decays too slowly to become small, and only its envelope is monotonic.
+  const hasVanishingEnvelope = (letters) =>
+    wavesOf(f, approach).length > 0 &&
+    closesIn(generateErrors(double, f, value, approach, letters, ENVELOPE_MULTIPLES));
+  return (
+    samples.length > 0 &&
+    samples.every((letters) => hasVanishingError(letters) || hasVanishingEnvelope(letters))
+  );
 }

@@ -10,13 +10,13 @@ import {
   lettersOf,
   withinEffort,
 } from '../core/index.js';
-import { DERIVATIVE_RULES, isSumOfPowers } from '../derivatives/rules.js';
+import { DERIVATIVE_RULES, isSumOfMonomials } from '../derivatives/rules.js';
 import { isSequence } from '../limits/waveRules.js';
 import { written } from '../notation.js';
 import { firstResult } from '../results.js';
+import { buildWithSteps } from '../simplify/buildWithSteps.js';
 import { lostConditions } from '../simplify/equivalence.js';
 import { simplifyWithSteps } from '../simplify/index.js';
-import { workOut } from '../simplify/workOut.js';
 import { precededBy, remark, step, stepThrough } from '../steps.js';
 
 // Beyond these, a further derivative is one step: its rules have all been shown by then.
@@ -42,7 +42,7 @@ function differentiateByRules(f, x) {
   }
   const value = differentiatePart(f);
   // A textbook leaves the derivative of a sum of powers as the power rule gives it.
-  return isSumOfPowers(f, x) && !lettersOf(x, f).length
+  return isSumOfMonomials(f, x) && !lettersOf(x, f).length
     ? { value, steps }
     : precededBy(steps, simplifyWithSteps(value));
 }
@@ -59,7 +59,7 @@ function differentiateAtOnce(f, x) {
 function solve({ f, typed, letters, x, order }) {
   if (derivative(f, x) === UNDEFINED)
     return isSequence(f, x) ? refused(remark('algebra.noDerivative')) : null;
-  const steps = workOut(typed).steps.length ? [step('algebra.rewrite-first', typed, f)] : [];
+  const steps = buildWithSteps(typed).steps.length ? [step('algebra.rewrite-first', typed, f)] : [];
   const chain = [f];
   for (let count = 1; count <= order; count++) {
     const last = chain[count - 1];

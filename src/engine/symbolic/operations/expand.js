@@ -1,10 +1,14 @@
 import { solved } from '../answers.js';
 import {
+  ONE,
+  add,
+  coefficientOf,
+  div,
   expand,
   isCall,
-  isInteger,
   isPower,
   isSum,
+  ln,
   mul,
   multiplyOut,
   pow,
@@ -13,11 +17,14 @@ import {
   termsOf,
   writtenTermsOf,
 } from '../core/index.js';
+import { commonMeasure } from '../core/rational.js';
 import { positiveLettersOf } from '../domain.js';
 import { written } from '../notation.js';
+import { fractionOf } from '../polynomials/index.js';
+import { buildWithSteps } from '../simplify/buildWithSteps.js';
 import { keepsValue, lostConditions } from '../simplify/equivalence.js';
+import { eachSide } from '../simplify/fractionRules.js';
 import { splitAngleSum, splitLogarithm, splitMultipleAngle } from '../simplify/index.js';
-import { workOut } from '../simplify/workOut.js';
 import { step, stepThrough } from '../steps.js';
 
 const MOST_WRITTEN_PRODUCTS = 9;
@@ -27,11 +34,10 @@ function describePower({ args: [base, exponent] }) {
   const n = Number(exponent.n);
   if (base.args.length > 2) return { name: n === 2 ? 'square-of-sum' : 'power-of-sum', parts: { n } };
   const [a, b] = writtenTermsOf(base);
-  const raised = (term, count) =>
-    count > 1 || (count && term.args.length) ? written.pow(term, count) : pow(term, count);
-  const ways = (k) => (k ? (ways(k - 1) * (n - k + 1)) / k : 1);
-  const termAt = (_, k) => written.product(ways(k), raised(a, n - k), raised(b, k));
-  const through = n < MOST_WRITTEN_PRODUCTS && written.sum(...Array.from({ length: n + 1 }, termAt));
+  const writePower = (term, count) => (count > 1 ? written.pow(term, count) : pow(term, count));
+  const getBinomial = (k) => (k ? (getBinomial(k - 1) * (n - k + 1)) / k : 1);
+  const writeTerm = (_, k) => written.product(getBinomial(k), writePower(a, n - k), writePower(b, k));
+  const through = n < MOST_WRITTEN_PRODUCTS && written.sum(...Array.from({ length: n + 1 }, writeTerm));
   return { name: BINOMIAL_RULES[n] ?? 'binomial-theorem', parts: { a, b, n }, through };
 }
 
@@ -61,20 +67,35 @@ function multiplyOutWithStep(e, steps) {
   return result;
 }
 
-// The logarithm of a whole number stays, since it may be the base of another.
-const splitProductLogarithm = (part) =>
-  isCall(part, 'ln') && !isInteger(part.args[0]) && splitLogarithm(part.args[0]);
+// Integers are not split into primes, so that log(100x) is log x + 2.
+function expandLogarithm(part) {
+  if (!isCall(part, 'ln')) return null;
+  const [u] = part.args;
+  // As an Expr, 3(x + 1) is already the sum 3x + 3.
+  const content = isSum(u) ? commonMeasure(u.args.map(coefficientOf)) : ONE;
+  return add(splitLogarithm(content, ln), splitLogarithm(div(u, content), ln));
+}
+
+/** A quotient by a sum, such as the formula for tan(a + b), stays one fraction. */
+const expandIdentity = (e) => (isSum(fractionOf(e)[1]) ? eachSide(e, expand) : expand(e));
 
 function solve({ typed }) {
-  const multiplied = workOut(typed, { bound: positiveLettersOf(typed), further: multiplyOutWithStep });
+  const multiplied = buildWithSteps(typed, {
+    bound: positiveLettersOf(typed),
+    transform: multiplyOutWithStep,
+  });
   const { steps } = multiplied;
   let { value } = multiplied;
   function applyIdentity(name, rule) {
-    const result = expand(rewrite(value, rule));
-    if (!same(result, value)) steps.push(step(`algebra.${name}`, value, result));
+    const rewritten = rewrite(value, rule);
+    if (same(rewritten, value)) return;
+    const result = expandIdentity(rewritten);
+    steps.push(step(`algebra.${name}`, value, result));
     value = result;
   }
-  applyIdentity('split-logarithm', splitProductLogarithm);
+  applyIdentity('split-logarithm', expandLogarithm);
+  // Brackets may remain inside a logarithm that did not split.
+  value = rewrite(value, (part) => multiplyOutWithStep(part, steps));
   applyIdentity('angle-sum', splitAngleSum);
   if (!steps.length) applyIdentity('multiple-angle', (part) => splitMultipleAngle(part));
   if (!steps.length) steps.push(step('algebra.already-expanded', null, value));

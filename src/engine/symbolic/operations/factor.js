@@ -1,11 +1,25 @@
 import { NO_REAL_VALUE, solved } from '../answers.js';
-import { ONE, div, isInteger, isNumber, isOne, isZero, mul, neg, num, pow, same } from '../core/index.js';
+import {
+  ONE,
+  div,
+  isInteger,
+  isNumber,
+  isOne,
+  isSum,
+  isZero,
+  mul,
+  neg,
+  num,
+  pow,
+  same,
+} from '../core/index.js';
 import { LARGEST_SURE_PRIME, magnitude, primeFactors } from '../core/integers.js';
 import { factorWithSteps, writtenFactors } from '../factoring/factorWithSteps.js';
 import { written } from '../notation.js';
-import { fractionOf, together } from '../polynomials/index.js';
+import { factorList, fractionOf, together } from '../polynomials/index.js';
+import { buildWithSteps } from '../simplify/buildWithSteps.js';
 import { keepsValue, lostConditions } from '../simplify/equivalence.js';
-import { workOut } from '../simplify/workOut.js';
+import { withPrimeBases } from '../simplify/index.js';
 import { remark, step, stepThrough } from '../steps.js';
 
 function factorInteger(value, steps) {
@@ -45,19 +59,34 @@ function cancelShared(top, bottom) {
   return [{ coefficient, factors: remaining(above) }, { ...bottom, factors: remaining(below) }, common];
 }
 
+const countSumFactors = (e) =>
+  factorList(together(e)[0])
+    .factors.filter(([base]) => isSum(base))
+    .reduce((total, [, count]) => total + count, 0);
+
+/** Writes 9ˣ as 3²ˣ when that lets a sum such as 9ˣ − 4 split further. */
+function convertToCommonBase({ value, steps }) {
+  const converted = isSum(value) ? withPrimeBases(value) : value;
+  if (same(converted, value) || countSumFactors(converted) <= countSumFactors(value)) return { value, steps };
+  return { value: converted, steps: [...steps, step('algebra.common-base', value, converted)] };
+}
+
 function solve({ typed }) {
-  const { value, steps } = workOut(typed);
+  const { value, steps } = convertToCommonBase(buildWithSteps(typed));
   if (isInteger(value) && magnitude(value.n) > 1n) return factorInteger(value, steps);
   const sides = together(value);
   if (isNumber(sides[1])) sides.splice(0, 2, value, ONE);
   else if (!same(sides[1], fractionOf(value)[1]))
     steps.push(step('algebra.common-denominator', value, written.div(...sides)));
-  const [top, bottom] = sides.map(factorWithSteps);
-  steps.push(...top.steps, ...bottom.steps);
-  if (isZero(bottom.coefficient)) return NO_REAL_VALUE;
-  const [above, below, common] = cancelShared(top, bottom);
-  const shown = isZero(top.coefficient) ? top.coefficient : writtenFraction(above, below);
-  if (!isOne(common)) steps.push(step('algebra.cancel', writtenFraction(top, bottom), shown, { common }));
+  const [numerator, denominator] = sides.map(factorWithSteps);
+  steps.push(...numerator.steps, ...denominator.steps);
+  if (isZero(denominator.coefficient)) return NO_REAL_VALUE;
+  const [reducedNumerator, reducedDenominator, common] = cancelShared(numerator, denominator);
+  const shown = isZero(numerator.coefficient)
+    ? numerator.coefficient
+    : writtenFraction(reducedNumerator, reducedDenominator);
+  if (!isOne(common))
+    steps.push(step('algebra.cancel', writtenFraction(numerator, denominator), shown, { common }));
   else if (steps.length !== 1)
     steps.push(stepThrough(steps.length ? 'algebra.all-factors' : 'algebra.irreducible', [value, shown]));
   return solved(value, steps, { shown, remarks: lostConditions(typed, shown) });

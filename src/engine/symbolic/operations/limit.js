@@ -2,10 +2,10 @@ import { concluded, declined, refused } from '../answers.js';
 import { tendencyOf } from '../asymptotics/index.js';
 import { isInfinite } from '../core/index.js';
 import { conditionsOf } from '../domain.js';
-import { approaches } from '../limits/check.js';
+import { verifyLimit } from '../limits/check.js';
 import { isSameLimit, findLimit, realApproaches } from '../limits/index.js';
+import { buildWithSteps } from '../simplify/buildWithSteps.js';
 import { simplify } from '../simplify/index.js';
-import { workOut } from '../simplify/workOut.js';
 import { precededBy, remark, step } from '../steps.js';
 import { finalAnswer } from './finalAnswer.js';
 import { dependsOnLetters, forGeneralLetters } from './letterRemarks.js';
@@ -18,7 +18,7 @@ function solve({ f, typed, x, point, side }) {
       ? declined({ reason: dependsOnLetters(f, x)[0] })
       : refused(remark('limits.outsideDomain', { x, point }));
   const answer = precededBy(
-    workOut(typed).steps.length ? [step('limits.rewrite-first', typed, f)] : [],
+    buildWithSteps(typed).steps.length ? [step('limits.rewrite-first', typed, f)] : [],
     found,
   );
   if (!found.value)
@@ -30,7 +30,7 @@ function solve({ f, typed, x, point, side }) {
 const verify = ({ f }, { value, sides }) =>
   sides.every((approach) => {
     const limit = tendencyOf(f, approach) ?? value;
-    return !limit || (isSameLimit(limit, value ?? limit) && approaches(f, approach, limit));
+    return !limit || (isSameLimit(limit, value ?? limit) && verifyLimit(f, approach, limit));
   });
 
 export const limitOperation = { solve, verify };

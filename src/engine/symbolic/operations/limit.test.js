@@ -3,7 +3,7 @@ import { LIMITS, limitEntry } from '../../../../dev/testing/analysisProblems.js'
 import { expr } from '../../../../dev/testing/symbolic.js';
 import { approachOf } from '../asymptotics/index.js';
 import { add, call, div, mul, num, pow, sub, symbol, valueAt } from '../core/index.js';
-import { approaches } from '../limits/check.js';
+import { verifyLimit } from '../limits/check.js';
 import { findLimit } from '../limits/index.js';
 import { polynomialOf } from '../polynomials/index.js';
 
@@ -26,6 +26,17 @@ test.each([
   ['a/x^2', '0', 'no_closed_form', 'dependsOnLetters'],
 ])('%s as x → %s is not guessed', (text, approach, status, reason) => {
   expect(limitEntry(text, approach)).toMatchObject({ status, reason: { key: `limits.${reason}` } });
+});
+
+test.each([
+  ['sin(x)/ln(x)', 'inf'],
+  ['sin(1/x)/ln(x)', '0 right'],
+])('%s as x → %s is 0, although it decays slowly and oscillates', (text, approach) => {
+  expect(limitEntry(text, approach).exact).toBe('0');
+});
+
+test('the check rejects a limit for an oscillation that does not decay', () => {
+  expect(verifyLimit(expr('sin(x)/100'), approachOf(x, expr('inf'), 'right'), num(0))).toBe(false);
 });
 
 test('a quotient of powers of x − a has the limit that their orders give', () => {
@@ -62,11 +73,12 @@ test('a difference quotient tends to the slope', () => {
 test.each([
   ['sin(x)/x', '0', '1', '1.001'],
   ['1/ln(x)', 'inf', '0', '1/10'],
+  ['sin(x)/ln(x)', 'inf', '0', '1/10'],
   ['ln(x)', '0', '-inf', 'inf'],
   ['1000^x/x!', 'inf', '0', '1'],
-])('the check of %s at %s passes %s and stops %s', (text, point, right, wrong) => {
-  const verdicts = [right, wrong].map((value) =>
-    approaches(expr(text), approachOf(x, expr(point), 'right'), expr(value)),
+])('the check of %s at %s accepts %s and rejects %s', (text, point, correct, incorrect) => {
+  const results = [correct, incorrect].map((value) =>
+    verifyLimit(expr(text), approachOf(x, expr(point), 'right'), expr(value)),
   );
-  expect(verdicts).toEqual([true, false]);
+  expect(results).toEqual([true, false]);
 });

@@ -19,6 +19,16 @@ test.each([
   ['simplify', 'csc(x) - cos(x) cot(x)', 'sin(x)', 'pythagorean'],
   ['simplify', '(1 - cos(2x))/sin(2x)', 'tan(x)', 'multiple-angle'],
   ['simplify', '(n + 1)!/(n - 1)!', 'n*(n + 1)', 'factorials'],
+  ['simplify', '(2 + sqrt(3))/(2 - sqrt(3))', '7 + 4*sqrt(3)', 'multiply-out'],
+  ['simplify', 'sin(2 atan(x))', '2*x/(x^2 + 1)', 'multiple-angle'],
+  ['simplify', 'sin(2 acos(3/5))', '24/25', 'multiple-angle'],
+  ['simplify', '-1/(sin(x) - 1)', '1/(1 - sin(x))', 'change-signs'],
+  ['simplify', 'sin(1/(x(1 + 1/x)))', 'sin(1/(x + 1))', 'common-denominator'],
+  ['expand', 'ln(sqrt(x^2 + 1)/(x + 1)^3)', 'ln(x^2 + 1)/2 - 3*ln(x + 1)', 'split-logarithm'],
+  ['expand', 'ln(3(x + 1))', 'ln(x + 1) + ln(3)', 'split-logarithm'],
+  ['expand', 'log(100x)', 'ln(x)/ln(10) + 2', 'split-logarithm'],
+  ['expand', 'ln((x + 1)^2 + 1)', 'ln(x^2 + 2*x + 2)', 'square-of-binomial'],
+  ['expand', 'tan(x + pi/4)', '(tan(x) + 1)/(1 - tan(x))', 'angle-sum'],
   ['expand', '(2x - 1)^3', '8*x^3 - 12*x^2 + 6*x - 1', 'cube-of-binomial'],
   ['expand', '(x + 5)(x - 5)', 'x^2 - 25', 'sum-times-difference'],
   ['expand', 'ln(x^2 e^x)', 'x + 2*ln(abs(x))', 'split-logarithm'],
@@ -29,11 +39,31 @@ test.each([
   ['factor', 'x y + 2x - 3y - 6', '(x - 3)*(y + 2)', 'grouping'],
   ['factor', 'x^3 - 7x + 6', '(x - 2)*(x - 1)*(x + 3)', 'rational-root'],
   ['factor', '(4 - x^2)/(x^2 - 2x)', '-(x + 2)/x', 'cancel'],
+  ['factor', '9^x - 4', '(3^x - 2)*(3^x + 2)', 'common-base'],
   ['factor', '-84', '-2^2*3*7', 'prime-factors'],
 ])('%s %s', (operation, text, exact, rule) => {
   const entry = entryOf(operation, text);
   expect(entry.exact).toBe(exact);
   expect(entry.steps.map((step) => step.rule)).toContain(`algebra.${rule}`);
+});
+
+test.each([
+  ['(n + 2)!/n!', ['(n+2)!', '(n+2) (n+1) n!']],
+  [
+    'cos(3x) cos(x) + sin(3x) sin(x)',
+    ['\\cos(3 x)\\cdot \\cos(x)', '\\frac{\\cos(2 x)}{2}+\\frac{\\cos(4 x)}{2}'],
+  ],
+  [
+    '2/(2 - sqrt(3))',
+    ['\\frac{1}{2-\\sqrt{3}}', '\\frac{2+\\sqrt{3}}{(2-\\sqrt{3}) (2+\\sqrt{3})}', '2+\\sqrt{3}'],
+  ],
+])('simplifying %s shows the identity that it uses', (text, expectedLine) => {
+  expect(entryOf('simplify', text).steps[0].work).toContainEqual(expectedLine);
+});
+
+test('the binomial theorem writes no exponent of 1', () => {
+  const [[, substituted]] = entryOf('expand', '(2a - 3b)^2').steps[0].after;
+  expect(substituted).toBe('(2 a)^{2}+2\\cdot 2 a (-3 b)+(-3 b)^{2}');
 });
 
 test('a cancelled factor leaves its condition beside the answer', () => {

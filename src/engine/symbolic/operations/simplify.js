@@ -2,10 +2,10 @@ import { solved } from '../answers.js';
 import { askAlgebrite } from '../core/algebrite.js';
 import { agree, div, lengthOf, same, substitute, symbolsOf, withinEffort } from '../core/index.js';
 import { positiveLettersOf } from '../domain.js';
+import { buildWithSteps } from '../simplify/buildWithSteps.js';
 import { keepsValue, lostConditions } from '../simplify/equivalence.js';
 import { cancelFactors } from '../simplify/fractionRules.js';
 import { simplifyWithSteps } from '../simplify/index.js';
-import { workOut } from '../simplify/workOut.js';
 import { precededBy, step, stepThrough } from '../steps.js';
 
 const CANCELLING_EFFORT = 200_000;
@@ -33,7 +33,7 @@ function inLowestTerms({ value, steps }) {
 }
 
 function solve({ typed }) {
-  const first = workOut(typed, { bound: positiveLettersOf(typed) });
+  const first = buildWithSteps(typed, { bound: positiveLettersOf(typed) });
   const found = precededBy(first.steps, inLowestTerms(simplifyWithSteps(first.value)));
   const { value, steps } = found.steps.length ? found : simplifyWithAlgebrite(first.value);
   return solved(value, steps, { remarks: lostConditions(typed, value) });

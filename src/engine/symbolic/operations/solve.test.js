@@ -109,3 +109,15 @@ test('the zeros in an interval include the members of families and the ends', ()
   expect(zeros('(x - 1) sin(2x)', 0, Math.PI)).toEqual(['0', '1', 'pi/2', 'pi']);
   expect(zeros('cos(x)', 0, Infinity)).toBeUndefined();
 });
+
+test('the quadratic formula is applied to integer coefficients', () => {
+  const { steps } = entryOf('solve', '-4.9t^2 + 20t + 1.5 = 0');
+  expect(steps.slice(-2)).toMatchObject([
+    { rule: 'equations.multiply', parts: { by: ['10'] } },
+    { rule: 'equations.quadratic-formula', parts: { a: ['49'], b: ['-200'], c: ['-15'] } },
+  ]);
+});
+
+test('a root has no minus sign that its denominator can absorb', () => {
+  expect(entryOf('solve', 'ln(x + 1) - ln(x) = 2').solutions).toMatchObject([[{ exact: '1/(e^2 - 1)' }]]);
+});

@@ -7,7 +7,7 @@ import { remark, withoutRepeats } from '../steps.js';
 import { addsUp, createAccumulator } from '../sums/check.js';
 import { forwardParts, sumOf } from '../sums/index.js';
 import { termCount } from '../sums/terms.js';
-import { tidySum } from '../sums/tidy.js';
+import { simplifySum } from '../sums/tidy.js';
 import { undefinedIndex } from '../sums/undefinedIndex.js';
 import { finalAnswer } from './finalAnswer.js';
 import { dependsOnLetters, forGeneralLetters } from './letterRemarks.js';
@@ -41,7 +41,7 @@ function solve({ f, typed, x: n, bounds: [from, to] }) {
     });
   if (!found.value)
     return concluded('diverges', steps, { remarks: conditions.length ? remarks : forGeneralLetters(f, n) });
-  const value = tidySum(found.value, over);
+  const value = simplifySum(found.value, over);
   return finalAnswer(found, value, { remarks, parts: found.halves ?? [{ ...found, value }] });
 }
 

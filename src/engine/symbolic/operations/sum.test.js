@@ -32,6 +32,18 @@ test.each([
   expect(sumEntry(text, bounds)).toMatchObject({ status: 'error', reason: { parts: { index: [index] } } });
 });
 
+test.each([
+  ['cos(n)/2^n', '0 inf', '(4 - 2*cos(1))/(5 - 4*cos(1))'],
+  ['(-1)^n n', '1 m', '(m/2 + 1/4)*(-1)^m - 1/4'],
+])('the sum of %s over %s is simplified to %s', (text, bounds, expected) => {
+  expect(sumEntry(text, bounds).exact).toBe(expected);
+});
+
+test('the ratio test shows the simplified ratio before its limit', () => {
+  const [[, simplified]] = sumEntry('n!/10^n', '1 inf').steps[0].after;
+  expect(simplified).toContain('\\frac{n+1}{10}');
+});
+
 test('a long sum with no short form is given as a decimal', () => {
   expect(sumEntry('1/n', '1 100000').reason.parts.total).toEqual(['12.09014613']);
 });

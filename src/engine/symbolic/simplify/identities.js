@@ -13,6 +13,7 @@ import {
   isInteger,
   isSum,
   looksNegative,
+  memoize,
   mul,
   neg,
   num,
@@ -119,16 +120,18 @@ function productOfWaves(first, second) {
 }
 
 /** Turns all products and powers of sines and cosines into sums of single ones. */
-export const productsToSums = (e) => add(...termsOf(expand(e)).map(termToSum));
+export const productsToSums = (e) => add(...termsOf(expand(e)).map(convertProductToSum));
 
-function termToSum(term) {
-  const waves = factorsOf(term)
+const convertProductToSum = memoize((term) => {
+  const sinusoids = factorsOf(term)
     .map(asPower)
     .filter(([base, count]) => isWave(base) && isInteger(count) && count.n > 0n)
     .flatMap(([base, count]) => (count.n > 1n ? [base, base] : [base]));
-  const [first, second] = waves.filter((wave) => familyOf(wave).sign === familyOf(waves[0]).sign);
+  const [first, second] = sinusoids.filter(
+    (sinusoid) => familyOf(sinusoid).sign === familyOf(sinusoids[0]).sign,
+  );
   return second ? productsToSums(mul(div(term, mul(first, second)), productOfWaves(first, second))) : term;
-}
+});
 
 // For a denominator: the numerator with which it makes a ratio, and that ratio.
 const QUOTIENTS = { sin: ['cos', 'cot'], cos: ['sin', 'tan'] };

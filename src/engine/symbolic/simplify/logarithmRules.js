@@ -19,6 +19,7 @@ import {
   rewrite,
   splitCoefficient,
   splitConstant,
+  sub,
   termsOf,
   withinEffort,
 } from '../core/index.js';
@@ -30,17 +31,20 @@ import { shortest } from './fractionRules.js';
 const LONGEST_NUMBER = 9;
 const isLogarithm = (e) => isCall(e, 'ln');
 
-/** ln(u) as a sum of logarithms, with |·| wherever a factor may be negative. */
-export function splitLogarithm(u) {
-  const ofWhole = (whole) => add(...primeFactors(whole).map(([prime, count]) => mul(count, ln(prime))));
-  if (isNumber(u)) return add(ofWhole(u.n), mul(-1, ofWhole(u.d)));
+const sumPrimeLogarithms = (integer) =>
+  add(...primeFactors(integer).map(([prime, count]) => mul(count, ln(prime))));
+
+/** ln(u) as a sum of logarithms, with |·| wherever a factor may be negative. `splitInteger` writes ln of a BigInt. */
+export function splitLogarithm(u, splitInteger = sumPrimeLogarithms) {
+  if (isNumber(u)) return sub(splitInteger(u.n), splitInteger(u.d));
+  const splitFactor = (factor) => splitLogarithm(factor, splitInteger);
   const [base, exponent] = asPower(u);
   if (isPower(u))
-    return mul(exponent, splitLogarithm(isNumber(exponent) && exponent.n % 2n === 0n ? abs(base) : base));
+    return mul(exponent, splitFactor(isNumber(exponent) && exponent.n % 2n === 0n ? abs(base) : base));
   if (!isProduct(u)) return ln(u);
-  const unsure = u.args.filter((factor) => !isNonNegative(factor));
-  if (u.args[0].n < 0n && unsure.length === 2) return ln(u);
-  return add(...u.args.map((factor) => splitLogarithm(unsure.length > 1 ? abs(factor) : factor)));
+  const signedCount = u.args.filter((factor) => !isNonNegative(factor)).length;
+  if (u.args[0].n < 0n && signedCount === 2) return ln(u);
+  return add(...u.args.map((factor) => splitFactor(signedCount > 1 ? abs(factor) : factor)));
 }
 
 /** The terms of a sum that are a constant times a logarithm of x. */

@@ -18,6 +18,7 @@ import {
   isProduct,
   isRoot,
   isSum,
+  looksNegative,
   mul,
   neg,
   num,
@@ -30,6 +31,7 @@ import {
   termsOf,
 } from '../core/index.js';
 import { primeFactors } from '../core/integers.js';
+import { written } from '../notation.js';
 import { cancel, exactQuotient, factorList, lowestTerms } from '../polynomials/index.js';
 
 const LONGEST_FACTORIAL_GAP = 12n;
@@ -79,12 +81,33 @@ function denest(e) {
 }
 export const denested = everywhere(denest);
 
-function rationalize(e) {
+/** For e = (a + √b)⁻ⁿ, the conjugate ±(a − √b) whose product with the base does not lead with a minus sign. */
+function findConjugate(e) {
   const [base, exponent] = asPower(e);
   if (!isInteger(exponent) || exponent.n > 0n || !isSum(base) || base.args.length > 3) return null;
   const root = base.args.find(hasSquareRoot);
-  const conjugate = root && sub(base, mul(2, root));
-  return root && pow(div(conjugate, expand(mul(base, conjugate))), neg(exponent));
+  if (!root) return null;
+  const conjugate = sub(base, mul(2, root));
+  return looksNegative(expand(mul(base, conjugate))) ? neg(conjugate) : conjugate;
+}
+
+function rationalizeDenominators(e) {
+  const work = [];
+  const result = rewrite(e, (part) => {
+    const conjugate = findConjugate(part);
+    if (!conjugate) return null;
+    const [base, exponent] = part.args;
+    const product = expand(mul(base, conjugate));
+    work.push(
+      written.equation(
+        written.div(1, base),
+        written.div(conjugate, written.product(base, conjugate)),
+        isOne(product) ? conjugate : written.div(conjugate, product),
+      ),
+    );
+    return pow(div(conjugate, product), neg(exponent));
+  });
+  return { result, work };
 }
 
 // √a·√b is √(ab), and 2ˣ·3ˣ is 6ˣ.
@@ -131,24 +154,31 @@ function toPrimeBases(e) {
 }
 export const withPrimeBases = everywhere(toPrimeBases);
 
-/** Writes each factorial through the smallest one near it: (n + 1)! is (n + 1)·n!. */
-export function unrollFactorials(e) {
-  const starts = factorialsIn(e).map(({ args }) => args[0]);
-  return rewrite(e, (part) => {
-    if (!isCall(part, 'factorial')) return null;
-    const [n] = part.args;
-    const gaps = starts
-      .map((start) => sub(n, start))
-      .filter((gap) => isInteger(gap) && gap.n <= LONGEST_FACTORIAL_GAP);
-    const length = Math.max(0, ...gaps.map((gap) => Number(gap.n)));
-    return mul(call('factorial', sub(n, num(length))), ...Array.from({ length }, (_, k) => sub(n, k)));
-  });
+/** The factors of n! down to the smallest nearby factorial in `e`: (n + 1)! is (n + 1)·n!. */
+function getFactorialFactors({ args: [n] }, e) {
+  const offsets = factorialsIn(e)
+    .map(({ args }) => sub(n, args[0]))
+    .filter((offset) => isInteger(offset) && offset.n <= LONGEST_FACTORIAL_GAP);
+  const length = Math.max(0, ...offsets.map((offset) => Number(offset.n)));
+  return [...Array.from({ length }, (_, k) => sub(n, k)), call('factorial', sub(n, length))];
+}
+
+/** Writes each factorial through the smallest one near it. */
+export const unrollFactorials = (e) =>
+  rewrite(e, (part) => isCall(part, 'factorial') && mul(...getFactorialFactors(part, e)));
+
+function unrollFactorialsWithWork(e) {
+  const work = factorialsIn(e)
+    .map((factorial) => [factorial, getFactorialFactors(factorial, e)])
+    .filter(([, factors]) => factors.length > 1)
+    .map(([factorial, factors]) => written.equation(factorial, written.product(...factors)));
+  return { result: unrollFactorials(e), work };
 }
 
 export const POWER_RULES = [
   { name: 'extract-root', needs: isRoot, apply: everywhere(extractPowers) },
   { name: 'denest', needs: isRoot, apply: denested },
-  { name: 'rationalize', needs: isRoot, apply: everywhere(rationalize) },
+  { name: 'rationalize', needs: isRoot, apply: rationalizeDenominators },
   { name: 'cancel-radicand', needs: isRoot, apply: everywhere(cancelRadicand) },
   {
     name: 'same-exponent',
@@ -158,5 +188,5 @@ export const POWER_RULES = [
   { name: 'common-base', needs: (e) => isPower(e) && isNumber(e.args[0]), apply: withPrimeBases },
   { name: 'absolute-product', needs: (e) => isCall(e, 'abs'), apply: everywhere(splitAbsoluteValue) },
   { name: 'absolute-square', needs: (e) => isCall(e, 'abs'), apply: everywhere(liftAbsoluteValue) },
-  { name: 'factorials', needs: (e) => isCall(e, 'factorial'), apply: unrollFactorials },
+  { name: 'factorials', needs: (e) => isCall(e, 'factorial'), apply: unrollFactorialsWithWork },
 ];

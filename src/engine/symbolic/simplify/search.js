@@ -2,9 +2,12 @@
 import {
   UNDEFINED,
   asPower,
+  factorsOf,
   hasSquareRoot,
   isCall,
   isConstant,
+  isInteger,
+  isNumber,
   isReciprocal,
   isRoot,
   isSum,
@@ -16,10 +19,10 @@ import {
 } from '../core/index.js';
 import { fractionOf } from '../polynomials/index.js';
 import { stepThrough } from '../steps.js';
-import { FRACTION_RULES } from './fractionRules.js';
+import { FRACTION_RULES, hasCompoundDenominator } from './fractionRules.js';
 import { LOGARITHM_RULES } from './logarithmRules.js';
 import { POWER_RULES } from './powerRules.js';
-import { TRIGONOMETRIC_RULES } from './trigonometricRules.js';
+import { TRIGONOMETRIC_RULES, isDoubledInverseAngle } from './trigonometricRules.js';
 
 // A rule is `{ name, apply(e), needs(part), cost? }`. It gives an Expr, `{ result, through, parts }` or nothing.
 const ALGEBRAIC_IDENTITIES = [...POWER_RULES, ...LOGARITHM_RULES];
@@ -30,7 +33,8 @@ const MAX_TRIGONOMETRIC_SCORE = 70;
 const USUAL_COST = 0.1;
 // Of two paths to one form, the one through shorter forms is taken.
 const DETOUR_COST = 0.001;
-const BLEMISH_COST = 10;
+const PENALTY_COST = 10;
+const MAX_SURD_EXPONENT = 6n;
 const FORMS_KEPT = 4;
 const ROUNDS_WITHOUT_GAIN = 4;
 const EFFORT = { rule: 60_000, search: 600_000 };
@@ -40,10 +44,26 @@ function hasRootBelow(part) {
   return exponent.n < 0n && isSum(base) && isConstant(base) && base.args.some(hasSquareRoot);
 }
 
-function formOf(value, steps, cost) {
+const isSurdSum = (e) => isSum(e) && e.args.flatMap(factorsOf).flatMap(asPower).every(isNumber);
+
+/** A power such as (2 + √3)², which a textbook writes as 7 + 4√3. */
+function isSurdPower(part) {
+  const [base, exponent] = asPower(part);
+  return isInteger(exponent) && exponent.n > 1n && exponent.n <= MAX_SURD_EXPONENT && isSurdSum(base);
+}
+
+/** Parts that a textbook removes even if the result is longer. */
+const isPenalized = (part) =>
+  hasRootBelow(part) ||
+  hasCompoundDenominator(part) ||
+  isCall(part, 'factorial') ||
+  isSurdPower(part) ||
+  isDoubledInverseAngle(part);
+
+function createForm(value, steps, cost) {
   const parts = partsOf(value, () => true);
-  const blemishes = parts.filter((part) => hasRootBelow(part) || isCall(part, 'factorial'));
-  return { value, steps, cost, parts, score: lengthOf(value) + cost + BLEMISH_COST * blemishes.length };
+  const penalty = PENALTY_COST * parts.filter(isPenalized).length;
+  return { value, steps, cost, parts, score: lengthOf(value) + cost + penalty };
 }
 
 /** The form that a rule leads to, or null if it does not apply or `seen` has a path that is as cheap. */
@@ -54,7 +74,7 @@ function applyRule(form, { name, needs, apply, cost = USUAL_COST }, seen) {
   if (!result || result === UNDEFINED || seen.get(result.key) <= form.cost + cost) return null;
   seen.set(result.key, form.cost + cost);
   const stepArgs = [`algebra.${name}`, [form.value, ...through, result], parts, work];
-  return formOf(result, [...form.steps, stepArgs], form.cost + cost + DETOUR_COST * lengthOf(result));
+  return createForm(result, [...form.steps, stepArgs], form.cost + cost + DETOUR_COST * lengthOf(result));
 }
 
 const isSimpleFraction = (e) =>
@@ -76,7 +96,7 @@ function getNextForms(form, seen) {
 const isMinimal = (e) => lengthOf(splitCoefficient(e)[1]) < 3;
 
 function findBestForm(e) {
-  let best = formOf(e, [], 0);
+  let best = createForm(e, [], 0);
   const seen = new Map([[e.key, 0]]);
   withinEffort(EFFORT.search, () => {
     let forms = [best];

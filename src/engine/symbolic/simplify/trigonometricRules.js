@@ -3,6 +3,7 @@ import {
   HYPERBOLIC,
   PI,
   TRIGONOMETRIC,
+  TWO,
   add,
   call,
   coefficientOf,
@@ -12,6 +13,7 @@ import {
   has,
   isCall,
   isInteger,
+  isNumber,
   isOne,
   isPower,
   isProduct,
@@ -21,12 +23,14 @@ import {
   partsOf,
   pow,
   rewrite,
+  same,
   somePart,
   splitCoefficient,
   sub,
   termsOf,
 } from '../core/index.js';
 import { written } from '../notation.js';
+import { fractionOf } from '../polynomials/index.js';
 import { eachSide } from './fractionRules.js';
 import {
   isTrigonometric,
@@ -46,13 +50,19 @@ const hasComplement = (e) => isCall(e, ...Object.keys(COMPLEMENTS));
 const toComplement = (part) =>
   hasComplement(part) && sub(div(PI, 2), call(COMPLEMENTS[part.name], part.args[0]));
 
-function pythagoreanRule(name) {
+function createPythagoreanRule(name) {
   const needs = (e) =>
     isPower(e) && isCall(e.args[0], name, `${name}h`) && isInteger(e.args[1]) && e.args[1].n !== -1n;
   function apply(e) {
     const square = pow(partsOf(e, needs)[0].args[0], 2);
-    const result = eachSide(e, (side) => expand(withoutSquaresOf(name, side)));
-    return { result, work: [written.equation(square, withoutSquaresOf(name, square))] };
+    const [numerator, denominator] = fractionOf(e).map((side) =>
+      somePart(side, needs) ? expand(withoutSquaresOf(name, side)) : side,
+    );
+    return {
+      result: div(numerator, denominator),
+      through: isNumber(denominator) ? [] : [written.div(numerator, denominator)],
+      work: [written.equation(square, withoutSquaresOf(name, square))],
+    };
   }
   return { name: 'pythagorean', needs, apply };
 }
@@ -87,8 +97,24 @@ function isSinusoidProduct(e) {
   return isProduct(e) && e.args.filter((factor) => somePart(factor, isWave)).length > 1;
 }
 
+/** A call such as sin(2 arctan x), which has an algebraic form. */
+export function isDoubledInverseAngle(part) {
+  if (!isCall(part, ...TRIGONOMETRIC)) return false;
+  const [coefficient, angle] = splitCoefficient(part.args[0]);
+  return same(coefficient, TWO) && isCall(angle, 'asin', 'acos', 'atan');
+}
+
+/** Turns products into sums. Where several terms change, each has a line of work. */
+function joinAngles(e) {
+  const work = fractionOf(e)
+    .flatMap((side) => termsOf(expand(side)))
+    .filter((term) => !same(term, productsToSums(term)))
+    .map((term) => written.equation(term, productsToSums(term)));
+  return { result: eachSide(e, productsToSums), work: work.length > 1 ? work : [] };
+}
+
 export const TRIGONOMETRIC_RULES = [
-  ...TRIGONOMETRIC.map(pythagoreanRule),
+  ...TRIGONOMETRIC.map(createPythagoreanRule),
   { name: 'to-sines-and-cosines', needs: (e) => isTrigonometric(e) && !isWave(e), apply: toSinesAndCosines },
   {
     name: 'angle-sum',
@@ -96,6 +122,11 @@ export const TRIGONOMETRIC_RULES = [
     apply: (e) => rewrite(e, splitAngleSum),
   },
   { name: 'multiple-angle', needs: hasScaledAngle, apply: toCommonAngle },
+  {
+    name: 'multiple-angle',
+    needs: isDoubledInverseAngle,
+    apply: (e) => rewrite(e, (part) => isDoubledInverseAngle(part) && splitMultipleAngle(part)),
+  },
   ...['sin', 'cos'].map((square) => ({
     name: 'multiple-angle',
     needs: isOneAndCosine,
@@ -103,7 +134,7 @@ export const TRIGONOMETRIC_RULES = [
     cost: 2.5,
   })),
   { name: 'to-ratios', needs: isTrigonometricDivisor, apply: (e) => add(...termsOf(e).map(termToRatios)) },
-  { name: 'join-angles', needs: isSinusoidProduct, apply: (e) => eachSide(e, productsToSums), cost: 0.6 },
+  { name: 'join-angles', needs: isSinusoidProduct, apply: joinAngles, cost: 0.6 },
   { name: 'hyperbolic-definition', needs: (e) => isCall(e, ...HYPERBOLIC), apply: toExponentials },
   { name: 'hyperbolic-definition', needs: isPowerOfE, apply: toHyperbolic, cost: 7.5 },
   { name: 'complementary-angles', needs: hasComplement, apply: (e) => rewrite(e, toComplement) },

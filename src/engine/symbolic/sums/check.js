@@ -17,7 +17,7 @@ import {
   valueAt,
   valueIn,
 } from '../core/index.js';
-import { approaches } from '../limits/check.js';
+import { verifyLimit } from '../limits/check.js';
 import { isPolynomial, realRoots } from '../polynomials/index.js';
 import { alongIndex, isEndless, termCount } from './terms.js';
 
@@ -125,6 +125,6 @@ export function addsUp(f, over, answer) {
         ZERO,
     );
   const samples = letterSamples(n, [f, from, to], fits, { wholes: [from, to], originOf });
-  const tailVanishes = !tail || !isEndless(over) || approaches(tail, alongIndex(n), ZERO, samples);
+  const tailVanishes = !tail || !isEndless(over) || verifyLimit(tail, alongIndex(n), ZERO, samples);
   return samples.length > 0 && tailVanishes && samples.every((letters) => matches(f, over, answer, letters));
 }

@@ -15,6 +15,7 @@ import {
   TWO,
   abs,
   add,
+  asOneFraction,
   asPower,
   cos,
   derivative,
@@ -35,12 +36,13 @@ import {
   signOf,
   splitConstant,
   sub,
+  writtenAt,
 } from '../core/index.js';
 import { oscillation, wavesOf } from '../limits/waveRules.js';
 import { lim } from '../limits/writing.js';
 import { written } from '../notation.js';
 import { linearIn } from '../polynomials/index.js';
-import { unrollFactorials } from '../simplify/index.js';
+import { simplify, unrollFactorials } from '../simplify/index.js';
 import { precededBy, step } from '../steps.js';
 import { alongIndex, shifted, splitRatio } from './terms.js';
 
@@ -63,7 +65,7 @@ export function termTest(f, { n }) {
   const at = alongIndex(n);
   const limit = tendencyOf(f, at);
   // The limit of a term with factorials or nth powers is harder to see than that of its ratio or root.
-  const easier = !vanishes(f, at) && (hasFactorial(f) || hasNthPower(f, n)) && ratioOrRootTest(f, { n });
+  const easier = !vanishes(f, at) && (hasFactorial(f) || hasNthPower(f, n)) && applyRatioOrRootTest(f, { n });
   if (easier?.converges === false) return easier;
   if (limit) return !isZero(limit) && verdict(false, 'term-test', written.equation(lim(f, at), limit));
   const size = tendencyOf(sizeOfTerm(f, n), at);
@@ -96,15 +98,20 @@ export function pSeries(f, { n }) {
     : outcome(exceedsOne(neg(exponent)), 'p-series', line);
 }
 
-export function ratioOrRootTest(f, { n }) {
-  const [size, at] = [sizeOfTerm(f, n), alongIndex(n)];
-
-  const byRoot = !hasFactorial(f) && hasNthPower(f, n);
-  const next = shifted(size, n, 1);
-  const limit = tendencyOf(byRoot ? pow(size, div(1, n)) : unrollFactorials(div(next, size)), at);
+export function applyRatioOrRootTest(f, { n }) {
+  const [magnitude, at] = [sizeOfTerm(f, n), alongIndex(n)];
+  const isRootTest = !hasFactorial(f) && hasNthPower(f, n);
+  const next = shifted(magnitude, n, 1);
+  const measure = isRootTest ? pow(magnitude, div(1, n)) : unrollFactorials(div(next, magnitude));
+  const limit = tendencyOf(measure, at);
   if (!limit || (!isInfinite(limit) && signOf(sub(limit, 1)) === 0)) return null;
-  const measure = byRoot ? written.pow(size, div(1, n)) : written.div(next, size);
-  const [name, line] = [byRoot ? 'root' : 'ratio', written.equation(lim(measure, at), limit)];
+  const definition = isRootTest
+    ? written.pow(magnitude, div(1, n))
+    : written.div(writtenAt(magnitude, n, add(n, 1)), magnitude);
+  const simplified = simplify(measure);
+  const forms = has(simplified, n) ? [definition, asOneFraction(simplified)] : [definition];
+  const line = written.chain([...forms.map((form) => lim(form, at)), limit]);
+  const name = isRootTest ? 'root' : 'ratio';
   if (isConstant(limit)) return outcome(!exceedsOne(limit), name, line);
   return convergesWhen(written.relation(limit, '<', ONE), `${name}-depends`, [line]);
 }

@@ -17,10 +17,10 @@ import { firstResult } from '../results.js';
 import { precededBy, step } from '../steps.js';
 import {
   alternatingTest,
+  applyRatioOrRootTest,
   comparisonTest,
   integralTest,
   pSeries,
-  ratioOrRootTest,
   termTest,
 } from './convergence.js';
 import { addedUp, binomialTheorem, fewTerms } from './finiteRules.js';
@@ -57,7 +57,7 @@ const CLOSED_FORMS = [
   linearity,
   rationalInPairs,
 ];
-const TESTS = [pSeries, ratioOrRootTest, alternatingTest, comparisonTest, integralTest, inPairs];
+const TESTS = [pSeries, applyRatioOrRootTest, alternatingTest, comparisonTest, integralTest, inPairs];
 
 const limited = (rules) => rules.map((rule) => (f, over) => withinEffort(RULE_EFFORT, () => rule(f, over)));
 

@@ -20,7 +20,7 @@ import { conditionsOn, sumFromTail } from './formulaRules.js';
 import { MOST_PIECES } from './linearity.js';
 import { hypergeometricTail, logarithmTail, shiftedCopiesTail, simpleTerms, waveTail } from './tails.js';
 import { isEndless, splitRatio, summed } from './terms.js';
-import { tidySum } from './tidy.js';
+import { simplifySum } from './tidy.js';
 
 const T = (index) => applied('T', index);
 
@@ -29,7 +29,7 @@ const byAntidifference = (name, f, tail, { n, from }, parts) => ({
   tail,
   steps: [
     step(`sums.${name}`, f, written.sub(T(add(n, 1)), T(n)), parts, [
-      written.equation(T(n), tidySum(neg(tail), { to: n, from })),
+      written.equation(T(n), simplifySum(neg(tail), { to: n, from })),
     ]),
   ],
   upTo: (last) => written.sub(T(add(last, 1)), T(from)),

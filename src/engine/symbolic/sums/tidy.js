@@ -1,4 +1,5 @@
 import {
+  MINUS_ONE,
   add,
   asPower,
   coefficientOf,
@@ -13,8 +14,10 @@ import {
   neg,
   num,
   pow,
+  same,
   signOf,
   somePart,
+  sub,
   termsOf,
 } from '../core/index.js';
 import { commonMeasure } from '../core/rational.js';
@@ -49,19 +52,32 @@ const fromTheConstant = (e) =>
       ),
   );
 
-function tidyConstant(value) {
-  const tidy = simplify(value);
-  const [top, bottom] = together(tidy);
-  return isSum(bottom) ? div(...[top, bottom].map((side) => mul(signOf(bottom), side))) : tidy;
+function simplifyConstant(value) {
+  const simplified = simplify(value);
+  const sides = together(simplified);
+  if (!isSum(sides[1])) return simplified;
+  const content = mul(signOf(sides[1]), commonMeasure(sides.flatMap(termsOf).map(coefficientOf)));
+  return div(...sides.map((side) => div(side, content)));
+}
+
+/** (−1)ⁿ⁺¹ is −(−1)ⁿ, which absorbs a minus sign before it. */
+function absorbMinusSign(term) {
+  const alternation = factorsOf(term).find(
+    (e) => isPower(e) && same(e.args[0], MINUS_ONE) && isSum(e.args[1]),
+  );
+  if (!alternation || !looksNegative(term)) return term;
+  return mul(neg(div(term, alternation)), pow(MINUS_ONE, sub(alternation.args[1], 1)));
 }
 
 /** The value of a sum as a textbook writes it. */
-export function tidySum(value, over) {
-  if (isConstant(value)) return tidyConstant(value);
+export function simplifySum(value, over) {
+  if (isConstant(value)) return simplifyConstant(value);
 
   if (somePart(value, isPowerOfNumber)) return add(...termsOf(value).map(withWholePowers));
-  const tidy =
-    isRationalFunction(value) && !(termCount(over) < Infinity) ? factored(cancel(value)) : simplify(value);
-  const turned = fromTheConstant(tidy);
-  return !looksNegative(turned) && (isEndless(over) || looksNegative(tidy)) ? turned : tidy;
+  const simplified =
+    isRationalFunction(value) && !(termCount(over) < Infinity)
+      ? factored(cancel(value))
+      : add(...termsOf(simplify(value)).map(absorbMinusSign));
+  const ascending = fromTheConstant(simplified);
+  return !looksNegative(ascending) && (isEndless(over) || looksNegative(simplified)) ? ascending : simplified;
 }

@@ -1,6 +1,6 @@
 import { approachOf } from '../../asymptotics/index.js';
 import { isPositiveSymbol, letterSamples, lettersOf } from '../../core/index.js';
-import { approaches } from '../../limits/check.js';
+import { verifyLimit } from '../../limits/check.js';
 import { findLimit } from '../../limits/index.js';
 
 /** The side from which each bound is approached. */
@@ -13,5 +13,5 @@ export function limitAtEnd(e, x, bounds, index) {
   const fits = (at) => positives.every(({ name }) => at[name] > 0);
   const samples = letterSamples(x, [e, bounds[index]], fits);
   const approach = approachOf(x, bounds[index], SIDES[index]);
-  return !found?.value || approaches(e, approach, found.value, samples) ? found : null;
+  return !found?.value || verifyLimit(e, approach, found.value, samples) ? found : null;
 }

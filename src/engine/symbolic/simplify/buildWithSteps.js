@@ -89,16 +89,17 @@ function combine(tree, read) {
 }
 
 /**
- * `{ value, steps }` for a typed tree. `bound` gives Exprs for letters. `further(value, steps)` may rewrite each
- * piece once it is built.
+ * `{ value, steps }` for a typed tree. `bound` gives Exprs for letters. `transform(value, steps)` may rewrite each
+ * subexpression once it is built, except inside a logarithm, whose laws need the factors as typed.
  */
-export function workOut(typed, { bound, further = (value) => value } = {}) {
+export function buildWithSteps(typed, { bound, transform = (value) => value } = {}) {
   const steps = [];
-  function read(tree) {
+  function buildNode(tree, isInLogarithm) {
     if (!tree.args) return fromTree(tree, bound);
-    const { args, before, value } = combine(tree, read);
+    const isLogarithm = tree.name === 'ln' || tree.name === 'log';
+    const { args, before, value } = combine(tree, (arg) => buildNode(arg, isInLogarithm || isLogarithm));
     if (isChanged(before, value)) steps.push(step(`algebra.${ruleFor(tree, args)}`, before, value));
-    return further(value, steps);
+    return isInLogarithm ? value : transform(value, steps);
   }
-  return { value: read(typed), steps };
+  return { value: buildNode(typed, false), steps };
 }
