@@ -13,7 +13,7 @@ export default function GuideChip({ guide }) {
       <Sheet title={t('form.guide.title')} {...sheet}>
         <RichText>{guide.idea}</RichText>
         <Card well>
-          <MathView lines={guide.formulas} />
+          <MathView lines={guide.formulas} centered={guide.formulas.length === 1} />
         </Card>
         <Banner tone="good" title={t('form.guide.converges')} text={<RichText>{guide.converges}</RichText>} />
         <Banner tone="warning" title={t('form.guide.fails')} text={<RichText>{guide.fails}</RichText>} />
