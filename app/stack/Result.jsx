@@ -1,49 +1,49 @@
 import { useMemo } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import SolveButton from '@/Components/Forms/SolveButton';
 import { Screen } from '@/Components/Kit';
 import NotesButton from '@/Components/Result/NotesButton';
 import ResultButtons from '@/Components/Result/ResultButtons';
 import Summary from '@/Components/Result/summary/Summary';
 import { useRework } from '@/Components/Result/useRework';
 import WorksheetView from '@/Components/Result/WorksheetView';
+import { useIsCompactLandscape } from '@/hooks/useIsCompactLandscape';
 import { useWording } from '@/hooks/useWording';
 import { worksheetOf } from '@/presentation/worksheet';
 import { useRecordStore } from '@/stores/useRecordStore';
 import { space } from '@/theme/tokens';
 
-// On a lower screen, such as a phone on its side, the buttons scroll away with the summary.
-const LEAST_HEIGHT_FOR_FOOTER = 440;
-
 export default function Result({ navigation }) {
-  const { height, fontScale } = useWindowDimensions();
   const wording = useWording();
   const record = useRecordStore((state) => state.record);
   const worksheet = useMemo(() => worksheetOf(record, wording), [record, wording]);
   const { edit, takeOffer, task } = useRework(record);
-  const hasFooter = height / fontScale >= LEAST_HEIGHT_FOR_FOOTER;
+  const isCompactLandscape = useIsCompactLandscape();
 
   const buttons = (
     <ResultButtons
       record={record}
-      task={task}
+      isInHeader={isCompactLandscape}
       onEdit={edit}
       onExport={() => navigation.navigate('PdfPreview')}
     />
   );
-  const summary = (
-    <>
-      <Summary record={record} worksheet={worksheet} onOffer={takeOffer} />
-      {!hasFooter && <View style={styles.buttons}>{buttons}</View>}
-    </>
+  const headerActions = (
+    <View style={styles.headerActions}>
+      <NotesButton notes={record.notes} />
+      {isCompactLandscape && !task.isRunning && buttons}
+    </View>
   );
+  const footer = task.isRunning ? <SolveButton task={task} /> : !isCompactLandscape && buttons;
+  const summary = <Summary record={record} worksheet={worksheet} onOffer={takeOffer} />;
 
   return (
     <Screen
       title={record.title ?? worksheet.name}
       onBack={navigation.goBack}
-      action={<NotesButton notes={record.notes} />}
+      action={headerActions}
       scroll={false}
-      footer={hasFooter && buttons}
+      footer={footer}
     >
       <WorksheetView key={record.id} worksheet={worksheet} summary={summary} />
     </Screen>
@@ -51,5 +51,5 @@ export default function Result({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  headerActions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import CategoryChips, { ALL, inCategory } from '@/Components/Catalog/CategoryChips';
 import CategoryHeading from '@/Components/Catalog/CategoryHeading';
 import MethodRow from '@/Components/Catalog/MethodRow';
@@ -8,7 +8,9 @@ import MethodSearchField from '@/Components/Catalog/MethodSearchField';
 import Wordmark from '@/Components/Catalog/Wordmark';
 import { EmptyState, GroupedList, Screen, ScreenHeader, Text } from '@/Components/Kit';
 import { CATEGORIES } from '@/engine/methods/catalog';
+import { useIsCompactLandscape } from '@/hooks/useIsCompactLandscape';
 import { searchMethods } from '@/presentation/methodSearch';
+import { space } from '@/theme/tokens';
 
 const sectionsOf = (methods) =>
   CATEGORIES.map((key) => ({ key, data: methods.filter(inCategory(key)) })).filter(
@@ -19,9 +21,10 @@ export default function Methods() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState(ALL);
+  const isCompactLandscape = useIsCompactLandscape();
 
-  // A new search looks everywhere, so that a forgotten chip cannot hide the method that was asked for.
-  const search = (text) => {
+  // A new query resets the category filter, which could otherwise hide matching methods.
+  const updateQuery = (text) => {
     setQuery(text);
     setCategory(ALL);
   };
@@ -36,11 +39,15 @@ export default function Methods() {
         renderItem={({ item }) => <MethodRow method={item} />}
         header={
           <>
-            <View>
-              <ScreenHeader title={<Wordmark />} />
-              <Text color="softInk">{t('catalog.tagline')}</Text>
+            <View style={[styles.header, isCompactLandscape && styles.landscapeHeader]}>
+              <View style={isCompactLandscape && styles.landscapeColumn}>
+                <ScreenHeader title={<Wordmark />} />
+                {!isCompactLandscape && <Text color="softInk">{t('catalog.tagline')}</Text>}
+              </View>
+              <View style={isCompactLandscape && styles.landscapeColumn}>
+                <MethodSearchField query={query} onChange={updateQuery} />
+              </View>
             </View>
-            <MethodSearchField query={query} onChange={search} />
             <CategoryChips categories={CATEGORIES} value={category} onChange={setCategory} />
           </>
         }
@@ -49,10 +56,16 @@ export default function Methods() {
             icon="magnify"
             title={t('catalog.nothing.title')}
             text={t('catalog.nothing.text')}
-            action={{ label: t('catalog.nothing.action'), onPress: () => search('') }}
+            action={{ label: t('catalog.nothing.action'), onPress: () => updateQuery('') }}
           />
         }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: space.md },
+  landscapeHeader: { flexDirection: 'row', alignItems: 'flex-end' },
+  landscapeColumn: { flex: 1 },
+});

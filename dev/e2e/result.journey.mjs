@@ -165,7 +165,28 @@ for (const [width, height] of [
       await waitUntilUnobscured(page.getByRole('tab', { name: 'Steps' }));
     },
   );
+
+  journey(
+    `Edit, Save and Export stay visible on the Graph tab at ${width} by ${height}`,
+    { width, height },
+    async (page) => {
+      await openResult(page, 'Runge-Kutta 4');
+      await openTab(page, 'Graph');
+      await waitUntilUnobscured(plotOf(page));
+      for (const name of ['Edit', 'Save', 'Export PDF']) {
+        await waitUntilUnobscured(page.getByRole('button', { name, exact: true }));
+      }
+    },
+  );
 }
+
+// A browser has no on-screen keyboard, so the viewport is the area that one leaves free in landscape.
+journey('the notes field fits above the keyboard in landscape', { width: 844, height: 220 }, async (page) => {
+  await solve(page, 'Newton-Raphson');
+  await tap(page, 'Add notes');
+  await waitUntilUnobscured(page.getByRole('dialog').getByRole('textbox'));
+  await waitUntilUnobscured(page.getByRole('button', { name: 'Done' }));
+});
 
 for (const colorScheme of ['light', 'dark']) {
   journey(

@@ -12,7 +12,7 @@ const VARIANTS = {
   done: { look: 'card', color: 'green' },
 };
 
-/** With `grow` it takes the spare width of a row, such as a footer. */
+/** With `grow` it fills the remaining width of a row, such as a footer. */
 export default function Button({
   label,
   icon,
@@ -20,6 +20,7 @@ export default function Button({
   grow = false,
   busy = false,
   disabled,
+  maxFontSizeMultiplier,
   style,
   faceStyle,
   ...props
@@ -39,7 +40,7 @@ export default function Button({
     >
       {busy && <ActivityIndicator color={colors[color]} aria-hidden />}
       {!busy && icon && <Icon name={icon} size={20} color={color} />}
-      <Text variant="button" color={color} style={styles.label}>
+      <Text variant="button" color={color} maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.label}>
         {label}
       </Text>
     </Pressable>

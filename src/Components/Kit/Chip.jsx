@@ -4,8 +4,16 @@ import Icon from './Icon';
 import Pressable from './Pressable';
 import Text from './Text';
 
-/** A small button. Given `selected`, true or false, it is a checkbox, or whatever `role` says. */
-export default function Chip({ label, icon, trailingIcon, selected, faceStyle, ...props }) {
+/** A small button. If `selected` is defined, its default `role` is checkbox. */
+export default function Chip({
+  label,
+  icon,
+  trailingIcon,
+  selected,
+  maxFontSizeMultiplier,
+  faceStyle,
+  ...props
+}) {
   const color = selected ? 'onAccent' : 'ink';
 
   return (
@@ -17,7 +25,7 @@ export default function Chip({ label, icon, trailingIcon, selected, faceStyle, .
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="chip" color={color} style={styles.label}>
+      <Text variant="chip" color={color} maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}

@@ -1,15 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme/tokens';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { maxToolbarFontScale, space } from '@/theme/tokens';
 import IconButton from './IconButton';
 import Text from './Text';
 
-const LONG_TITLE = 24;
+const NARROW_BREAKPOINT = 360;
+// A longer title uses the smaller text variant.
+const MAX_TITLE_LENGTH = { narrow: 13, regular: 24 };
 
 /** A tab's large title, or with `onBack` a pushed screen's bar. */
 export default function ScreenHeader({ title, onBack, action }) {
   const { t } = useTranslation();
-  const barVariant = title.length > LONG_TITLE ? 'heading' : 'title';
+  const { width, fontScale } = useWindowDimensions();
+  const maxTitleLength =
+    width / fontScale < NARROW_BREAKPOINT ? MAX_TITLE_LENGTH.narrow : MAX_TITLE_LENGTH.regular;
+  const barVariant = title.length > maxTitleLength ? 'heading' : 'title';
 
   return (
     <View style={[styles.header, onBack ? styles.bar : styles.large]}>
@@ -18,7 +23,7 @@ export default function ScreenHeader({ title, onBack, action }) {
         role="heading"
         variant={onBack ? barVariant : 'display'}
         numberOfLines={3}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxToolbarFontScale}
         style={styles.title}
       >
         {title}

@@ -1,36 +1,41 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useStyles } from '@/hooks/useTheme';
-import { radius, space } from '@/theme/tokens';
+import { maxToolbarFontScale, radius, space } from '@/theme/tokens';
 import Pressable from './Pressable';
 import Text from './Text';
 
 /**
- * One choice among a few `options` (`{ value, label }`); with `tabs`, the views of one screen.
+ * A radio group of `options` (`{ value, label }`), or a tab list if `tabs` is true.
  * `label` names the group for a screen reader.
  */
 export default function Segmented({ label, options, value, onChange, tabs = false }) {
   const styles = useStyles(makeStyles);
-  // Segments are equally wide. With larger text each follows its label, onto further rows if need be.
+  // Segments have equal widths. Above a font scale of 1 each is sized by its label, and the row may wrap.
   const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : 0;
 
   return (
     <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
-        const chosen = option.value === value;
-        const state = tabs
-          ? { role: 'tab', 'aria-selected': chosen }
-          : { role: 'radio', 'aria-checked': chosen };
+        const isSelected = option.value === value;
+        const accessibilityProps = tabs
+          ? { role: 'tab', 'aria-selected': isSelected }
+          : { role: 'radio', 'aria-checked': isSelected };
         return (
           <Pressable
             key={option.value}
-            look={chosen ? 'card' : 'flat'}
+            look={isSelected ? 'card' : 'flat'}
             radius={radius.sm + 1}
             onPress={() => onChange(option.value)}
             style={[styles.segment, { flexBasis }]}
             faceStyle={styles.face}
-            {...state}
+            {...accessibilityProps}
           >
-            <Text variant="chip" color={chosen ? 'accent' : 'softInk'} style={styles.label}>
+            <Text
+              variant="chip"
+              color={isSelected ? 'accent' : 'softInk'}
+              maxFontSizeMultiplier={tabs ? maxToolbarFontScale : undefined}
+              style={styles.label}
+            >
               {option.label}
             </Text>
           </Pressable>

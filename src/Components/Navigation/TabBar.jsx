@@ -43,7 +43,14 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
               style={styles.tab}
               faceStyle={isCompactLandscape ? styles.landscapeFace : styles.portraitFace}
             >
-              <View collapsable={false} style={[styles.pill, isSelected && styles.selected]}>
+              <View
+                collapsable={false}
+                style={[
+                  styles.pill,
+                  isCompactLandscape && styles.landscapePill,
+                  isSelected && styles.selected,
+                ]}
+              >
                 <Icon name={ICONS[route.name]} color={isSelected ? 'onAccent' : 'softInk'} />
               </View>
               <Text
@@ -70,5 +77,6 @@ const makeStyles = ({ colors, radius, size, space }) =>
     portraitFace: { flexDirection: 'column', gap: 2, paddingTop: 6, paddingBottom: space.xs },
     landscapeFace: { gap: space.xs + 2 },
     pill: { width: 54, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm },
+    landscapePill: { width: 36 },
     selected: { backgroundColor: colors.accent },
   });

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, IconButton, Sheet } from '@/Components/Kit';
 import { pageAt, pageCountOf } from '@/presentation/result/paging';
-import { space } from '@/theme/tokens';
+import { maxToolbarFontScale, space } from '@/theme/tokens';
 
-function PageChoices({ count, current, rangeOf, onChoose }) {
+function PageChoices({ count, current, formatRange, onChoose }) {
   const pages = Array.from({ length: pageCountOf(count) }, (_, number) => pageAt(number, count));
 
   return (
@@ -14,7 +14,7 @@ function PageChoices({ count, current, rangeOf, onChoose }) {
         <Chip
           key={page.number}
           role="radio"
-          label={rangeOf(page)}
+          label={formatRange(page)}
           selected={page.number === current.number}
           onPress={() => onChoose(page)}
           style={styles.choice}
@@ -24,17 +24,17 @@ function PageChoices({ count, current, rangeOf, onChoose }) {
   );
 }
 
-/** Turns the pages of `count` items, or jumps to any, if there is more than one. `labelAt` names an item. */
-export default function Pager({ title, count, page, labelAt, onChange }) {
+/** Pagination for `count` items; renders nothing for a single page. `getItemLabel(index)` returns an item's label. */
+export default function Pager({ title, count, page, getItemLabel, onChange }) {
   const { t } = useTranslation();
-  const [isChoosing, setChoosing] = useState(false);
+  const [isSheetOpen, setSheetOpen] = useState(false);
   if (pageCountOf(count) === 1) return null;
 
-  const rangeOf = ({ start, end }) => `${labelAt(start)}–${labelAt(end - 1)}`;
-  const turnBy = (pages) => () => onChange(pageAt(page.number + pages, count));
-  const choose = (chosen) => {
-    setChoosing(false);
-    onChange(chosen);
+  const formatRange = ({ start, end }) => `${getItemLabel(start)}–${getItemLabel(end - 1)}`;
+  const goToPage = (pageNumber) => onChange(pageAt(pageNumber, count));
+  const selectPage = (selectedPage) => {
+    setSheetOpen(false);
+    onChange(selectedPage);
   };
 
   return (
@@ -43,23 +43,24 @@ export default function Pager({ title, count, page, labelAt, onChange }) {
         icon="chevron-double-left"
         label={t('result.previousPage')}
         disabled={page.start === 0}
-        onPress={turnBy(-1)}
+        onPress={() => goToPage(page.number - 1)}
       />
       <Chip
-        label={`${title} ${rangeOf(page)}`}
+        label={`${title} ${formatRange(page)}`}
         trailingIcon="chevron-down"
+        maxFontSizeMultiplier={maxToolbarFontScale}
         accessibilityHint={t('result.goToPage')}
-        onPress={() => setChoosing(true)}
+        onPress={() => setSheetOpen(true)}
         style={styles.current}
       />
       <IconButton
         icon="chevron-double-right"
         label={t('result.nextPage')}
         disabled={page.end === count}
-        onPress={turnBy(1)}
+        onPress={() => goToPage(page.number + 1)}
       />
-      <Sheet visible={isChoosing} title={t('result.goToPage')} onClose={() => setChoosing(false)}>
-        <PageChoices count={count} current={page} rangeOf={rangeOf} onChoose={choose} />
+      <Sheet visible={isSheetOpen} title={t('result.goToPage')} onClose={() => setSheetOpen(false)}>
+        <PageChoices count={count} current={page} formatRange={formatRange} onChoose={selectPage} />
       </Sheet>
     </View>
   );

@@ -1,25 +1,53 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import SolveButton from '@/Components/Forms/SolveButton';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import SaveButton from '@/Components/History/SaveButton';
-import { Button } from '@/Components/Kit';
-import { space } from '@/theme/tokens';
+import { Button, IconButton } from '@/Components/Kit';
+import { maxToolbarFontScale, size, space } from '@/theme/tokens';
 
-const LEAST_WIDTH_FOR_ICONS = 390;
-const COMPACT = { icon: null, grow: true, faceStyle: { paddingHorizontal: space.xs } };
+// Window widths at a font scale of 1.
+const MIN_WIDTH_FOR_LABELS = 320;
+const MIN_WIDTH_FOR_LABELS_AND_ICONS = 390;
+const LABEL_ONLY_PROPS = { icon: null, grow: true, faceStyle: { paddingHorizontal: space.xs } };
 
-/** Edit, Save and Export, or the progress of `task` while it solves the problem again. */
-export default function ResultButtons({ record, task, onEdit, onExport }) {
+/** Edit, Save and Export. They drop their icons or their labels as needed to fit on one row. */
+export default function ResultButtons({ record, isInHeader, onEdit, onExport }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const fit = width / fontScale < LEAST_WIDTH_FOR_ICONS && COMPACT;
-  if (task.isRunning) return <SolveButton task={task} />;
+  const scaledWidth = width / fontScale;
 
+  if (isInHeader || scaledWidth < MIN_WIDTH_FOR_LABELS) {
+    return (
+      <>
+        <IconButton icon="pencil-outline" label={t('result.edit')} onPress={onEdit} />
+        <SaveButton as={IconButton} record={record} />
+        <Button
+          grow={!isInHeader}
+          label={t('result.export')}
+          maxFontSizeMultiplier={maxToolbarFontScale}
+          onPress={onExport}
+          faceStyle={styles.compactFace}
+        />
+      </>
+    );
+  }
+
+  const layoutProps = scaledWidth < MIN_WIDTH_FOR_LABELS_AND_ICONS ? LABEL_ONLY_PROPS : {};
   return (
     <>
-      <Button variant="secondary" icon="pencil-outline" label={t('result.edit')} onPress={onEdit} {...fit} />
-      <SaveButton record={record} {...fit} />
-      <Button grow label={t('result.export')} onPress={onExport} {...fit} />
+      <Button
+        variant="secondary"
+        icon="pencil-outline"
+        label={t('result.edit')}
+        onPress={onEdit}
+        {...layoutProps}
+      />
+      <SaveButton record={record} {...layoutProps} />
+      <Button grow label={t('result.export')} onPress={onExport} {...layoutProps} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // With its 4-point bottom edge, the Button is as tall as an IconButton.
+  compactFace: { minHeight: size.target - 4 },
+});

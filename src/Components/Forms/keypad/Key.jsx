@@ -45,7 +45,7 @@ export default function Key({ definition: { id, label, icon, spoken, look = 'pag
       {icon ? (
         <Icon name={icon} color={look === 'accent' ? 'onAccent' : 'ink'} />
       ) : (
-        <RichText variant="chip" maxFontSizeMultiplier={1.15} style={sizeOf(label)}>
+        <RichText variant="chip" maxFontSizeMultiplier={1.1} style={sizeOf(label)}>
           {label}
         </RichText>
       )}

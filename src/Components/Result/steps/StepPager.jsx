@@ -9,7 +9,7 @@ export default function StepPager({ count, selection }) {
       title={t('result.tabs.steps')}
       count={count}
       page={pageHolding(selection.selected, count)}
-      labelAt={(index) => index + 1}
+      getItemLabel={(index) => index + 1}
       onChange={(page) => selection.goTo(page.start)}
     />
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, ProgressBar, Text } from '@/Components/Kit';
-import { space } from '@/theme/tokens';
+import { maxToolbarFontScale, space } from '@/theme/tokens';
 
 export default function Stepper({ count, selection: { selected, goTo } }) {
   const { t } = useTranslation();
@@ -16,7 +16,12 @@ export default function Stepper({ count, selection: { selected, goTo } }) {
         onPress={() => goTo(selected - 1)}
       />
       <View style={styles.progress}>
-        <Text variant="label" aria-live="polite" maxFontSizeMultiplier={1.4} style={styles.position}>
+        <Text
+          variant="label"
+          aria-live="polite"
+          maxFontSizeMultiplier={maxToolbarFontScale}
+          style={styles.position}
+        >
           {position}
         </Text>
         <ProgressBar label={position} value={(selected + 1) / count} />

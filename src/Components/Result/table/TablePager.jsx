@@ -18,7 +18,7 @@ export default function TablePager({ table }) {
       title={t('result.rows')}
       count={table.rowCount}
       page={table.page}
-      labelAt={(index) => firstNumber + index}
+      getItemLabel={(index) => firstNumber + index}
       onChange={turnTo}
     />
   );
