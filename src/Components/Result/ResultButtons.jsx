@@ -6,7 +6,8 @@ import { maxToolbarFontScale, size, space } from '@/theme/tokens';
 
 // Window widths at a font scale of 1.
 const MIN_WIDTH_FOR_LABELS = 320;
-const MIN_WIDTH_FOR_LABELS_AND_ICONS = 390;
+// The Spanish labels need 395 points once the record is saved.
+const MIN_WIDTH_FOR_LABELS_AND_ICONS = 400;
 const LABEL_ONLY_PROPS = { icon: null, grow: true, faceStyle: { paddingHorizontal: space.xs } };
 
 /** Edit, Save and Export. They drop their icons or their labels as needed to fit on one row. */
