@@ -31,3 +31,14 @@ test('an abridged sum omits the values if f is undefined at one of its nodes', (
     '60.418523',
   ]);
 });
+
+test('an abridged sum omits the values if rounding hides a removable singularity at one of its nodes', () => {
+  // At 0.1 the quotient evaluates to 0 in double, although its limit is 5.
+  const inputs = { f: 'sqrt(x)+(x-0.1)/(x^2-0.01)', b: '3.2', maxIter: '6' };
+  expect(getSumSides('romberg', inputs, 'S_{6}').slice(2, -1)).toEqual(['f(0.1)+f(0.3)+\\dots+f(3.1)']);
+});
+
+test('an abridged sum shows 0 for a value that is rounding noise', () => {
+  const inputs = { f: 'sqrt(x)sin(pi x)', maxIter: '6' };
+  expect(getSumSides('romberg', inputs, 'S_{6}').slice(3)).toEqual(['0+0+\\dots+0', '0']);
+});

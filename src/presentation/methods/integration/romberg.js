@@ -1,5 +1,8 @@
 import { add, call, div, mul, number, sub } from '../../../engine/expression/tree.js';
 import { listOf } from '../../../engine/lists.js';
+import { evenGrid } from '../../../engine/methods/evenGrid.js';
+import { createSampler } from '../../../engine/methods/integration/integrand.js';
+import { finish } from '../../../engine/run/tasks.js';
 import { equation } from '../../lines.js';
 import { operand } from '../../worked.js';
 import { trueErrorColumn } from '../exactValue.js';
@@ -15,14 +18,15 @@ const MOST_DRAWN = 256;
 const TWO = number(2);
 
 /** The line for Sₖ in a row whose nodes the run does not store: its first two terms and its last. */
-function buildAbridgedSumLine({ h, sum }, k, { problem: { f, a }, ar, brief, formulaTex, filledTex }) {
+function buildAbridgedSumLine({ h, sum }, k, { problem, ar, brief, formulaTex, filledTex }) {
   const termCount = 2 ** (k - 2);
-  const terms = [1, 2, termCount].map((index) => {
-    const x = ar.add(a, ar.mul(ar.from(2 * index - 1), h));
-    return operand(`f(${brief(x)})`, f.at(x));
-  });
-  // Where f is undefined, the engine summed its limit, which is not stored.
-  const hasAllValues = terms.every(({ value }) => ar.isFinite(value));
+  const getAbscissa = evenGrid({ start: problem.a, h, count: 2 * termCount, end: problem.b }, ar);
+  const sampleNode = finish(createSampler(problem, ar));
+  const abscissas = [1, 2, termCount].map((index) => getAbscissa(2 * index - 1));
+  const nodes = abscissas.map((x) => sampleNode(x));
+  const terms = abscissas.map((x, index) => operand(`f(${brief(x)})`, nodes[index]?.fx));
+  // At a singular point the node is null: the engine summed the limit of f, which is not stored.
+  const hasAllValues = !nodes.includes(null);
   return equation(
     `S_{${k}}`,
     `\\sum_{i=1}^{${termCount}}f(a+(2i-1)h_{${k}})`,
