@@ -30,15 +30,15 @@ function link(part, userNeeds, ar) {
   return (part.run = run);
 }
 
-const getPartValue = (part, x, y) =>
-  part.operate || !part.needs ? part.value : part.needs === NEEDS_X ? x : y;
-
-function executeStep(step, x, y) {
-  step.value = step.operate(getPartValue(step.left, x, y), step.right && getPartValue(step.right, x, y));
+function getPartValue(part, x, y) {
+  const isVariable = part.needs && !part.operate;
+  if (!isVariable) return part.value;
+  return part.needs === NEEDS_X ? x : y;
 }
 
 const createInterpreter = (steps, root) => (x, y) => {
-  for (const step of steps) executeStep(step, x, y);
+  for (const step of steps)
+    step.value = step.operate(getPartValue(step.left, x, y), step.right && getPartValue(step.right, x, y));
   return root.value;
 };
 
@@ -50,18 +50,19 @@ export function compile(tree, { ar, variables = [], at, angleUnit }) {
   return link(whole, variables.length > 1 ? NEEDS_X | NEEDS_Y : NEEDS_X, ar);
 }
 
-/**
- * Compiles a tree of one variable to a function that returns a task, which yields between operations.
- * The tasks of one function share their intermediate values, so they must not be interleaved.
- */
+/** Compiles a tree of one variable to a function that returns a task, which yields between operations. */
 export function compileTask(tree, { ar, variables, angleUnit }) {
   const { whole: root, steps } = planOf(tree, angleUnit === 'deg' ? inDegrees(ar) : ar, variables);
   return function* (x) {
+    // Intermediate results belong to the task, so that tasks of one function can be interleaved.
+    const results = new Map();
+    const getValue = (part) => results.get(part) ?? getPartValue(part, x);
     for (let index = 0; index < steps.length; index++) {
       if (index % OPERATIONS_PER_YIELD === 0) yield;
-      executeStep(steps[index], x);
+      const { operate, left, right } = steps[index];
+      results.set(steps[index], operate(getValue(left), right && getValue(right)));
     }
-    return getPartValue(root, x);
+    return getValue(root);
   };
 }
 

@@ -27,3 +27,12 @@ test('a task runs at most 8 operations between yields', () => {
   const callCountsAtYields = Array.from(task, () => sin.mock.calls.length);
   expect(callCountsAtYields).toEqual([0, 8, 16]);
 });
+
+test('a paused task is unaffected by another task of the same function', () => {
+  const createTask = compileText('x'.repeat(20));
+  const pausedTask = createTask(ar.two);
+  pausedTask.next();
+  pausedTask.next();
+  finish(createTask(ar.from(3)));
+  expect(ar.toNumber(finish(pausedTask))).toBe(2 ** 20);
+});
