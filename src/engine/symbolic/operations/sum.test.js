@@ -35,6 +35,7 @@ test.each([
 test.each([
   ['cos(n)/2^n', '0 inf', '(4 - 2*cos(1))/(5 - 4*cos(1))'],
   ['(-1)^n n', '1 m', '(m/2 + 1/4)*(-1)^m - 1/4'],
+  ['(-1)^(n-1) n', '1 m-1', '(m/2 - 1/4)*(-1)^m + 1/4'],
 ])('the sum of %s over %s is simplified to %s', (text, bounds, expected) => {
   expect(sumEntry(text, bounds).exact).toBe(expected);
 });

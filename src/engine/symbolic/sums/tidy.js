@@ -60,13 +60,16 @@ function simplifyConstant(value) {
   return div(...sides.map((side) => div(side, content)));
 }
 
-/** (−1)ⁿ⁺¹ is −(−1)ⁿ, which absorbs a minus sign before it. */
+/** Rewrites −(−1)ⁿ⁺¹ and −(−1)ⁿ⁻¹ as (−1)ⁿ, by moving the exponent's constant term towards 0. */
 function absorbMinusSign(term) {
   const alternation = factorsOf(term).find(
     (e) => isPower(e) && same(e.args[0], MINUS_ONE) && isSum(e.args[1]),
   );
   if (!alternation || !looksNegative(term)) return term;
-  return mul(neg(div(term, alternation)), pow(MINUS_ONE, sub(alternation.args[1], 1)));
+  const exponent = alternation.args[1];
+  const offset = exponent.args.find(isInteger);
+  if (!offset) return term;
+  return mul(neg(div(term, alternation)), pow(MINUS_ONE, sub(exponent, signOf(offset))));
 }
 
 /** The value of a sum as a textbook writes it. */
