@@ -162,11 +162,9 @@ export function* checkRoot(problem, run, { ar, warn }) {
   const isConverged = run.status === 'converged';
   const site = siteOf(problem.f, rootIm === undefined ? root : { re: root, im: rootIm }, ar);
   const fineSite = finerSite(site);
-  if (isConverged && (yield* isSpuriousZero(site, fineSite, problem))) {
-    if (run.iterations > 0 && (yield* isOnAsymptote(fineSite)))
-      return rejectEstimate(run, { key: 'roots.vanished', values: { x: site.x }, offer: morePrecision(ar) });
-    warn({ key: 'roots.blurred', offer: morePrecision(ar) });
-  }
+  const hasSpuriousZero = isConverged && (yield* isSpuriousZero(site, fineSite, problem));
+  if (hasSpuriousZero && run.iterations > 0 && (yield* isOnAsymptote(fineSite)))
+    return rejectEstimate(run, { key: 'roots.vanished', values: { x: site.x }, offer: morePrecision(ar) });
   yield;
   const isReal = !isComplex(fineSite.x);
   if (isConverged && isReal) {
@@ -174,6 +172,7 @@ export function* checkRoot(problem, run, { ar, warn }) {
     if (discontinuity !== null)
       return rejectEstimate(run, { key: 'roots.removableDiscontinuity', values: { x: discontinuity } });
   }
+  if (hasSpuriousZero) warn({ key: 'roots.blurred', offer: morePrecision(ar) });
   const confirmation = isReal
     ? yield* confirmDecimals(fineSite, shownNumber(root, run.precision), run.precision)
     : null;

@@ -33,6 +33,7 @@ test.each([
 test.each([
   ['modified-newton', { f: 'x*ln(x)', x0: '0.1' }, 0],
   ['newton', { f: '(1-cos(x))/x', x0: '0.9', tol: '0.001' }, 0],
+  ['newton', { f: '(1-cos(x))/x', x0: '0.9', tol: '1e-15' }, 0],
   ['bisection', { f: '(x^2-3x+2.25)/(x-1.5)', a: '0.2', b: '3' }, 1.5],
   ['fixed-point', { g: '(x^2-4)/(2x-4)', x0: '3' }, 2],
 ])('%s fails at the removable discontinuity of %j', (methodId, inputs, expectedPoint) => {
@@ -42,6 +43,11 @@ test.each([
     result: null,
     reason: { key: 'roots.removableDiscontinuity', values: { x: expect.closeTo(expectedPoint, 12) } },
   });
+});
+
+test('does not warn of an imprecise root when it rejects the estimate', () => {
+  const { run } = solve('newton', { f: '(1-cos(x))/x', x0: '0.9', tol: '1e-15' });
+  expect(run.warnings).toEqual([]);
 });
 
 test.each([

@@ -39,7 +39,9 @@ function* tendsToZero({ f, x, ar }, point) {
  */
 export function* findRemovableDiscontinuity(site, fineSite, problem) {
   const { f, x, ar } = fineSite;
-  const newtonStep = yield* estimateRootDistance(site, ar);
+  // If f(x) cancels to 0 in the run's arithmetic, only `fineSite` has a meaningful Newton step.
+  const isResidualZero = site.ar.isZero(site.f.at(site.x));
+  const newtonStep = yield* estimateRootDistance(isResidualZero ? fineSite : site, ar);
   const tolerance = convert(distancesAt(site, problem).tolerance, site.ar, ar);
   const searchRadius = ar.max(ar.mul(newtonStep, ar.from(MAX_NEWTON_STEP_COUNT)), tolerance);
   for (const unitText of CANDIDATE_UNITS) {
