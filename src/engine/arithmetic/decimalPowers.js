@@ -70,10 +70,10 @@ export function createDecimalPowers(Value, roundResult) {
     );
   }
 
-  function computeRoot(a, name, degree) {
+  function computeRoot(a, operationName, degree) {
     const exponent = Math.floor(a.e / degree);
     return roundResult(a.s, (fixed) => ({
-      value: fixed[name](fixed.sizeOf(a, exponent * degree)),
+      value: fixed[operationName](fixed.sizeOf(a, exponent * degree)),
       tens: exponent,
     }));
   }

@@ -45,9 +45,9 @@ function planPower(ar, node, base, exponent) {
   if (isEulersNumber(node.args[0])) return apply('exp', ar.exp, exponent);
   const { top: numerator, bottom: denominator } = smallFractionOf(node.args[1]) ?? {};
   if (numerator === 2 && denominator === 1) return apply('square', createSquareOperation(ar), base);
+  if (numerator === 1 && denominator === 2) return apply('sqrt', ar.sqrt, base);
   // No arithmetic represents 1/3 exactly, so only cbrt makes 1000^(1/3) exactly 10.
-  const rootName = numerator === 1 && ((denominator === 2 && 'sqrt') || (denominator === 3 && 'cbrt'));
-  if (rootName) return apply(rootName, ar[rootName], base);
+  if (numerator === 1 && denominator === 3) return apply('cbrt', ar.cbrt, base);
   const isOddRoot = denominator > 1 && denominator % 2 === 1;
   return apply('pow', isOddRoot ? realPower(ar, numerator % 2 !== 0) : ar.pow, base, exponent);
 }

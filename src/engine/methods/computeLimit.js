@@ -4,7 +4,7 @@ const DECADES_PER_SAMPLE = 3;
 const MIN_SAMPLE_COUNT = 4;
 const MAX_SAMPLE_COUNT = 30;
 const MIN_REDUCTION_FACTOR = '1.5';
-// Differences tend to 0 if they are reduced by either factor; a slower decrease proves nothing.
+// Differences tend to 0 if they are reduced by either factor; a slower decrease is inconclusive.
 const CONVERGENT_REDUCTION = { perSample: 5, total: 1e5 };
 // A logarithm, the slowest singularity, grows by the same increment with each sample.
 const MIN_INCREMENT_RATIO = '0.9';
@@ -66,23 +66,23 @@ function* computeOneSidedLimit(evaluateSample, ar) {
  * `maxRadius`. Returns `{ value }` for a finite limit, otherwise `{ isUnbounded }`.
  */
 export function* computeLimit(f, x, ar, { sides = [-1, 1], maxRadius = ar.one } = {}) {
-  const fine = arithmeticOf('hp96');
-  const center = convert(x, ar, fine);
-  const radius = convert(ar.isZero(x) ? maxRadius : ar.min(ar.abs(x), maxRadius), ar, fine);
+  const hp96 = arithmeticOf('hp96');
+  const center = convert(x, ar, hp96);
+  const radius = convert(ar.isZero(x) ? maxRadius : ar.min(ar.abs(x), maxRadius), ar, hp96);
   const limits = [];
   for (const side of sides) {
     const evaluateSample = (index) => {
-      const offset = fine.mul(radius, fine.from(`${side}e-${index * DECADES_PER_SAMPLE}`));
-      return f.over(fine).evaluateAt(fine.add(center, offset));
+      const offset = hp96.mul(radius, hp96.from(`${side}e-${index * DECADES_PER_SAMPLE}`));
+      return f.over(hp96).evaluateAt(hp96.add(center, offset));
     };
-    const limit = yield* computeOneSidedLimit(evaluateSample, fine);
+    const limit = yield* computeOneSidedLimit(evaluateSample, hp96);
     if (!limit.isOutsideDomain) limits.push(limit);
   }
   if (limits.length === 0 || limits.some(({ value }) => !value))
     return { isUnbounded: limits.some((limit) => limit.isUnbounded) };
   const firstLimit = limits[0].value;
-  const tolerance = fine.from(SIDE_AGREEMENT_TOLERANCE);
-  const maxDifference = fine.mul(fine.max(fine.abs(firstLimit), tolerance), tolerance);
-  const areSidesEqual = fine.le(fine.abs(fine.sub(firstLimit, limits.at(-1).value)), maxDifference);
-  return areSidesEqual ? { value: convert(firstLimit, fine, ar) } : { isUnbounded: false };
+  const tolerance = hp96.from(SIDE_AGREEMENT_TOLERANCE);
+  const maxDifference = hp96.mul(hp96.max(hp96.abs(firstLimit), tolerance), tolerance);
+  const areSidesEqual = hp96.le(hp96.abs(hp96.sub(firstLimit, limits.at(-1).value)), maxDifference);
+  return areSidesEqual ? { value: convert(firstLimit, hp96, ar) } : { isUnbounded: false };
 }

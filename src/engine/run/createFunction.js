@@ -42,8 +42,8 @@ export function createFunction(tree, setting) {
   return f;
 }
 
-/** f(x) as a number of `ar`, but worked out with more digits, so that what cancels inside f costs none. */
-export function finelyAt(f, x, ar) {
-  const fine = finerThan(ar);
-  return convert(f.over(fine).at(convert(x, ar, fine)), fine, ar);
+/** Evaluates f(x) in the next finer arithmetic and rounds it to `ar`, which avoids cancellation inside `f`. */
+export function evaluateWithExtraPrecision(f, x, ar) {
+  const finerArithmetic = finerThan(ar);
+  return convert(f.over(finerArithmetic).at(convert(x, ar, finerArithmetic)), finerArithmetic, ar);
 }

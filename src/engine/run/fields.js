@@ -62,11 +62,11 @@ export function readFunction(text, { variables, sideOf }, { ar, angleUnit, decim
   const equation = parseEquation(text, { variables, decimalSep });
   if (equation.right && !sideOf)
     refuse('misplaced', { position: text.lastIndexOf('='), facts: { symbol: '=' } });
-  const read = createFunction(equation.right ? sideOf(equation) : equation.left, {
+  const f = createFunction(equation.right ? sideOf(equation) : equation.left, {
     ar,
     variables,
     angleUnit,
   });
-  read.hint = equation.hint;
-  return read;
+  f.hint = equation.hint;
+  return f;
 }

@@ -61,11 +61,11 @@ function verifiedAnswer(problem) {
 }
 
 function toDecimalText(real) {
-  const stored = arithmeticOf(DECIMALS_ARITHMETIC);
+  const outputArithmetic = arithmeticOf(DECIMALS_ARITHMETIC);
   // A rational has no cancellation, so it needs no extra digits.
-  if (isNumber(real)) return stored.toText(valueIn(stored, real));
+  if (isNumber(real)) return outputArithmetic.toText(valueIn(outputArithmetic, real));
   const { ar, value } = preciseValueOf(real) ?? {};
-  return ar?.isFinite(value) ? stored.toText(convert(value, ar, stored)) : null;
+  return ar?.isFinite(value) ? outputArithmetic.toText(convert(value, ar, outputArithmetic)) : null;
 }
 
 /** `decimal` of a finite constant, with `imaginary` beside it when it is complex. */

@@ -14,19 +14,19 @@ function onlyASum(warning, warn) {
   return { check: [{ key: 'integration.check.none', isDoubt: true }], facts: { isOnlyASum: true } };
 }
 
-function findingsOf(estimate, { value, doubt, bulk }, ar) {
-  const refined = zeroIfNoise(value, bulk, ar, NOISE_ULPS);
+function findingsOf(estimate, { value, errorEstimate, l1Norm }, ar) {
+  const refined = zeroIfNoise(value, l1Norm, ar, NOISE_ULPS);
   const gap = ar.abs(ar.sub(estimate, refined));
-  const isSharp = ar.lt(ar.mul(doubt, ar.from(4)), gap);
-  const error = isSharp ? gap : ar.add(gap, doubt);
+  const isSharp = ar.lt(ar.mul(errorEstimate, ar.from(4)), gap);
+  const error = isSharp ? gap : ar.add(gap, errorEstimate);
   const check = [
     {
       key: isSharp ? 'integration.check.refined' : 'integration.check.bounded',
-      values: { refined: knownPart(refined, doubt, ar) },
+      values: { refined: knownPart(refined, errorEstimate, ar) },
       numerals: { error: roughly(error, ar) },
     },
   ];
-  if (ar.gt(ar.mul(error, ar.from(4)), bulk)) check.push({ key: 'integration.check.large', isDoubt: true });
+  if (ar.gt(ar.mul(error, ar.from(4)), l1Norm)) check.push({ key: 'integration.check.large', isDoubt: true });
   return { check, error };
 }
 
@@ -35,15 +35,15 @@ export function* checkIntegral(problem, { result, precision, finalError }, { ar,
   if (pole !== null) return onlyASum({ key: 'integration.poleBetween', values: { x: pole } }, warn);
 
   const unseenShare = ar.from(`1e-${precision.digits + UNSEEN_DIGITS}`);
-  const isEnough = ({ value, doubt, bulk }) =>
+  const hasConverged = ({ value, errorEstimate, l1Norm }) =>
     ar.le(
-      ar.mul(doubt, ar.from(1000)),
-      ar.min(ar.abs(ar.sub(result.value, value)), ar.mul(bulk, ar.from('1e-5'))),
-    ) || ar.le(doubt, ar.max(ar.mul(bulk, unseenShare), noiseOf(bulk, ar, NOISE_ULPS)));
-  const mostSplits = Math.max(FEWEST_SPLITS, (problem.n ?? 0) / SUBINTERVALS_A_SPLIT);
-  const refined = yield* refinedIntegral(problem, ar, { isEnough, mostSplits });
-  if (refined.gapAt !== undefined)
-    return onlyASum({ key: 'integration.gapBetween', values: { x: refined.gapAt } }, warn);
+      ar.mul(errorEstimate, ar.from(1000)),
+      ar.min(ar.abs(ar.sub(result.value, value)), ar.mul(l1Norm, ar.from('1e-5'))),
+    ) || ar.le(errorEstimate, ar.max(ar.mul(l1Norm, unseenShare), noiseOf(l1Norm, ar, NOISE_ULPS)));
+  const maxBisections = Math.max(FEWEST_SPLITS, (problem.n ?? 0) / SUBINTERVALS_A_SPLIT);
+  const refined = yield* refinedIntegral(problem, ar, { hasConverged, maxBisections });
+  if (refined.undefinedX !== undefined)
+    return onlyASum({ key: 'integration.gapBetween', values: { x: refined.undefinedX } }, warn);
   const { check, error } = findingsOf(result.value, refined, ar);
   return { check, finalError: finalError ?? error };
 }

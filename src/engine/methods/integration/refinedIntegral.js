@@ -1,4 +1,4 @@
-import { finelyAt } from '../../run/createFunction.js';
+import { evaluateWithExtraPrecision } from '../../run/createFunction.js';
 import { strideIn } from '../../run/tasks.js';
 import { changeOfInterval, gaussPoints } from './gaussRules.js';
 import { createSingularityTest } from './singularPoints.js';
@@ -12,15 +12,15 @@ function* createAccurateIntegrand(problem, ar) {
   const { f, a, b } = problem;
   const radius = CANCELLING_SHARE * ar.toNumber(ar.abs(ar.sub(b, a)));
   const isNearSingularity = yield* createSingularityTest(radius, problem, ar);
-  return (x) => (isNearSingularity?.(x) ? finelyAt(f, x, ar) : f.at(x));
+  return (x) => (isNearSingularity?.(x) ? evaluateWithExtraPrecision(f, x, ar) : f.at(x));
 }
 
 /**
  * Adaptive 5-point Gauss-Legendre quadrature, whose nodes lie on no Newton-Cotes grid. It bisects the panel with
- * the largest error until `isEnough({ value, doubt, bulk })` or for `mostSplits` bisections, where `doubt` is the
- * error estimate and `bulk` approximates ∫|f|. Returns those totals, or `{ gapAt }`, an x where f is undefined.
+ * the largest error until `hasConverged({ value, errorEstimate, l1Norm })`, at most `maxBisections` times.
+ * `l1Norm` approximates ∫|f|. Returns those totals, or `{ undefinedX }`, an x where f is undefined.
  */
-export function* integrateAdaptively(evaluateIntegrand, { a, b }, ar, { isEnough, mostSplits }) {
+export function* integrateAdaptively(evaluateIntegrand, { a, b }, ar, { hasConverged, maxBisections }) {
   const { add, sub, mul, abs } = ar;
   const points = gaussPoints(5, ar);
   const stride = strideIn(ar);
@@ -42,15 +42,15 @@ export function* integrateAdaptively(evaluateIntegrand, { a, b }, ar, { isEnough
   function* createPanel({ start, middle, end, value: coarseValue }) {
     const halves = [yield* integrateInterval(start, middle), yield* integrateInterval(middle, end)];
     const value = add(halves[0].value, halves[1].value);
-    return { halves, value, doubt: abs(sub(value, coarseValue)), bulk: abs(value) };
+    return { halves, value, errorEstimate: abs(sub(value, coarseValue)), l1Norm: abs(value) };
   }
 
   // Sorted by ascending error estimate.
   const panels = [];
-  const totals = { value: ar.zero, doubt: ar.zero, bulk: ar.zero };
+  const totals = { value: ar.zero, errorEstimate: ar.zero, l1Norm: ar.zero };
   function* insertPanel(interval) {
     const panel = yield* createPanel(interval);
-    const insertionIndex = panels.findIndex(({ doubt }) => ar.gt(doubt, panel.doubt));
+    const insertionIndex = panels.findIndex(({ errorEstimate }) => ar.gt(errorEstimate, panel.errorEstimate));
     panels.splice(insertionIndex < 0 ? panels.length : insertionIndex, 0, panel);
     for (const key in totals) totals[key] = add(totals[key], panel[key]);
   }
@@ -59,15 +59,15 @@ export function* integrateAdaptively(evaluateIntegrand, { a, b }, ar, { isEnough
   for (let index = 1; index < breakpoints.length; index++)
     yield* insertPanel(yield* integrateInterval(breakpoints[index - 1], breakpoints[index]));
   for (
-    let splitCount = 0;
-    splitCount < mostSplits && undefinedX === null && !isEnough(totals);
-    splitCount++
+    let bisectionCount = 0;
+    bisectionCount < maxBisections && undefinedX === null && !hasConverged(totals);
+    bisectionCount++
   ) {
     const worstPanel = panels.pop();
     for (const key in totals) totals[key] = sub(totals[key], worstPanel[key]);
     for (const half of worstPanel.halves) yield* insertPanel(half);
   }
-  return undefinedX === null ? { ...totals, doubt: abs(totals.doubt) } : { gapAt: undefinedX };
+  return undefinedX === null ? { ...totals, errorEstimate: abs(totals.errorEstimate) } : { undefinedX };
 }
 
 /** The same for a problem's f, with more digits beside its holes. */

@@ -38,17 +38,23 @@ const trapezoidFrom = ([coarser], { h, sum }, { add, mul, div, two }) =>
 
 /** Two diagonal entries can agree by luck, so nodes off the grid get a say. */
 function* isContradicted(estimate, problem, ar) {
-  const isEnough = ({ doubt, bulk }) =>
-    ar.le(doubt, ar.max(ar.mul(ar.min(bulk, ar.one), problem.tol), ar.mul(bulk, ar.from('1e-12'))));
-  const { value, doubt, bulk } = yield* refinedIntegral(problem, ar, {
-    isEnough,
-    mostSplits: CONFIRMING_SPLITS,
+  const hasConverged = ({ errorEstimate, l1Norm }) =>
+    ar.le(
+      errorEstimate,
+      ar.max(ar.mul(ar.min(l1Norm, ar.one), problem.tol), ar.mul(l1Norm, ar.from('1e-12'))),
+    );
+  const { value, errorEstimate, l1Norm } = yield* refinedIntegral(problem, ar, {
+    hasConverged,
+    maxBisections: CONFIRMING_SPLITS,
   });
   if (value === undefined) return false;
   // A thousand loose tolerances could be the whole area, and an estimate must not miss much of that.
-  const grossMiss = ar.max(ar.div(bulk, ar.from(4)), ar.mul(problem.tol, ar.from(10)));
+  const grossMiss = ar.max(ar.div(l1Norm, ar.from(4)), ar.mul(problem.tol, ar.from(10)));
   const reach = ar.min(ar.mul(problem.tol, ar.from(TRUSTED_TOLERANCES)), grossMiss);
-  return ar.gt(ar.abs(ar.sub(estimate, value)), ar.add(ar.add(reach, doubt), noiseOf(bulk, ar, 1000)));
+  return ar.gt(
+    ar.abs(ar.sub(estimate, value)),
+    ar.add(ar.add(reach, errorEstimate), noiseOf(l1Norm, ar, 1000)),
+  );
 }
 
 export const romberg = quadrature({

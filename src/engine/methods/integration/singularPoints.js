@@ -56,10 +56,10 @@ function bottomsOf(part, from, to) {
   return [signAt, () => outerSign].map((sign) => bottomOf(part, sign, from, to));
 }
 
-/** The pronounced local minima of |part| on the grid, each with the largest magnitude within two cells of it. */
-function findLocalMinima(part, getAbscissa) {
+/** The local minima of |f| on the grid that are below `DIP` times `neighborMax`, the maximum within two cells. */
+function findLocalMinima(f, getAbscissa) {
   const magnitudes = [];
-  for (let index = 0; index <= CELLS; index++) magnitudes[index] = Math.abs(part.at(getAbscissa(index)));
+  for (let index = 0; index <= CELLS; index++) magnitudes[index] = Math.abs(f.at(getAbscissa(index)));
   const minima = [];
   for (let index = 0; index <= CELLS; index++) {
     const magnitude = magnitudes[index];
@@ -71,14 +71,14 @@ function findLocalMinima(part, getAbscissa) {
   return minima;
 }
 
-function* findZeros(part, start, end) {
+function* findZeros(f, start, end) {
   const getAbscissa = (index) => start + ((end - start) * index) / CELLS;
   const zeros = [];
-  for (const { index, neighborMax } of findLocalMinima(part, getAbscissa)) {
+  for (const { index, neighborMax } of findLocalMinima(f, getAbscissa)) {
     yield;
     const low = getAbscissa(Math.max(index - 1, 0));
     const high = getAbscissa(Math.min(index + 1, CELLS));
-    zeros.push(...bottomsOf(part, low, high).filter((x) => Math.abs(part.at(x)) <= VANISHING * neighborMax));
+    zeros.push(...bottomsOf(f, low, high).filter((x) => Math.abs(f.at(x)) <= VANISHING * neighborMax));
   }
   return zeros;
 }

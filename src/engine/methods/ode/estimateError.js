@@ -21,17 +21,17 @@ const convertProblemToDouble = ({ f, x0, y0, h, xEnd }, { toNumber }) => ({
 function* estimateInDouble(method, problem, { y, stepCount }, ar) {
   const doubleProblem = convertProblemToDouble(problem, ar);
   if (stepPlan(doubleProblem, double).count !== stepCount) return null;
-  const repeated = yield* integrateOde(method.stepper, doubleProblem, double);
-  if (!repeated) return null;
-  const doubleSolution = { y: repeated.y, stepCount };
+  const doubleRun = yield* integrateOde(method.stepper, doubleProblem, double);
+  if (!doubleRun) return null;
+  const doubleSolution = { y: doubleRun.y, stepCount };
   const estimate = yield* estimateFromReferenceRuns(method, doubleProblem, doubleSolution, double);
   if (!estimate) return null;
 
-  const deviation = getDistance(y, ar.from(repeated.y), ar);
+  const deviation = getDistance(y, ar.from(doubleRun.y), ar);
   const getBound = (magnitude) => ar.from(getRoundingBound(magnitude, stepCount, double));
   // A decaying solution keeps its relative precision. One that cancels to 0 has the rounding error of its largest |y|.
-  const keepsRelativePrecision = ar.lt(deviation, getBound(repeated.y));
-  const roundingBound = getBound(keepsRelativePrecision ? repeated.y : repeated.maxMagnitude);
+  const keepsRelativePrecision = ar.lt(deviation, getBound(doubleRun.y));
+  const roundingBound = getBound(keepsRelativePrecision ? doubleRun.y : doubleRun.maxMagnitude);
   const roundingError = ar.max(deviation, roundingBound);
   const error = ar.from(estimate.error);
   if (ar.le(error, ar.mul(roundingError, ar.from(ROUNDING_MARGIN)))) return null;

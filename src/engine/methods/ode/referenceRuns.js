@@ -6,7 +6,7 @@ import { rk4 } from './rk4.js';
 
 // Above these step counts, coarser runs are tried first: they cost 0.8 times the run, and finer ones at least 4 times.
 const COARSENING_THRESHOLD = { double: 500, highPrecision: 50 };
-// Irrational ratios keep two runs from sharing nodes, where a periodic f would alias alike in both.
+// Irrational ratios keep two runs from sharing nodes, where a periodic f would alias identically in both.
 const COARSE_STEP_RATIOS = [2, 2 * Math.E, 3 * Math.PI];
 const CONTROL_STEP_RATIO = 0.75 * Math.E;
 const FINE_STEP_COUNT = { min: 80, max: 3000 };
@@ -25,8 +25,10 @@ export const getRoundingBound = (magnitude, stepCount, ar) => noiseOf(magnitude,
 /** Returns the step `h`, the final `y` and the largest |y| as `maxMagnitude`; or null if the run diverges. */
 export function* integrateOde(stepper, problem, ar) {
   let maxMagnitude = ar.abs(problem.y0);
-  const visit = (values) => (maxMagnitude = ar.max(maxMagnitude, ar.abs(values.y)));
-  const { y } = yield* march(stepper, problem, ar, { visit, isCheck: true });
+  function updateMaxMagnitude(values) {
+    maxMagnitude = ar.max(maxMagnitude, ar.abs(values.y));
+  }
+  const { y } = yield* march(stepper, problem, ar, { visit: updateMaxMagnitude, isCheck: true });
   return y === undefined ? null : { h: problem.h, y, maxMagnitude };
 }
 
@@ -34,9 +36,12 @@ export function* integrateOde(stepper, problem, ar) {
 function* estimateByCoarsening({ order, stepper }, problem, { y, stepCount }, ar) {
   const coarseRuns = [];
   for (const ratio of COARSE_STEP_RATIOS) {
-    const coarse = yield* integrateOde(stepper, { ...problem, h: ar.mul(problem.h, ar.from(ratio)) }, ar);
-    if (!coarse) return null;
-    coarseRuns.push({ ...coarse, signedError: ar.div(ar.sub(coarse.y, y), ar.from(ratio ** order - 1)) });
+    const coarseRun = yield* integrateOde(stepper, { ...problem, h: ar.mul(problem.h, ar.from(ratio)) }, ar);
+    if (!coarseRun) return null;
+    coarseRuns.push({
+      ...coarseRun,
+      signedError: ar.div(ar.sub(coarseRun.y, y), ar.from(ratio ** order - 1)),
+    });
   }
   const [{ y: referenceY, maxMagnitude, signedError }, ...controlRuns] = coarseRuns;
   const error = ar.abs(signedError);
@@ -45,28 +50,28 @@ function* estimateByCoarsening({ order, stepper }, problem, { y, stepCount }, ar
     scaleMagnitude(error, AGREEMENT_TOLERANCE, ar),
     ar.div(roundingBound, ar.from(2 ** (order - 1))),
   );
-  const showsOrder = controlRuns.every((run) =>
+  const hasExpectedOrder = controlRuns.every((run) =>
     ar.le(getDistance(signedError, run.signedError, ar), tolerance),
   );
-  if (!showsOrder || ar.gt(error, scaleMagnitude(maxMagnitude, NEGLIGIBLE_FRACTION, ar))) return null;
+  if (!hasExpectedOrder || ar.gt(error, scaleMagnitude(maxMagnitude, NEGLIGIBLE_FRACTION, ar))) return null;
   return ar.gt(error, roundingBound)
     ? { key: 'ode.check.doubled', facts: { order }, referenceY, error, maxMagnitude }
     : { key: 'ode.check.rounding', referenceY, error: ar.add(error, roundingBound), maxMagnitude };
 }
 
 /**
- * Returns the largest distance of the RK4 run `fine` from `coarse`, which has twice its step, and from a control run
+ * Returns the largest distance of `fineRun` from `coarseRun`, which has twice its step, and from an RK4 control run
  * off their common grid. Returns null if the runs disagree, as when one is unstable or steps over a pole.
  */
-function* measureDiscrepancy(problem, fine, coarse, ar) {
-  if (!fine || !coarse) return null;
-  const tolerance = scaleMagnitude(fine.maxMagnitude, NEGLIGIBLE_FRACTION, ar);
-  const coarseDistance = getDistance(fine.y, coarse.y, ar);
+function* measureDiscrepancy(problem, fineRun, coarseRun, ar) {
+  if (!fineRun || !coarseRun) return null;
+  const tolerance = scaleMagnitude(fineRun.maxMagnitude, NEGLIGIBLE_FRACTION, ar);
+  const coarseDistance = getDistance(fineRun.y, coarseRun.y, ar);
   if (ar.gt(coarseDistance, tolerance)) return null;
-  const controlStep = ar.mul(fine.h, ar.from(CONTROL_STEP_RATIO));
-  const control = yield* integrateOde(rk4.stepper, { ...problem, h: controlStep }, ar);
-  if (!control) return null;
-  const controlDistance = getDistance(fine.y, control.y, ar);
+  const controlStep = ar.mul(fineRun.h, ar.from(CONTROL_STEP_RATIO));
+  const controlRun = yield* integrateOde(rk4.stepper, { ...problem, h: controlStep }, ar);
+  if (!controlRun) return null;
+  const controlDistance = getDistance(fineRun.y, controlRun.y, ar);
   return ar.gt(controlDistance, tolerance) ? null : ar.max(coarseDistance, controlDistance);
 }
 
@@ -77,18 +82,18 @@ function* estimateByRefinement(problem, { y, stepCount }, ar) {
     integrateOde(rk4.stepper, { ...problem, h: ar.div(h, ar.from(refinement)) }, ar);
   const minRefinement = 2 * Math.ceil(FINE_STEP_COUNT.min / (2 * stepCount));
   const maxRefinement = Math.max(MIN_FINAL_REFINEMENT, FINE_STEP_COUNT.max / stepCount);
-  let coarse = yield* integrateRefined(minRefinement / 2);
+  let coarseRun = yield* integrateRefined(minRefinement / 2);
   let uncertainty = ar.zero;
   let upperBound = null;
   for (let refinement = minRefinement; refinement <= maxRefinement; refinement *= 2) {
-    const fine = yield* integrateRefined(refinement);
-    const discrepancy = yield* measureDiscrepancy(problem, fine, coarse, ar);
-    coarse = fine;
+    const fineRun = yield* integrateRefined(refinement);
+    const discrepancy = yield* measureDiscrepancy(problem, fineRun, coarseRun, ar);
+    coarseRun = fineRun;
     if (discrepancy === null) {
       upperBound = null;
       continue;
     }
-    const { y: referenceY, maxMagnitude } = fine;
+    const { y: referenceY, maxMagnitude } = fineRun;
     const fineStepCount = refinement * stepCount;
     const error = getDistance(y, referenceY, ar);
     const estimate = {

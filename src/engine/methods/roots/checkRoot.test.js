@@ -27,6 +27,10 @@ test.each([
 ])('%s fails where cancellation makes the rootless f of %j exactly 0', (methodId, inputs) => {
   const { run } = solve(methodId, inputs);
   expect(run).toMatchObject({ status: 'failed', result: null, reason: { key: 'roots.vanished' } });
+});
+
+test('replaces the verdict of the last step when it rejects the estimate', () => {
+  const { run } = solve('secant', { f: 'sqrt(x^2+1)-x', x0: '0.3', x1: '10' });
   expect(run.steps.at(-1).facts.verdict).toBe('vanished');
 });
 

@@ -1,4 +1,4 @@
-import { finelyAt } from '../../run/createFunction.js';
+import { evaluateWithExtraPrecision } from '../../run/createFunction.js';
 import { noiseOf } from '../../run/roundingNoise.js';
 
 // Off the middle, so that a cut does not land on a pole at a round number.
@@ -28,7 +28,8 @@ function* widenBracket(f, bracket, ar) {
 
 // Around a multiple root rounding makes f leap about, but with more digits those leaps are gone.
 function isRoundingNoise(f, { a, fa, b, fb }, ar) {
-  const isNoisy = (x, fx) => ar.gt(ar.abs(ar.sub(finelyAt(f, x, ar), fx)), ar.div(ar.abs(fx), ar.from(1000)));
+  const isNoisy = (x, fx) =>
+    ar.gt(ar.abs(ar.sub(evaluateWithExtraPrecision(f, x, ar), fx)), ar.div(ar.abs(fx), ar.from(1000)));
   return isNoisy(a, fa) && isNoisy(b, fb);
 }
 

@@ -19,7 +19,7 @@ function peekable(generator) {
 
 const dividesByZero = ({ done, value }) => done && !['flat', 'noDerivative'].includes(value.obstacle);
 
-function* verdictOn(values, { lastHeight, isLast }, search) {
+function* verdictOn(values, { previousResidual, isLast }, search) {
   const { finder, problem, ar, numbers, size, estimates, runaway } = search;
   const { x, fx, move, error } = values;
   if (!ar.le(size(x), runaway)) return 'runaway';
@@ -40,7 +40,7 @@ function* verdictOn(values, { lastHeight, isLast }, search) {
   const bracketWidth = finder.keepsBracket && ar.sub(values.b, values.a);
   const stall = yield* stallAt(siteOf(problem.f, x, ar), problem, {
     values,
-    lastHeight,
+    previousResidual,
     nextMove,
     bracketWidth,
   });
@@ -78,7 +78,7 @@ export function* findRoot(finder, problem, work) {
     const isLast = iteration === maxIter;
     const verdict = yield* verdictOn(
       values,
-      { lastHeight: previous && getMagnitude(previous.fx), isLast },
+      { previousResidual: previous && getMagnitude(previous.fx), isLast },
       search,
     );
     work.record('estimate', values, { verdict });

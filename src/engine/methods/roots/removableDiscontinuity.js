@@ -21,8 +21,8 @@ function isSingularAt({ f, ar }, point) {
   return operand !== undefined && ar.isZero(operand);
 }
 
-/** Whether |f| decreases steadily, with no sign change, from the estimate at `site` towards `point`. */
-function* tendsToZero({ f, x, ar }, point) {
+/** Whether |f| decreases monotonically, with no sign change, from the estimate at `site` towards `point`. */
+function* hasZeroLimit({ f, x, ar }, point) {
   let previousValue = yield* f.evaluateAt(x);
   for (const fraction of SAMPLE_FRACTIONS) {
     const value = yield* f.evaluateAt(ar.add(point, ar.mul(ar.sub(x, point), ar.from(fraction))));
@@ -49,7 +49,7 @@ export function* findRemovableDiscontinuity(site, fineSite, problem) {
     const candidate = ar.mul(ar.round(ar.div(x, unit)), unit);
     if (!ar.le(ar.abs(ar.sub(x, candidate)), searchRadius)) continue;
     if (ar.isFinite(yield* f.evaluateAt(candidate)) || !isSingularAt(fineSite, candidate)) continue;
-    if (yield* tendsToZero(fineSite, candidate)) return convert(candidate, ar, site.ar);
+    if (yield* hasZeroLimit(fineSite, candidate)) return convert(candidate, ar, site.ar);
   }
   return null;
 }

@@ -54,20 +54,20 @@ export function isTrueZero(site) {
 
 /** Whether Newton's iteration from `site` converges to `tolerance` without moving further than `maxDistance`. */
 function* isNewtonConvergent(site, maxDistance, tolerance) {
-  const { ar, numbers, size } = site;
+  const { ar, numbers, size: getMagnitude } = site;
   let { x } = site;
   let step = yield* computeNewtonStep(site, x);
   // A relative decrease alone is not enough: near a stationary point the first step is arbitrarily large.
-  const targetStep = ar.min(ar.div(size(step), ar.from(CLEAR_SHRINKING)), tolerance);
+  const targetStep = ar.min(ar.div(getMagnitude(step), ar.from(CLEAR_SHRINKING)), tolerance);
   for (let iteration = 0; iteration < MOST_TANGENTS; iteration++) {
     if (numbers.isZero(step))
       return numbers.isZero(yield* site.f.evaluateAt(x)) && isTrueZero({ ...site, x });
-    if (iteration > 0 && ar.le(size(step), targetStep)) return true;
+    if (iteration > 0 && ar.le(getMagnitude(step), targetStep)) return true;
     x = numbers.sub(x, step);
-    if (!ar.le(size(numbers.sub(x, site.x)), maxDistance)) return false;
+    if (!ar.le(getMagnitude(numbers.sub(x, site.x)), maxDistance)) return false;
     yield;
     const nextStep = yield* computeNewtonStep(site, x);
-    if (!ar.lt(size(nextStep), size(step))) return false;
+    if (!ar.lt(getMagnitude(nextStep), getMagnitude(step))) return false;
     step = nextStep;
   }
   return false;

@@ -14,13 +14,13 @@ export function distancesAt({ x, size, ar }, problem) {
 
 // The common case, which costs one evaluation of f′: both the residual and the next step have dropped sharply.
 function* isConvergingFast(site, { fx, move }, previousResidual, tolerance) {
-  const { ar, size } = site;
+  const { ar, size: getMagnitude } = site;
   const residual = isComplex(site.x) ? fx : (fx.re ?? fx);
   if (move === null || previousResidual === null) return false;
   const isMuchSmaller = (value, reference) => ar.le(ar.mul(value, ar.from(CLEAR_SHRINKING)), reference);
   return (
-    isMuchSmaller(size(residual), previousResidual) &&
-    isMuchSmaller(size(yield* computeNewtonStep(site, site.x, residual)), ar.min(move, tolerance))
+    isMuchSmaller(getMagnitude(residual), previousResidual) &&
+    isMuchSmaller(getMagnitude(yield* computeNewtonStep(site, site.x, residual)), ar.min(move, tolerance))
   );
 }
 
@@ -28,9 +28,9 @@ function* isConvergingFast(site, { fx, move }, previousResidual, tolerance) {
  * A small error alone is no answer. Says why an estimate that passed the stop test is held back: its steps are
  * "growing", or it is "far" from any root. Gives null when it stands.
  */
-export function* stallAt(site, problem, { values, lastHeight, nextMove, bracketWidth }) {
+export function* stallAt(site, problem, { values, previousResidual, nextMove, bracketWidth }) {
   const { tolerance, reach } = distancesAt(site, problem);
-  if (yield* isConvergingFast(site, values, lastHeight, tolerance)) return null;
+  if (yield* isConvergingFast(site, values, previousResidual, tolerance)) return null;
   const next = values.move === null ? null : nextMove();
   const isGrowing = next !== null && site.ar.gt(next, values.move);
   const within = isGrowing ? tolerance : reach;

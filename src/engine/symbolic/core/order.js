@@ -98,8 +98,9 @@ const getFunctionKeys = (term) => String(partsOf(term, isTranscendental).map(({ 
 /** A sum leads with a positive term, as 1 − x² does, but a longer polynomial or a complex number keeps its order. */
 export function writtenTermsOf(sum) {
   const terms = inTermOrder(sum.args);
-  const lead = terms.findIndex((term) => !looksNegative(term));
-  const turns =
-    lead > 0 && (terms.length === 2 || getFunctionKeys(terms[lead]) !== getFunctionKeys(terms[lead - 1]));
-  return turns && !has(sum, I) ? [...terms.slice(lead), ...terms.slice(0, lead)] : terms;
+  const leadIndex = terms.findIndex((term) => !looksNegative(term));
+  const shouldRotate =
+    leadIndex > 0 &&
+    (terms.length === 2 || getFunctionKeys(terms[leadIndex]) !== getFunctionKeys(terms[leadIndex - 1]));
+  return shouldRotate && !has(sum, I) ? [...terms.slice(leadIndex), ...terms.slice(0, leadIndex)] : terms;
 }

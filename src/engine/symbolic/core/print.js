@@ -121,10 +121,10 @@ function exprTree(e) {
   return e.kind === 'sum' ? joinTerms(writtenTermsOf(e).map(treeOf)) : termTree(e);
 }
 
-/** Memoizes `print`, and lets it take a whole number as well. */
+/** Memoizes `print`, and lets it take an integer as well. */
 function memoizePrinter(print) {
   const printCached = memoize(print);
-  return (shown) => printCached(exprOf(shown));
+  return (value) => printCached(exprOf(value));
 }
 
 /** The tree that a textbook would write for an Expr, a whole number, or notation that holds them. */

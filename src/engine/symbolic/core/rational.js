@@ -14,8 +14,11 @@ export const raised = ({ n, d }, count) =>
 export function parseDecimal(text) {
   if (/^\d+$/.test(text)) return num(text);
   const [mantissa, exponent = 0] = text.split('e');
-  const [whole, decimals = ''] = mantissa.split('.');
-  return times(num(whole + decimals), raised(num(10), BigInt(exponent) - BigInt(decimals.length)));
+  const [integerDigits, fractionDigits = ''] = mantissa.split('.');
+  return times(
+    num(integerDigits + fractionDigits),
+    raised(num(10), BigInt(exponent) - BigInt(fractionDigits.length)),
+  );
 }
 
 /** Multiplies `[positive rational, rational exponent]` pairs into `[coefficient, ...radicals]`: √8·√3 is 2√6. */

@@ -77,14 +77,10 @@ function solveWithClearedDenominators(p, equation, previousSteps) {
   const scaled = p.map((coefficient) => mul(multiplier, coefficient));
   const solution = byFormula(scaled, equation);
   if (!solution || isOne(multiplier)) return solution;
-  const [before, after] = [p, scaled].map((coefficients) =>
-    written.equation(writtenPolynomial(coefficients, x), 0),
-  );
-  return {
-    before: after,
-    ...solution,
-    steps: [...previousSteps, step('equations.multiply', before, after, { by: multiplier })],
-  };
+  const originalEquation = written.equation(writtenPolynomial(p, x), 0);
+  const scaledEquation = written.equation(writtenPolynomial(scaled, x), 0);
+  const scalingStep = step('equations.multiply', originalEquation, scaledEquation, { by: multiplier });
+  return { before: scaledEquation, ...solution, steps: [...previousSteps, scalingStep] };
 }
 
 function factorAndSolve(p, equation) {

@@ -2,7 +2,7 @@ import { concluded } from '../answers.js';
 import { ZERO } from '../core/index.js';
 import { nonZeroFactors } from '../domain.js';
 import { written } from '../notation.js';
-import { differsInWriting } from '../simplify/buildWithSteps.js';
+import { hasDifferentTokens } from '../simplify/buildWithSteps.js';
 import { remark, step } from '../steps.js';
 
 /** Each solution is a list of `{ unknown, value, shown? }`. */
@@ -16,7 +16,7 @@ export function writtenSystem(equations) {
 
 /** The step from the typed equations to their canonical sides, if those look different. */
 export function openingSteps(typed, equations) {
-  const isChanged = typed.flat().some((side, place) => differsInWriting(side, equations.flat()[place]));
+  const isChanged = typed.flat().some((side, place) => hasDifferentTokens(side, equations.flat()[place]));
   return isChanged ? [step('equations.simplify-sides', writtenSystem(typed), writtenSystem(equations))] : [];
 }
 

@@ -31,12 +31,15 @@ const findBase = (f, exponentKey) =>
  * A trigonometric substitution gives nested radicals in that case.
  */
 export function integrateOverLinearTimesRoot(f, x) {
-  const [linear, quadratic] = [findBase(f, '-1'), findBase(f, '-1/2')];
+  const linear = findBase(f, '-1');
+  const quadratic = findBase(f, '-1/2');
   if (f.args.length !== 2 || !linear || !quadratic || !quadraticIn(quadratic, x)) return null;
   const [slope, intercept] = linearIn(linear, x) ?? [];
   if (!slope) return null;
   const p = div(neg(intercept), slope);
-  const [c, b] = [quadratic, derivative(quadratic, x)].map((e) => substitute(e, x, p));
+  // Q = a·(x − p)² + b·(x − p) + c.
+  const b = substitute(derivative(quadratic, x), x, p);
+  const c = substitute(quadratic, x, p);
   if (!signOf(c) || !signOf(b)) return null;
   const terms = [expand(add(mul(2, c), mul(b, sub(x, p)))), mul(2, sqrt(abs(c)), sqrt(quadratic))];
   const content = commonMeasure(terms.flatMap(termsOf).map(coefficientOf));

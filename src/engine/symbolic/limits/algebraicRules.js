@@ -54,12 +54,17 @@ export function cancelCommonFactor(f, at) {
   const parts = withoutCommonFactor(...fractionOf(div(f, regularPart)));
   const [numerator, denominator, common] = looksNegative(parts[2]) ? parts.map(neg) : parts;
   if (!vanishes(common, at)) return null;
-  const sides = fractionOf(regularPart).map((side, index) => {
-    const [coefficient, rest] = splitCoefficient(mul(side, [numerator, denominator][index]));
+  function writeWithCommon(cofactor) {
+    const [coefficient, rest] = splitCoefficient(cofactor);
     return written.product(coefficient, common, rest);
-  });
+  }
+  const [regularNumerator, regularDenominator] = fractionOf(regularPart);
+  const factoredForm = written.div(
+    writeWithCommon(mul(regularNumerator, numerator)),
+    writeWithCommon(mul(regularDenominator, denominator)),
+  );
   return continued('cancel', f, at, mul(regularPart, numerator, pow(denominator, -1)), {
-    forms: [written.div(...sides)],
+    forms: [factoredForm],
     parts: { common },
   });
 }

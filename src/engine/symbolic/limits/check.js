@@ -31,9 +31,9 @@ const SHRINKING = 0.95;
 const ENVELOPE_MULTIPLES = rangeThrough(1, 12);
 
 /** Yields the relative error of f against the limit `value` at each distance where f has a value. */
-function* generateErrors(ar, f, value, { x, point, direction }, letters, multiples = [1]) {
-  const at = sampleIn(ar, letters);
-  const expected = valueAt(value, letters);
+function* generateErrors(ar, f, value, { x, point, direction }, parameters, multiples = [1]) {
+  const at = sampleIn(ar, parameters);
+  const expected = valueAt(value, parameters);
   function getError(distance) {
     const t = ar.from(direction * distance);
     const sample = isInfinite(point) ? t : ar.add(valueIn(ar, point, at), ar.div(ar.one, t));
@@ -43,7 +43,7 @@ function* generateErrors(ar, f, value, { x, point, direction }, letters, multipl
     return Number.isFinite(actual - expected) ? Math.abs(actual - expected) / (Math.abs(expected) || 1) : NaN;
   }
   for (const distance of DISTANCES) {
-    // Any nearer, and x would round to the point.
+    // Beyond this `distance`, the sample would round to `point`.
     if (!isInfinite(point) && !isZero(point) && distance > 10 ** (ar.digits - 3)) return;
     const error = Math.max(...multiples.map((multiple) => getError(multiple * distance)));
     if (!Number.isNaN(error)) yield error;
@@ -73,22 +73,22 @@ function signPart(e) {
   return call('sign', e);
 }
 
-/** Whether samples of f along an approach converge to `value`. `givenSamples` may fix the values of its letters. */
+/** Whether samples of f along an approach converge to `value`. `givenSamples` may fix the values of its parameters. */
 export function verifyLimit(f, approach, value, givenSamples) {
-  const isReal = (letters) =>
-    !Object.keys(letters).length || !generateErrors(double, f, value, approach, letters).next().done;
+  const isReal = (parameters) =>
+    !Object.keys(parameters).length || !generateErrors(double, f, value, approach, parameters).next().done;
   const samples = givenSamples ?? letterSamples(approach.x, [f, approach.point], isReal);
   const forms = [f, treeOf(written.mul(signPart(f), written.call('exp', logarithmOfSize(f))))];
-  const hasVanishingError = (letters) =>
+  const hasVanishingError = (parameters) =>
     [double, arithmeticOf('hp64')].some((ar) =>
-      forms.some((form) => closesIn(generateErrors(ar, form, value, approach, letters))),
+      forms.some((form) => closesIn(generateErrors(ar, form, value, approach, parameters))),
     );
   // The error of sin(x)/ln(x) decays too slowly to become small, and only its envelope is monotonic.
-  const hasVanishingEnvelope = (letters) =>
+  const hasVanishingEnvelope = (parameters) =>
     wavesOf(f, approach).length > 0 &&
-    closesIn(generateErrors(double, f, value, approach, letters, ENVELOPE_MULTIPLES));
+    closesIn(generateErrors(double, f, value, approach, parameters, ENVELOPE_MULTIPLES));
   return (
     samples.length > 0 &&
-    samples.every((letters) => hasVanishingError(letters) || hasVanishingEnvelope(letters))
+    samples.every((parameters) => hasVanishingError(parameters) || hasVanishingEnvelope(parameters))
   );
 }

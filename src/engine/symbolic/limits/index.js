@@ -89,11 +89,13 @@ export const realApproaches = (f, x, point, side, conditions = []) =>
 /**
  * The limit of f as x tends to a point from the "left", the "right" or "both" sides, as `{ value, steps }`.
  * The value is an Expr, INF or MINUS_INF, or null when there is no limit. Returns null when undecided.
- * Pass `sides` when the typed form is real along fewer approaches than f.
+ * Pass `approaches` when the typed form is real along fewer approaches than f.
  */
-export function findLimit(f, x, point, side = 'both', sides = realApproaches(f, x, point, side)) {
-  if (sides.length !== 1) return sides.length ? fromBothSides(f, sides) : null;
-  const [only] = sides;
-  const narrowing = step(`limits.domain-${only.side}`, written.limit(f, x, point), lim(f, only), { point });
-  return precededBy(only.side === side ? [] : [narrowing], along(f, only));
+export function findLimit(f, x, point, side = 'both', approaches = realApproaches(f, x, point, side)) {
+  if (approaches.length !== 1) return approaches.length ? fromBothSides(f, approaches) : null;
+  const [approach] = approaches;
+  const narrowing = step(`limits.domain-${approach.side}`, written.limit(f, x, point), lim(f, approach), {
+    point,
+  });
+  return precededBy(approach.side === side ? [] : [narrowing], along(f, approach));
 }

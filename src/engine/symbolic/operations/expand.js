@@ -34,7 +34,7 @@ function describePower({ args: [base, exponent] }) {
   const n = Number(exponent.n);
   if (base.args.length > 2) return { name: n === 2 ? 'square-of-sum' : 'power-of-sum', parts: { n } };
   const [a, b] = writtenTermsOf(base);
-  const writePower = (term, count) => (count > 1 ? written.pow(term, count) : pow(term, count));
+  const writePower = (term, degree) => (degree > 1 ? written.pow(term, degree) : pow(term, degree));
   const getBinomial = (k) => (k ? (getBinomial(k - 1) * (n - k + 1)) / k : 1);
   const writeTerm = (_, k) => written.product(getBinomial(k), writePower(a, n - k), writePower(b, k));
   const through = n < MOST_WRITTEN_PRODUCTS && written.sum(...Array.from({ length: n + 1 }, writeTerm));
@@ -94,7 +94,7 @@ function solve({ typed }) {
     value = result;
   }
   applyIdentity('split-logarithm', expandLogarithm);
-  // Brackets may remain inside a logarithm that did not split.
+  // The argument of a logarithm that did not split is still unexpanded.
   value = rewrite(value, (part) => multiplyOutWithStep(part, steps));
   applyIdentity('angle-sum', splitAngleSum);
   if (!steps.length) applyIdentity('multiple-angle', (part) => splitMultipleAngle(part));

@@ -11,24 +11,24 @@ import { finalAnswer } from './finalAnswer.js';
 import { dependsOnLetters, forGeneralLetters } from './letterRemarks.js';
 
 function solve({ f, typed, x, point, side }) {
-  const sides = realApproaches(f, x, point, side, conditionsOf(typed));
-  const found = findLimit(f, x, point, side, sides);
-  if (!found)
-    return sides.length
+  const approaches = realApproaches(f, x, point, side, conditionsOf(typed));
+  const limit = findLimit(f, x, point, side, approaches);
+  if (!limit)
+    return approaches.length
       ? declined({ reason: dependsOnLetters(f, x)[0] })
       : refused(remark('limits.outsideDomain', { x, point }));
   const answer = precededBy(
     buildWithSteps(typed).steps.length ? [step('limits.rewrite-first', typed, f)] : [],
-    found,
+    limit,
   );
-  if (!found.value)
-    return concluded('does_not_exist', answer.steps, { sides, remarks: forGeneralLetters(f, x, point) });
-  return finalAnswer(answer, isInfinite(found.value) ? found.value : simplify(found.value), { sides });
+  if (!limit.value)
+    return concluded('does_not_exist', answer.steps, { approaches, remarks: forGeneralLetters(f, x, point) });
+  return finalAnswer(answer, isInfinite(limit.value) ? limit.value : simplify(limit.value), { approaches });
 }
 
 // The rules' answer must match both the expansion and the numbers. Where the sides differ, each is checked.
-const verify = ({ f }, { value, sides }) =>
-  sides.every((approach) => {
+const verify = ({ f }, { value, approaches }) =>
+  approaches.every((approach) => {
     const limit = tendencyOf(f, approach) ?? value;
     return !limit || (isSameLimit(limit, value ?? limit) && verifyLimit(f, approach, limit));
   });

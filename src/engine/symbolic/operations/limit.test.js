@@ -70,15 +70,20 @@ test('a difference quotient tends to the slope', () => {
   );
 });
 
-test.each([
+describe.each([
   ['sin(x)/x', '0', '1', '1.001'],
   ['1/ln(x)', 'inf', '0', '1/10'],
   ['sin(x)/ln(x)', 'inf', '0', '1/10'],
   ['ln(x)', '0', '-inf', 'inf'],
   ['1000^x/x!', 'inf', '0', '1'],
-])('the check of %s at %s accepts %s and rejects %s', (text, point, correct, incorrect) => {
-  const results = [correct, incorrect].map((value) =>
-    verifyLimit(expr(text), approachOf(x, expr(point), 'right'), expr(value)),
-  );
-  expect(results).toEqual([true, false]);
+])('verifyLimit of %s at %s', (text, point, correctLimit, incorrectLimit) => {
+  const approach = approachOf(x, expr(point), 'right');
+
+  test(`accepts ${correctLimit}`, () => {
+    expect(verifyLimit(expr(text), approach, expr(correctLimit))).toBe(true);
+  });
+
+  test(`rejects ${incorrectLimit}`, () => {
+    expect(verifyLimit(expr(text), approach, expr(incorrectLimit))).toBe(false);
+  });
 });

@@ -11,13 +11,14 @@ import { precededBy, step, stepThrough } from '../steps.js';
 const CANCELLING_EFFORT = 200_000;
 const MOST_GROWTH = 5;
 
-const hasRedundantLetter = (e) => symbolsOf(e).some((x) => agree(e, substitute(e, x, div(x, 2))));
+/** Whether halving one of the variables of `e` leaves its sampled values unchanged. */
+const hasRedundantVariable = (e) => symbolsOf(e).some((x) => agree(e, substitute(e, x, div(x, 2))));
 
-// Algebrite can take longer than the worker's timeout on an expression that is already simple. It is asked only
+// Algebrite can take longer than the worker's timeout on an expression that is already simple. It is called only
 // when sampling shows that a shorter form exists.
 function simplifyWithAlgebrite(e) {
-  const isBetter = (answer) => lengthOf(answer) + 2 < lengthOf(e) && agree(e, answer);
-  const value = hasRedundantLetter(e) && askAlgebrite('simplify', [e], isBetter);
+  const isShorterEquivalent = (answer) => lengthOf(answer) + 2 < lengthOf(e) && agree(e, answer);
+  const value = hasRedundantVariable(e) && askAlgebrite('simplify', [e], isShorterEquivalent);
   return value
     ? { value, steps: [step('algebra.library', e, value)] }
     : { value: e, steps: [step('algebra.already-simple', null, e)] };

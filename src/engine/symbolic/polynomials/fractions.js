@@ -69,7 +69,11 @@ const getFractionFactors = memoize((e) => {
   if (!somePart(e, hasDenominator)) return [factorsOf(e), []];
   if (isSum(e) || isProduct(e)) {
     const fractions = e.args.map(getFractionFactors);
-    if (isProduct(e)) return [0, 1].map((side) => fractions.flatMap((fraction) => fraction[side]));
+    if (isProduct(e))
+      return [
+        fractions.flatMap(([numerator]) => numerator),
+        fractions.flatMap(([, denominator]) => denominator),
+      ];
     const common = commonMultiple(fractions.map(([, denominator]) => denominator));
     const terms = fractions.map(([numerator, denominator]) =>
       mul(...numerator, ...common, ...denominator.map((factor) => pow(factor, -1))),

@@ -43,11 +43,11 @@ function getSortedTokens(shown) {
 }
 
 /** Two forms with the same tokens differ only in order, which is not worth a step. */
-export const differsInWriting = (a, b) => getSortedTokens(a) !== getSortedTokens(b);
+export const hasDifferentTokens = (a, b) => getSortedTokens(a) !== getSortedTokens(b);
 
 function isChanged(before, value) {
   if (before.type === 'neg') return isSum(value);
-  return before.type === 'call' ? texOf(before) !== texOf(value) : differsInWriting(before, value);
+  return before.type === 'call' ? texOf(before) !== texOf(value) : hasDifferentTokens(before, value);
 }
 
 function ruleFor({ type, name }, args) {
@@ -89,7 +89,7 @@ function combine(tree, read) {
 }
 
 /**
- * `{ value, steps }` for a typed tree. `bound` gives Exprs for letters. `transform(value, steps)` may rewrite each
+ * `{ value, steps }` for a typed tree. `bound` maps variables to Exprs. `transform(value, steps)` may rewrite each
  * subexpression once it is built, except inside a logarithm, whose laws need the factors as typed.
  */
 export function buildWithSteps(typed, { bound, transform = (value) => value } = {}) {

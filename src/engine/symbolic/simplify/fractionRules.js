@@ -63,7 +63,8 @@ export function cancelFactors(e) {
   const sides = fractionOf(e);
   if (isOne(sides[0]) || isNumber(sides[1])) return null;
   const reduced = withoutCommonFactor(...sides);
-  if (isOne(reduced[2]) || same(reduced[2], MINUS_ONE)) return null;
+  const [, , gcd] = reduced;
+  if (isOne(gcd) || same(gcd, MINUS_ONE)) return null;
   const [numerator, denominator, common] = reduced.map(getShortestForm);
   const writeWithCommon = (rest) =>
     written.product(

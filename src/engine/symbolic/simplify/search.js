@@ -24,7 +24,8 @@ import { LOGARITHM_RULES } from './logarithmRules.js';
 import { POWER_RULES } from './powerRules.js';
 import { TRIGONOMETRIC_RULES, isDoubledInverseAngle } from './trigonometricRules.js';
 
-// A rule is `{ name, apply(e), needs(part), cost? }`. It gives an Expr, `{ result, through, parts }` or nothing.
+// A rule is `{ name, apply(e), needs(part), cost? }`. `apply` returns an Expr, `{ result, through, parts, work }`,
+// or a falsy value if it has no result.
 const ALGEBRAIC_IDENTITIES = [...POWER_RULES, ...LOGARITHM_RULES];
 const ALL_IDENTITIES = [...ALGEBRAIC_IDENTITIES, ...TRIGONOMETRIC_RULES];
 // Trigonometric identities seldom shorten a long expression, and are slow on one.
@@ -92,7 +93,7 @@ function getNextForms(form, seen) {
   return best?.score < form.score ? [best] : [];
 }
 
-/** Whether `e` is a number times a letter, or times one function of a letter: no rule shortens that. */
+/** Whether `e` is a number times a variable, or times one function of a variable: no rule shortens that. */
 const isMinimal = (e) => lengthOf(splitCoefficient(e)[1]) < 3;
 
 function findBestForm(e) {
@@ -106,8 +107,12 @@ function findBestForm(e) {
         .flatMap((form) => getNextForms(form, seen))
         .sort(compareScores)
         .slice(0, FORMS_KEPT);
-      if (forms[0]?.score < best.score) [best, idleRounds] = [forms[0], 0];
-      else idleRounds++;
+      if (forms[0]?.score < best.score) {
+        best = forms[0];
+        idleRounds = 0;
+      } else {
+        idleRounds++;
+      }
     }
   });
   return best;

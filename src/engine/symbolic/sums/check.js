@@ -42,11 +42,12 @@ function extrapolations(values) {
 }
 
 /** Returns a function from `count` to the sum of the first `count` terms. Counts must not decrease. */
-export function createAccumulator(ar, f, { n, from }, letters = {}) {
-  const at = sampleIn(ar, letters);
+export function createAccumulator(ar, f, { n, from }, parameters = {}) {
+  const at = sampleIn(ar, parameters);
   const evaluateTerm = compile(treeOf(f), { ar, variables: [n.name], at });
   const firstIndex = valueIn(ar, from, at);
-  let [total, addedCount] = [ar.zero, 0];
+  let total = ar.zero;
+  let addedCount = 0;
   return (count) => {
     for (; addedCount < count; addedCount++)
       total = ar.add(total, evaluateTerm(ar.add(firstIndex, ar.from(addedCount))));

@@ -99,18 +99,21 @@ export function pSeries(f, { n }) {
 }
 
 export function applyRatioOrRootTest(f, { n }) {
-  const [magnitude, at] = [sizeOfTerm(f, n), alongIndex(n)];
+  const magnitude = sizeOfTerm(f, n);
+  const approach = alongIndex(n);
   const isRootTest = !hasFactorial(f) && hasNthPower(f, n);
-  const next = shifted(magnitude, n, 1);
-  const measure = isRootTest ? pow(magnitude, div(1, n)) : unrollFactorials(div(next, magnitude));
-  const limit = tendencyOf(measure, at);
+  const nextMagnitude = shifted(magnitude, n, 1);
+  const ratioOrRoot = isRootTest
+    ? pow(magnitude, div(1, n))
+    : unrollFactorials(div(nextMagnitude, magnitude));
+  const limit = tendencyOf(ratioOrRoot, approach);
   if (!limit || (!isInfinite(limit) && signOf(sub(limit, 1)) === 0)) return null;
   const definition = isRootTest
     ? written.pow(magnitude, div(1, n))
     : written.div(writtenAt(magnitude, n, add(n, 1)), magnitude);
-  const simplified = simplify(measure);
+  const simplified = simplify(ratioOrRoot);
   const forms = has(simplified, n) ? [definition, asOneFraction(simplified)] : [definition];
-  const line = written.chain([...forms.map((form) => lim(form, at)), limit]);
+  const line = written.chain([...forms.map((form) => lim(form, approach)), limit]);
   const name = isRootTest ? 'root' : 'ratio';
   if (isConstant(limit)) return outcome(!exceedsOne(limit), name, line);
   return convergesWhen(written.relation(limit, '<', ONE), `${name}-depends`, [line]);

@@ -54,10 +54,11 @@ const fromTheConstant = (e) =>
 
 function simplifyConstant(value) {
   const simplified = simplify(value);
-  const sides = together(simplified);
-  if (!isSum(sides[1])) return simplified;
-  const content = mul(signOf(sides[1]), commonMeasure(sides.flatMap(termsOf).map(coefficientOf)));
-  return div(...sides.map((side) => div(side, content)));
+  const [numerator, denominator] = together(simplified);
+  if (!isSum(denominator)) return simplified;
+  const coefficients = [numerator, denominator].flatMap(termsOf).map(coefficientOf);
+  const content = mul(signOf(denominator), commonMeasure(coefficients));
+  return div(div(numerator, content), div(denominator, content));
 }
 
 /** Rewrites −(−1)ⁿ⁺¹ and −(−1)ⁿ⁻¹ as (−1)ⁿ, by moving the exponent's constant term towards 0. */

@@ -38,7 +38,8 @@ function indicesWeighing(weight, sheet) {
 
 function buildSumLine({ values, facts }, sheet) {
   const { worked, formulaTex, filledTex, brief } = sheet;
-  const [name, indices] = [`S_${facts.weight}`, indicesWeighing(facts.weight, sheet)];
+  const name = `S_${facts.weight}`;
+  const indices = indicesWeighing(facts.weight, sheet);
   const createTerm = (index) => operand(`f(x_{${index}})`, nodesOf(sheet).at(index).fx);
   if (indices.length <= MOST_TERMS_WRITTEN) return worked(name, added(indices.map(createTerm)), values.sum);
   const terms = [indices[0], indices[1], indices.at(-1)].map(createTerm);

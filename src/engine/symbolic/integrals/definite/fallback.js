@@ -18,8 +18,8 @@ const TRIAL = { precision: { digits: DIGITS, arithmetic: 'double', angleUnit: 'r
 export function rombergInputs(f, x, bounds) {
   const signed = mul(isFalling(bounds) ? -1 : 1, f);
   const expected = improperEstimate(signed, x, rising(bounds));
-  if (!expected?.bulk) return null;
-  const tol = `1e${Math.round(Math.log10(expected.bulk)) - DIGITS}`;
+  if (!expected?.l1Norm) return null;
+  const tol = `1e${Math.round(Math.log10(expected.l1Norm)) - DIGITS}`;
   const inputsFor = (g, [a, b]) => ({ f: fallbackText(g, x), a: textOf(a), b: textOf(b), tol });
   const stretches = stretchesOf(signed, x, rising(bounds));
   const candidates = [

@@ -84,7 +84,7 @@ function overStretch(stretch, x, order) {
     (size) => !Number.isNaN(size),
   );
   const found = estimate(g, x, [0, 1]);
-  return Math.abs(tail) <= TAIL_SHARE * found?.bulk ? found : null;
+  return Math.abs(tail) <= TAIL_SHARE * found?.l1Norm ? found : null;
 }
 
 /** Like `estimate`, between any bounds. Each stretch must settle alone: in their sum, two infinities could cancel. */
@@ -93,5 +93,8 @@ export function improperEstimate(f, x, bounds) {
     (stretch) => overStretch(stretch, x, 2) ?? overStretch(stretch, x, 6),
   );
   if (!parts.every(Boolean)) return null;
-  return parts.reduce((total, { value, bulk }) => ({ value: total.value + value, bulk: total.bulk + bulk }));
+  return parts.reduce((total, { value, l1Norm }) => ({
+    value: total.value + value,
+    l1Norm: total.l1Norm + l1Norm,
+  }));
 }

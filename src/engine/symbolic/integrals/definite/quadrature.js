@@ -10,16 +10,18 @@ const AIM = 1e-11;
 const TOLERANCE = 1e-7;
 const MOST_SPLITS = { plain: 1500, careful: 20 };
 
-/** `{ value, bulk }` between two doubles, where bulk is about ∫|f|; nothing when it does not settle. */
+/** `{ value, l1Norm }` between two doubles, where l1Norm is about ∫|f|; nothing when it does not settle. */
 export function estimate(integrand, x, [a, b]) {
   const f = createFunction(treeOf(integrand), { ar: double, variables: [x.name] });
-  const isEnough = ({ doubt, bulk }) => doubt <= AIM * bulk;
-  const settled = (task) => [finish(task)].find(({ doubt, bulk }) => doubt <= TOLERANCE * bulk);
+  const hasConverged = ({ errorEstimate, l1Norm }) => errorEstimate <= AIM * l1Norm;
+  const settled = (task) =>
+    [finish(task)].find(({ errorEstimate, l1Norm }) => errorEstimate <= TOLERANCE * l1Norm);
   // f is known to be real, so NaN is only ∞/∞ far out in a tail. More digits are slow, and come second.
   const heightAt = (point) => f.at(point) || 0;
   return (
-    settled(integrateAdaptively(heightAt, { a, b }, double, { isEnough, mostSplits: MOST_SPLITS.plain })) ??
-    settled(refinedIntegral({ f, a, b }, double, { isEnough, mostSplits: MOST_SPLITS.careful }))
+    settled(
+      integrateAdaptively(heightAt, { a, b }, double, { hasConverged, maxBisections: MOST_SPLITS.plain }),
+    ) ?? settled(refinedIntegral({ f, a, b }, double, { hasConverged, maxBisections: MOST_SPLITS.careful }))
   );
 }
 
@@ -27,4 +29,4 @@ export function estimate(integrand, x, [a, b]) {
 export const preciseValue = (e) => arithmeticOf('hp64').toNumber(valueIn(arithmeticOf('hp64'), e));
 
 export const bearsOut = (found, value, tolerance = TOLERANCE) =>
-  Boolean(found) && Math.abs(found.value - value) <= tolerance * found.bulk + 1e-60;
+  Boolean(found) && Math.abs(found.value - value) <= tolerance * found.l1Norm + 1e-60;

@@ -151,7 +151,7 @@ function fadedEstimate(f, x, angle) {
       pow(div(2 * reach, a), div(1, q)),
     ]),
   );
-  return near && far && { value: 2 * far.value - near.value, bulk: near.bulk };
+  return near && far && { value: 2 * far.value - near.value, l1Norm: near.l1Norm };
 }
 
 function isBorneOut(value, { f, x, bounds }) {
