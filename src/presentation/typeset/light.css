@@ -5,7 +5,13 @@
 }
 
 .equation .light {
-  margin-block: 0.08em;
+  line-height: 1.25;
+}
+
+/* A long side or term wraps with a hanging indent. */
+.equation .light:not(.unbroken) {
+  padding-left: 1.2em;
+  text-indent: -1.2em;
 }
 
 .light i {
@@ -19,8 +25,10 @@
 
 .fraction {
   display: inline-block;
-  margin: 0 0.12em;
+  margin: 0.08em 0.12em;
+  line-height: 1.1;
   text-align: center;
+  text-indent: 0;
   vertical-align: middle;
 }
 

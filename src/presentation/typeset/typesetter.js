@@ -1,7 +1,7 @@
 import { piecesOf } from '../richText.js';
 import { relatedSides, termsOf } from './equationParts.js';
 import { escapeHtml } from './escapeHtml.js';
-import { lightHtml } from './lightHtml.js';
+import { MAX_UNBROKEN_TEX_LENGTH, renderLightHtml } from './lightHtml.js';
 import { lengthOf } from './runs.js';
 import { spokenLine, spokenRich } from './speech.js';
 import { texHtml } from './texHtml.js';
@@ -10,7 +10,6 @@ import { texHtml } from './texHtml.js';
 const LONGEST_ALIGNED_SIDE = 10;
 
 // In a sentence, a short formula stays on one line with the punctuation that follows it.
-const LONGEST_UNBROKEN_TEX = 32;
 const PUNCTUATION = /^[.,;:)]*/;
 
 const LONGEST_LIGHT_TEX_IN_ONE_BOX = 110;
@@ -30,7 +29,7 @@ function figureHtml({ mantissa, exponent, doubtful }) {
  * form. `isLight` does without KaTeX and with as few boxes as it can, and needs light.css.
  */
 export function createTypesetter({ language, isLight = false } = {}) {
-  const math = isLight ? lightHtml : texHtml;
+  const math = isLight ? renderLightHtml : texHtml;
   const spoken = (speak, subject) =>
     language ? ` role="img" aria-label="${escapeHtml(speak(subject, language))}"` : '';
 
@@ -43,7 +42,7 @@ export function createTypesetter({ language, isLight = false } = {}) {
     const written = pieces.map(({ text, tex }, index) => {
       if (!tex) return index === 0 ? escapeHtml(text) : words(text.replace(PUNCTUATION, ''));
       const html = inline(tex) + words(pieces[index + 1]?.text?.match(PUNCTUATION)[0]);
-      return pieces.length > 1 && tex.length <= LONGEST_UNBROKEN_TEX
+      return pieces.length > 1 && tex.length <= MAX_UNBROKEN_TEX_LENGTH
         ? `<span class="unbroken">${html}</span>`
         : html;
     });
