@@ -23,6 +23,14 @@ export function embeddedFontsOf(pdf) {
   return fonts.map((font) => font.split(' ')[0]);
 }
 
+/** Returns the smallest font size in points on the first `pageCount` pages. */
+export function getMinFontSize(pdf, pageCount) {
+  // pdftohtml rounds each size to a whole number, and 3 is its largest zoom.
+  const zoom = 3;
+  const xml = run('pdftohtml', pdf, '-xml', '-i', '-stdout', '-zoom', zoom, '-l', pageCount, '-', 'unused');
+  return Math.min(...[...xml.matchAll(/<fontspec .*?size="(\d+)"/g)].map(([, size]) => size / zoom));
+}
+
 /** Every word is inside the margins, but for the footer's one line. */
 export function assertInsideMargins(pdf, paper) {
   const { width, height } = PAPERS[paper];

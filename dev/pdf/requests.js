@@ -20,6 +20,17 @@ export const LONGEST_JACOBI = {
   export: { include: { steps: 'all' } },
 };
 
+// No entry is 0 or 1, so every term is written out. With this omega the run takes all 1,000 iterations.
+export const LONGEST_SOR = {
+  ...LONGEST_JACOBI,
+  method: 'sor',
+  inputs: {
+    ...LONGEST_JACOBI.inputs,
+    A: listOf(10, (i) => listOf(10, (j) => (i === j ? `4${i}.5` : `${((3 * i + 7 * j) % 11) - 5}.3`))),
+    omega: '0.005',
+  },
+};
+
 export const HARD_CASES = {
   'a 10×10 system at 30 digits': {
     method: 'gauss',

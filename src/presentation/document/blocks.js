@@ -8,7 +8,7 @@ const STEPS_AT_AN_END = { least: 1, most: 5 };
 const ROWS_AT_AN_END = { least: 2, most: 10 };
 const EVERYTHING = { least: Infinity, most: Infinity };
 
-const FIGURE = { height: 250, lowHeight: 185, fontSize: 11, shares: [[0.8], [0.55, 0.41]] };
+const FIGURE = { height: 250, lowHeight: 185, fontSize: 11.5, shares: [[0.8], [0.55, 0.41]] };
 
 /** Yields `shown(i)` for the items at both ends, and `omitted(first, last)` once for those between. */
 function* bothEnds(count, { least, most }, shown, omitted) {

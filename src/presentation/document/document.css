@@ -29,9 +29,29 @@ body {
   text-rendering: geometricPrecision;
 }
 
-.paper :is(.katex, .light) {
+/* Scripts are at least 7 pt, as in LaTeX at 10 pt, and second-level scripts at least 6 pt. */
+.paper :where(.katex, .light) {
+  font-size: max(1.21em, 10pt);
   letter-spacing: 0;
   text-transform: none;
+}
+
+.paper :is(sub, sup) {
+  font-size: max(0.7em, 7pt);
+}
+
+.paper .matrix td sup {
+  font-size: 7pt;
+}
+
+.paper :is(sub, sup) :is(sub, sup),
+.paper .katex .katex-sizing.size1.mtight {
+  font-size: 6pt;
+}
+
+/* KaTeX's spacer is a zero-width character at 1 px, which would otherwise be in the text copied from the PDF. */
+.paper .vlist-s {
+  visibility: hidden;
 }
 
 .paper :where(h1, h2, p, figure) {
@@ -50,6 +70,24 @@ body {
 
 .sheet + .sheet {
   break-before: page;
+}
+
+/*
+ * Chromium, which prints on Android, lays a document out for the screen before it does so for paper. Skipping the
+ * first layout of a long document saves a quarter of the memory. The condition excludes WebKit and old
+ * versions of Chromium, which may not print skipped content.
+ */
+@supports selector(:has(*)) and (not (font: -apple-system-body)) {
+  .sheet:nth-of-type(n + 101) {
+    content-visibility: auto;
+  }
+}
+
+/* Loads the fonts that only the skipped sheets use. */
+.fontPreloader {
+  height: 0;
+  overflow: hidden;
+  visibility: hidden;
 }
 
 .sheet > * {

@@ -2,7 +2,7 @@
 // and hands them back for printing.
 import { finishInSlices } from '../../engine/run/tasks.js';
 import { connect, root, send } from '../pages/bridge.js';
-import { sheetsOf } from './layout/sheets.js';
+import { layOutSheets } from './layout/sheets.js';
 import { createViewer } from './viewer.js';
 import './document.css';
 import './viewer.css';
@@ -24,7 +24,7 @@ function gather({ job, blocks }) {
 async function layOut({ job, frame }) {
   const work = latest;
   await fontsLoaded;
-  work.sheets = await finishInSlices(sheetsOf(work.blocks.splice(0), frame), {
+  work.sheets = await finishInSlices(layOutSheets(work.blocks.splice(0), frame), {
     signal: work.superseded.signal,
     onProgress: (progress) => send({ type: 'progress', job, ...progress }),
   });

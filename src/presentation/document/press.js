@@ -4,40 +4,44 @@ import documentPage from '../../generated/documentPage.js';
 import { translatorFor } from '../i18n.js';
 import { blocksOf } from './blocks.js';
 import { LONG_RUN_STEPS } from './choices.js';
-import { documentHtml } from './documentHtml.js';
+import { renderDocumentHtml } from './documentHtml.js';
 import { runningTitleOf } from './titles.js';
 
 const RELOADED = 'The page was loaded afresh, and has lost the document';
 const BLOCKS_IN_A_MESSAGE = 100;
-// About what 120 steps of RK4 hold. Beyond it, KaTeX's markup makes printing slow.
-const MOST_TEX_FOR_KATEX = 100_000;
-// Some 500 pages. Beyond it, small type saves hundreds of pages.
-const MOST_TEX_AT_FULL_SIZE = 1_000_000;
+// In characters of TeX in all steps. Beyond the first, about 120 steps of RK4, KaTeX's markup prints slowly.
+// Beyond the second, about 500 pages, light markup takes nearly 1 GB to print.
+const MAX_TEX_LENGTH = { katex: 100_000, light: 1_000_000 };
 
 const texLengthOf = ({ lines }) => lines.reduce((sum, { sides = [] }) => sum + sides.join('').length, 0);
 
-function* sendDocument(post, worksheet, choices, wording) {
+/** Returns a key of layout/typesetters.js. */
+function chooseStepMarkup({ stepCount, texLength }) {
+  if (texLength > MAX_TEX_LENGTH.light) return 'flat';
+  return stepCount > LONG_RUN_STEPS || texLength > MAX_TEX_LENGTH.katex ? 'light' : 'katex';
+}
+
+function* sendDocument(postMessage, worksheet, choices, wording) {
   const stepCount = choices.include.steps === 'summary' ? 0 : worksheet.steps.count;
   const total = worksheet.tables.reduce((sum, { rowCount }) => sum + rowCount, stepCount + 1);
-  const sent = { blocks: 0, steps: 0, tex: 0 };
-  const waiting = [];
+  const sent = { blockCount: 0, stepCount: 0, texLength: 0 };
+  const batch = [];
   for (const block of blocksOf(worksheet, choices, wording)) {
-    if (block) waiting.push(block);
+    if (block) batch.push(block);
     if (block?.kind === 'step') {
-      sent.steps += 1;
-      sent.tex += texLengthOf(block);
+      sent.stepCount += 1;
+      sent.texLength += texLengthOf(block);
     }
-    if (waiting.length === BLOCKS_IN_A_MESSAGE) post({ type: 'blocks', blocks: waiting.splice(0) });
-    sent.blocks += 1;
-    yield { done: Math.min(sent.blocks, total), total };
+    if (batch.length === BLOCKS_IN_A_MESSAGE) postMessage({ type: 'blocks', blocks: batch.splice(0) });
+    sent.blockCount += 1;
+    yield { done: Math.min(sent.blockCount, total), total };
   }
-  post({ type: 'blocks', blocks: waiting });
+  postMessage({ type: 'blocks', blocks: batch });
   return {
     paper: choices.paper,
     language: wording.language,
     title: runningTitleOf(choices.title),
-    isLight: sent.steps > LONG_RUN_STEPS || sent.tex > MOST_TEX_FOR_KATEX,
-    isDense: sent.tex > MOST_TEX_AT_FULL_SIZE,
+    stepMarkup: chooseStepMarkup(sent),
     words: translatorFor(wording.language)('pdf.layout', { returnObjects: true }),
   };
 }
@@ -63,7 +67,7 @@ export function createPress(send) {
     const sheets = [];
     while (sheets.length < pageCount)
       sheets.push(...(await ask({ type: 'sheets', job, from: sheets.length })).sheets);
-    return documentHtml({ ...frame, sheets: sheets.join(''), styles: documentPage.styles });
+    return renderDocumentHtml({ ...frame, sheets: sheets.join(''), styles: documentPage.styles });
   }
 
   /** Shows the document in the page. Gives `{ pageCount, title, paper, html() }`, or null if aborted early. */

@@ -1,5 +1,7 @@
 // Chooses which of a step's lines stand side by side. Each line has a `share`: its part of the step's width.
 const MOST_COLUMNS = 4;
+// More lines than this could be taller than a page, and a matrix cannot be split along with them.
+const MAX_LINES_BESIDE_MATRIX = 16;
 
 const isMatrix = ({ kind }) => kind === 'matrix';
 const widest = (lines) => Math.max(...lines.map(({ share }) => share));
@@ -27,17 +29,18 @@ function inEvenRows(lines) {
   return { columns: Math.ceil(lines.length / rowCount), cells: lines.map((line) => [line]) };
 }
 
-/** A step that opens or closes with its only matrix has the working beside it, if there is room. */
-function besideMatrix(lines) {
-  const cut = isMatrix(lines[0]) ? 1 : lines.length - 1;
-  const cells = [lines.slice(0, cut), lines.slice(cut)];
-  const isApart = lines.filter(isMatrix).length === 1 && cells.some((cell) => cell.every(isMatrix));
-  return isApart && widest(cells[0]) + widest(cells[1]) <= 1 ? { columns: 2, cells } : null;
+/** Returns a grid of the step's only matrix, which is its first or last line, beside its other lines, or null. */
+function createGridBesideMatrix(lines) {
+  if (lines.length > MAX_LINES_BESIDE_MATRIX) return null;
+  const splitIndex = isMatrix(lines[0]) ? 1 : lines.length - 1;
+  const cells = [lines.slice(0, splitIndex), lines.slice(splitIndex)];
+  const hasMatrixCell = lines.filter(isMatrix).length === 1 && cells.some((cell) => cell.every(isMatrix));
+  return hasMatrixCell && widest(cells[0]) + widest(cells[1]) <= 1 ? { columns: 2, cells } : null;
 }
 
 /** Gives grids, `{ columns, cells }`, which are read row by row. A cell is a list of lines. */
 export function gridsOf(lines) {
-  const beside = lines.length > 1 && besideMatrix(lines);
+  const beside = lines.length > 1 && createGridBesideMatrix(lines);
   if (beside) return [beside];
   const groups = [];
   for (const { least, of } of BONDS) {

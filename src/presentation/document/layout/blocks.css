@@ -39,18 +39,19 @@ h2.heading {
   padding: 2pt 2px 2pt 0;
 }
 
-.step .line:not(.split) {
+/* Only setAbreast needs a line's own width, and an intrinsic width takes memory to print. */
+.stage .step .line:not(.split) {
   width: max-content;
 }
 
-.dense,
-.dense :is(.katex, .light) {
-  font-size: 8pt;
-}
-
-.dense .line,
 .paper .split .line {
   padding-block: 1pt;
+}
+
+.paper .line.flat {
+  padding-left: 2em;
+  line-height: 1.25;
+  text-indent: -2em;
 }
 
 .paper .matrix {
@@ -61,20 +62,27 @@ h2.heading {
   font-size: 9pt;
 }
 
-/* Bold digits are wider, and would cost a split matrix a column in every block. */
+/* At this size a 10×11 matrix with 6 decimals fits the width of A4. */
 .columns .matrix table {
-  font-size: 8.3pt;
-  line-height: 1.15;
+  font-size: 8pt;
+  line-height: 1.25;
 }
 
+.columns .matrix td {
+  padding-inline: 0.33em;
+}
+
+/* Bold digits are wider, and would cost a split matrix a column in every block. */
 .columns .matrix .marked {
   background: var(--accentTint);
   color: var(--ink);
   font-weight: normal;
 }
 
-.matrix table .light {
-  font-size: 1em;
+/* A formula in a cell has one size in every matrix, so that its scripts are never reduced. */
+.paper .matrix table :is(.katex, .light) {
+  margin-block: 0.2em;
+  font-size: 10.5pt;
 }
 
 p.caption {

@@ -103,6 +103,15 @@ p.byline {
   font-size: 1.25em;
 }
 
+/* A result of many terms is not enlarged. */
+.exact .equation:has(.side > :nth-child(20)) {
+  font-size: 1em;
+}
+
+.exact .light b {
+  color: var(--accent);
+}
+
 .exact .answer {
   color: inherit;
   font: inherit;

@@ -1,65 +1,75 @@
-// Fills pages with measured pieces: { html, height, keepsWithNext?, frame? }. The rows of a table share a
-// `frame`, { opening, reopening, closing }, which makes those on each page a whole table with its own header.
+// Fills pages with measured pieces: { html, height, minFirstPartHeight?, keepsWithNext?, frame? }. The rows of a
+// table share a `frame`, { opening, reopening, closing }, which makes those on each page a table with its own header.
 
-// A piece that must be cut anyway starts on the current page if this share of the page is free.
-const ROOM_TO_START = 0.35;
+// A piece that must be split starts on the current page only if this fraction of the page is free.
+const MIN_FIRST_PART_RATIO = 0.25;
 
-/** Gives each page's HTML. `cut(html, room)` splits a piece that is taller than a page into two. */
-export function* paginate(pieces, pageHeight, cut) {
+/**
+ * A task that returns the HTML of each page. `splitPiece(html, firstPartHeight)` returns the parts of a piece that is
+ * taller than `pageHeight`.
+ */
+export function* paginatePieces(pieces, pageHeight, splitPiece) {
   const pages = [];
-  let page = { html: '', room: pageHeight, frame: undefined };
+  const createPage = () => ({ html: '', freeHeight: pageHeight, frame: undefined });
+  let page = createPage();
 
-  function put({ html, height }) {
+  function appendPiece({ html, height }) {
     page.html += html;
-    page.room -= height;
+    page.freeHeight -= height;
   }
 
-  function enter(frame, opening) {
+  function switchFrame(frame, opening) {
     if (page.frame === frame) return;
     page.html += page.frame?.closing ?? '';
     page.frame = frame;
-    if (frame) put(opening);
+    if (frame) appendPiece(opening);
   }
 
-  function turnPage() {
+  function closePage() {
     if (!page.html) return;
-    enter(undefined);
+    switchFrame(undefined);
     pages.push(page.html);
-    page = { html: '', room: pageHeight, frame: undefined };
+    page = createPage();
   }
 
-  function openingAt(index) {
+  function getOpening(index) {
     const { frame } = pieces[index];
     return pieces[index - 1]?.frame === frame ? frame?.reopening : frame?.opening;
   }
 
-  /** The room that the piece at `first` needs, together with those that it must stay with. */
-  function roomNeeded(first) {
-    let needed = 0;
-    for (let index = first, { frame } = page; pieces[index]; frame = pieces[index++].frame) {
-      const { height, keepsWithNext } = pieces[index];
-      if (pieces[index].frame !== frame) needed += openingAt(index)?.height ?? 0;
-      const isCutAnyway = !pieces[index].frame && needed + height > pageHeight;
-      needed += isCutAnyway ? ROOM_TO_START * pageHeight : height;
+  /** Returns the height that the piece at `firstIndex` needs on this page, with the pieces that it keeps with. */
+  function getRequiredHeight(firstIndex) {
+    let total = 0;
+    let { frame } = page;
+    for (let index = firstIndex; index < pieces.length; index += 1) {
+      const { height, minFirstPartHeight = 0, keepsWithNext } = pieces[index];
+      if (pieces[index].frame !== frame) total += getOpening(index)?.height ?? 0;
+      frame = pieces[index].frame;
+      const mustSplit = !frame && total + height > pageHeight;
+      total += mustSplit ? Math.max(minFirstPartHeight, MIN_FIRST_PART_RATIO * pageHeight) : height;
       if (!keepsWithNext) break;
     }
-    return needed;
+    return total;
   }
 
-  for (let [index, piece] of pieces.entries()) {
-    const isHeld = pieces[index - 1]?.keepsWithNext;
-    if (isHeld ? piece.frame && piece.height > page.room : roomNeeded(index) > page.room) turnPage();
-    enter(piece.frame, openingAt(index));
-    while (!piece.frame && piece.height > page.room) {
-      const [head, tail] = cut(piece.html, page.room);
-      if (page.room === pageHeight && tail.height >= piece.height) throw new Error('A block cannot be cut');
-      put(head);
-      turnPage();
-      piece = tail;
+  function needsNewPage(index) {
+    if (!pieces[index - 1]?.keepsWithNext) return getRequiredHeight(index) > page.freeHeight;
+    const { frame, height } = pieces[index];
+    return frame !== undefined && height > page.freeHeight;
+  }
+
+  for (const [index, piece] of pieces.entries()) {
+    if (needsNewPage(index)) closePage();
+    switchFrame(piece.frame, getOpening(index));
+    const mustSplit = !piece.frame && piece.height > page.freeHeight;
+    const [firstPart, ...laterParts] = mustSplit ? splitPiece(piece.html, page.freeHeight) : [piece];
+    appendPiece(firstPart);
+    for (const part of laterParts) {
+      closePage();
+      appendPiece(part);
       yield;
     }
-    put(piece);
   }
-  turnPage();
+  closePage();
   return pages;
 }

@@ -2,13 +2,19 @@ import * as fc from 'fast-check';
 import { fuzzing } from '../../../../dev/testing/fuzz.js';
 import { finish } from '../../../engine/run/tasks.js';
 import { columnGroups } from './columns.js';
-import { paginate } from './paginate.js';
+import { paginatePieces } from './paginate.js';
 
 // Here a piece is as tall as its text is long.
 const piece = (html, more) => ({ html, height: html.length, ...more });
 const heading = () => piece('H', { keepsWithNext: true });
-const cut = (html, room) => [piece(html.slice(0, room)), piece(html.slice(room))];
-const pagesOf = (...pieces) => finish(paginate(pieces.flat(2), 10, cut));
+const PAGE_HEIGHT = 10;
+
+function splitPiece(html, maxHeight) {
+  if (html.length <= maxHeight) return [piece(html)];
+  return [piece(html.slice(0, maxHeight)), ...splitPiece(html.slice(maxHeight), PAGE_HEIGHT)];
+}
+
+const getPages = (...pieces) => finish(paginatePieces(pieces.flat(2), PAGE_HEIGHT, splitPiece));
 
 function table(rowCount) {
   const frame = { opening: piece('['), reopening: piece('[+'), closing: ']' };
@@ -16,16 +22,21 @@ function table(rowCount) {
 }
 
 test('a block that fits on a page is never cut, and its heading goes with it', () => {
-  expect(pagesOf(piece('aaaaaa'), heading(), piece('bbbb'))).toEqual(['aaaaaa', 'Hbbbb']);
+  expect(getPages(piece('aaaaaa'), heading(), piece('bbbb'))).toEqual(['aaaaaa', 'Hbbbb']);
 });
 
 test('a table is whole on each page, under its header', () => {
-  expect(pagesOf(piece('aaaa'), table(15))).toEqual(['aaaa[rrrrr]', '[+rrrrrrrr]', '[+rr]']);
+  expect(getPages(piece('aaaa'), table(15))).toEqual(['aaaa[rrrrr]', '[+rrrrrrrr]', '[+rr]']);
 });
 
 test('a block taller than a page starts where it is, unless little room is left', () => {
-  expect(pagesOf(piece('aa'), piece('b'.repeat(12)))).toEqual(['aabbbbbbbb', 'bbbb']);
-  expect(pagesOf(piece('aaaaaaaa'), piece('b'.repeat(12)))).toEqual(['aaaaaaaa', 'bbbbbbbbbb', 'bb']);
+  expect(getPages(piece('aa'), piece('b'.repeat(12)))).toEqual(['aabbbbbbbb', 'bbbb']);
+  expect(getPages(piece('aaaaaaaa'), piece('b'.repeat(12)))).toEqual(['aaaaaaaa', 'bbbbbbbbbb', 'bb']);
+});
+
+test('a block taller than a page starts on the next page if its first line does not fit', () => {
+  const tallPiece = piece('b'.repeat(12), { minFirstPartHeight: 7 });
+  expect(getPages(piece('aaaa'), heading(), tallPiece)).toEqual(['aaaa', 'Hbbbbbbbbb', 'bbb']);
 });
 
 test('no page is overfull or blank, no heading is stranded, and nothing is lost', () => {
@@ -39,7 +50,7 @@ test('no page is overfull or blank, no heading is stranded, and nothing is lost'
     .map(([isHeaded, body]) => (isHeaded ? [heading(), body] : [body]));
   fc.assert(
     fc.property(fc.array(section), (sections) => {
-      const pages = pagesOf(...sections);
+      const pages = getPages(...sections);
       expect(pages.filter((page) => !/^.{0,9}[ar]$/.test(page.replaceAll(']', '')))).toEqual([]);
       expect(pages.join('').replace(/\W/g, '')).toBe(
         sections

@@ -1,22 +1,21 @@
 import { escapeHtml } from '../../typeset/escapeHtml.js';
-import { createTypesetter } from '../../typeset/typesetter.js';
 import { textAreaOf } from '../paper.js';
-import { abridged } from './abridged.js';
-import { blockHtml, linesOf } from './blockHtml.js';
-import { cutBlock } from './cutting.js';
-import { fitLines, overflows, setAbreast } from './fitting.js';
-import { paginate } from './paginate.js';
-import { boxOf, pieceOf, setStageFor, staged } from './stage.js';
-import { tablePieces } from './tables.js';
+import { abridgeStep } from './abridgeStep.js';
+import { setAbreast, stageBlock } from './fitting.js';
+import { paginatePieces } from './paginate.js';
+import { measureFirstPart, splitBlock } from './splitting.js';
+import { pieceOf, setStageFor, staged } from './stage.js';
+import { createTablePieces } from './tables.js';
+import { TYPESETTERS } from './typesetters.js';
 
 const HEADING_HEIGHT = 55;
+// In a longer document one page less is not worth a second pagination.
+const MAX_PAGES_FOR_LOW_GRAPHS = 20;
 
-const toolsFor = ({ paper, words, isDense }) => ({
-  isDense,
-  set: createTypesetter(),
-  light: createTypesetter({ isLight: true }),
-  area: textAreaOf(paper),
-  say: (key, values) => words[key].replace(/{{(\w+)}}/g, (_, name) => values[name]),
+const createContext = ({ paper, words }) => ({
+  typesetter: TYPESETTERS.katex,
+  textArea: textAreaOf(paper),
+  translate: (key, values) => words[key].replace(/{{(\w+)}}/g, (_, name) => values[name]),
 });
 
 function withRowsInTables(blocks) {
@@ -28,77 +27,70 @@ function withRowsInTables(blocks) {
   return gathered;
 }
 
-function fittedElement(block, tools, look) {
-  const [element] = staged(`<div class="${look}">${blockHtml(block, tools.set)}</div>`);
-  fitLines(element, linesOf(block), tools);
-  // What is still too wide is a formula inside a sentence.
-  const needsLight = overflows(element) && tools.set !== tools.light;
-  return needsLight ? fittedElement(block, { ...tools, set: tools.light }, look) : element;
-}
-
-/** A step in the fullest form that fits on a page. */
-function stepElement(step, room, tools) {
-  const forms = [
-    ['block', step.lines],
-    ['block dense', step.lines],
-    ['block dense', step.lines.flatMap((line) => abridged(line, tools.say))],
-  ];
-  let element;
-  for (const [look, lines] of forms.slice(tools.isDense ? 1 : 0)) {
-    element = fittedElement({ ...step, lines }, tools, look);
-    setAbreast(element, lines);
-    if (boxOf(element).height <= room) break;
-  }
-  return element;
-}
-
 const withLowGraphs = (block) => ({
   ...block,
   figures: block.figures.map((figure) => ({ ...figure, svg: figure.lowSvg })),
 });
 
-function blockPiece(blocks, index, tools) {
-  const [previous, block, next, afterNext] = [-1, 0, 1, 2].map((offset) => blocks[index + offset]);
-  if (block.kind === 'step') {
-    const room = tools.area.height - (previous.kind === 'heading' ? HEADING_HEIGHT : 0);
-    return pieceOf(stepElement(block, room, tools));
-  }
-  // The check is too short for a page of its own, so it takes the last graph along.
-  const isBeforeCheck = block.kind === 'figures' && afterNext?.kind === 'passage';
-  const keepsWithNext = block.kind === 'heading' || next?.kind === 'table' || isBeforeCheck;
-  const measured = (form) => ({ ...pieceOf(fittedElement(form, tools, 'block')), keepsWithNext });
-  return { ...measured(block), low: block.figures && measured(withLowGraphs(block)) };
+function measureBlock(block, context) {
+  const element = stageBlock(block, context);
+  if (block.kind === 'step') setAbreast(element, block.lines);
+  return { ...pieceOf(element), minFirstPartHeight: measureFirstPart(element, context.textArea.height) };
 }
 
-/** Graphs are drawn lower where that saves a page. */
-function* pagesOf(pieces, tools) {
-  const filled = (forms) => paginate(forms, tools.area.height, (html, room) => cutBlock(html, room, tools));
-  const roomy = yield* filled(pieces);
-  const snug = yield* filled(pieces.map((piece) => piece.low ?? piece));
-  return snug.length < roomy.length ? snug : roomy;
+/** Measures a step. If it exceeds `maxHeight`, the unchanged entries of its matrix are omitted. */
+function measureStep(step, maxHeight, context) {
+  const piece = measureBlock(step, context);
+  if (piece.height <= maxHeight) return piece;
+  const abridgedStep = abridgeStep(step, context.translate);
+  return abridgedStep ? measureBlock(abridgedStep, context) : piece;
+}
+
+function createPiece(blocks, index, context) {
+  const [previous, block, next, afterNext] = [-1, 0, 1, 2].map((offset) => blocks[index + offset]);
+  if (block.kind === 'step') {
+    const maxHeight = context.textArea.height - (previous.kind === 'heading' ? HEADING_HEIGHT : 0);
+    return measureStep(block, maxHeight, context);
+  }
+  // The check is too short for a page of its own, so the last graph keeps with it.
+  const isBeforeCheck = block.kind === 'figures' && afterNext?.kind === 'passage';
+  const keepsWithNext = block.kind === 'heading' || next?.kind === 'table' || isBeforeCheck;
+  const lowVariant = block.figures && { ...measureBlock(withLowGraphs(block), context), keepsWithNext };
+  return { ...measureBlock(block, context), keepsWithNext, lowVariant };
+}
+
+/** Paginates the pieces, with lower graphs if that saves a page. */
+function* fillPages(pieces, context) {
+  const pageHeight = context.textArea.height;
+  const splitPiece = (html, firstPartHeight) => splitBlock(html, firstPartHeight, context);
+  const pages = yield* paginatePieces(pieces, pageHeight, splitPiece);
+  if (pages.length > MAX_PAGES_FOR_LOW_GRAPHS) return pages;
+  const lowPieces = pieces.map((piece) => piece.lowVariant ?? piece);
+  const lowPages = yield* paginatePieces(lowPieces, pageHeight, splitPiece);
+  return lowPages.length < pages.length ? lowPages : pages;
 }
 
 const sheetHtml = (content, title, pageNumber) =>
   `<section class="sheet"><div class="content">${content}</div>` +
   `<footer><bdi>${escapeHtml(title)}</bdi><span>${pageNumber}</span></footer></section>`;
 
-/** A task that typesets and measures the blocks, and gives the HTML of each finished sheet. */
-export function* sheetsOf(received, frame) {
+/** A task that typesets and measures the blocks, and returns the HTML of each sheet. */
+export function* layOutSheets(receivedBlocks, frame) {
   setStageFor(frame.paper);
-  const tools = toolsFor(frame);
-  const stepTools = frame.isLight ? { ...tools, set: tools.light } : tools;
-  const blocks = withRowsInTables(received);
+  const context = createContext(frame);
+  const stepContext = { ...context, typesetter: TYPESETTERS[frame.stepMarkup] };
+  const blocks = withRowsInTables(receivedBlocks);
 
   const pieces = [];
   for (const [index, block] of blocks.entries()) {
-    if (block.kind === 'table') pieces.push(yield* tablePieces(block, tools));
-    else pieces.push(blockPiece(blocks, index, block.kind === 'step' ? stepTools : tools));
+    if (block.kind === 'table') pieces.push(yield* createTablePieces(block, context));
+    else pieces.push(createPiece(blocks, index, block.kind === 'step' ? stepContext : context));
     yield { done: pieces.length, total: blocks.length };
   }
 
-  const pages = yield* pagesOf(pieces.flat(), tools);
+  const pages = yield* fillPages(pieces.flat(), context);
   staged('');
   return pages.map((content, index) =>
-    sheetHtml(content, frame.title, tools.say('page', { page: index + 1, total: pages.length })),
+    sheetHtml(content, frame.title, context.translate('page', { page: index + 1, total: pages.length })),
   );
 }

@@ -1,30 +1,51 @@
-// A table's `layout` is { shown: the columns' indices, headers, exponents, look, widths?, stretch? }.
-const EXPONENT_EMS = { base: 1.8, character: 0.432 };
+// A table's `layout` is { columnIndices, headers, suffixWidths, isCompact, className?, widths?, stretch? }.
+
+// Widths in the table's font, in ems. An exponent is 7 pt in both sizes of table, so its width in ems differs.
+const EM_WIDTHS = {
+  digit: 0.6,
+  separator: 0.28,
+  timesTen: 1.8,
+  exponentDigit: 0.467,
+  compactExponentDigit: 0.525,
+};
 
 export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-export const exponentEms = (cell) =>
-  cell?.exponent ? EXPONENT_EMS.base + EXPONENT_EMS.character * cell.exponent.length : 0;
+/** Returns the width in ems of what follows the integer part of a numeric `cell`, or 0 for any other cell. */
+export function getSuffixWidth(cell, isCompact) {
+  if (!cell?.mantissa) return 0;
+  const [, decimals] = cell.mantissa.split(/[.,]/);
+  const decimalsWidth = decimals ? EM_WIDTHS.separator + EM_WIDTHS.digit * decimals.length : 0;
+  if (!cell.exponent) return decimalsWidth;
+  const exponentDigitWidth = isCompact ? EM_WIDTHS.compactExponentDigit : EM_WIDTHS.exponentDigit;
+  return decimalsWidth + EM_WIDTHS.timesTen + exponentDigitWidth * cell.exponent.length;
+}
 
-// Each figure leaves room for its column's longest power of ten, so that the decimal points align.
-export function rowHtml({ cells, isAnswer, omission }, { shown, exponents }, set) {
-  if (omission) return `<tr><td class="omission" colspan="${shown.length}">${set.rich(omission)}</td></tr>`;
-  const entries = shown.map((column) => {
+// Each number is padded to the widest suffix of its column, so that the decimal separators align.
+export function renderRow(
+  { cells, isAnswer, omission },
+  { columnIndices, suffixWidths, isCompact },
+  typesetter,
+) {
+  if (omission)
+    return `<tr><td class="omission" colspan="${columnIndices.length}">${typesetter.rich(omission)}</td></tr>`;
+  const entries = columnIndices.map((column) => {
     const cell = cells[column];
-    if (cell === null) return `<td class="vacant">${set.cell(cell)}</td>`;
-    const spare = typeof cell === 'string' ? 0 : exponents[column] - exponentEms(cell);
-    const style = spare > 0 ? ` style="padding-right:calc(var(--inset) + ${spare.toFixed(2)}em)"` : '';
-    return `<td${style}>${set.cell(cell)}</td>`;
+    if (cell === null) return `<td class="vacant">${typesetter.cell(cell)}</td>`;
+    const padding = typeof cell === 'string' ? 0 : suffixWidths[column] - getSuffixWidth(cell, isCompact);
+    const style = padding > 0 ? ` style="padding-right:calc(var(--inset) + ${padding.toFixed(2)}em)"` : '';
+    return `<td${style}>${typesetter.cell(cell)}</td>`;
   });
   return `<tr${isAnswer ? ' class="answered"' : ''}>${entries.join('')}</tr>`;
 }
 
-export function openingHtml({ shown, headers, look, widths, stretch = 0 }) {
-  const size = widths ? ` style="width:${sum(widths)}px;--stretch:${stretch}px"` : '';
+/** Returns the start tag and the header row of a table. */
+export function renderTableStart({ columnIndices, headers, isCompact, className = '', widths, stretch = 0 }) {
+  const style = widths ? ` style="width:${sum(widths)}px;--stretch:${stretch}px"` : '';
   const columns = widths?.map((width) => `<col style="width:${width}px">`).join('') ?? '';
-  const header = shown.map((column) => `<th>${headers[column]}</th>`).join('');
-  return `<table class="grid ${look}"${size}>${columns}<tr>${header}</tr>`;
+  const header = columnIndices.map((column) => `<th>${headers[column]}</th>`).join('');
+  return `<table class="grid ${isCompact ? 'compact' : ''} ${className}"${style}>${columns}<tr>${header}</tr>`;
 }
 
-export const tableHtml = (rows, layout, set) =>
-  `${openingHtml(layout)}${rows.map((row) => rowHtml(row, layout, set)).join('')}</table>`;
+export const renderTable = (rows, layout, typesetter) =>
+  `${renderTableStart(layout)}${rows.map((row) => renderRow(row, layout, typesetter)).join('')}</table>`;

@@ -29,6 +29,11 @@
   font-family: var(--font-semibold);
 }
 
+/* A formula has one size in every table, so that its scripts are never reduced. */
+.paper .grid .katex {
+  font-size: 10pt;
+}
+
 .grid th .katex {
   white-space: nowrap;
 }

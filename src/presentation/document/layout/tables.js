@@ -1,18 +1,18 @@
-// Measures a table and gives its rows as pieces for paginate.js, in blocks of columns when it is too wide.
+// Measures a table and returns its rows as pieces for paginate.js, in column blocks when it is too wide.
 import { columnGroups } from './columns.js';
 import { boxOf, staged } from './stage.js';
-import { exponentEms, openingHtml, rowHtml, sum, tableHtml } from './tableHtml.js';
+import { getSuffixWidth, renderRow, renderTable, renderTableStart, sum } from './tableHtml.js';
 
-const ROWS_AT_ONCE = 100;
-const MOST_ROWS_KEPT_WHOLE = 12;
-const LEAST_ROWS_BY_A_BREAK = 3;
-// In pixels. A table of few columns is centred rather than stretched across the page.
-const MOST_STRETCH = 70;
-const FOLDED = { leastRows: 18, mostRows: 60, gap: 24 };
+const ROW_BATCH_SIZE = 100;
+const MAX_UNBROKEN_ROW_COUNT = 12;
+const MIN_ROWS_AT_PAGE_BREAK = 3;
+// In pixels per column. A table of few columns is centred rather than stretched across the page.
+const MAX_STRETCH = 70;
+const FOLDED = { minRowCount: 18, maxRowCount: 60, gap: 24, maxHeightRatio: 0.8 };
 
-function* stagedRows(rows, layout, set) {
-  for (let first = 0; first < rows.length; first += ROWS_AT_ONCE) {
-    yield staged(tableHtml(rows.slice(first, first + ROWS_AT_ONCE), layout, set))[0];
+function* stageRowBatches(rows, layout, typesetter) {
+  for (let start = 0; start < rows.length; start += ROW_BATCH_SIZE) {
+    yield staged(renderTable(rows.slice(start, start + ROW_BATCH_SIZE), layout, typesetter))[0];
   }
 }
 
@@ -23,9 +23,9 @@ const shapeOf = ({ cells = [], isAnswer }) =>
     '0',
   );
 
-function* naturalWidths(samples, layout, set) {
-  let widths = layout.shown.map(() => 0);
-  for (const table of stagedRows(samples, { ...layout, look: `${layout.look} natural` }, set)) {
+function* measureNaturalWidths(samples, layout, typesetter) {
+  let widths = layout.columnIndices.map(() => 0);
+  for (const table of stageRowBatches(samples, { ...layout, className: 'natural' }, typesetter)) {
     widths = widths.map((width, column) =>
       Math.max(width, Math.ceil(boxOf(table.rows[0].cells[column]).width)),
     );
@@ -34,103 +34,109 @@ function* naturalWidths(samples, layout, set) {
   return widths;
 }
 
-function fitted(layout, room) {
-  const { natural } = layout;
-  const spare = room - sum(natural);
-  if (spare < 0) return { ...layout, look: 'compact wrapping', widths: [natural[0], room - natural[0]] };
-  const stretch = Math.min(MOST_STRETCH, spare / natural.length);
-  return { ...layout, stretch, widths: natural.map((width) => width + stretch) };
+/** Returns `layout` with its final column `widths`. Cells wrap only if a single column exceeds `maxWidth`. */
+function fitLayout(layout, maxWidth) {
+  const { naturalWidths } = layout;
+  const freeWidth = maxWidth - sum(naturalWidths);
+  if (freeWidth < 0)
+    return { ...layout, className: 'wrapping', widths: [naturalWidths[0], maxWidth - naturalWidths[0]] };
+  const stretch = Math.min(MAX_STRETCH, freeWidth / naturalWidths.length);
+  return { ...layout, stretch, widths: naturalWidths.map((width) => width + stretch) };
 }
 
-/** One layout if the table fits, in small type if need be. Otherwise several, each with the first column. */
-function* layoutsOf({ columns }, samples, { set, area }) {
-  const whole = {
-    shown: columns.map((_, column) => column),
-    headers: columns.map(set.rich),
-    exponents: columns.map((_, column) =>
-      Math.max(...samples.map(({ cells }) => exponentEms(cells?.[column]))),
-    ),
-    look: '',
-  };
-  let widths = yield* naturalWidths(samples, whole, set);
-  if (sum(widths) > area.width) {
-    whole.look = 'compact';
-    widths = yield* naturalWidths(samples, whole, set);
-  }
-  widths[0] = Math.min(widths[0], area.width / 2);
-  return columnGroups(widths.slice(1), area.width - widths[0]).map((group) => {
-    const shown = [0, ...group.map((column) => column + 1)];
-    return { ...whole, shown, natural: shown.map((column) => widths[column]) };
-  });
+function* measureAllColumns(columns, samples, isCompact, typesetter) {
+  const columnIndices = [...columns.keys()];
+  const suffixWidths = columnIndices.map((column) =>
+    Math.max(...samples.map(({ cells }) => getSuffixWidth(cells?.[column], isCompact))),
+  );
+  const layout = { columnIndices, headers: columns.map(typesetter.rich), suffixWidths, isCompact };
+  return { ...layout, naturalWidths: yield* measureNaturalWidths(samples, layout, typesetter) };
 }
 
-function frameOf(layout, captions, set) {
+/** Returns one layout if the table fits, compact if necessary. Otherwise several, each with the first column. */
+function* createLayouts({ columns }, samples, { typesetter, textArea }) {
+  const regular = yield* measureAllColumns(columns, samples, false, typesetter);
+  if (sum(regular.naturalWidths) <= textArea.width) return [regular];
+
+  const compact = yield* measureAllColumns(columns, samples, true, typesetter);
+  const firstWidth = Math.min(compact.naturalWidths[0], textArea.width / 2);
+  const otherWidths = compact.naturalWidths.slice(1);
+  return columnGroups(otherWidths, textArea.width - firstWidth).map((group) => ({
+    ...compact,
+    columnIndices: [0, ...group.map((index) => index + 1)],
+    naturalWidths: [firstWidth, ...group.map((index) => otherWidths[index])],
+  }));
+}
+
+function createFrame(layout, captions, typesetter) {
   const [opening, reopening] = captions.map((caption) => {
-    const html = `<div class="block">${caption && `<p class="caption">${set.rich(caption)}</p>`}${openingHtml(layout)}`;
+    const captionHtml = caption ? `<p class="caption">${typesetter.rich(caption)}</p>` : '';
+    const html = `<div class="block">${captionHtml}${renderTableStart(layout)}`;
     return { html, height: boxOf(staged(html)[0]).height };
   });
   return { opening, reopening, closing: '</table></div>' };
 }
 
-function* heightsByShape(samples, layout, set) {
+function* measureHeightsByShape(samples, layout, typesetter) {
   const heights = [];
-  for (const table of stagedRows(samples, layout, set)) {
+  for (const table of stageRowBatches(samples, layout, typesetter)) {
     heights.push(...[...table.rows].slice(1).map((row) => boxOf(row).height));
     yield;
   }
   return new Map(samples.map(({ shape }, index) => [shape, heights[index]]));
 }
 
-const keepsWithNext = (index, count) =>
-  index < count - 1 &&
-  (count <= MOST_ROWS_KEPT_WHOLE ||
-    index < LEAST_ROWS_BY_A_BREAK - 1 ||
-    index >= count - LEAST_ROWS_BY_A_BREAK);
+const keepsWithNext = (index, rowCount) =>
+  index < rowCount - 1 &&
+  (rowCount <= MAX_UNBROKEN_ROW_COUNT ||
+    index < MIN_ROWS_AT_PAGE_BREAK - 1 ||
+    index >= rowCount - MIN_ROWS_AT_PAGE_BREAK);
 
-/** A narrow table of middling length as two halves side by side, or null for any other. */
-function foldedPiece(rows, layout, { set, area }) {
-  const room = (area.width - FOLDED.gap) / 2;
-  if (rows.length < FOLDED.leastRows || rows.length > FOLDED.mostRows || sum(layout.natural) > room)
-    return null;
+/** Returns a narrow table of medium length as one piece with two halves side by side, or null for any other. */
+function createFoldedPiece(rows, layout, { typesetter, textArea }) {
+  const halfWidth = (textArea.width - FOLDED.gap) / 2;
+  if (rows.length < FOLDED.minRowCount || rows.length > FOLDED.maxRowCount) return null;
+  if (sum(layout.naturalWidths) > halfWidth) return null;
   const middle = Math.ceil(rows.length / 2);
   const halves = [rows.slice(0, middle), rows.slice(middle)].map((half) =>
-    tableHtml(half, fitted(layout, room), set),
+    renderTable(half, fitLayout(layout, halfWidth), typesetter),
   );
   const html = `<div class="block"><div class="folded">${halves.join('')}</div></div>`;
   const { height } = boxOf(staged(html)[0]);
-  return height < 0.8 * area.height ? { html, height } : null;
+  return height < FOLDED.maxHeightRatio * textArea.height ? { html, height } : null;
 }
 
-export function* tablePieces(table, tools) {
-  const { set, say, area } = tools;
+export function* createTablePieces(table, context) {
+  const { typesetter, translate, textArea } = context;
   const rows = table.rows.map((row) => ({ ...row, shape: shapeOf(row) }));
   const samples = [...new Map(rows.map((row) => [row.shape, row])).values()];
-  const layouts = yield* layoutsOf(table, samples, tools);
+  const layouts = yield* createLayouts(table, samples, context);
 
-  const folded = layouts.length === 1 && foldedPiece(rows, layouts[0], tools);
-  if (folded) return [folded];
+  const foldedPiece = layouts.length === 1 && createFoldedPiece(rows, layouts[0], context);
+  if (foldedPiece) return [foldedPiece];
 
   const pieces = [];
-  for (const [index, layout] of layouts.map((each) => fitted(each, area.width)).entries()) {
-    const part =
+  for (const [layoutIndex, naturalLayout] of layouts.entries()) {
+    const layout = fitLayout(naturalLayout, textArea.width);
+    const caption =
       layouts.length > 1
-        ? say('tablePart', { title: table.title, part: index + 1, total: layouts.length })
+        ? translate('tablePart', { title: table.title, part: layoutIndex + 1, total: layouts.length })
         : '';
-    const frame = frameOf(layout, [part, say('tableContinued', { title: part || table.title })], set);
-    const heights = yield* heightsByShape(samples, layout, set);
+    const continuedCaption = translate('tableContinued', { title: caption || table.title });
+    const frame = createFrame(layout, [caption, continuedCaption], typesetter);
+    const heights = yield* measureHeightsByShape(samples, layout, typesetter);
     // The later columns of a triangular table are blank in many rows.
-    const filled = rows.filter(
-      ({ cells }) => !cells || layout.shown.slice(1).some((column) => cells[column] !== ''),
+    const nonEmptyRows = rows.filter(
+      ({ cells }) => !cells || layout.columnIndices.slice(1).some((column) => cells[column] !== ''),
     );
-    for (const [at, row] of filled.entries()) {
-      const html = rowHtml(row, layout, set);
+    for (const [rowIndex, row] of nonEmptyRows.entries()) {
       pieces.push({
-        html,
+        html: renderRow(row, layout, typesetter),
         height: heights.get(row.shape),
         frame,
-        keepsWithNext: keepsWithNext(at, filled.length),
+        keepsWithNext: keepsWithNext(rowIndex, nonEmptyRows.length),
       });
-      if (at % ROWS_AT_ONCE === 0) yield;
+      if (rowIndex % ROW_BATCH_SIZE === 0) yield;
     }
   }
   return pieces;
