@@ -139,6 +139,8 @@ p.sentence {
 
 .figures figure > svg {
   display: block;
+  /* WebKit renders tick labels wider than estimated, and a clipped 8 reads as 3. */
+  overflow: visible;
 }
 
 .figures figcaption {
