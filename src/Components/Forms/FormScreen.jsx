@@ -28,7 +28,9 @@ export default function FormScreen({
   const usesSystemKeyboard = useKeypad((state) => state.usesSystemKeyboard);
   const { reveal, scrollProps } = useReveal();
   const insets = useSafeAreaInsets();
-  const hasSideKeypad = useIsCompactLandscape() && isTyping;
+  const isCompactLandscape = useIsCompactLandscape();
+  const hasSideKeypad = isTyping && isCompactLandscape;
+  const hasBottomKeypad = isTyping && !isCompactLandscape;
 
   useEffect(() => keypad.setState({ order }), [keypad, order]);
   useEffect(
@@ -40,6 +42,13 @@ export default function FormScreen({
     scrollProps.onLayout(event);
     reveal(keypad.getState().active?.anchor);
   }
+
+  // The keypad applies the inset of the edge that it occupies.
+  const screenInsets = {
+    ...insets,
+    right: hasSideKeypad ? 0 : insets.right,
+    bottom: hasBottomKeypad ? 0 : insets.bottom,
+  };
   const bottomKeypadInsets = { paddingBottom: usesSystemKeyboard ? 0 : insets.bottom };
   const sideKeypadInsets = {
     width: SIDE_KEYPAD_WIDTH + insets.right,
@@ -49,9 +58,7 @@ export default function FormScreen({
 
   return (
     <View style={styles.row}>
-      <SafeAreaInsetsContext
-        value={isTyping ? { ...insets, [hasSideKeypad ? 'right' : 'bottom']: 0 } : insets}
-      >
+      <SafeAreaInsetsContext value={screenInsets}>
         <Screen
           {...screenProps}
           title={hasSideKeypad ? null : title}
@@ -59,8 +66,7 @@ export default function FormScreen({
           floating={!isTyping && floating}
           footer={!isTyping && footer}
           dock={
-            isTyping &&
-            !hasSideKeypad && (
+            hasBottomKeypad && (
               <KeypadPanel style={[styles.bottomKeypad, bottomKeypadInsets]}>{submit}</KeypadPanel>
             )
           }
@@ -76,5 +82,6 @@ export default function FormScreen({
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   bottomKeypad: { borderTopWidth: size.border },
-  sideKeypad: { justifyContent: 'center', borderLeftWidth: size.border },
+  // Top-aligned, because the system keyboard covers the lower half of this panel.
+  sideKeypad: { borderLeftWidth: size.border },
 });
