@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { see, tap } from './actions.mjs';
+import { see, tap, waitUntil } from './actions.mjs';
 import { field, fill, openMethod, seeMath, tapKeys } from './forms.mjs';
 import { assertAccessible, journey } from './journey.mjs';
 import { waitUntilUnobscured } from './visibility.mjs';
@@ -89,15 +89,47 @@ for (const [width, height] of [
       const keys = page.getByRole('group', { name: 'Math keypad' }).getByRole('button');
       await keys.first().waitFor();
       for (const key of await keys.all()) {
-        const bounds = await key.boundingBox();
-        assert.ok(
-          bounds.width >= 44 && bounds.height >= 44,
-          `Key size is ${bounds.width} by ${bounds.height}.`,
-        );
+        await waitUntil(async () => {
+          const bounds = await key.boundingBox();
+          assert.ok(
+            bounds.width >= 44 && bounds.height >= 44,
+            `Key size is ${bounds.width} by ${bounds.height}.`,
+          );
+        });
       }
     },
   );
 }
+
+journey('Solve stays above the system keyboard in landscape', { width: 844, height: 390 }, async (page) => {
+  // A browser has no on-screen keyboard. On a phone, one covers up to 60% of the window's height.
+  const keyboardTop = 0.4 * page.viewportSize().height;
+  await openMethod(page, 'Newton-Raphson');
+  await field(page, 'f').click();
+  await tap(page, 'System keyboard');
+  await page.getByRole('button', { name: 'Math keypad' }).waitFor();
+
+  const { y, height } = await page.getByRole('button', { name: 'Solve', exact: true }).boundingBox();
+  assert.ok(y + height <= keyboardTop, `The bottom of Solve is at ${y + height}, below ${keyboardTop}.`);
+});
+
+journey(
+  'the divided difference formula fits in its guide at 320 points',
+  { width: 320, height: 568 },
+  async (page) => {
+    await openMethod(page, 'Newton divided differences');
+    await tap(page, 'How it works');
+    const fractionLine = page.getByRole('dialog').frameLocator('iframe').locator('.line:has(.mfrac)');
+
+    await waitUntil(async () => {
+      const overflowWidth = await fractionLine.evaluate(async (line) => {
+        await document.fonts.ready;
+        return line.scrollWidth - line.clientWidth;
+      });
+      assert.equal(overflowWidth, 0);
+    });
+  },
+);
 
 journey(
   'pasted rows are read, or refused with nothing lost',
