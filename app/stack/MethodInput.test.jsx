@@ -49,9 +49,8 @@ test('one message stands for both ends of a bracket, and blocks Solve', async ()
   expect(currentRoute().name).toBe('Tested');
 });
 
-test('the keypad types at the caret, whatever the phone reports on the way', async () => {
+test('the keypad inserts at the caret and ignores a stale selection event', async () => {
   await open('newton');
-  await webViews[0].say({ type: 'ready' });
   await send('f', 'focus');
   await moveCaret('f', 3);
   await press('plus', 'sin: sine');
@@ -60,11 +59,30 @@ test('the keypad types at the caret, whatever the phone reports on the way', asy
   expect(field('f').props).toMatchObject({
     value: 'x^2+sin(π)-2',
     selection: { start: 9, end: 9 },
-    inputMode: 'none',
   });
+});
+
+test('a key press updates the formula preview', async () => {
+  await open('newton');
+  await webViews[0].say({ type: 'ready' });
+  await send('f', 'focus');
+  await moveCaret('f', 3);
+  await press('plus', 'sin: sine', 'pi');
   expect(webViews[0].received.at(-1).content.lines[0].sides[1]).toContain('\\sin');
+});
+
+test('a field suppresses the system keyboard until the System keyboard key is pressed', async () => {
+  await open('newton');
+  await send('f', 'focus');
+  expect(field('f').props.inputMode).toBe('none');
   await press('System keyboard');
   expect(field('f').props.inputMode).not.toBe('none');
+});
+
+test("a key's touch target covers half of the 4-point gap between rows", async () => {
+  await open('newton');
+  await send('f', 'focus');
+  expect(screen.getByLabelText('sin: sine')).toHaveProp('hitSlop', { top: 2, bottom: 2 });
 });
 
 test('a fault waits for a pause in the typing, and being unfinished is none', async () => {

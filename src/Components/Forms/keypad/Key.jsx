@@ -7,6 +7,9 @@ import { runsOf } from '@/presentation/typeset/runs';
 import { radius, space } from '@/theme/tokens';
 
 const REPEAT_MS = 90;
+const HALF_KEY_GAP = space.xs / 2;
+// Extends the touch target over the gap between rows.
+const HIT_SLOP = { top: HALF_KEY_GAP, bottom: HALF_KEY_GAP };
 
 function sizeOf(label) {
   if ('+−×÷='.includes(label)) return styles.operator;
@@ -36,7 +39,8 @@ export default function Key({ definition: { id, label, icon, spoken, look = 'pag
       tabIndex={-1}
       look={look}
       radius={radius.sm}
-      horizontalInset={space.xs / 2}
+      horizontalInset={HALF_KEY_GAP}
+      hitSlop={HIT_SLOP}
       onPress={onPress}
       onLongPress={repeats ? startRepeat : undefined}
       onPressOut={stopRepeat}
