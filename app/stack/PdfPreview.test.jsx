@@ -33,13 +33,13 @@ async function replyToMessage(type, reply) {
   return messages;
 }
 
-async function layOut() {
-  const sent = await replyToMessage('layOut', { type: 'laidOut', pageCount: SHEETS.length });
-  return sent.flatMap(({ blocks = [] }) => blocks);
+async function completeLayout() {
+  const messages = await replyToMessage('layOut', { type: 'laidOut', pageCount: SHEETS.length });
+  return messages.flatMap(({ blocks = [] }) => blocks);
 }
 
 const headingsOf = (blocks) => blocks.filter(({ kind }) => kind === 'heading').map(({ text }) => text);
-const handOverSheets = () => replyToMessage('sheets', { type: 'sheets', sheets: SHEETS });
+const replyWithSheets = () => replyToMessage('sheets', { type: 'sheets', sheets: SHEETS });
 
 async function open({ run } = solve('newton', { f: 'x^2-2', x0: '1', tol: '1e-8' })) {
   useRecordStore.getState().open(run, 'run');
@@ -56,7 +56,7 @@ beforeEach(() => {
 
 test('the pages follow each choice', async () => {
   await open();
-  expect(headingsOf(await layOut())).toEqual([
+  expect(headingsOf(await completeLayout())).toEqual([
     'Problem',
     'Method',
     'Steps',
@@ -72,7 +72,7 @@ test('the pages follow each choice', async () => {
   press('Done');
   ['Inputs', 'Table', 'Graph'].forEach((part) => press(part, 'checkbox'));
   press('Summary', 'radio');
-  const blocks = await layOut();
+  const blocks = await completeLayout();
   expect(headingsOf(blocks)).toEqual(['Method', 'Check', 'Notes']);
   expect(blocks[0].byline).toEqual(['Student 7']);
   expect(useRecordStore.getState().record.notes).toBe('Five steps.');
@@ -85,8 +85,8 @@ test('Share waits for the pages, prints them once however often it is tapped, an
   const share = screen.getByRole('button', { name: 'Share' });
   fireEvent.press(share);
   fireEvent.press(share);
-  await layOut();
-  await handOverSheets();
+  await completeLayout();
+  await replyWithSheets();
 
   expect(printToFileAsync.mock.calls).toMatchObject([
     [{ html: expect.stringContaining(SHEETS.join('')), width: 595, height: 842 }],
@@ -107,9 +107,9 @@ test.each([
   let finishRendering;
   printToFileAsync.mockReturnValue(new Promise((resolve) => (finishRendering = resolve)));
   await open();
-  await layOut();
+  await completeLayout();
   press('Share');
-  await handOverSheets();
+  await replyWithSheets();
   cancel();
   await act(async () => finishRendering(renderedFile()));
 
@@ -123,14 +123,14 @@ test.each([
 ])('when %s, nothing is shared, and the next try can work', async (_, render) => {
   printToFileAsync.mockImplementationOnce(render);
   await open();
-  await layOut();
+  await completeLayout();
   press('Share');
-  await handOverSheets();
+  await replyWithSheets();
   expect(screen.getByText('Could not make the PDF')).toBeOnTheScreen();
   expect(shareAsync).not.toHaveBeenCalled();
 
   press('Share');
-  await handOverSheets();
+  await replyWithSheets();
   expect(shareAsync).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Could not make the PDF')).toBeNull();
 });
@@ -138,9 +138,9 @@ test.each([
 test('a share sheet that does not open is reported', async () => {
   shareAsync.mockRejectedValue(new Error('Another share request is being processed'));
   await open();
-  await layOut();
+  await completeLayout();
   press('Share');
-  await handOverSheets();
+  await replyWithSheets();
   expect(screen.getByText(/Nothing was shared/)).toBeOnTheScreen();
 });
 
@@ -149,29 +149,30 @@ test('pages that cannot be laid out block Share until another try works', async 
   await replyToMessage('layOut', { type: 'failed', cause: 'Out of memory' });
   expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
   press('Try again');
-  await layOut();
+  await completeLayout();
   expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
 });
 
 test('a preview that the system killed gets its pages back', async () => {
   await open();
-  const blocks = await layOut();
+  const blocks = await completeLayout();
   act(() => webViews[0].props.onRenderProcessGone());
   await webViews[0].say({ type: 'ready' });
-  expect(await layOut()).toEqual(blocks);
+  expect(await completeLayout()).toEqual(blocks);
 });
 
 test('a WebView reload while the share sheet is open does not restart the export', async () => {
   let closeShareSheet;
   shareAsync.mockReturnValue(new Promise((resolve) => (closeShareSheet = resolve)));
   await open();
-  await layOut();
+  await completeLayout();
   press('Share');
-  await handOverSheets();
+  await replyWithSheets();
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
   act(() => webViews[0].props.onRenderProcessGone());
   await webViews[0].say({ type: 'ready' });
-  await layOut();
+  await completeLayout();
   await act(async () => closeShareSheet());
 
   expect(webViews[0].received).not.toContainEqual(expect.objectContaining({ type: 'sheets' }));
@@ -180,7 +181,7 @@ test('a WebView reload while the share sheet is open does not restart the export
 
 test('10,000 steps start as First and last, and all of them are refused at once', async () => {
   await open(solve('rk4', { f: 'y', x0: '0', y0: '1', h: '0.0001', xEnd: '1' }));
-  expect((await layOut()).filter(({ kind }) => kind === 'step')).toHaveLength(10);
+  expect((await completeLayout()).filter(({ kind }) => kind === 'step')).toHaveLength(10);
   press('All steps', 'radio');
   expect(screen.getByText('Too long for one PDF')).toBeOnTheScreen();
   press('Use First and last');

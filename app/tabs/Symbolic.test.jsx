@@ -7,6 +7,7 @@ import { renderScreen } from '../../dev/testing/renderScreen';
 import { webViews } from '../../dev/testing/webView';
 import Symbolic from './Symbolic';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.useFakeTimers();
 beforeEach(resetPersistedStores);
 
@@ -41,6 +42,14 @@ test('an answer shows for as long as its problem does', async () => {
   expect(screen.queryByText('Exact')).toBeNull();
   await fireEvent.press(screen.getByRole('radio', { name: 'Equation' }));
   expect(screen.getByTestId('var').props.placeholder).toBe('Auto (t)');
+});
+
+test('Copy shows a confirmation', async () => {
+  await open();
+  await press('Solve');
+  await answer(currentJob());
+  await press('Copy');
+  expect(screen.getByText('Answer copied')).toBeOnTheScreen();
 });
 
 test('Cancel comes after a second, and a late answer is dropped', async () => {

@@ -83,6 +83,7 @@ journey(
 async function openHistoryWithPausedClock(page) {
   await reloadWithFakeClock(page);
   await openTab(page, 'History');
+  // `hover` waits until the row is stable and receives pointer events.
   await row(page, 'Secant').hover();
   await pauseClock(page);
 }
