@@ -34,7 +34,7 @@ export default function Result({ navigation }) {
       {isCompactLandscape && !task.isRunning && buttons}
     </View>
   );
-  const footer = task.isRunning ? <SolveButton task={task} /> : !isCompactLandscape && buttons;
+  const footerButtons = isCompactLandscape ? null : buttons;
   const summary = <Summary record={record} worksheet={worksheet} onOffer={takeOffer} />;
 
   return (
@@ -43,7 +43,7 @@ export default function Result({ navigation }) {
       onBack={navigation.goBack}
       action={headerActions}
       scroll={false}
-      footer={footer}
+      footer={task.isRunning ? <SolveButton task={task} /> : footerButtons}
     >
       <WorksheetView key={record.id} worksheet={worksheet} summary={summary} />
     </Screen>

@@ -26,7 +26,6 @@ export function usePdfShare(document) {
     const controller = new AbortController();
 
     async function sharePdf(pdf) {
-      if (!pdf) return;
       setPhase('sharing');
       try {
         await pdf.share();
@@ -35,11 +34,17 @@ export function usePdfShare(document) {
         setPhase('failed');
       }
     }
-    function handleRenderError() {
-      if (!controller.signal.aborted) setPhase('failed');
+
+    async function exportDocument() {
+      try {
+        const pdf = await renderDocument(document, controller.signal);
+        if (pdf) await sharePdf(pdf);
+      } catch {
+        if (!controller.signal.aborted) setPhase('failed');
+      }
     }
 
-    renderDocument(document, controller.signal).then(sharePdf, handleRenderError);
+    exportDocument();
     return () => controller.abort();
   }, [phase, document]);
 

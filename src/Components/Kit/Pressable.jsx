@@ -41,10 +41,14 @@ export default function Pressable({
     { borderColor: colors[background.edge], backgroundColor: colors[fill] },
   ];
 
-  // withSpring jumps straight to its end when the system asks for reduced motion.
-  const createOffsetHandler = (offset, callback) => (event) => {
-    pressOffset.set(withSpring(offset, spring));
-    callback?.(event);
+  // `withSpring` skips the animation when the system's reduced motion setting is on.
+  const handlePressIn = (event) => {
+    pressOffset.set(withSpring(depth, spring));
+    onPressIn?.(event);
+  };
+  const handlePressOut = (event) => {
+    pressOffset.set(withSpring(0, spring));
+    onPressOut?.(event);
   };
   const handlePress = (event) => {
     haptics.press();
@@ -56,8 +60,8 @@ export default function Pressable({
       role="button"
       disabled={disabled}
       onPress={handlePress}
-      onPressIn={createOffsetHandler(depth, onPressIn)}
-      onPressOut={createOffsetHandler(0, onPressOut)}
+      onPressIn={handlePressIn}
+      onPressOut={handlePressOut}
       needsOffscreenAlphaCompositing={disabled}
       style={[styles.control, { borderRadius: radius }, disabled && styles.disabled, style]}
       {...props}

@@ -5,19 +5,19 @@ import { Chip, IconButton, Sheet } from '@/Components/Kit';
 import { pageAt, pageCountOf } from '@/presentation/result/paging';
 import { maxToolbarFontScale, space } from '@/theme/tokens';
 
-function PageChoices({ count, current, formatRange, onChoose }) {
-  const pages = Array.from({ length: pageCountOf(count) }, (_, number) => pageAt(number, count));
+function PageOptions({ count, currentPage, formatRange, onSelect }) {
+  const pages = Array.from({ length: pageCountOf(count) }, (_, pageNumber) => pageAt(pageNumber, count));
 
   return (
-    <View role="radiogroup" style={styles.choices}>
+    <View role="radiogroup" style={styles.options}>
       {pages.map((page) => (
         <Chip
           key={page.number}
           role="radio"
           label={formatRange(page)}
-          selected={page.number === current.number}
-          onPress={() => onChoose(page)}
-          style={styles.choice}
+          selected={page.number === currentPage.number}
+          onPress={() => onSelect(page)}
+          style={styles.option}
         />
       ))}
     </View>
@@ -60,7 +60,7 @@ export default function Pager({ title, count, page, getItemLabel, onChange }) {
         onPress={() => goToPage(page.number + 1)}
       />
       <Sheet visible={isSheetOpen} title={t('result.goToPage')} onClose={() => setSheetOpen(false)}>
-        <PageChoices count={count} current={page} formatRange={formatRange} onChoose={selectPage} />
+        <PageOptions count={count} currentPage={page} formatRange={formatRange} onSelect={selectPage} />
       </Sheet>
     </View>
   );
@@ -69,6 +69,6 @@ export default function Pager({ title, count, page, getItemLabel, onChange }) {
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row', alignItems: 'center' },
   current: { flex: 1, marginHorizontal: space.md },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  choice: { flexGrow: 1, minWidth: 112 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  option: { flexGrow: 1, minWidth: 112 },
 });

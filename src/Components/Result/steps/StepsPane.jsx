@@ -6,29 +6,32 @@ import { usePane } from '../ResultScroll';
 import StepList from './StepList';
 import StepPager from './StepPager';
 
-/** While `hidden` it stays mounted, so that its page is not loaded again. */
+/** While `hidden` it stays mounted, so that its WebView does not reload. */
 export default function StepsPane({ worksheet, selection, hidden }) {
   const { renderWindow, scrollIntoView } = usePane();
-  const [list, onListLayout] = useLayout();
-  const [place, setPlace] = useState({ turn: 0 });
+  const [listLayout, onListLayout] = useLayout();
+  const [cardLayout, setCardLayout] = useState({ turn: 0 });
+  const selectionCount = cardLayout.turn;
 
-  const revealSelected = useEffectEvent(() => scrollIntoView(list.y + place.top, place.height));
+  const scrollToSelectedCard = useEffectEvent(() =>
+    scrollIntoView(listLayout.y + cardLayout.top, cardLayout.height),
+  );
   useEffect(() => {
-    if (!hidden && place.turn > 0) revealSelected();
-  }, [hidden, place.turn]);
+    if (!hidden && selectionCount > 0) scrollToSelectedCard();
+  }, [hidden, selectionCount]);
 
   const pager = <StepPager count={worksheet.steps.count} selection={selection} />;
 
   return (
     <View collapsable={false} aria-hidden={hidden} inert={hidden} style={hidden && styles.hidden}>
-      <View style={[styles.pane, hidden && styles.unsqueezed]}>
+      <View style={[styles.pane, hidden && styles.hiddenContent]}>
         {pager}
         <StepList
           withProblem
           worksheet={worksheet}
           selection={selection}
           reach={hidden ? 0 : renderWindow.bottom}
-          onPlaced={setPlace}
+          onPlaced={setCardLayout}
           onLayout={onListLayout}
         />
         {pager}
@@ -40,6 +43,6 @@ export default function StepsPane({ worksheet, selection, hidden }) {
 const styles = StyleSheet.create({
   pane: { gap: space.md },
   hidden: { height: 0, overflow: 'hidden' },
-  // A phone would fit the pagers into the height of 0, and the list's place would be wrong on coming back.
-  unsqueezed: { position: 'absolute', width: '100%' },
+  // Yoga would shrink the pagers to their parent's height of 0, which changes `listLayout.y`.
+  hiddenContent: { position: 'absolute', width: '100%' },
 });

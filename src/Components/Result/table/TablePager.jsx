@@ -5,10 +5,10 @@ import { usePane } from '../ResultScroll';
 export default function TablePager({ table }) {
   const { t } = useTranslation();
   const { scrollIntoView, maxVisibleHeight } = usePane();
-  // Rows are numbered from 0 or from 1, as the first column has them.
-  const firstNumber = table.rows[0]?.[0] === String(table.page.start) ? 0 : 1;
+  // Rows are numbered from 0 or from 1, to match the first column.
+  const firstRowNumber = table.rows[0]?.[0] === String(table.page.start) ? 0 : 1;
 
-  const turnTo = (page) => {
+  const goToPage = (page) => {
     table.turnTo(page);
     scrollIntoView(0, maxVisibleHeight);
   };
@@ -18,8 +18,8 @@ export default function TablePager({ table }) {
       title={t('result.rows')}
       count={table.rowCount}
       page={table.page}
-      getItemLabel={(index) => firstNumber + index}
-      onChange={turnTo}
+      getItemLabel={(index) => firstRowNumber + index}
+      onChange={goToPage}
     />
   );
 }

@@ -5,11 +5,11 @@ import TableBody from './TableBody';
 import TablePager from './TablePager';
 import { useColumns } from './useTable';
 
-const ROWS_AT_A_GLANCE = 4;
+const MIN_VISIBLE_ROW_COUNT = 4;
 
 export default function TablePane({ table }) {
   const { rowHeight } = useColumns(table);
-  useScrollIntoViewOnMount(Math.min(table.rows.length, ROWS_AT_A_GLANCE) * rowHeight);
+  useScrollIntoViewOnMount(Math.min(table.rows.length, MIN_VISIBLE_ROW_COUNT) * rowHeight);
 
   return (
     <View style={styles.pane}>
