@@ -45,8 +45,8 @@ function problemWithStart(sheet) {
 }
 
 // A singular matrix is never iterated on. Its steps are those of the elimination that shows it to be singular.
-const iterationPresenter = (formula) => ({
-  formulas: () => [equation('x_i^{(k)}', formula)],
+const createIterationPresenter = (formulas) => ({
+  formulas: () => formulas,
   problem: problemWithStart,
   answer: systemAnswer,
   steps: { ...gauss.steps, ...sweepSteps },
@@ -54,9 +54,14 @@ const iterationPresenter = (formula) => ({
   plots: (sheet) => (sheet.run.iterations ? iterationPlots(sheet) : gauss.plots(sheet)),
 });
 
-const WITH_FRESH_VALUES =
+const GAUSS_SEIDEL_UPDATE =
   '\\frac{b_i-\\sum_{j<i}a_{ij}\\fresh{x_j^{(k)}}-\\sum_{j>i}a_{ij}x_j^{(k-1)}}{a_{ii}}';
 
-export const jacobi = iterationPresenter('\\frac{b_i-\\sum_{j\\ne i}a_{ij}x_j^{(k-1)}}{a_{ii}}');
-export const gaussSeidel = iterationPresenter(WITH_FRESH_VALUES);
-export const sor = iterationPresenter(`(1-\\omega)\\,x_i^{(k-1)}+\\omega\\,${WITH_FRESH_VALUES}`);
+export const jacobi = createIterationPresenter([
+  equation('x_i^{(k)}', '\\frac{b_i-\\sum_{j\\ne i}a_{ij}x_j^{(k-1)}}{a_{ii}}'),
+]);
+export const gaussSeidel = createIterationPresenter([equation('x_i^{(k)}', GAUSS_SEIDEL_UPDATE)]);
+export const sor = createIterationPresenter([
+  equation('\\hat x_i', GAUSS_SEIDEL_UPDATE),
+  equation('x_i^{(k)}', '(1-\\omega)\\,x_i^{(k-1)}+\\omega\\,\\hat x_i'),
+]);
