@@ -17,7 +17,7 @@ export const stepThrough = (rule, forms, parts, work) =>
 
 function serializeLine(shown) {
   if (shown.type !== 'relation') return [texOf(shown)];
-  if (shown.isChain) return [...new Set(shown.args.map(texOf))];
+  if (shown.isChain) return withoutRepeats(shown.args).map(texOf);
   return shown.args.map((side, index) => (index && shown.sign !== '=' ? `${shown.sign} ` : '') + texOf(side));
 }
 

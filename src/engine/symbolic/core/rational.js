@@ -1,4 +1,4 @@
-import { ONE, ZERO, compound, num } from './expr.js';
+import { ONE, ZERO, coefficientOf, compound, num, termsOf } from './expr.js';
 import { gcd, integerPower, lcm, primeFactors } from './integers.js';
 
 export const plus = (a, b) => num(a.n * b.d + b.n * a.d, a.d * b.d);
@@ -48,3 +48,6 @@ export const commonMeasure = (rationals) =>
     rationals.reduce((divisor, { n }) => gcd(divisor, n), 0n),
     rationals.reduce((multiple, { d }) => lcm(multiple, d), 1n),
   );
+
+/** The greatest positive rational that divides the coefficient of every term of `expressions`. */
+export const getContent = (...expressions) => commonMeasure(expressions.flatMap(termsOf).map(coefficientOf));

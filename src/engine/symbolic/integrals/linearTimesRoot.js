@@ -3,7 +3,6 @@ import {
   add,
   asPower,
   call,
-  coefficientOf,
   derivative,
   div,
   expand,
@@ -15,9 +14,8 @@ import {
   sqrt,
   sub,
   substitute,
-  termsOf,
 } from '../core/index.js';
-import { commonMeasure } from '../core/rational.js';
+import { getContent } from '../core/rational.js';
 import { linearIn } from '../polynomials/index.js';
 import { quadraticIn } from './shapes.js';
 
@@ -42,7 +40,7 @@ export function integrateOverLinearTimesRoot(f, x) {
   const c = substitute(quadratic, x, p);
   if (!signOf(c) || !signOf(b)) return null;
   const terms = [expand(add(mul(2, c), mul(b, sub(x, p)))), mul(2, sqrt(abs(c)), sqrt(quadratic))];
-  const content = commonMeasure(terms.flatMap(termsOf).map(coefficientOf));
+  const content = getContent(...terms);
   const [numerator, root] = terms.map((term) => div(term, content));
   const antiderivative =
     signOf(c) > 0 ? neg(ln(abs(div(add(numerator, root), linear)))) : call('atan', div(numerator, root));

@@ -2,7 +2,6 @@ import { solved } from '../answers.js';
 import {
   ONE,
   add,
-  coefficientOf,
   div,
   expand,
   isCall,
@@ -17,7 +16,7 @@ import {
   termsOf,
   writtenTermsOf,
 } from '../core/index.js';
-import { commonMeasure } from '../core/rational.js';
+import { getContent } from '../core/rational.js';
 import { positiveLettersOf } from '../domain.js';
 import { written } from '../notation.js';
 import { fractionOf } from '../polynomials/index.js';
@@ -72,7 +71,7 @@ function expandLogarithm(part) {
   if (!isCall(part, 'ln')) return null;
   const [u] = part.args;
   // As an Expr, 3(x + 1) is already the sum 3x + 3.
-  const content = isSum(u) ? commonMeasure(u.args.map(coefficientOf)) : ONE;
+  const content = isSum(u) ? getContent(u) : ONE;
   return add(splitLogarithm(content, ln), splitLogarithm(div(u, content), ln));
 }
 

@@ -2,7 +2,6 @@ import {
   ONE,
   ZERO,
   asPower,
-  coefficientOf,
   div,
   factorsOf,
   isInteger,
@@ -16,7 +15,7 @@ import {
   pow,
   splitCoefficient,
 } from '../core/index.js';
-import { commonMeasure } from '../core/rational.js';
+import { getContent } from '../core/rational.js';
 import { irreducibles } from './irreducibles.js';
 import { inKernels } from './kernels.js';
 
@@ -30,7 +29,7 @@ function splitInKernels(sum) {
 }
 
 function splitLinear(sum) {
-  const number = commonMeasure(sum.args.map(coefficientOf));
+  const number = getContent(sum);
   return [number, div(sum, number)];
 }
 

@@ -2,7 +2,6 @@ import {
   MINUS_ONE,
   add,
   asPower,
-  coefficientOf,
   div,
   factorsOf,
   isConstant,
@@ -20,7 +19,7 @@ import {
   sub,
   termsOf,
 } from '../core/index.js';
-import { commonMeasure } from '../core/rational.js';
+import { getContent } from '../core/rational.js';
 import { cancel, factored, together } from '../polynomials/index.js';
 import { simplify } from '../simplify/index.js';
 import { isEndless, isRationalFunction, termCount } from './terms.js';
@@ -33,7 +32,7 @@ function withWholePowers(term) {
   if (!power) return term;
   const [base, exponent] = power.args[0].n === 1n ? [div(1, power.args[0]), neg(power.args[1])] : power.args;
   const rest = factored(div(term, power));
-  const { n, d } = commonMeasure(termsOf(rest).map(coefficientOf));
+  const { n, d } = getContent(rest);
   const count = isInteger(base) ? Number(n % base.n === 0n) - Number(d % base.n === 0n) : 0;
   const content = num(looksNegative(rest) ? -n : n, d);
   const moved = mul(div(content, pow(base, count)), div(rest, content), pow(base, add(exponent, count)));
@@ -56,8 +55,7 @@ function simplifyConstant(value) {
   const simplified = simplify(value);
   const [numerator, denominator] = together(simplified);
   if (!isSum(denominator)) return simplified;
-  const coefficients = [numerator, denominator].flatMap(termsOf).map(coefficientOf);
-  const content = mul(signOf(denominator), commonMeasure(coefficients));
+  const content = mul(signOf(denominator), getContent(numerator, denominator));
   return div(div(numerator, content), div(denominator, content));
 }
 
