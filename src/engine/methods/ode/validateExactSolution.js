@@ -32,9 +32,11 @@ function getLocalScale(samples, key, index, ar) {
   return normOf(values.filter(ar.isFinite), ar);
 }
 
-/** Returns exp(∫ ∂f/∂y dx) over `samples`: the factor by which a perturbation of y at the first reaches the last. */
-function getAmplification(samples, f, ar) {
-  const rates = samples.map(({ x, y }) => f.derivative('y').at(x, y));
+/**
+ * Returns exp(∫ ∂f/∂y dx) over `samples`: the factor by which a perturbation of y at the first reaches the last.
+ * `rates` holds ∂f/∂y at each sample.
+ */
+function getAmplification(samples, rates, ar) {
   const trapezoids = samples.slice(1).map(({ x }, index) => {
     const meanRate = ar.div(ar.add(rates[index], rates[index + 1]), ar.two);
     return ar.mul(meanRate, ar.sub(x, samples[index].x));
@@ -91,11 +93,15 @@ export function* validateExactSolution(problem, { ar, finer }) {
   const undefinedSample = samples.find(({ y }) => !ar.isFinite(y));
   if (undefinedSample) return { warning: { key: 'ode.given.undefinedAt', values: { x: undefinedSample.x } } };
 
+  const { y } = samples.at(-1);
+  if (violations.length === 0) return { y, uncertainty: ar.zero };
+
+  const rates = samples.map((sample) => problem.f.derivative('y').at(sample.x, sample.y));
   let uncertainty = ar.zero;
   for (const { perturbation, sampleIndex } of violations) {
-    const amplification = getAmplification(samples.slice(sampleIndex), problem.f, ar);
+    const amplification = getAmplification(samples.slice(sampleIndex), rates.slice(sampleIndex), ar);
     uncertainty = ar.max(uncertainty, ar.mul(perturbation, amplification));
     yield;
   }
-  return { y: samples.at(-1).y, uncertainty };
+  return { y, uncertainty };
 }

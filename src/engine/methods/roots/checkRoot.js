@@ -1,7 +1,7 @@
 import { isComplex } from '../../arithmetic/complex.js';
 import { convert } from '../../arithmetic/index.js';
 import { mapValues } from '../../lists.js';
-import { exponentOf, placeHeldBy } from '../../run/digits.js';
+import { exponentOf, placeHeldBy, roundToDecimals } from '../../run/digits.js';
 import { failed, morePrecision } from '../../run/outcomes.js';
 import { noiseOf } from '../../run/roundingNoise.js';
 import { lastPlaceOf, roundedUp, shownNumber } from '../../run/shownNumber.js';
@@ -55,8 +55,7 @@ function* confirmDecimals(site, displayedRoot, precision) {
   // The last displayed digit failed above. Under truncation, x could still round as the root does at that digit.
   const maxDecimals = Math.min(displayedDecimals - 1, Math.max(estimatedDecimals || 0, 1));
   for (let count = maxDecimals; count >= Math.max(0, maxDecimals - PLACES_TRIED); count--) {
-    const unit = ar.from(`1e${-count}`);
-    const interval = yield* roundingToRoot(site, ar.mul(ar.round(ar.div(x, unit)), unit), count);
+    const interval = yield* roundingToRoot(site, roundToDecimals(x, count, ar), count);
     if (interval)
       return { key: 'roots.check.someDecimals', numerals: mapValues(interval, ar.toText), facts: { count } };
   }

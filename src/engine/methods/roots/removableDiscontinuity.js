@@ -1,9 +1,10 @@
 import { convert } from '../../arithmetic/index.js';
+import { roundToDecimals } from '../../run/digits.js';
 import { estimateRootDistance } from './rootSite.js';
 import { distancesAt } from './stallGuard.js';
 
 // Only a point with few decimals can be recovered exactly from an estimate.
-const CANDIDATE_UNITS = ['1', '0.1', '0.01', '0.001'];
+const MAX_CANDIDATE_DECIMALS = 3;
 // Where f behaves as (x − c)^m, the distance to c is m Newton steps.
 const MAX_NEWTON_STEP_COUNT = 20;
 const SAMPLE_FRACTIONS = ['0.1', '1e-3', '1e-5', '1e-7'];
@@ -44,9 +45,11 @@ export function* findRemovableDiscontinuity(site, fineSite, problem) {
   const newtonStep = yield* estimateRootDistance(isResidualZero ? fineSite : site, ar);
   const tolerance = convert(distancesAt(site, problem).tolerance, site.ar, ar);
   const searchRadius = ar.max(ar.mul(newtonStep, ar.from(MAX_NEWTON_STEP_COUNT)), tolerance);
-  for (const unitText of CANDIDATE_UNITS) {
-    const unit = ar.from(unitText);
-    const candidate = ar.mul(ar.round(ar.div(x, unit)), unit);
+  let previousCandidate = null;
+  for (let decimalCount = 0; decimalCount <= MAX_CANDIDATE_DECIMALS; decimalCount++) {
+    const candidate = roundToDecimals(x, decimalCount, ar);
+    if (previousCandidate !== null && ar.eq(candidate, previousCandidate)) continue;
+    previousCandidate = candidate;
     if (!ar.le(ar.abs(ar.sub(x, candidate)), searchRadius)) continue;
     if (ar.isFinite(yield* f.evaluateAt(candidate)) || !isSingularAt(fineSite, candidate)) continue;
     if (yield* hasZeroLimit(fineSite, candidate)) return convert(candidate, ar, site.ar);
