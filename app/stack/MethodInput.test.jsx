@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
+import { Platform } from 'react-native';
 import { methodById } from '@/engine/methods/catalog';
 import { examplesOf, guideOf } from '@/presentation/methodGuide';
 import { useDraftStore } from '@/stores/useDraftStore';
@@ -76,7 +77,7 @@ test('a field suppresses the system keyboard until the System keyboard key is pr
   await send('f', 'focus');
   expect(field('f').props.inputMode).toBe('none');
   await press('System keyboard');
-  expect(field('f').props.inputMode).not.toBe('none');
+  expect(field('f').props.inputMode).toBe(Platform.OS === 'ios' ? undefined : 'text');
 });
 
 test("a key's touch target covers half of the 4-point gap between rows", async () => {

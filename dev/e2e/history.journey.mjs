@@ -94,8 +94,10 @@ journey('one Undo restores several deleted records', { stored }, async (page) =>
   await deleteByMenu(page, 'Bisection');
   await see(page, '2 items deleted');
   await tap(page, 'Undo');
+  // A later deletion expires, and its purge must leave the restored record readable.
+  await deleteByMenu(page, 'Secant');
   await page.clock.resume();
-  await row(page, 'Secant').waitFor();
+  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'detached' });
   await row(page, 'Bisection').click();
   await see(page, /^Step 1 of/);
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { see, tap, waitUntil } from './actions.mjs';
 import { field, fill, openMethod, seeMath, tapKeys } from './forms.mjs';
 import { assertAccessible, journey } from './journey.mjs';
+import { SMALL_PHONE_VIEWPORTS } from './openApp.mjs';
 import { waitUntilUnobscured } from './visibility.mjs';
 
 const typed = (page, name) => field(page, name).inputValue();
@@ -64,10 +65,7 @@ journey('the keypad and a hardware keyboard share the caret', async (page) => {
   await see(page, '0.865474');
 });
 
-for (const [width, height] of [
-  [320, 568],
-  [568, 320],
-]) {
+for (const [width, height] of SMALL_PHONE_VIEWPORTS) {
   journey(
     `the keypad covers neither the field nor Solve at ${width} by ${height}`,
     { width, height },

@@ -1,3 +1,9 @@
+/** `[width, height]` of the smallest supported phone, in portrait and in landscape. */
+export const SMALL_PHONE_VIEWPORTS = [
+  [320, 568],
+  [568, 320],
+];
+
 /**
  * Opens a fresh install of the app on a phone-sized page, with any `stored` pairs of key and text.
  * `faults` gathers console errors, page errors and requests that leave the app, which are also stopped.

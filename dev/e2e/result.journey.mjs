@@ -5,6 +5,7 @@ import { squeezed } from '../pdf/poppler.mjs';
 import { openTab, see, tap, waitUntil } from './actions.mjs';
 import { field, fill, openMethod, solve } from './forms.mjs';
 import { assertAccessible, journey } from './journey.mjs';
+import { SMALL_PHONE_VIEWPORTS } from './openApp.mjs';
 import { openCard, plotOf, stepsFrame, touch } from './result.mjs';
 import { waitUntilUnobscured } from './visibility.mjs';
 
@@ -151,10 +152,7 @@ journey('a pinch zooms a graph until the view is reset', { hasTouch: true }, asy
   await waitUntil(async () => assert.equal(await plotOf(page).textContent(), initialTicks));
 });
 
-for (const [width, height] of [
-  [320, 568],
-  [568, 320],
-]) {
+for (const [width, height] of SMALL_PHONE_VIEWPORTS) {
   journey(
     `the tabs stay visible above a whole graph at ${width} by ${height}`,
     { width, height },
